@@ -1,0 +1,31 @@
+import { join } from 'node:path';
+import { defaultModelsDir } from '../models/folder.js';
+import { processesThatFit } from './host.js';
+import { openKeptLines } from './kept-lines.js';
+import { fetchKokoro, KOKORO } from './kokoro.js';
+import { openLines } from './lines.js';
+import { openPool } from './pool.js';
+
+// Raise this with any change to how a line sounds, so that lines kept on disk are voiced again.
+const SOUND_VERSION = 1;
+
+/**
+ * `speak({voice, spoken, personal, neededAt, signal})` gives trimmed 24 kHz mono samples; the line
+ * needed soonest goes first. `keep(lines)` voices lines ahead and keeps them on disk.
+ */
+export async function openVoices({
+  modelsDir = defaultModelsDir(),
+  processes = processesThatFit(),
+  onProgress,
+  log,
+} = {}) {
+  const load = await fetchKokoro({ modelsDir, onProgress });
+  const pool = await openPool({ size: processes, load, log });
+  const { speak, keep } = openLines({
+    run: pool.run,
+    kept: openKeptLines(join(modelsDir, 'lines')),
+    edition: [KOKORO.revision, SOUND_VERSION],
+    log,
+  });
+  return { processes, speak, keep, pids: pool.pids, close: pool.close };
+}

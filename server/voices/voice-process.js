@@ -1,0 +1,57 @@
+import { fork } from 'node:child_process';
+import { getPriority, setPriority } from 'node:os';
+
+const CHILD = new URL('./child.js', import.meta.url);
+const NICENESS = 2;
+const LOWEST_PRIORITY = 19;
+
+/** The process died or hung, as opposed to refusing a line. */
+export class ProcessLost extends Error {}
+
+/** A child process that answers one request at a time. `ended` resolves once it is gone. */
+export function startVoiceProcess(script = CHILD) {
+  const child = fork(script, {
+    execArgv: [],
+    serialization: 'advanced',
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+  });
+  // Requests for quotes must not wait behind speech.
+  if (child.pid) setPriority(child.pid, Math.min(LOWEST_PRIORITY, getPriority() + NICENESS));
+
+  const stop = () => child.kill('SIGKILL');
+  let loss;
+  let waiting;
+  const ended = new Promise((resolve) => {
+    const lose = (cause) => {
+      loss ??= new ProcessLost(`A voice process stopped (${cause}).`);
+      waiting?.reject(loss);
+      resolve();
+    };
+    child.on('exit', (code, signal) => lose(signal ?? `exit code ${code}`));
+    child.on('error', (error) => {
+      stop();
+      lose(error.code);
+    });
+  });
+  child.on('message', (reply) =>
+    reply.error ? waiting.reject(new Error(reply.error)) : waiting.resolve(reply),
+  );
+
+  async function ask(request, timeoutMs) {
+    if (loss) throw loss;
+    const timer = setTimeout(() => {
+      loss = new ProcessLost('A voice process stopped answering.');
+      stop();
+    }, timeoutMs);
+    try {
+      return await new Promise((resolve, reject) => {
+        waiting = { resolve, reject };
+        child.send(request);
+      });
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  return { pid: child.pid, ask, stop, ended };
+}
