@@ -1,0 +1,29 @@
+const transformed = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@bacons',
+  '@noble',
+  '@scure',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'n2words',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/jest.setup.js'],
+  moduleNameMapper: { '^#core/(.*)$': '<rootDir>/../core/$1' },
+  transform: { '\\.m?js$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }] },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${transformed.join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  modulePathIgnorePatterns: ['<rootDir>/(dist|ios|android)/'],
+  testTimeout: 30_000,
+};

@@ -1,0 +1,70 @@
+import { StyleSheet, View } from 'react-native';
+import { isStale } from '#core/market/quotes.js';
+import { formatPrice } from '#core/money/format.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useOnline } from '../../hooks/useOnline.js';
+import { colors, radius, space } from '../../theme/index.js';
+import { locale } from '../../utils/locale.js';
+import { AppText, Touchable } from '../ui/index.js';
+import { DayChange } from './DayChange.js';
+import { StaleClock } from './StaleClock.js';
+
+function Price({ quote }) {
+  const now = useNow();
+  const online = useOnline();
+  return (
+    <View style={styles.price}>
+      <View style={styles.amount}>
+        {isStale(quote, { now, offline: !online }) && <StaleClock />}
+        <AppText variant="label" style={styles.shrink}>
+          {formatPrice(quote.price, quote, { locale })}
+        </AppText>
+      </View>
+      <DayChange quote={quote} />
+    </View>
+  );
+}
+
+/** An instrument and its price. `children` go under a rule; other props make it a button. */
+export function QuoteRow({ quote, item = quote, loading, children, ...control }) {
+  const Box = control.onPress ? Touchable : View;
+  return (
+    <Box style={styles.card} {...control}>
+      <View style={styles.line}>
+        <View style={styles.names}>
+          <AppText variant="label" numberOfLines={2}>
+            {item.displayName ?? item.symbol}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {item.symbol}
+          </AppText>
+        </View>
+        {quote?.price != null ? (
+          <Price quote={quote} />
+        ) : (
+          <AppText variant="caption" color="muted">
+            {loading ? 'Loading…' : 'No price'}
+          </AppText>
+        )}
+      </View>
+      {children ? <View style={styles.below}>{children}</View> : null}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: space.sm,
+    padding: space.md,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radius.row,
+    backgroundColor: colors.page,
+  },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: '42%' },
+  price: { alignItems: 'flex-end', marginLeft: 'auto', maxWidth: '100%' },
+  amount: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
+  shrink: { flexShrink: 1 },
+  below: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.hairline },
+});

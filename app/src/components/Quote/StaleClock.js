@@ -1,0 +1,5 @@
+import { Icon } from '../ui/index.js';
+
+export function StaleClock() {
+  return <Icon name="time-outline" size={15} color="warning" label="Stale price" />;
+}

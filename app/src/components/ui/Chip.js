@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../../theme/index.js';
+import { AppText } from './AppText.js';
+import { Icon } from './Icon.js';
+
+export function Chip({ label, icon, ink = 'brand', ground = 'selected', style }) {
+  return (
+    <View style={[styles.chip, { backgroundColor: colors[ground] }, style]}>
+      {icon && <Icon name={icon} size={14} color={ink} />}
+      <AppText variant="captionStrong" color={ink} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.input,
+  },
+  label: { flexShrink: 1 },
+});

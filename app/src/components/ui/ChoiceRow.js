@@ -1,0 +1,19 @@
+import { Icon } from './Icon.js';
+import { Row } from './Row.js';
+
+/** One option of a list whose parent has the role `radiogroup`. */
+export function ChoiceRow({ chosen, ...row }) {
+  return (
+    <Row
+      {...row}
+      role="radio"
+      aria-checked={chosen}
+      trailing={
+        <Icon
+          name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
+          color={chosen ? 'brand' : 'outline'}
+        />
+      }
+    />
+  );
+}
