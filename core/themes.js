@@ -21,29 +21,41 @@ export const READINGS = ['bright', 'dark'];
 export const readingFor = ({ followMarket }, mood) =>
   followMarket && mood === 'down' ? 'dark' : 'bright';
 
-/** The show's clock in seconds, shared by the mixer and by the rundown that must fit a length. */
-export const TIMING = Object.freeze({
-  /** The intro plays alone for this long before the first word. */
-  introAlone: 4,
-  /** Silence before the first word when there is no intro. */
-  bareStart: 0.25,
-  pauses: Object.freeze({ sentence: 0.28, turn: 0.4, chapter: 0.8 }),
-  /** Takes the place of the pause between chapters when stings are on. */
-  stingPause: 1.6,
-  /** From the last word to the end, with and without an outro. */
-  outro: 7,
-  bareEnd: 0.6,
-});
+/** Silence before a sentence, by what it follows. */
+export const PAUSE_SECONDS = Object.freeze({ sentence: 0.28, turn: 0.4, chapter: 0.8 });
 
-/** Seconds before the first word, between chapters and after the last word. */
-export function gapsFor(music) {
-  const on = music.themeTrackId !== NO_THEME;
+/** How far the intro drops under the first words, as a gain. */
+export const DUCKED = 0.16;
+
+/** The gain of each part's recording. The full bed lands 19 dB or more under speech. */
+export function gainsFor(music) {
+  const all = music.themeTrackId === NO_THEME ? 0 : music.musicVolume;
   return {
-    start: on ? TIMING.introAlone : TIMING.bareStart,
-    ...TIMING.pauses,
-    chapter: on && music.stings ? TIMING.stingPause : TIMING.pauses.chapter,
-    end: on ? TIMING.outro : TIMING.bareEnd,
+    intro: all * music.introVolume,
+    bed: all * music.bedVolume * 0.17,
+    sting: music.stings ? all * 0.7 : 0,
+    outro: all * music.outroVolume,
   };
+}
+
+/**
+ * The show's clock, for the mixer and for the rundown: seconds before the first word, between
+ * sentences, turns and chapters, and after the last word. A muted part leaves no dead air.
+ */
+export function gapsFor(music) {
+  const { intro, sting, outro } = gainsFor(music);
+  return {
+    ...PAUSE_SECONDS,
+    start: intro ? 4 : 0.25,
+    chapter: sting ? 1.6 : PAUSE_SECONDS.chapter,
+    end: outro ? 7 : 1.2,
+  };
+}
+
+/** Seconds that a show lasts beyond its sentences and their plain pauses. */
+export function musicSeconds(music, chapterCount) {
+  const { start, chapter, end } = gapsFor(music);
+  return start + end + (chapter - PAUSE_SECONDS.chapter) * Math.max(0, chapterCount - 1);
 }
 
 export const DEFAULT_MUSIC = Object.freeze({

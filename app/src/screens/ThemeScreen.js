@@ -1,0 +1,5 @@
+import { Screen } from '../components/ui';
+
+export default function ThemeScreen({ navigation }) {
+  return <Screen title="Theme music" onBack={navigation.goBack} />;
+}

@@ -1,0 +1,3 @@
+export async function cueMusic() {
+  return { sting() {}, outro() {} };
+}

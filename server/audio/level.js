@@ -1,0 +1,27 @@
+import { setImmediate as yieldToLoop } from 'node:timers/promises';
+import { fromDecibels, scaled } from './format.js';
+import { limited } from './limiter.js';
+import { loudnessOf } from './loudness.js';
+
+/** A breath or a failed take is not raised to the level of speech. */
+const MOST_GAIN_DB = 30;
+
+const TOLERANCE_DB = 0.2;
+const PASSES = 3;
+
+/**
+ * Brings a clip to `lufs` under the limiter's ceiling. Limiting costs a peaky voice more loudness
+ * than a smooth one, so the clip is measured again afterwards and the loss is made up.
+ */
+export async function levelled(samples, lufs) {
+  let gainDb = 0;
+  let result = samples;
+  for (let pass = 0; pass < PASSES; pass++) {
+    const shortfall = lufs - loudnessOf(result);
+    if (pass > 0 && Math.abs(shortfall) < TOLERANCE_DB) break;
+    gainDb = Math.min(gainDb + shortfall, MOST_GAIN_DB);
+    await yieldToLoop();
+    result = limited(scaled(samples, fromDecibels(gainDb)));
+  }
+  return result;
+}
