@@ -1,0 +1,46 @@
+import { AUDIO_FILE, PLAYLIST_FILE } from './files.js';
+
+// HLS players will not start on a growing playlist with fewer.
+const PIECES_TO_START = 3;
+
+export const canStream = ({ phase, recording }) =>
+  phase === 'done' || (phase === 'working' && recording.pieces.length >= PIECES_TO_START);
+
+/** The script as listeners get it. A segment has times once all its sentences are voiced. */
+export function timedSegments(script, lines) {
+  return script.map(({ sentences, ...segment }, index) => {
+    const own = lines.filter((line) => line.segment === index);
+    const voiced = own.length === sentences.length;
+    return {
+      ...segment,
+      startMs: voiced ? own[0].startMs : null,
+      endMs: voiced ? own.at(-1).endMs : null,
+    };
+  });
+}
+
+/** From 0 to 1, counted in chapters, since their number is known before their words are. */
+export function progressOf(segments, chapterCount) {
+  const current = segments.findLast(({ endMs }) => endMs !== null)?.chapter.index;
+  if (current === undefined) return 0;
+  const chapter = segments.filter((segment) => segment.chapter.index === current);
+  const share = chapter.filter(({ endMs }) => endMs !== null).length / chapter.length;
+  return Math.min(1, (current + share) / chapterCount);
+}
+
+export function statusOf(briefing) {
+  const { id, version, phase, error, plan, script, scriptDone, recording } = briefing;
+  const segments = timedSegments(script, recording.lines);
+  const playable = canStream(briefing);
+  return {
+    version,
+    status: phase === 'failed' ? 'failed' : playable ? 'ready' : 'generating',
+    error,
+    progress: phase === 'done' ? 1 : progressOf(segments, plan.chapterCount),
+    scriptDone,
+    durationMs: recording.durationMs,
+    segments,
+    streamUrl: playable ? `/briefing/${id}/${PLAYLIST_FILE}` : null,
+    audioUrl: phase === 'done' ? `/briefing/${id}/${AUDIO_FILE}` : null,
+  };
+}

@@ -1,0 +1,29 @@
+import closeWithGrace from 'close-with-grace';
+import { readConfig } from '../config.js';
+import { createLog } from '../log.js';
+import { createProgress } from './progress.js';
+
+const GRACE_MS = 15_000;
+
+/**
+ * What every long command needs: settings, a log, a progress bar, and `onExit` for clean-up,
+ * which runs in the reverse order on a signal or on `close`.
+ */
+export function startLifetime() {
+  const config = readConfig(process.env);
+  const log = createLog(config.logLevel);
+  const { onProgress, stop } = createProgress();
+  const closers = [stop];
+  const close = async () => {
+    while (closers.length > 0) await closers.pop()();
+  };
+  const onExit = (closer) => closers.push(closer);
+
+  const closeOnSignal = () =>
+    closeWithGrace({ delay: GRACE_MS, logger: false }, ({ err }) => {
+      if (err) log.fatal({ err }, 'stopping after an unexpected error');
+      return close();
+    });
+
+  return { config, log, onProgress, onExit, close, closeOnSignal };
+}

@@ -1,0 +1,55 @@
+import { Refusal } from '#core/refusal.js';
+import { buildApp } from './app.js';
+import { createLeases } from './briefings/leases.js';
+import { createProducer } from './briefings/producer.js';
+import { openRemoteStudio } from './briefings/queue.js';
+import { createBriefingStore } from './briefings/store.js';
+import { openLocalStudio } from './briefings/studio.js';
+import { sweepBriefings } from './briefings/sweep.js';
+import { HEARTBEAT_MS, repeat } from './briefings/timing.js';
+import { isLoopback } from './config.js';
+import { openMarket } from './market/index.js';
+import { openStorage } from './storage/index.js';
+import { openWriter } from './writer/index.js';
+
+function feedFor({ marketFeed, host, publicUrl, trustProxy }) {
+  if (marketFeed) return marketFeed;
+  const isPublic = publicUrl && !isLoopback(new URL(publicUrl).hostname);
+  if (isLoopback(host) && !isPublic && !trustProxy) return 'sample';
+  throw new Refusal(
+    'no_feed',
+    'Others can reach this server, so name a feed: MARKET_FEED=FILE, or MARKET_FEED=sample for invented prices.',
+  );
+}
+
+export const openWriterFor = ({ modelsDir, writerModel, writerUrl }, options) =>
+  openWriter({ modelsDir, model: writerModel, url: writerUrl, ...options });
+
+/**
+ * Listens first and loads the models after, so that portfolios work during a first download.
+ * Whatever it opens is handed to `onExit`, to be closed in the reverse order.
+ */
+export async function serve({ config, env, now, log, onListening, onProgress, onExit }) {
+  const market = await openMarket({ feed: feedFor(config), now, env, log });
+  const storage = await openStorage({ ...config, log });
+  onExit(storage.close);
+  const { db } = storage;
+  const store = createBriefingStore(storage);
+  const leases = createLeases(storage);
+  const producer = createProducer({ store, now, log });
+
+  const app = await buildApp({ config, log, now, db, market, store, producer });
+  await app.listen({ host: config.host, port: config.port });
+  onExit(() => app.close());
+  onListening({ port: app.server.address().port, sample: market.sample });
+
+  const openStudio = config.databaseUrl ? openRemoteStudio : openLocalStudio;
+  const studio = await openStudio({ config, storage, store, leases, onProgress, log });
+  onExit(studio.close);
+  const writer = await openWriterFor(config, { onProgress, log });
+  onExit(() => writer.close());
+
+  producer.open({ writer, studio });
+  onExit(producer.close);
+  onExit(repeat(() => sweepBriefings({ db, store, leases, studio }), HEARTBEAT_MS, log));
+}
