@@ -1,0 +1,48 @@
+import { spell } from './letters.js';
+import { numberWords, ordinalWords, pairWords, yearWords } from './numbers.js';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+// Past six days, a weekday's name could mean either of two dates.
+const WEEKDAY_MS = 6 * DAY_MS;
+
+export const clockWords = (hour, minute = '00') =>
+  minute === '00' ? numberWords(hour) : `${numberWords(hour)} ${pairWords(minute)}`;
+
+export const dateWords = ({ month, day, year }) =>
+  `${month} ${ordinalWords(day)}${year ? `, ${yearWords(year)}` : ''}`;
+
+const FIELDS = {
+  year: 'numeric',
+  month: 'long',
+  day: 'numeric',
+  weekday: 'long',
+  hour: 'numeric',
+  minute: '2-digit',
+  hour12: true,
+};
+// Making a formatter costs far more than using one.
+let last = null;
+
+function partsOf(ms, timeZone) {
+  if (last?.timeZone !== timeZone) {
+    last = { timeZone, format: new Intl.DateTimeFormat('en-US', { ...FIELDS, timeZone }) };
+  }
+  return Object.fromEntries(last.format.formatToParts(ms).map(({ type, value }) => [type, value]));
+}
+
+/** What follows "as of": "9:08 AM", "4 PM on Friday", "January 10, 2025". UTC is named as such. */
+export function sayMoment(iso, { now, timeZone }) {
+  const ms = new Date(iso).getTime();
+  const then = partsOf(ms, timeZone ?? 'UTC');
+  if (Math.abs(now - ms) > WEEKDAY_MS) {
+    return { text: `${then.month} ${then.day}, ${then.year}`, spoken: dateWords(then) };
+  }
+  const { hour, minute, dayPeriod, weekday } = then;
+  const marks = timeZone ? [dayPeriod] : [dayPeriod, 'UTC'];
+  const day = weekday === partsOf(now, timeZone ?? 'UTC').weekday ? '' : ` on ${weekday}`;
+  return {
+    text: `${hour}${minute === '00' ? '' : `:${minute}`} ${marks.join(' ')}${day}`,
+    spoken: `${clockWords(hour, minute)} ${marks.map(spell).join(', ')}${day}`,
+  };
+}

@@ -1,0 +1,20 @@
+import { spell } from './letters.js';
+import { speakName } from './text.js';
+import { titleOf } from './titles.js';
+
+function sayTicker(symbol) {
+  const code = symbol.replace(/(?<=\w)\.[A-Z]{1,2}$/, '');
+  const letters = spell(code) || 'with no name';
+  // One letter, or a string of digits, is not heard as a name unless it is introduced.
+  return { text: symbol, spoken: /^\W*[A-Z]{2}/i.test(code) ? letters : `ticker ${letters}` };
+}
+
+/** "Apple (AAPL)" in the transcript and "Apple" in the ear; `short` leaves the ticker out of both. */
+export function sayName(instrument) {
+  const { symbol } = instrument;
+  const title = titleOf(instrument);
+  const spoken = title && speakName(title);
+  const short = spoken ? { text: title, spoken } : sayTicker(symbol);
+  const text = short.text === symbol ? symbol : `${short.text} (${symbol})`;
+  return { text, spoken: short.spoken, short };
+}

@@ -1,0 +1,65 @@
+import { digitWords, numberWords, ordinalWords, yearWords } from '../numbers.js';
+import { FIGURE, valueOf } from './amounts.js';
+
+const STARTS_FIGURE = String.raw`(?=(?:[A-Z]{0,2}[$€£¥₹])?\.?\d)`;
+const before = (sign, words) => [new RegExp(`${sign}${STARTS_FIGURE}`, 'g'), words];
+
+/** Signs that belong to the figure after them, read while it is still a figure. */
+export const PREFIX_RULES = [
+  before('(?:±|\\+/-) ?', 'plus or minus '),
+  before('(?<=^|[ (:,])-', 'minus '),
+  before('(?<=^|[ (:,])\\+', 'plus '),
+  before('[~≈] ?', 'about '),
+  before('> ?', 'more than '),
+  before('< ?', 'less than '),
+  [/(?:\bNo\. ?|#)(?=\d)/g, 'number '],
+  [/(?<![\d.,])(\d{1,3}),(\d{1,2})(?= ?%)/g, '$1.$2'],
+];
+
+const FRACTIONS = {
+  '1/2': 'one half',
+  '1/3': 'one third',
+  '2/3': 'two thirds',
+  '1/4': 'one quarter',
+  '3/4': 'three quarters',
+};
+const UNITS = {
+  bp: 'basis points',
+  bps: 'basis points',
+  pct: 'percent',
+  pt: 'point',
+  pts: 'points',
+  pp: 'percentage points',
+  x: 'times',
+  yr: 'year',
+  nm: 'nanometer',
+  GW: 'gigawatt',
+  MW: 'megawatt',
+};
+const COUNTED = /^[ -]?(?:percent|points?|basis|shares|jobs|workers|stores|units|people|times)\b/i;
+
+function figureWords(figure, offset, text) {
+  const after = text.slice(offset + figure.length);
+  if (/^(19|20)\d\d$/.test(figure) && !COUNTED.test(after)) return yearWords(figure);
+  return /^0\d+$/.test(figure) ? digitWords(figure) : numberWords(valueOf(figure));
+}
+
+/** Every figure that is not money or a date. */
+export const FIGURE_RULES = [
+  [/\b24\/7\b/g, 'twenty-four seven'],
+  [
+    /\b(\d\d)\/(\d\d)\b(?!\/)/g,
+    (both, a, b) => (Number(a) + Number(b) === 100 ? `${a} ${b}` : both),
+  ],
+  [/(?<![\d/.,] ?)\d\/\d(?= of\b)/g, (fraction) => FRACTIONS[fraction] ?? fraction],
+  [/(?<=\d)(%?)-(?=\d)/g, '$1 to '],
+  [/(?<=\d):(?=\d)/g, ' to '],
+  [/ ?%/g, ' percent '],
+  [new RegExp(`(?<=\\d)[ -]?(${Object.keys(UNITS).join('|')})\\b`, 'g'), (_, u) => ` ${UNITS[u]}`],
+  [/(?<![\d.,])([1-9]\d{0,5})(?:st|nd|rd|th)\b/g, (_, digits) => ordinalWords(digits)],
+  // Model names such as H100, 5G and B2B.
+  [/(?<=\p{L})(?=\d)|(?<=\d)(?=\p{L})/gu, ' '],
+  [/(?<=\d )[a-z]\b(?<! a)/g, (letter) => letter.toUpperCase()],
+  // A slash between figures may be a date in either order, so its digits stay and the text is refused.
+  [new RegExp(`(?<!\\d/)${FIGURE}(?!/\\d)`, 'g'), figureWords],
+];

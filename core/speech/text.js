@@ -1,0 +1,39 @@
+import { AMOUNT_RULES } from './rules/amounts.js';
+import { CALENDAR_RULES } from './rules/calendar.js';
+import { FIGURE_RULES, PREFIX_RULES } from './rules/figures.js';
+import { SIGN_RULES, TIDY_RULES } from './rules/tidy.js';
+import { ABBREVIATION_RULES, CAPITAL_RULES, tickerRules } from './rules/words.js';
+
+const SPEAKABLE = /^[\p{Script=Latin} ,.?!:;'-]*$/u;
+const ADDRESS = /:\/\/|\bwww\.|\w@\w/;
+const MAX_LENGTH = 4000;
+
+// Order matters: each group reads what the ones before it have left.
+const READING_RULES = [
+  ...ABBREVIATION_RULES,
+  ...PREFIX_RULES,
+  ...CALENDAR_RULES,
+  ...AMOUNT_RULES,
+  ...FIGURE_RULES,
+  ...CAPITAL_RULES,
+  ...SIGN_RULES,
+];
+
+function read(text, rules) {
+  if (text.length > MAX_LENGTH || ADDRESS.test(text)) return null;
+  const spoken = [...TIDY_RULES, ...rules].reduce(
+    (sofar, [pattern, words]) => sofar.replace(pattern, words),
+    text.normalize('NFC'),
+  );
+  return SPEAKABLE.test(spoken) ? spoken : null;
+}
+
+/**
+ * Any text as words, with every figure at its exact value and the tickers of `instruments` as
+ * their names. Null when something in it has no sure reading, since silence beats a wrong figure.
+ */
+export const speakText = (text, { instruments = [] } = {}) =>
+  read(text, [...tickerRules(instruments), ...READING_RULES]);
+
+/** A name is read like any text, except that it holds no ticker to look up and ends no sentence. */
+export const speakName = (name) => read(name, READING_RULES)?.replace(/[.?!:;]/g, '') ?? null;
