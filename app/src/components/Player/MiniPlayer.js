@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useElapsedMs, useSpokenSegment } from '../../hooks/usePlayhead';
+import { navigationRef } from '../../navigation/ref';
+import { closeBriefing } from '../../services/briefings';
+import { selectCurrentBriefing } from '../../store/briefingsSlice';
+import { selectTimeline } from '../../store/nowPlaying';
+import { selectRadio } from '../../store/radioSlice';
+import { colors, column, radius, space } from '../../theme/index.js';
+import { Portrait } from '../Cohosts/Portrait';
+import { AppText, IconButton, Touchable } from '../ui/index.js';
+import { PlayButton } from './PlayButton';
+import { ProgressLine } from './ProgressLine';
+import { StatusLine } from './StatusLine';
+
+function Played() {
+  const { totalMs } = useSelector(selectTimeline);
+  return <ProgressLine share={useElapsedMs() / totalMs} height={2} />;
+}
+
+function Bar({ briefing }) {
+  const segment = useSpokenSegment();
+  const onRadio = useSelector((state) => selectRadio(state).phase === 'on');
+  return (
+    <View style={styles.margin}>
+      <View role="region" aria-label="Mini-player" style={styles.bar}>
+        <View style={styles.row}>
+          <Touchable
+            label="Open player"
+            accessibilityHint={briefing.title}
+            onPress={() => navigationRef.navigate(onRadio ? 'Radio' : 'Player')}
+            style={styles.open}
+          >
+            <Portrait cohostId={segment?.speaker ?? briefing.cohostIds[0]} size={40} />
+            <View style={styles.words}>
+              <AppText
+                variant="label"
+                color="onBrand"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
+              >
+                {briefing.title}
+              </AppText>
+              <StatusLine detail={onRadio ? 'Radio Mode' : segment?.chapter.title} />
+            </View>
+          </Touchable>
+          {briefing.status !== 'failed' && <PlayButton size={44} />}
+          <IconButton
+            icon="close"
+            color="onBrandMuted"
+            label="Close player"
+            onPress={closeBriefing}
+          />
+        </View>
+        <Played />
+      </View>
+    </View>
+  );
+}
+
+export function MiniPlayer() {
+  const briefing = useSelector(selectCurrentBriefing);
+  return briefing ? <Bar briefing={briefing} /> : null;
+}
+
+const styles = StyleSheet.create({
+  margin: { ...column, paddingHorizontal: space.sm, paddingVertical: space.xs },
+  bar: { overflow: 'hidden', borderRadius: radius.row, backgroundColor: colors.brand },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  open: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.sm },
+  words: { flex: 1 },
+});

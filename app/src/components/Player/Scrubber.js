@@ -1,0 +1,114 @@
+import Slider from '@react-native-community/slider';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useElapsedMs } from '../../hooks/usePlayhead';
+import { seekTo } from '../../services/playback/playback';
+import { selectTimeline } from '../../store/nowPlaying';
+import { colors, TARGET } from '../../theme/index.js';
+import { night } from '../../theme/night';
+import { chapterIndexAt, clockText } from '../../utils/timeline';
+import { AppText } from '../ui/index.js';
+
+const KEY_STEPS_MS = { ArrowLeft: -10_000, ArrowRight: 10_000 };
+
+const Small = (props) => (
+  <AppText
+    variant="caption"
+    color="onBrandMuted"
+    maxFontSizeMultiplier={1.3}
+    numberOfLines={1}
+    {...props}
+  />
+);
+
+function ChapterBar({ chapter: { startMs, endMs }, playedMs, reachMs }) {
+  const lengthMs = Math.max(1, endMs - startMs);
+  const upTo = (ms) => ({ width: `${100 * Math.min(1, Math.max(0, (ms - startMs) / lengthMs))}%` });
+  return (
+    <View style={[styles.bar, { flexGrow: lengthMs }]}>
+      <View style={[styles.fill, { backgroundColor: night.voiced }, upTo(reachMs)]} />
+      <View style={[styles.fill, { backgroundColor: colors.onBrand }, upTo(playedMs)]} />
+    </View>
+  );
+}
+
+/** A bar for each chapter, under a slider. What is voiced but not yet played shows paler. */
+export function Scrubber() {
+  const { chapters, totalMs, reachMs } = useSelector(selectTimeline);
+  const elapsedMs = useElapsedMs();
+  const [dragMs, setDragMs] = useState(null);
+  const shownMs = dragMs ?? elapsedMs;
+  const whole = totalMs > 0 && reachMs === totalMs;
+  const seek = (ms) => seekTo(Math.max(0, Math.min(ms, reachMs)));
+  const dragged = dragMs !== null && chapters[chapterIndexAt(chapters, dragMs)]?.title;
+
+  return (
+    <View>
+      <View style={styles.slot}>
+        <View style={styles.bars}>
+          {chapters.map((chapter) => (
+            <ChapterBar
+              key={chapter.index}
+              chapter={chapter}
+              playedMs={shownMs}
+              reachMs={reachMs}
+            />
+          ))}
+        </View>
+        <Slider
+          aria-label="Position"
+          aria-valuemin={0}
+          aria-valuemax={Math.round(totalMs / 1000)}
+          aria-valuenow={Math.round(shownMs / 1000)}
+          aria-valuetext={`${clockText(shownMs)} of ${clockText(totalMs)}`}
+          tabIndex={0}
+          tapToSeek
+          value={dragMs === null ? elapsedMs : undefined}
+          maximumValue={Math.max(1, totalMs)}
+          minimumTrackTintColor="transparent"
+          maximumTrackTintColor="transparent"
+          thumbTintColor={colors.onBrand}
+          onSlidingStart={() => setDragMs(elapsedMs)}
+          onValueChange={(ms) => setDragMs((dragging) => (dragging === null ? null : ms))}
+          onSlidingComplete={(ms) => {
+            seek(ms);
+            setDragMs(null);
+          }}
+          onKeyDown={({ key }) => KEY_STEPS_MS[key] && seek(elapsedMs + KEY_STEPS_MS[key])}
+          style={styles.slider}
+        />
+      </View>
+      <View style={styles.times}>
+        <Small>{clockText(shownMs)}</Small>
+        <Small align="center" style={styles.middle}>
+          {dragged || (whole ? '' : 'Still recording')}
+        </Small>
+        <Small>{whole ? `−${clockText(totalMs - shownMs)}` : `~${clockText(totalMs)}`}</Small>
+      </View>
+    </View>
+  );
+}
+
+const THUMB_RADIUS = 10;
+
+const styles = StyleSheet.create({
+  slot: { justifyContent: 'center', height: TARGET },
+  slider: { ...StyleSheet.absoluteFill },
+  bars: { flexDirection: 'row', gap: 2, marginHorizontal: THUMB_RADIUS },
+  bar: {
+    flexBasis: 0,
+    height: 5,
+    overflow: 'hidden',
+    borderRadius: 3,
+    backgroundColor: night.track,
+  },
+  fill: { position: 'absolute', height: '100%' },
+  times: {
+    flexDirection: 'row',
+    marginTop: -10,
+    marginHorizontal: THUMB_RADIUS,
+    pointerEvents: 'none',
+  },
+  middle: { flex: 1 },
+});

@@ -1,0 +1,58 @@
+import Slider from '@react-native-community/slider';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectDevice, setDevice } from '../../store/deviceSlice';
+import { colors, TARGET } from '../../theme/index.js';
+import { AppText, Dialog, Segments, Touchable } from '../ui/index.js';
+
+const PRESETS = [0.75, 1, 1.25, 1.5, 2].map((value) => ({ value, label: `${value}×` }));
+const [SLOWEST, FASTEST] = [PRESETS[0].value, PRESETS.at(-1).value];
+
+export function SpeedButton() {
+  const dispatch = useDispatch();
+  const speed = useSelector((state) => selectDevice(state).speed);
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  const setSpeed = (value) => dispatch(setDevice({ speed: Number(value.toFixed(2)) }));
+  return (
+    <>
+      <Touchable label={`Speed, ${speed}×`} onPress={() => setOpen(true)} style={styles.button}>
+        <AppText variant="label" color="onBrand" maxFontSizeMultiplier={1.2}>
+          {speed}×
+        </AppText>
+      </Touchable>
+      <Dialog
+        visible={open}
+        title="Speed"
+        onClose={close}
+        actions={[{ label: 'Done', onPress: close }]}
+      >
+        <AppText variant="display" align="center">
+          {speed}×
+        </AppText>
+        <Slider
+          aria-label="Speed"
+          aria-valuemin={SLOWEST}
+          aria-valuemax={FASTEST}
+          aria-valuenow={speed}
+          value={speed}
+          minimumValue={SLOWEST}
+          maximumValue={FASTEST}
+          step={0.05}
+          minimumTrackTintColor={colors.brand}
+          maximumTrackTintColor={colors.outline}
+          thumbTintColor={colors.brand}
+          onValueChange={setSpeed}
+          style={styles.slider}
+        />
+        <Segments label="Usual speeds" options={PRESETS} value={speed} onChange={setSpeed} />
+      </Dialog>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center', minWidth: 52 },
+  slider: { minHeight: TARGET },
+});

@@ -1,0 +1,90 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSelector } from 'react-redux';
+import { usePlayhead } from '../../hooks/usePlayhead';
+import { selectDevice } from '../../store/deviceSlice';
+import { selectSegments } from '../../store/playerSlice';
+import { shadow, space } from '../../theme/index.js';
+import { segmentIndexAt } from '../../utils/timeline';
+import { Button } from '../ui/index.js';
+import { TranscriptLine } from './TranscriptLine';
+
+const STEPS = 4;
+
+/** How far through its turn the speech is, in quarters, so that a long turn scrolls as it is read. */
+function shareSpoken(segment, ms) {
+  if (segment?.endMs == null) return 0;
+  const share = (ms - segment.startMs) / (segment.endMs - segment.startMs);
+  return Math.min(1, Math.max(0, Math.floor(share * STEPS) / (STEPS - 1)));
+}
+
+/** Scrolls with the speech until the listener scrolls it themselves. */
+export function Transcript() {
+  const segments = useSelector(selectSegments);
+  const hideAmounts = useSelector((state) => selectDevice(state).hideAmounts);
+  const index = usePlayhead((ms) => segmentIndexAt(segments, ms));
+  const share = usePlayhead((ms) => shareSpoken(segments[index], ms));
+  const [following, setFollowing] = useState(true);
+  const [viewHeight, setViewHeight] = useState(0);
+  const animated = !useReducedMotion();
+  const scroller = useRef(null);
+  const page = useRef(null);
+  const spokenLine = useRef(null);
+  const follow = useCallback(() => setFollowing(true), []);
+  const letGo = () => setFollowing(false);
+
+  useEffect(() => {
+    if (!following) return;
+    if (index < 0) scroller.current.scrollTo({ y: 0, animated });
+    spokenLine.current?.measureLayout(page.current, (_x, top, _width, height) => {
+      const spare = viewHeight - height;
+      const y = spare > 0 ? top - spare / 4 : top - spare * share;
+      scroller.current?.scrollTo({ y: Math.max(0, y), animated });
+    });
+  }, [following, index, share, viewHeight, animated]);
+
+  return (
+    <View style={styles.frame} onLayout={(event) => setViewHeight(event.nativeEvent.layout.height)}>
+      <ScrollView
+        ref={scroller}
+        role="region"
+        aria-label="Transcript"
+        tabIndex={0}
+        showsVerticalScrollIndicator={false}
+        onScrollBeginDrag={letGo}
+        onTouchMove={letGo}
+        onWheel={letGo}
+      >
+        <View ref={page} collapsable={false} style={styles.page}>
+          {segments.map((segment, i) => (
+            <TranscriptLine
+              key={i}
+              ref={i === index ? spokenLine : null}
+              segment={segment}
+              opensChapter={i > 0 && segment.chapter.index !== segments[i - 1].chapter.index}
+              spoken={i === index}
+              hideAmounts={hideAmounts}
+              onSeek={follow}
+            />
+          ))}
+        </View>
+      </ScrollView>
+      {!following && (
+        <Button
+          variant="light"
+          icon="locate"
+          label="Follow along"
+          onPress={follow}
+          style={styles.back}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  page: { paddingHorizontal: space.xl, paddingBottom: 2 * space.xxl },
+  back: { ...shadow, position: 'absolute', bottom: space.sm, alignSelf: 'center' },
+});

@@ -1,0 +1,100 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useElapsedMs } from '../../hooks/usePlayhead';
+import { useStageSize } from '../../hooks/useStageSize';
+import { openPlayer } from '../../services/briefings';
+import { advanceRadio } from '../../services/radio';
+import { selectTimeline } from '../../store/nowPlaying';
+import { selectRadio, selectUpNext } from '../../store/radioSlice';
+import { radius, space } from '../../theme/index.js';
+import { night } from '../../theme/night';
+import { briefingTime } from '../../utils/briefingTime';
+import { PlayButton } from '../Player/PlayButton';
+import { ProgressLine } from '../Player/ProgressLine';
+import { Stage } from '../Player/Stage';
+import { StatusLine } from '../Player/StatusLine';
+import { SubjectCard } from '../Player/SubjectCard';
+import { AppText, Button, IconButton } from '../ui/index.js';
+
+function Played() {
+  const { totalMs } = useSelector(selectTimeline);
+  return <ProgressLine label="Played" share={useElapsedMs() / totalMs} />;
+}
+
+const Side = (props) => <IconButton size={30} color="onBrand" style={styles.side} {...props} />;
+
+export function OnAir({ briefing, onStop }) {
+  const [next] = useSelector(selectUpNext);
+  const cached = useSelector((state) => selectRadio(state).turns.at(-1)?.outcome === 'cached');
+  const size = useStageSize();
+  return (
+    <>
+      <ScrollView tabIndex={0} contentContainerStyle={[styles.page, size < 60 && styles.tight]}>
+        <Stage cohostIds={briefing.cohostIds} size={size} />
+        <View role="group" aria-label="Now playing" style={styles.now}>
+          <AppText
+            variant="display"
+            color="onBrand"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+            style={styles.title}
+          >
+            {briefing.title}
+          </AppText>
+          <StatusLine
+            detail={cached && `saved briefing from ${briefingTime(briefing.createdAt)}`}
+          />
+        </View>
+        <Played />
+        <SubjectCard />
+        <View role="group" aria-label="Up next" style={styles.next}>
+          <AppText color="onBrandMuted">Up next</AppText>
+          <AppText variant="label" color="onBrand" style={styles.title}>
+            {next?.name ?? 'End of the list'}
+          </AppText>
+        </View>
+      </ScrollView>
+      <View style={styles.deck}>
+        <View style={styles.controls}>
+          <Side icon="reader-outline" label="Transcript" onPress={openPlayer} />
+          <PlayButton size={size < 60 ? 64 : 80} />
+          <Side
+            icon="play-skip-forward"
+            label="Next portfolio"
+            disabled={!next}
+            onPress={advanceRadio}
+          />
+        </View>
+        <Button block variant="tonal" icon="stop" label="Stop" onPress={onStop} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: space.xl,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  tight: { gap: space.sm },
+  now: { alignItems: 'center' },
+  title: { maxWidth: '100%' },
+  next: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderWidth: 1,
+    borderColor: night.track,
+    borderRadius: radius.card,
+  },
+  deck: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
+  controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xl },
+  side: { width: 64, height: 64 },
+});

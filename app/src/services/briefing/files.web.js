@@ -1,0 +1,27 @@
+import { createStore, delMany, get, keys, set } from 'idb-keyval';
+import { client } from '../../api/client';
+
+const files = createStore('portfolio-podcast-briefings', 'files');
+let lastUri;
+
+export async function keepAudio(id, url) {
+  const { data } = await client.get(url, { responseType: 'blob', timeout: 120_000 });
+  await set(`${id}.mp3`, data, files);
+}
+
+/** One briefing plays at a time, so asking for the next frees the one before. */
+export async function audioUri(id) {
+  const uri = URL.createObjectURL(await get(`${id}.mp3`, files));
+  if (lastUri) URL.revokeObjectURL(lastUri);
+  lastUri = uri;
+  return uri;
+}
+
+export const writeNotes = (id, notes) => set(`${id}.json`, notes, files);
+
+export const readNotes = (id) => get(`${id}.json`, files);
+
+export async function keepOnly(ids) {
+  const strays = (await keys(files)).filter((name) => !ids.includes(name.split('.')[0]));
+  await delMany(strays, files);
+}

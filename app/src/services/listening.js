@@ -1,0 +1,54 @@
+import { onOnlineChange } from '../hooks/useOnline';
+import { selectBriefing, selectBriefings } from '../store/briefingsSlice';
+import { selectDevice } from '../store/deviceSlice';
+import { selectCurrentContent, selectWantsSound } from '../store/playerSlice';
+import { selectRadio } from '../store/radioSlice';
+import { watch } from '../store/watch';
+import { removeStrayFiles, tidyBriefings } from './briefing/cache';
+import { resumeJob } from './briefing/jobs';
+import { restoreNotes } from './briefing/notes';
+import { applySpeed, cue, followBriefing, openPlayback, reloadIfStuck } from './playback/playback';
+import { wakeSleepers } from './playback/sleep';
+import { stopPreviews } from './preview';
+import { advanceRadio, watchRadio } from './radio';
+import { checkRadioMode } from './subscription';
+
+function restore(state) {
+  for (const { id, kept, status } of selectBriefings(state)) {
+    if (!kept && status !== 'failed') resumeJob(id);
+  }
+  const current = selectBriefing(state, state.briefings.lastCuedId);
+  if (!current) return;
+  cue(current.id, { play: false, startMs: current.positionMs });
+  restoreNotes(current.id);
+}
+
+/** Starts playback, Radio Mode and the briefing cache, once the store is restored. */
+export function startListening(store) {
+  openPlayback();
+  restore(store.getState());
+
+  // Deleting a portfolio takes its briefing out of the player.
+  function onCurrentGone(id) {
+    if (id !== null) return;
+    cue(null, { play: false });
+    if (selectRadio(store.getState()).phase === 'on') advanceRadio();
+  }
+
+  const undo = [
+    store.subscribe(followBriefing),
+    store.subscribe(tidyBriefings),
+    ...watchRadio(),
+    watch((state) => state.player.currentId, onCurrentGone),
+    watch((state) => selectDevice(state).speed, applySpeed),
+    watch(selectWantsSound, (wanted) => wanted && stopPreviews()),
+    watch(
+      (state) => selectCurrentContent(state).reconnecting,
+      (lost) => lost || reloadIfStuck(),
+    ),
+    onOnlineChange((online) => online && wakeSleepers(Infinity)),
+  ];
+  removeStrayFiles().catch(() => {});
+  checkRadioMode();
+  return () => undo.forEach((stop) => stop());
+}

@@ -1,0 +1,49 @@
+let library;
+
+/** hls.js is large, so it is its own bundle, fetched after start-up and before the first tap. */
+export function loadHls() {
+  library ??= import('hls.js/dist/hls.light.min.js').then(
+    (module) => module.default,
+    (error) => {
+      library = undefined;
+      throw error;
+    },
+  );
+  return library;
+}
+
+/**
+ * hls.js reloads a growing playlist once a target duration, which is too seldom at 2× while the
+ * voices are only a few seconds ahead. It has no setting for that, so it is told a shorter one.
+ */
+const eagerPlaylistLoader = (Hls) =>
+  class extends Hls.DefaultConfig.loader {
+    load(context, config, callbacks) {
+      const onSuccess = (response, ...rest) => {
+        const data = response.data.replace(/(#EXT-X-TARGETDURATION:)\d+/, (_, tag) => `${tag}1`);
+        callbacks.onSuccess({ ...response, data }, ...rest);
+      };
+      super.load(context, config, { ...callbacks, onSuccess });
+    }
+  };
+
+/** Feeds a growing playlist to `audio`, which Chromium cannot follow by itself. Returns its undo. */
+export function attachStream(Hls, audio, { uri, startMs, onBroken }) {
+  const hls = new Hls({
+    pLoader: eagerPlaylistLoader(Hls),
+    startPosition: startMs / 1000,
+    // A briefing only looks live: never hurry or jump towards the end of its playlist.
+    lowLatencyMode: false,
+    liveSyncDuration: 3600,
+    liveDurationInfinity: true,
+    // Take all that is voiced, to ride out a tunnel.
+    maxBufferLength: 900,
+    maxMaxBufferLength: 900,
+    startFragPrefetch: true,
+    enableWorker: false,
+  });
+  hls.on(Hls.Events.ERROR, (_event, { fatal }) => fatal && onBroken());
+  hls.loadSource(uri);
+  hls.attachMedia(audio);
+  return () => hls.destroy();
+}

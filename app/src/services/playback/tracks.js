@@ -1,0 +1,40 @@
+import { Asset } from 'expo-asset';
+import { cohostById } from '#core/cohosts.js';
+import { BRIDGE } from '../../../assets/themes';
+import { serverUrl } from '../../api/client';
+import { audioUri } from '../briefing/files';
+
+const ARTWORK = require('../../../assets/icon.png');
+
+/** Android's lock screen reads artwork from a URL, so a bundled file is first copied out. */
+async function bundledUri(module) {
+  const asset = await Asset.fromModule(module).downloadAsync();
+  return asset.localUri ?? asset.uri;
+}
+
+export const cohostNames = ({ cohostIds }) =>
+  cohostIds.map((id) => cohostById(id).name).join(' and ');
+
+/** What the output needs to play a briefing's 'file' or 'stream', or the 'bridge' before it. */
+export async function trackFor(kind, briefing, { streamUrl }) {
+  const locate = {
+    file: () => audioUri(briefing.id),
+    stream: () => serverUrl(streamUrl),
+    bridge: () => bundledUri(BRIDGE),
+  };
+  const [uri, artworkUrl] = await Promise.all([
+    locate[kind](),
+    bundledUri(ARTWORK).catch(() => undefined),
+  ]);
+  return {
+    uri,
+    live: kind === 'stream',
+    loop: kind === 'bridge',
+    metadata: {
+      title: briefing.title,
+      artist: cohostNames(briefing),
+      albumTitle: 'Portfolio Podcast',
+      artworkUrl,
+    },
+  };
+}

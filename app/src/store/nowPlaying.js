@@ -1,0 +1,19 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { timelineOf } from '../utils/timeline';
+import { selectCurrentBriefing } from './briefingsSlice';
+import { selectCurrentContent, selectSegments, selectSound } from './playerSlice';
+
+export const selectTimeline = createSelector(
+  [selectSegments, (state) => selectCurrentBriefing(state)?.durationMs ?? null],
+  timelineOf,
+);
+
+/** The spec's four states, and the two that the listener meets between them. */
+export function selectPlayerStatus(state) {
+  const status = selectCurrentBriefing(state)?.status;
+  const sound = selectSound(state);
+  if (status === 'failed') return 'Failed';
+  if (sound !== 'playing' && selectCurrentContent(state).reconnecting) return 'Reconnecting';
+  if (status === 'generating') return 'Generating';
+  return { playing: 'Playing', ended: 'Finished' }[sound] ?? 'Ready';
+}

@@ -1,0 +1,56 @@
+const RESTART_AFTER_MS = 2500;
+
+const isVoiced = (segment) => segment.startMs != null;
+
+/** The segment being spoken or last spoken at `ms`; -1 during the opening music. */
+export function segmentIndexAt(segments, ms) {
+  // Players land a few milliseconds short of where they were sent.
+  return segments.findLastIndex((segment) => isVoiced(segment) && segment.startMs <= ms + 60);
+}
+
+/** Where "next" goes, or null when nothing later has been voiced. */
+export function nextStartMs(segments, ms) {
+  return segments[segmentIndexAt(segments, ms) + 1]?.startMs ?? null;
+}
+
+/** "Back" restarts the segment, or goes to the one before when this one has only just begun. */
+export function previousStartMs(segments, ms) {
+  const index = segmentIndexAt(segments, ms);
+  if (index < 0) return 0;
+  const { startMs } = segments[index];
+  return ms - startMs > RESTART_AFTER_MS ? startMs : (segments[index - 1]?.startMs ?? 0);
+}
+
+/**
+ * Lays a briefing out in time. Segments that are not yet voiced are estimated from the pace of
+ * those that are, so the scrubber has its shape early. `reachMs` is as far as one can seek.
+ */
+export function timelineOf(segments, durationMs) {
+  const voiced = segments.filter((segment) => segment.endMs != null);
+  const letters = voiced.reduce((sum, { spoken }) => sum + spoken.length, 0);
+  const msPerLetter = letters ? (voiced.at(-1).endMs - voiced[0].startMs) / letters : 0;
+  const chapters = [];
+  let cursorMs = 0;
+  for (const { chapter, spoken, startMs, endMs } of segments) {
+    const fromMs = startMs ?? cursorMs;
+    if (chapter.index !== chapters.at(-1)?.index) {
+      chapters.push({ ...chapter, startMs: chapters.length ? fromMs : 0, voiced: startMs != null });
+    }
+    cursorMs = endMs ?? fromMs + spoken.length * msPerLetter;
+  }
+  const totalMs = durationMs ?? cursorMs;
+  return {
+    totalMs,
+    reachMs: durationMs ?? segments.findLast(isVoiced)?.startMs ?? 0,
+    chapters: chapters.map((each, i) => ({ ...each, endMs: chapters[i + 1]?.startMs ?? totalMs })),
+  };
+}
+
+/** 83000 -> "1:23" */
+export function clockText(ms) {
+  const seconds = Math.max(0, Math.floor(ms / 1000));
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+/** The chapter at `ms`, among `timelineOf`'s. The opening music belongs to the first. */
+export const chapterIndexAt = (chapters, ms) => Math.max(0, segmentIndexAt(chapters, ms));
