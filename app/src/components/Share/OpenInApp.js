@@ -1,0 +1,2 @@
+/** Only the browser build has an app to hand over to. */
+export const OpenInApp = () => null;

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTask } from '../../hooks/useTask.js';
+import { syncer } from '../../services/sync.js';
+import { CodeField } from '../Share/CodeField.js';
+import { Dialog, Notice, Row } from '../ui/index.js';
+import { canScan, Scanner } from './Scanner';
+
+const WHAT_HAPPENS =
+  'On your other device, open Settings and choose "Link another device". Both devices will ' +
+  'have both sets of portfolios, and this one takes on the settings of the other.';
+
+export function EnterSyncCode() {
+  const [mode, setMode] = useState(null);
+  const [typed, setTyped] = useState('');
+  const { run, busy, error, clear } = useTask();
+  function show(next) {
+    clear();
+    setMode(next);
+  }
+  const link = (code) =>
+    run(async () => {
+      setTyped(code);
+      await syncer.link(code);
+      setTyped('');
+      setMode('linked');
+    });
+  const close = () => show(null);
+  const cancel = { label: 'Cancel', variant: 'secondary', onPress: close };
+  const submit = { label: 'Link', busy, disabled: !typed, onPress: () => link(typed) };
+  const linked = mode === 'linked';
+  return (
+    <>
+      {canScan && <Row icon="scan-outline" label="Scan QR code" onPress={() => show('scan')} />}
+      <Row icon="keypad-outline" label="Enter code" onPress={() => show('type')} />
+      <Dialog
+        keepOpen
+        visible={mode !== null}
+        title={linked ? 'Devices linked' : 'Link this device'}
+        message={linked ? 'Your portfolios and settings now stay in step.' : WHAT_HAPPENS}
+        actions={linked ? [{ label: 'Done', onPress: close }] : [cancel, submit]}
+        onClose={close}
+      >
+        {mode === 'scan' && <Scanner onScan={link} />}
+        {mode === 'scan' && error && <Notice tone="error" message={error} />}
+        {mode === 'type' && (
+          <CodeField
+            multiline
+            blurOnSubmit
+            numberOfLines={4}
+            label="Sync code"
+            value={typed}
+            error={error}
+            onChangeText={(text) => {
+              clear();
+              setTyped(text);
+            }}
+            onSubmitEditing={submit.onPress}
+          />
+        )}
+      </Dialog>
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import { restoreMarketCache } from '../api/queryClient.js';
+import { syncer } from './sync.js';
+import { scheduleSync } from './syncSchedule.js';
+import { hasWidgets } from './widgets/homeScreen';
+import { scheduleWidgetRefresh } from './widgets/register';
+import { startWidgets } from './widgets/widgets.js';
+
+/** Call once at launch, after the store is restored. Returns a function that stops it all. */
+export function startBackground(store) {
+  const stopSync = scheduleSync(store, syncer.cycle);
+  const widgets = hasWidgets ? restoreMarketCache().then(() => startWidgets(store)) : undefined;
+  scheduleWidgetRefresh();
+  return () => {
+    stopSync();
+    widgets?.then((stopWidgets) => stopWidgets());
+  };
+}

@@ -1,0 +1,2 @@
+// A browser has no widgets and no background task.
+export const scheduleWidgetRefresh = () => {};

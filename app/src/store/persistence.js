@@ -1,0 +1,103 @@
+import { createAction } from '@reduxjs/toolkit';
+import { readVersioned, Unreadable, writeVersioned } from '#core/library/formats.js';
+import { takingTurns } from '#core/sync/turns.js';
+import { onSavedElsewhere } from './otherTabs';
+import { readText, removeAllBut, writeText } from './rows.js';
+import { saveProblemChanged } from './savesSlice.js';
+
+const slicesReplaced = createAction('persistence/slicesReplaced');
+
+/** Lets saved state into the store. A slice replaced by undefined returns to its initial state. */
+export const withPersistence = (reducer) => (state, action) =>
+  reducer(slicesReplaced.match(action) ? { ...state, ...action.payload } : state, action);
+
+const keyOf = (name) => `store/${name}`;
+
+/**
+ * Saves each slice named in `formats` (`{version, schema, restore?}`) whenever it changes. A slice
+ * is written only after what was there has been read, so unreadable data is never overwritten.
+ */
+export function persist(store, formats) {
+  const names = Object.keys(formats);
+  /** For each slice that may be written: the state that storage holds. */
+  const stored = new Map();
+  const inTurn = takingTurns();
+
+  const report = (name, problem) => {
+    if (store.getState().saves[name] === problem) return;
+    store.dispatch(saveProblemChanged({ name, problem }));
+  };
+
+  async function load(name, { fromOtherTab = false } = {}) {
+    try {
+      const text = await readText(keyOf(name));
+      const saved = text === null ? undefined : readVersioned(formats[name], text);
+      const current = store.getState()[name];
+      if (saved || fromOtherTab) {
+        const restored = saved && (formats[name].restore?.(saved, current) ?? saved);
+        store.dispatch(slicesReplaced({ [name]: restored }));
+      }
+      stored.set(name, saved ?? (fromOtherTab ? store.getState()[name] : initial[name]));
+      report(name, undefined);
+    } catch (error) {
+      stored.delete(name);
+      report(name, error instanceof Unreadable ? error.reason : 'unread');
+    }
+  }
+
+  async function save(name) {
+    const state = store.getState()[name];
+    if (!stored.has(name) || stored.get(name) === state) return;
+    try {
+      await writeText(keyOf(name), writeVersioned(formats[name], state));
+      stored.set(name, state);
+      report(name, undefined);
+    } catch {
+      report(name, 'unsaved');
+    }
+  }
+
+  const flush = () => inTurn(() => Promise.all(names.map(save)));
+  const loadMissing = () =>
+    inTurn(() => Promise.all(names.filter((name) => !stored.has(name)).map((name) => load(name))));
+
+  const initial = store.getState();
+  let seen = initial;
+  store.subscribe(() => {
+    const state = store.getState();
+    if (names.some((name) => state[name] !== seen[name])) flush();
+    seen = state;
+  });
+  onSavedElsewhere((key) => {
+    const name = names.find((candidate) => keyOf(candidate) === key);
+    if (name) inTurn(() => load(name, { fromOtherTab: true }));
+  });
+
+  return {
+    flush,
+
+    /** Loads what has not been read yet and saves what has not been saved. Never rejects. */
+    restore: () => loadMissing().then(flush),
+
+    /** Copies damaged text to a key of its own, so that saving can go on without losing it. */
+    setAsideDamaged: () =>
+      inTurn(async () => {
+        for (const name of names.filter((it) => store.getState().saves[it] === 'damaged')) {
+          await writeText(`damaged/${name}/${Date.now()}`, await readText(keyOf(name)));
+          stored.set(name, undefined);
+          await save(name);
+        }
+      }),
+
+    /** Empties the store and all of storage, but for `kept`: the slices' states to go on with. */
+    erase: (kept) =>
+      inTurn(async () => {
+        for (const [name, state] of Object.entries(kept)) {
+          await writeText(keyOf(name), writeVersioned(formats[name], state));
+        }
+        await removeAllBut(Object.keys(kept).map(keyOf));
+        store.dispatch(slicesReplaced({ ...initial, ...kept }));
+        names.forEach((name) => stored.set(name, store.getState()[name]));
+      }),
+  };
+}
