@@ -53,3 +53,9 @@ export function recentNews(items, now) {
       return headlines.size > count;
     });
 }
+
+/** Where a price stands between a low and a high, from 0 to 1. Null without a usable range. */
+export function rangePosition(price, low, high) {
+  if (![price, low, high].every(isPositive) || Number(high) <= Number(low)) return null;
+  return Math.min(1, Math.max(0, (price - low) / (high - low)));
+}

@@ -72,3 +72,12 @@ export const majorCurrency = (code) => MINOR_UNITS.get(code)?.currency ?? code.t
 
 export const inMajorUnits = (amount, code) =>
   decimal(amount).times(MINOR_UNITS.get(code)?.size ?? 1);
+
+const EURO_REGIONS =
+  /^(AD|AT|BE|BG|CY|DE|EE|ES|FI|FR|GR|HR|IE|IT|LT|LU|LV|MC|ME|MT|NL|PT|SI|SK|SM)$/;
+
+/** The display currency for a region such as "GB". A national code starts with its region's. */
+export function currencyOfRegion(region) {
+  if (EURO_REGIONS.test(region)) return 'EUR';
+  return DISPLAY_CURRENCIES.find(({ code }) => code.slice(0, 2) === region)?.code ?? 'USD';
+}

@@ -111,3 +111,14 @@ export function valuePortfolio({ holdings, quotes, rates = [], currency, now, of
   };
   return { rows, total };
 }
+
+/** The heaviest holdings first, in at most `maxSlices` slices. A null symbol is all the rest. */
+export function allocationOf({ rows }, maxSlices) {
+  const slices = rows
+    .filter(({ weight }) => weight !== null)
+    .map(({ holding: { symbol, type }, weight }) => ({ symbol, type, weight }))
+    .sort((a, b) => b.weight - a.weight);
+  if (slices.length <= maxSlices) return slices;
+  const rest = slices.splice(maxSlices - 1).map(({ weight }) => weight);
+  return [...slices, { symbol: null, type: null, weight: asText(sum(rest)) }];
+}

@@ -1,0 +1,47 @@
+import { KINDS } from '../clean.js';
+import { FeedFailure } from '../failure.js';
+import { badFeed } from '../feed-file.js';
+import { readDescription } from './description.js';
+import { prepareRequest, variablesFor } from './template.js';
+import { createUpstream } from './upstream.js';
+
+const CACHE_SECONDS = { quotes: 30, rates: 300, news: 600, fundamentals: 3600, search: 3600 };
+
+/** A key of only dots would climb the URL's path. */
+const isAskable = (key) => /[\p{L}\p{N}]/u.test(key);
+
+async function mapped(map, reply, variables) {
+  try {
+    return [(map ? await map.evaluate(reply, variables) : reply) ?? []].flat();
+  } catch (error) {
+    throw new FeedFailure('sent a reply that does not fit its map', { detail: error.message });
+  }
+}
+
+function endpointFrom(described, { upstream, env, now }) {
+  const { kind, types, batchSize, base, format, map, timeoutMs, url, file } = described;
+  const { headers, urlFor } = prepareRequest(described, env);
+  const freshMs = 1000 * (described.cacheSeconds ?? CACHE_SECONDS[kind]);
+  const ofOneType = types.length === 1 && kind !== 'rates' && { type: types[0] };
+
+  async function load(asked) {
+    const keys = asked.filter(isAskable);
+    if (keys.length === 0) return [];
+    const variables = variablesFor(kind, keys);
+    const reply = await upstream(urlFor(variables), { headers, timeoutMs, format, freshMs });
+    const records = await mapped(map, reply, { ...variables, clock: now() / 1000 });
+    // A reply to one symbol's own URL is about that symbol, even if its records do not say so.
+    const ofOneSymbol = url.includes('{symbol}') && { symbol: keys[0] };
+    return records.map((record) => ({ ...ofOneType, ...ofOneSymbol, ...record }));
+  }
+
+  return { kind, file, types, batchSize, base, freshMs, load };
+}
+
+/** The endpoints of a feed description, by kind. */
+export async function describedEndpoints(file, { now, env, clock }) {
+  const upstream = createUpstream(clock);
+  const all = (await readDescription(file)).map((at) => endpointFrom(at, { upstream, env, now }));
+  if (all.length === 0) throw badFeed(file, 'has neither "instruments" nor any endpoint.');
+  return Object.fromEntries(KINDS.map((kind) => [kind, all.filter((at) => at.kind === kind)]));
+}

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { majorCurrency } from '#core/money/currencies.js';
+import { currencySchema } from '#core/instruments.js';
+
+// How the fields of any feed's records are read. Feeds write them more loosely than our API does.
+
+const NUMERIC = /^\s*-?\d*\.?\d+(e[+-]?\d+)?\s*$/i;
+const LAST_EPOCH_SECOND = 1e11;
+const ZONED = /^\d{4}-\d\d-\d\d$|:\d\d(\.\d+)? ?(Z|UTC?|GMT|[ECMP][SD]T|[+-]\d\d:?\d\d)$/;
+
+export const expecting = (what) => ({
+  error: ({ input }) =>
+    input == null ? 'is missing' : `should be ${what}, not ${JSON.stringify(input).slice(0, 60)}`,
+});
+
+const asNumber = (value) => (typeof value === 'string' && NUMERIC.test(value) ? +value : value);
+
+const aboveZero = expecting('a number above zero');
+export const positive = z.preprocess(
+  asNumber,
+  z.number(aboveZero).min(1e-20, aboveZero).lt(1e21, aboveZero),
+);
+
+/** Feeds write zero, a dash or nothing for a figure that they lack. */
+export const positiveOrUnknown = positive.nullable().catch(null);
+
+/** A time without a zone is refused, since it would be read in the server's own. */
+function asIsoTime(given) {
+  const value = asNumber(given);
+  let time = NaN;
+  if (typeof value === 'number') time = value < LAST_EPOCH_SECOND ? value * 1000 : value;
+  if (typeof value === 'string' && ZONED.test(value.trim())) time = Date.parse(value);
+  return time > 0 && time < 1e14 ? new Date(time).toISOString().replace('.000Z', 'Z') : given;
+}
+
+export const time = z.preprocess(
+  asIsoTime,
+  z.iso.datetime(expecting('an epoch time, or a date and time with its zone')),
+);
+
+/** A currency or one of its minor units, such as GBp. */
+export const unit = z
+  .string(expecting('a currency code'))
+  .refine(
+    (code) => currencySchema.safeParse(majorCurrency(code)).success,
+    expecting('a currency code'),
+  );
+
+export const line = z
+  .string(expecting('text'))
+  .transform((text) => text.replace(/[\p{Cc}\s]+/gu, ' ').trim())
+  .pipe(z.string().min(1, 'is empty'));
+
+export const labelOrUnknown = (length) =>
+  line
+    .transform((text) => text.slice(0, length))
+    .nullable()
+    .catch(null);
