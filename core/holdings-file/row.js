@@ -1,0 +1,83 @@
+import { symbolSchema } from '../instruments.js';
+import { NAME_LENGTH } from '../market/schemas.js';
+import { inMajorUnits, majorCurrency } from '../money/currencies.js';
+import { asText, decimal, divide } from '../money/decimal.js';
+import { checkAmount, readingsOf } from '../money/parse.js';
+import { Refusal } from '../refusal.js';
+import { unitNamedIn } from './columns.js';
+
+// Anything else, such as the Cash or Margin in Fidelity's Type column, says nothing of the type.
+const TYPES = Object.entries({
+  stock: /^(stocks?|shares?|equit(y|ies)|etfs?\b.*|(mutual )?funds?)$/i,
+  crypto: /^(crypto.*|coins?)$/i,
+  forex: /^(forex|fx|currency)$/i,
+  index: /^(index|indexes|indices)$/i,
+});
+
+const CASH = /\*\*$|^(cash|pending activity|futures cash)( |$)/i;
+const TOTAL = /^((account|grand|positions|sub) ?)?totals?\b/i;
+
+const unusable = (reason) => new Refusal('unusable_row', reason);
+
+function symbolIn(cell, cells) {
+  // CASH in capitals is a listed company.
+  if (CASH.test(cell) && cell !== 'CASH') throw unusable('Cash is not a holding');
+  if (TOTAL.test(cell || cells.find(Boolean))) throw unusable('A total, not a holding');
+  const { data } = symbolSchema.safeParse(cell);
+  if (data && data.split(' ').length <= 2) return data.toUpperCase();
+  if (cells.filter(Boolean).length === 1) throw unusable('A note, not a holding');
+  throw unusable(cell ? `"${cell.slice(0, 40)}" is not a symbol` : 'The row has no symbol');
+}
+
+/** The instrument that a row is about. */
+export function identify({ cells }, { at }) {
+  const cell = (column) => cells[at[column]] ?? '';
+  return {
+    symbol: symbolIn(cell('symbol'), cells),
+    type: TYPES.find(([, names]) => names.test(cell('type')))?.[0] ?? null,
+    displayName: cell('displayName').replace(/\s+/g, ' ').slice(0, NAME_LENGTH) || null,
+  };
+}
+
+function isSale(side, quantity) {
+  if (/^(sell|sold|sale|s$)/i.test(side)) return true;
+  if (!side || /^(buy|bought|purchase|reinvest|long|b$)/i.test(side)) return quantity.lt(0);
+  throw unusable(`"${side.slice(0, 30)}" is neither a purchase nor a sale`);
+}
+
+/** A total is preferred to an average, which brokers round. Zero means that the cost is unknown. */
+function costIn(cell, header, quantity, read) {
+  const each = header.at.avgCost === undefined && cell('side') ? 'price' : 'avgCost';
+  for (const column of quantity ? ['totalCost', each] : [each]) {
+    const amount = read(cell(column), 'cost');
+    if (Number(amount) === 0) continue;
+    if (amount < 0) throw unusable('The cost is below zero');
+    const named = unitNamedIn(cell(column)) ?? unitNamedIn(header.cells[header.at[column]]);
+    const unit = named ?? (cell('currency') || header.currency);
+    const perUnit = column === 'totalCost' ? divide(amount, quantity) : amount;
+    return {
+      avgCost: checkAmount(inMajorUnits(perUnit, unit)),
+      costCurrency: unit && majorCurrency(unit),
+    };
+  }
+  return { avgCost: null, costCurrency: null };
+}
+
+/** A row's figures, as one purchase or sale. Throws a Refusal that says why it cannot be used. */
+export function lotIn({ cells }, header, read) {
+  const cell = (column) => cells[header.at[column]] ?? '';
+  if (cells.slice(header.width).some(Boolean)) {
+    throw unusable('The row has more cells than the header; a comma may have split a number');
+  }
+  const signed = decimal(read(cell('quantity'), 'quantity') ?? 0);
+  const quantity = signed.eq(0) ? null : checkAmount(signed.abs());
+  const sale = quantity !== null && isSale(cell('side'), signed);
+  const prices = readingsOf(cell('price'));
+  return {
+    quantity,
+    sale,
+    ...(sale ? { avgCost: null, costCurrency: null } : costIn(cell, header, quantity, read)),
+    date: /^\d{4}-?\d\d-?\d\d/.exec(cell('date'))?.[0].replace(/-/g, '') ?? null,
+    filePrice: asText(prices['.'] ?? prices[',']),
+  };
+}
