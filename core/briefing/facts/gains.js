@@ -1,0 +1,162 @@
+import { sayMoney, sayPercent } from '../../speech/index.js';
+import { leastBy, mostBy } from '../random.js';
+import { commonDay } from './days.js';
+import { countOf, join, listOf, plain, topic, wayOf, waySlots } from './phrases.js';
+import { isRanked } from './subjects.js';
+
+const MOST_NAMES = 3;
+
+const personal = (kind, details) => topic(kind, { ...details, personal: true });
+
+const money = (amount, { currency }) =>
+  amount != null && currency && wayOf(amount) !== 'flat'
+    ? sayMoney(amount.replace('-', ''), currency)
+    : null;
+
+/** A gain as the listener allowed it to be said: "$120, or 1.2%", or either alone. */
+function gainFacts(amount, percent, gains) {
+  const way = wayOf((gains.currency ? amount : null) ?? percent);
+  if (!way) return null;
+  const figures = [money(amount, gains), wayOf(percent) === way && sayPercent(percent)];
+  const size = way === 'flat' ? null : join(figures.filter(Boolean), ', or ');
+  return { way, traits: [way, size && 'moved'], slots: { size, ...waySlots(way) } };
+}
+
+export const dayWayOf = (gains) =>
+  gains?.total ? gainFacts(gains.total.dayChange, gains.total.dayPct, gains)?.way : undefined;
+
+const heldIn = (subjects) => subjects.filter(({ position }) => position);
+
+/** Who pushed the day's total hardest in its own direction, and who pulled hardest against it. */
+function forceTopics(subjects, gains, way) {
+  const pushOf = ({ position }) => Number(position.dayChange ?? position.dayPoints ?? 0);
+  const held = heldIn(subjects).filter((subject) => subject.pct && pushOf(subject));
+  if (held.length < 2 || way === 'flat') return [];
+  const push = (subject) => (way === 'up' ? 1 : -1) * pushOf(subject);
+  const [driver, drag] = [mostBy(held, push), leastBy(held, push)];
+  const net = held.reduce((sum, subject) => sum + push(subject), 0);
+  const share = push(driver) / net;
+  const force = (kind, subject, details) =>
+    personal(kind, {
+      slots: {
+        name: subject.name,
+        amount: money(subject.position.dayChange, gains),
+        ...waySlots(subject.way),
+      },
+      about: [subject],
+      ...details,
+      traits: [subject.way, money(subject.position.dayChange, gains) && 'amount', details.share],
+    });
+  return [
+    net > 0 &&
+      force('driver', driver, { share: share > 1.02 ? 'all' : share > 0.5 ? 'most' : 'top' }),
+    push(drag) < 0 && force('drag', drag, { interest: 57 }),
+  ];
+}
+
+/** The listener's day and total. Topics without an `interest` are always said. */
+export function totalTopics(subjects, gains, listWay) {
+  if (!gains?.total) return [];
+  const { dayChange, dayPct, gain, gainPct, value } = gains.total;
+  const day = gainFacts(dayChange, dayPct, gains);
+  const total = gainFacts(gain, gainPct, gains);
+  const held = heldIn(subjects);
+  const moving = (held.length ? held : subjects).filter(isRanked);
+  const opposite = (a, b) => [a, b].sort().join() === 'down,up';
+  return [
+    day &&
+      personal('dayGain', {
+        traits: [...day.traits, opposite(day.way, listWay) && 'against'],
+        slots: { ...day.slots, when: commonDay(moving, 'in the latest trading') },
+        point: opposite(day.way, listWay) && 'against',
+      }),
+    ...(day ? forceTopics(subjects, gains, day.way) : []),
+    total &&
+      personal('totalGain', {
+        traits: [...total.traits, opposite(total.way, day?.way) && 'against'],
+        slots: total.slots,
+      }),
+    money(value, gains) &&
+      personal('worth', { slots: { value: money(value, gains) }, interest: 56 }),
+  ].filter(Boolean);
+}
+
+/** Holdings that a figure leaves out. They are named only if the briefing covers them. */
+function omissionTopic(kind, symbols = [], named) {
+  if (!symbols.length) return null;
+  const missing = symbols.map((symbol) => named.find((subject) => subject.symbol === symbol));
+  const names =
+    missing.length <= MOST_NAMES && missing.every(Boolean)
+      ? listOf(missing.map(({ name }) => name))
+      : join([countOf(symbols.length), plain('of your holdings')], ' ');
+  return personal(kind, { slots: { names } });
+}
+
+/** What the listener's figures leave out. */
+export function caveatTopics(named, gains) {
+  if (!gains) return [];
+  const { leftOut, dayLeftOut, gain, gainPct } = gains.total ?? {};
+  const totalled = dayWayOf(gains) || gainFacts(gain, gainPct, gains);
+  return [
+    omissionTopic(totalled ? 'leftOut' : 'noTotal', leftOut, named),
+    totalled && omissionTopic(dayWayOf(gains) ? 'dayLeftOut' : 'noDay', dayLeftOut, named),
+  ];
+}
+
+/** How the listener's own holding in a subject has done, since they bought it and on the day. */
+export function positionTopics({ position, pct, way, when }, subjects, gains) {
+  // With one position, these would only repeat the totals.
+  if (!position || (gains.total && heldIn(subjects).length === 1)) return [];
+  const total = gainFacts(position.gain, position.gainPct, gains);
+  const amount = pct && money(position.dayChange, gains);
+  return [
+    amount &&
+      personal('positionDay', {
+        traits: [way],
+        slots: { amount, when, ...waySlots(way) },
+        interest: 44,
+      }),
+    total &&
+      personal('position', {
+        traits: [
+          ...total.traits,
+          pct && total.slots.size && total.way !== way && 'against',
+          position.gainPct >= 100 && 'doubled',
+        ],
+        slots: total.slots,
+        interest: 66,
+      }),
+  ].filter(Boolean);
+}
+
+/** The listener's positions against each other. */
+export function standingsTopics(subjects, gains) {
+  const held = heldIn(subjects).filter(({ position }) => position.gainPct != null);
+  if (held.length < 3) return [];
+  const returnOf = ({ position }) => Number(position.gainPct);
+  const extreme = (kind, subject, interest) => {
+    const way = wayOf(subject.position.gainPct);
+    const slots = { name: subject.short, pct: sayPercent(returnOf(subject)), ...waySlots(way) };
+    return way !== 'flat' && personal(kind, { traits: [way], slots, about: [subject], interest });
+  };
+  const ahead = held.filter(({ position }) => wayOf(position.gainPct) === 'up').length;
+  const largest = mostBy(heldIn(subjects), ({ position }) => Number(position.value ?? 0));
+  const weight = (100 * largest.position.value) / gains.total?.value;
+  return [
+    extreme('best', mostBy(held, returnOf), 47),
+    extreme('worst', leastBy(held, returnOf), 45),
+    ahead > 1 &&
+      ahead < held.length &&
+      personal('inProfit', {
+        slots: { count: countOf(ahead), total: countOf(held.length) },
+        interest: 36,
+      }),
+    weight > 0 &&
+      weight < 99 &&
+      personal('weight', {
+        slots: { name: largest.short, pct: sayPercent(weight) },
+        about: [largest],
+        interest: 43,
+      }),
+  ].filter(Boolean);
+}

@@ -1,0 +1,83 @@
+/** Felix: the storyteller. Every holding is a character, and every day a play. */
+export default {
+  greet: [
+    'Curtain up! I am Felix, and this is your Portfolio Podcast.',
+    'Gather round, dear listener. Felix here, with Portfolio Podcast.',
+  ],
+  'join !sample': [
+    'And I am Felix. The cast is assembled, so let the tale begin.',
+    'And Felix, at your service. Dim the lights, and let us begin.',
+  ],
+  'join sample': 'And I am Felix. A mere rehearsal, this, with sample prices.',
+  'mood up': ['Our stage is dressed in green.', 'Ours is a tale of rising fortunes.'],
+  'mood down': ['Our stage is draped in red.', 'Ours is a tale of falling fortunes.'],
+  'mood mixed': ['We have comedy and tragedy both.', 'Ours is a tale of divided fortunes.'],
+
+  'dayGain up': ['Sound the trumpets, for {fact}.', 'And the happy upshot: {fact}.'],
+  'dayGain down': ['Alas, {fact}.', 'Steel yourself, dear listener: {fact}.'],
+  'dayGain.ask': 'And what of our hero, the listener?',
+  'dayGain.react up': 'Oh, happy day!',
+  'dayGain.react down': 'Oh, cruel fortune.',
+  'driver.ask up': 'And who is the hero of the piece?',
+  'driver.ask down': 'And who is the villain of the piece?',
+  totalGain: ['In the saga so far, {fact}.', 'And the longer tale? {fact}.'],
+  stale: 'A note in the programme: {fact}.',
+  converted: 'An aside to the audience: {fact}.',
+
+  'move first': [
+    'Enter our leading player. {fact}.',
+    'Act one, and the boldest move of all. {fact}.',
+  ],
+  'move later': [
+    'Enter {name}, stage left. {fact}.',
+    'The scene changes. {fact}.',
+    'Turn the page, and {fact}.',
+    'Now from the wings comes another. {fact}.',
+  ],
+  'move turn': ['But lo, a twist! {fact}.', 'And here the plot turns. {fact}.'],
+  'move again': 'And like an echo, {fact}.',
+  'move.ask first': 'Tell us, {other}, who steals the show?',
+  'move.ask later': ['And who waits in the wings?', 'But what became of {name}?'],
+  'move.react up big': ['Bravo! What an entrance.', 'A performance for the gallery!'],
+  'move.react down big': ['Straight through the trapdoor!', 'A gasp from the stalls.'],
+  'move.react huge': 'I would not have dared to write it.',
+  'move.react up !big': ['A ripple of polite applause.', 'A small part, nicely played.'],
+  'move.react down !big': ['A stumble, but no swoon.', 'A sigh, rather than a sob.'],
+  'move.react small': 'The merest stage whisper.',
+  'move.react flat': 'A dramatic pause.',
+  standout: 'And mark this well: {fact}.',
+
+  range: ['Now for the backstory: {fact}.', 'Leaf back through the year, and {fact}.'],
+  'range.ask': 'And what of its past?',
+  'range.react high': 'Up among the chandeliers!',
+  'range.react low': 'Down in the orchestra pit.',
+  'range.react far': 'How the mighty are fallen.',
+  size: ['Picture the treasure: {fact}.', 'As to its stature, {fact}.'],
+  'size.react giant': 'A veritable colossus.',
+  'size.react little': 'A slip of a thing.',
+  earnings: ['A detail for the critics: {fact}.', 'The programme notes add that {fact}.'],
+  'earnings.react hundreds': 'Three figures! How operatic.',
+  position: ['And your own part in the tale? {fact}.', 'As for you, dear listener, {fact}.'],
+  'position.react up': 'A happy chapter, thus far.',
+  'position.react down': 'A sombre chapter, thus far.',
+  positionDay: 'Counted in coin, {fact}.',
+  'news lead': ['A messenger arrives! {fact}.', 'Meanwhile, offstage, {fact}.'],
+  'news.ask lead': 'What tidings of {short}?',
+
+  'pe.puzzle': 'Pray, translate for the groundlings.',
+  'pe.explain':
+    "It is the price of the ticket against the takings: share price, over a year's profit per share.",
+  'cap.puzzle': 'And what, pray, is a market cap?',
+  'cap.explain !crypto':
+    'Market cap is the price of the entire theatre: every share, added together.',
+
+  rollCall: ['And now, the supporting cast.', 'Let the chorus step forward.'],
+  newsDesk: 'But hark, more messengers.',
+  compare: 'Let us have the whole company on stage together.',
+  recap: 'And so, our epilogue: {fact}.',
+  signOff: [
+    'And there, the curtain falls. Farewell!',
+    'Our revels now are ended. Until next time.',
+  ],
+  disclaimer: 'Our tale is for information only, and is not investment advice.',
+};

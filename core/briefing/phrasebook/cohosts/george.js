@@ -1,0 +1,87 @@
+/** George: the courteous newsreader. The portfolio is a fleet, and he keeps its log. */
+export default {
+  greet: [
+    'Good day. This is George, with your Portfolio Podcast.',
+    'This is Portfolio Podcast. I am George. Welcome aboard.',
+  ],
+  'join !sample': [
+    'And I am George. The log is open, so let us cast off.',
+    'And this is George, on watch, with the latest reports.',
+  ],
+  'join sample': 'I am George. Be advised, these are sample prices.',
+  'mood up': ['The tide is with your fleet.', 'Much of your fleet is riding higher.'],
+  'mood down': ['The tide is against your fleet.', 'Much of your fleet is riding lower.'],
+  'mood mixed': ['Winds are variable across your fleet.', 'Your fleet is somewhat scattered.'],
+
+  'dayGain moved': ['The log records that {fact}.', 'Taking the fleet as a whole, {fact}.'],
+  'dayGain.ask': 'And what shall I enter in the log?',
+  'dayGain.react up': 'A fair passage.',
+  'dayGain.react down': 'Duly logged, with regret.',
+  'driver.ask up': 'And which vessel led the way?',
+  'driver.ask down': 'And which vessel took on the most water?',
+  totalGain: [
+    'Over the whole voyage, {fact}.',
+    'Since leaving port, the reckoning is this. {fact}.',
+  ],
+  stale: 'Be advised that {fact}.',
+  converted: 'A notice to mariners: {fact}.',
+
+  'move first': [
+    'The principal movement is as follows. {fact}.',
+    'We begin where the seas ran highest. {fact}.',
+  ],
+  'move later': [
+    'Next in the convoy, {fact}.',
+    'We turn now to {name}. {fact}.',
+    'Further along the coast, {fact}.',
+    'The next report reads as follows. {fact}.',
+  ],
+  'move turn': ['On the opposite tack, {fact}.', 'Here the wind changes. {fact}.'],
+  'move again': 'On the same heading, {fact}.',
+  'move.ask first': '{other}, the principal movement, if you please.',
+  'move.ask later': ['What report from {name}?', 'And the next vessel, {other}?'],
+  'move.react up big': ['Under full sail, it would seem.', 'A strong following wind.'],
+  'move.react down big': ['Heavy seas, there.', 'Rough, occasionally very rough.'],
+  'move.react huge': 'That is gale force.',
+  'move.react up !big': ['A fair breeze.', 'Making steady way.'],
+  'move.react down !big': ['A light swell, no more.', 'Slight to moderate.'],
+  'move.react small': 'Scarcely a ripple.',
+  'move.react flat': 'Becalmed.',
+  standout: 'I would draw your attention to this: {fact}.',
+
+  range: ['Consulting the charts, {fact}.', "By the year's tide tables, {fact}."],
+  'range.ask': 'And its position on the chart for the year?',
+  'range.react high': 'Close by the high water mark.',
+  'range.react low': 'Very near low water.',
+  'range.react far': 'The tide has gone out a good way.',
+  size: ['As to tonnage, {fact}.', 'According to the register, {fact}.'],
+  'size.ask': 'And what size of vessel is this?',
+  'size.react giant': 'A ship of the line.',
+  'size.react little': 'One of the smaller craft.',
+  earnings: ['Taking a sounding, {fact}.', 'For the record, {fact}.'],
+  position: ['As to your own cargo, {fact}.', 'In your private log, {fact}.'],
+  'position.react up': 'A profitable voyage, thus far.',
+  'position.react down': 'A hard voyage, thus far.',
+  positionDay: "In the purser's book, {fact}.",
+  'news lead': ['A signal has come in. {fact}.', 'And now, the news. {fact}.'],
+  'news.ask lead': 'Are there any dispatches concerning {short}?',
+
+  'pe.puzzle': 'Would you kindly explain the term?',
+  'pe.explain': 'That is to say, the price of one share, divided by its earnings for the year.',
+  'cap.puzzle': 'And market cap, for those newly aboard?',
+  'cap.explain !crypto':
+    'Market cap is the value of the entire ship: all her shares, taken together.',
+
+  rollCall: [
+    'And now, the reports from coastal stations.',
+    'The remainder of the fleet, in brief.',
+  ],
+  newsDesk: 'Further signals have been received.',
+  compare: 'Let us review the fleet together.',
+  recap: 'The main points again: {fact}.',
+  signOff: [
+    'And that completes the bulletin. Fair winds to you.',
+    'Here ends the log. I wish you a safe passage.',
+  ],
+  disclaimer: 'This bulletin is for information only, and is not investment advice.',
+};

@@ -1,0 +1,22 @@
+/** A repeatable stream of numbers in [0, 1): the same parts always give the same stream. */
+export function seededRandom(...parts) {
+  let state = 0x811c9dc5;
+  for (const letter of parts.join('/')) state = Math.imul(state ^ letter.codePointAt(0), 0x1000193);
+  return () => {
+    state = (state + 0x9e3779b9) | 0;
+    let mixed = Math.imul(state ^ (state >>> 16), 0x21f0aaad);
+    mixed = Math.imul(mixed ^ (mixed >>> 15), 0x735a2d97);
+    return ((mixed ^ (mixed >>> 15)) >>> 0) / 2 ** 32;
+  };
+}
+
+/** A copy of `items`, lowest score first. Each score is worked out once, so it may be random. */
+export const sortedBy = (items, score) =>
+  items
+    .map((item) => ({ item, score: score(item) }))
+    .sort((a, b) => a.score - b.score)
+    .map(({ item }) => item);
+
+export const leastBy = (items, score) => sortedBy(items, score)[0];
+
+export const mostBy = (items, score) => leastBy(items, (item) => -score(item));

@@ -1,0 +1,61 @@
+import { rundownOf } from './rundown.js';
+import { openStage } from './stage.js';
+
+export const TARGET_SECONDS = { short: 120, standard: 300, long: 600 };
+
+/** Naming one more symbol is worth running this far over; nothing else is. */
+const NAMING_ALLOWANCE = 1.08;
+const CLOSE_ENOUGH = 0.025;
+/** A first guess at what one more wish adds. */
+const SECONDS_A_WISH = 3.5;
+
+/** Performs a rundown with the code's own wording, to learn when each chapter would start. */
+function rehearse(chapters, setting) {
+  const stage = openStage(setting);
+  const starts = chapters.map((chapter) => {
+    const start = stage.seconds();
+    stage.perform(stage.draft(chapter).exchanges);
+    return start;
+  });
+  return { chapters, starts, seconds: stage.seconds() };
+}
+
+/** Narrows two rehearsals, one under `target` and one over, by interpolating between them. */
+function narrow(under, over, target, tryCount) {
+  const miss = ({ seconds }) => Math.abs(seconds / target - 1);
+  while (over.count - under.count > 1 && Math.min(miss(under), miss(over)) > CLOSE_ENOUGH) {
+    const share = (target - under.seconds) / (over.seconds - under.seconds);
+    const guess = Math.round(under.count + share * (over.count - under.count));
+    const next = tryCount(Math.min(Math.max(guess, under.count + 1), over.count - 1));
+    if (next.seconds <= target) under = next;
+    else over = next;
+  }
+  return miss(over) < miss(under) ? over : under;
+}
+
+/**
+ * Grants as many wishes as fill the chosen length. When they run out first, the show ends early.
+ * Gives the chapters, and the second at which each is due to start.
+ */
+export function fitToLength(material, { wishes, naming }, setting) {
+  const target = TARGET_SECONDS[setting.request.length];
+  const tryCount = (count) => ({
+    count,
+    ...rehearse(rundownOf(material, wishes.slice(0, count), setting), setting),
+  });
+  const named = tryCount(naming);
+  if (named.seconds > target * NAMING_ALLOWANCE) {
+    const bare = tryCount(0);
+    return bare.seconds > target ? bare : narrow(bare, named, target, tryCount);
+  }
+  if (named.seconds > target) return named;
+  let under = named;
+  while (under.count < wishes.length) {
+    const step = Math.ceil((target - under.seconds) / SECONDS_A_WISH) + 1;
+    const next = tryCount(Math.min(wishes.length, under.count + step));
+    if (next.seconds > target) return narrow(under, next, target, tryCount);
+    under = next;
+    if (under.seconds > target * (1 - CLOSE_ENOUGH)) break;
+  }
+  return under;
+}
