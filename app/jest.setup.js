@@ -20,3 +20,12 @@ jest.mock('expo-crypto', () => {
   const { randomBytes, randomUUID } = require('node:crypto');
   return { randomUUID, getRandomBytesAsync: async (count) => new Uint8Array(randomBytes(count)) };
 });
+
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: async (key, value) => void items.set(key, value),
+    deleteItemAsync: async (key) => void items.delete(key),
+  };
+});

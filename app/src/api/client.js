@@ -1,5 +1,5 @@
 import { create, isCancel } from 'axios';
-import { defaultServerAddress } from './serverAddress.js';
+import { defaultServerAddress } from './serverAddress';
 
 const baseURL = (process.env.EXPO_PUBLIC_SERVER_URL || defaultServerAddress()).replace(/\/+$/, '');
 

@@ -1,12 +1,13 @@
 import { instrumentKey, INSTRUMENT_TYPES } from '#core/instruments.js';
 import { LIMITS } from '#core/limits.js';
-import { client } from './client.js';
-import { queryClient } from './queryClient.js';
-import { EMPTY_BOOK, entryFor, quotesIn, withFailure, withReply } from './quoteBook.js';
+import { client } from './client';
+import { queryClient } from './queryClient';
+import { EMPTY_BOOK, entryFor, quotesIn, withFailure, withReply } from './quoteBook';
 
 const MINUTE = 60_000;
 const FRESH = { quotes: MINUTE / 2, rates: MINUTE, news: 5 * MINUTE, fundamentals: 60 * MINUTE };
 
+export const NEWS_FRESH_MS = FRESH.news;
 export const QUOTES_KEY = ['book', 'quotes'];
 export const RATES_KEY = ['book', 'rates'];
 
@@ -123,6 +124,6 @@ export const searchQuery = (type, text) => ({
   gcTime: 5 * MINUTE,
 });
 
-/** Quotes for bare symbols, whose type the server works out. Rejects when it cannot answer. */
+/** Without a `type`, the server works it out. Rejects when it cannot answer. */
 export const lookUpSymbols = (symbols, type) =>
   get('/quotes', { symbols: symbols.join(','), type });

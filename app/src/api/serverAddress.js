@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 
-const SERVER_PORT = 8080;
+const SERVER_PORT = 3000;
 
 /** Without a setting, the server is taken to run beside the development bundler. */
 export function defaultServerAddress() {

@@ -1,4 +1,7 @@
 import { createContext } from 'react';
 
-/** What the navigator puts at the foot of a screen, and whether a tab bar lies under it. */
-export const DockContext = createContext({ dock: null, aboveTabs: false });
+/**
+ * What the navigator adds to a Screen: a `dock` at its foot and an `overlay` on its page, and
+ * whether a tab bar lies under it.
+ */
+export const DockContext = createContext({ dock: null, overlay: null, aboveTabs: false });

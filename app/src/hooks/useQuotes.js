@@ -1,8 +1,8 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { instrumentKey } from '#core/instruments.js';
-import { QUOTES_KEY, refreshQuotes } from '../api/market.js';
-import { EMPTY_BOOK, quotesIn } from '../api/quoteBook.js';
+import { QUOTES_KEY, refreshQuotes } from '../api/market';
+import { EMPTY_BOOK, quotesIn } from '../api/quoteBook';
 
 export const REFRESH_MS = 60_000;
 

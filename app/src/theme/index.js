@@ -1,6 +1,6 @@
-import { textSize } from './textSize.js';
+import { textSize } from './textSize';
 
-export { colors } from './colors.js';
+export { colors } from './colors';
 export { textSize };
 
 export const fonts = {

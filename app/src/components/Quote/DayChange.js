@@ -1,7 +1,7 @@
 import { changeOf } from '#core/market/quotes.js';
 import { formatPercent, toneOf } from '#core/money/format.js';
-import { locale } from '../../utils/locale.js';
-import { AppText } from '../ui/index.js';
+import { locale } from '../../utils/locale';
+import { AppText } from '../ui';
 
 export function DayChange({ quote, variant = 'captionStrong' }) {
   const change = changeOf(quote);

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { isStale } from '#core/market/quotes.js';
 import { formatPrice } from '#core/money/format.js';
-import { useNow } from '../../hooks/useNow.js';
-import { useOnline } from '../../hooks/useOnline.js';
-import { colors, radius, space } from '../../theme/index.js';
-import { locale } from '../../utils/locale.js';
-import { AppText, Touchable } from '../ui/index.js';
-import { DayChange } from './DayChange.js';
-import { StaleClock } from './StaleClock.js';
+import { useNow } from '../../hooks/useNow';
+import { useOnline } from '../../hooks/useOnline';
+import { colors, radius, space } from '../../theme';
+import { locale } from '../../utils/locale';
+import { AppText, Touchable } from '../ui';
+import { DayChange } from './DayChange';
+import { StaleClock } from './StaleClock';
 
 function Price({ quote }) {
   const now = useNow();

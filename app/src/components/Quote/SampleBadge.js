@@ -1,4 +1,4 @@
-import { Chip } from '../ui/index.js';
+import { Chip } from '../ui';
 
 /** Given `quotes`, it shows only when one of them is invented. */
 export function SampleBadge({ quotes, style }) {

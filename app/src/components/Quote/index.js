@@ -1,4 +1,5 @@
-export { DayChange } from './DayChange.js';
-export { QuoteRow } from './QuoteRow.js';
-export { SampleBadge } from './SampleBadge.js';
-export { StaleClock } from './StaleClock.js';
+export { DayChange } from './DayChange';
+export { QuoteRow } from './QuoteRow';
+export { SampleBadge } from './SampleBadge';
+export { StaleClock } from './StaleClock';
+export { MarketNotices } from './MarketNotices';

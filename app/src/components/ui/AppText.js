@@ -1,5 +1,5 @@
 import { Text } from 'react-native';
-import { colors, type } from '../../theme/index.js';
+import { colors, type } from '../../theme';
 
 const TITLES = new Set(['display', 'title', 'heading', 'cardTitle']);
 

@@ -1,8 +1,8 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, radius, space } from '../../theme/index.js';
-import { AppText } from './AppText.js';
-import { Icon } from './Icon.js';
-import { Touchable } from './Touchable.js';
+import { colors, radius, space } from '../../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 const VARIANTS = {
   primary: { ground: colors.brand, ink: colors.onBrand },

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, shadow, space } from '../../theme/index.js';
+import { colors, radius, shadow, space } from '../../theme';
 
 export function Card({ raised, style, ...view }) {
   return <View style={[styles.card, raised ? shadow : styles.outlined, style]} {...view} />;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../theme/index.js';
-import { AppText } from './AppText.js';
-import { Icon } from './Icon.js';
+import { colors, radius, space } from '../../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
 
 export function Chip({ label, icon, ink = 'brand', ground = 'selected', style }) {
   return (

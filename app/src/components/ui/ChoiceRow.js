@@ -1,5 +1,5 @@
-import { Icon } from './Icon.js';
-import { Row } from './Row.js';
+import { Icon } from './Icon';
+import { Row } from './Row';
 
 /** One option of a list whose parent has the role `radiogroup`. */
 export function ChoiceRow({ chosen, ...row }) {

@@ -1,8 +1,8 @@
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radius, space } from '../../theme/index.js';
-import { AppText } from './AppText.js';
-import { Button } from './Button.js';
+import { colors, radius, space } from '../../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
 
 /**
  * `actions` are Button props, the main one last. A dialog that holds typed text passes

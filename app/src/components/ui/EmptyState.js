@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../theme/index.js';
-import { AppText } from './AppText.js';
-import { Button } from './Button.js';
-import { Icon } from './Icon.js';
+import { colors, radius, space } from '../../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
 
 /** Shows `art` or an `icon`; `action` is Button props. */
 export function EmptyState({ art, icon, title, message, action, children }) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, fonts, radius, space, textSize } from '../../theme/index.js';
-import { AppText } from './AppText.js';
+import { colors, fonts, radius, space, textSize } from '../../theme';
+import { AppText } from './AppText';
 
 /** Takes every TextInput prop. */
 export function Field({ label, error, hint, style, onFocus, onBlur, ...input }) {

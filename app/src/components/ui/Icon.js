@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { colors } from '../../theme/index.js';
+import { colors } from '../../theme';
 
 /** Decoration, unless it is given a `label`. */
 export function Icon({ name, size = 22, color = 'brand', label, style }) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius } from '../../theme/index.js';
-import { Icon } from './Icon.js';
-import { Touchable } from './Touchable.js';
+import { colors, radius } from '../../theme';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 export function IconButton({ icon, filled, color, size = 22, style, ...touchable }) {
   return (

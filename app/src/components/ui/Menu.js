@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { Platform, View } from 'react-native';
-import { Dialog } from './Dialog.js';
-import { Row } from './Row.js';
+import { Dialog } from './Dialog';
+import { Row } from './Row';
 
 /** `items` are Row props; a falsy one is left out. */
 export function Menu({ items, onClose, ...dialog }) {

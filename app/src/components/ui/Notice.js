@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../theme/index.js';
-import { AppText } from './AppText.js';
-import { Button } from './Button.js';
-import { Icon } from './Icon.js';
+import { colors, radius, space } from '../../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
 
 const TONES = {
   info: { icon: 'information-circle-outline', ink: 'brand', ground: colors.well },

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme/index.js';
-import { AppText } from './AppText.js';
-import { Icon } from './Icon.js';
-import { Touchable } from './Touchable.js';
+import { space } from '../../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 /** A line of a Section or a Menu. Without `onPress` it only informs. */
 export function Row({ icon, label, detail, value, danger, chevron = true, trailing, ...control }) {

@@ -1,10 +1,10 @@
 import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DockContext } from '../../context/DockContext.js';
-import { colors, column, space } from '../../theme/index.js';
-import { AppText } from './AppText.js';
-import { IconButton } from './IconButton.js';
+import { DockContext } from '../../context/DockContext';
+import { colors, column, space } from '../../theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
 
 /**
  * The header band, the page, a `footer` that stays in view, and under it the navigator's dock.
@@ -12,7 +12,7 @@ import { IconButton } from './IconButton.js';
  */
 export function Screen(props) {
   const { title, onBack, actions, scroll = true, refreshControl, footer, children } = props;
-  const { dock, aboveTabs } = useContext(DockContext);
+  const { dock, overlay, aboveTabs } = useContext(DockContext);
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingBottom: aboveTabs ? 0 : insets.bottom }]}>
@@ -32,17 +32,20 @@ export function Screen(props) {
         </View>
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            contentContainerStyle={styles.scrolled}
-          >
-            <View style={styles.page}>{children}</View>
-          </ScrollView>
-        ) : (
-          <View style={[styles.page, styles.fill]}>{children}</View>
-        )}
+        <View style={styles.fill}>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              contentContainerStyle={styles.scrolled}
+            >
+              <View style={styles.page}>{children}</View>
+            </ScrollView>
+          ) : (
+            <View style={[styles.page, styles.fill]}>{children}</View>
+          )}
+          {overlay}
+        </View>
         {footer ? (
           <View style={styles.rule}>
             <View style={styles.footer}>{footer}</View>

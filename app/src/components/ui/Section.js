@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme/index.js';
-import { AppText } from './AppText.js';
-import { Card } from './Card.js';
+import { space } from '../../theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
 
 /** A titled group. Its children sit in one card, unless it is `bare`. */
 export function Section({ title, action, note, bare, children }) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, space } from '../../theme/index.js';
-import { AppText } from './AppText.js';
-import { Touchable } from './Touchable.js';
+import { colors, space } from '../../theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 /** One choice among `options`: `[{value, label, detail}]`. `label` names the group unseen. */
 export function Segments({ label, options, value, onChange }) {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius } from '../../theme/index.js';
-import { Row } from './Row.js';
+import { colors, radius } from '../../theme';
+import { Row } from './Row';
 
 /** The whole row is the switch, since the platform's own is smaller than a thumb. */
 export function SwitchRow({ value, onChange, ...row }) {

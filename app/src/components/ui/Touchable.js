@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
-import { TARGET } from '../../theme/index.js';
+import { TARGET } from '../../theme';
 
 /** The base of every control: a thumb-sized target that shows when it is pressed. */
 export function Touchable({ label, role = 'button', disabled, style, ...pressable }) {

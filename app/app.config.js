@@ -1,0 +1,50 @@
+const { version } = require('./package.json');
+const widgets = require('./widgets.config');
+
+const BRAND = '#210F47';
+const APP_ID = 'app.portfoliopodcast';
+
+module.exports = {
+  name: 'Portfolio Podcast',
+  slug: 'portfolio-podcast',
+  scheme: 'portfoliopodcast',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    supportsTablet: true,
+    entitlements: widgets.entitlements,
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: BRAND,
+    },
+    blockedPermissions: ['android.permission.RECORD_AUDIO'],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: BRAND, lang: 'en' },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: BRAND }],
+    [
+      'expo-audio',
+      { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'The camera scans the sync code shown on your other device.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-font',
+    'expo-localization',
+    ...widgets.plugins,
+  ],
+};

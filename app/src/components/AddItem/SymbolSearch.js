@@ -1,0 +1,91 @@
+import { ActivityIndicator, View } from 'react-native';
+import { INSTRUMENT_TYPES, symbolSchema } from '#core/instruments.js';
+import { useSymbolSearch } from '../../hooks/useSymbolSearch';
+import { colors } from '../../theme';
+import { TYPE_NAMES } from '../../utils/words';
+import { AppText, Button, Chip, Field, Notice, Row, Segments } from '../ui';
+
+const TYPES = INSTRUMENT_TYPES.map((value) => ({ value, label: TYPE_NAMES[value] }));
+const EXAMPLES = {
+  stock: 'Apple or AAPL',
+  crypto: 'Bitcoin or BTC',
+  forex: 'EURUSD',
+  index: 'S&P 500 or FTSE',
+};
+
+/** A feed may price more than it can search for, and offline nothing can be searched. */
+function AddAsTyped({ type, text, onPick }) {
+  const { data: symbol } = symbolSchema.safeParse(text.toUpperCase());
+  if (!symbol || symbol.includes(' ')) return null;
+  return (
+    <Button
+      variant="secondary"
+      label={`Add the symbol ${symbol} anyway`}
+      onPress={() => onPick({ type, symbol, displayName: symbol })}
+    />
+  );
+}
+
+/** `query` is `{type, text}`; `refusal` says why the last pick could not be added. */
+export function SymbolSearch({ query, onChange, refusal, onPick }) {
+  const { type, text } = query;
+  const { results, searching, error, retry } = useSymbolSearch(type, text);
+  const unanswered = text.trim() !== '' && results.length === 0;
+  return (
+    <>
+      <Segments
+        label="Type"
+        options={TYPES}
+        value={type}
+        onChange={(next) => onChange({ text, type: next })}
+      />
+      <Field
+        autoFocus
+        label="Search by name or symbol"
+        placeholder={EXAMPLES[type]}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="search"
+        maxLength={60}
+        value={text}
+        error={refusal}
+        onChangeText={(next) => onChange({ type, text: next })}
+      />
+      {results.length > 0 && (
+        <View>
+          {results.map((result) => (
+            <Row
+              key={result.symbol}
+              testID={`result-${result.symbol}`}
+              label={result.symbol}
+              detail={result.displayName}
+              trailing={
+                result.exchange && <Chip label={result.exchange} style={{ maxWidth: '40%' }} />
+              }
+              onPress={() => onPick(result)}
+            />
+          ))}
+        </View>
+      )}
+      {unanswered && searching && <ActivityIndicator aria-label="Searching" color={colors.brand} />}
+      {unanswered && !searching && (
+        <>
+          {error ? (
+            <Notice
+              tone="warning"
+              message={error.message}
+              action={{ label: 'Try again', onPress: retry }}
+            />
+          ) : (
+            <AppText role="status" color="muted" align="center">
+              Nothing under {TYPE_NAMES[type]} matches “{text.trim()}”. Check the spelling, or try
+              another type.
+            </AppText>
+          )}
+          <AddAsTyped type={type} text={text} onPick={onPick} />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useRemoveHolding } from '../../hooks/useRemoveHolding';
+import { colors, radius, space } from '../../theme';
+import { QuoteRow } from '../Quote';
+import { AppText, Icon } from '../ui';
+import { PositionLines } from './PositionLines';
+
+const ACTION_WIDTH = 112;
+const ACTIONS = [{ name: 'remove', label: 'Remove' }];
+
+function RemoveAction() {
+  return (
+    <View aria-hidden style={styles.action}>
+      <Icon name="trash-outline" color="onBrand" />
+      <AppText variant="captionStrong" color="onBrand">
+        Remove
+      </AppText>
+    </View>
+  );
+}
+
+function HoldingCard({ row, loading, onOpen, onRemove }) {
+  const { holding, quote, own, leftOut } = row;
+  // In the browser, the click that ends a drag would also open the holding.
+  const dragged = useRef(false);
+  return (
+    <Swipeable
+      overshootRight={false}
+      rightThreshold={ACTION_WIDTH * 0.75}
+      renderRightActions={RemoveAction}
+      onSwipeableOpenStartDrag={() => (dragged.current = true)}
+      onSwipeableClose={() => (dragged.current = false)}
+      onSwipeableOpen={() => onRemove(holding)}
+    >
+      <QuoteRow
+        item={holding}
+        quote={quote}
+        loading={loading}
+        testID={`holding-${holding.symbol}`}
+        onPress={() => dragged.current || onOpen(holding)}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          nativeEvent.actionName === 'remove' && onRemove(holding)
+        }
+      >
+        {(own || holding.twinNotice || (leftOut && !loading)) && (
+          <PositionLines row={row} loading={loading} />
+        )}
+      </QuoteRow>
+    </Swipeable>
+  );
+}
+
+export function HoldingList({ rows, ...shared }) {
+  const remove = useRemoveHolding();
+  return (
+    <GestureHandlerRootView style={styles.list}>
+      {rows.map((row) => (
+        <HoldingCard key={row.holding.id} row={row} onRemove={remove} {...shared} />
+      ))}
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.sm },
+  action: {
+    width: ACTION_WIDTH - space.sm,
+    marginLeft: space.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.row,
+    backgroundColor: colors.loss,
+  },
+});

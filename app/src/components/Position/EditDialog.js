@@ -1,0 +1,20 @@
+import { useAmountForm } from '../../hooks/useAmountForm';
+import { FormDialog } from './FormDialog';
+import { PositionFields } from './PositionFields';
+
+export function EditDialog({ row: { holding, quote, leftOut }, onSave, onClose }) {
+  // A cost in the old currency must not be saved under the new one's name.
+  const avgCost = leftOut?.code === 'currency-changed' ? null : holding.avgCost;
+  const form = useAmountForm({ quantity: holding.quantity, avgCost });
+  const save = () => (form.valid ? onSave(form.values) : form.showErrors());
+  return (
+    <FormDialog
+      form={form}
+      title={`Your ${holding.symbol} position`}
+      onSave={save}
+      onClose={onClose}
+    >
+      <PositionFields form={form} item={holding} quote={quote} onSubmit={save} />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { cohostById } from '#core/cohosts.js';
+import { themeById } from '#core/themes.js';
+import { selectPreferences, setPreferences } from '../../store/librarySlice';
+import { space } from '../../theme';
+import { Row, Section, Segments } from '../ui';
+
+const LENGTHS = [
+  { value: 'short', label: 'Short', detail: '~2 min' },
+  { value: 'standard', label: 'Standard', detail: '~5 min' },
+  { value: 'long', label: 'Long', detail: '~10 min' },
+];
+
+export function BriefingSection() {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { cohostIds, music, length } = useSelector(selectPreferences);
+  return (
+    <Section title="Briefings" note="A briefing runs shorter when there is less to say.">
+      <Row
+        icon="people-outline"
+        label="Cohosts"
+        value={cohostIds.map((id) => cohostById(id).name).join(' and ')}
+        onPress={() => navigation.navigate('Cohosts')}
+      />
+      <Row
+        icon="musical-notes-outline"
+        label="Theme music"
+        value={themeById(music.themeTrackId)?.name ?? 'None'}
+        onPress={() => navigation.navigate('Theme')}
+      />
+      <View style={styles.length}>
+        <Row icon="timer-outline" label="Briefing length" />
+        <Segments
+          label="Briefing length"
+          options={LENGTHS}
+          value={length}
+          onChange={(value) => dispatch(setPreferences({ length: value }))}
+        />
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ length: { paddingBottom: space.sm } });

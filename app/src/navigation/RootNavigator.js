@@ -1,0 +1,60 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import SaveFailureBar from '../components/SaveFailureBar';
+import { colors } from '../theme';
+import { Docked } from './Docked';
+import { Home } from './Home';
+import { linking } from './linking';
+import { navigationRef } from './ref';
+
+const Stack = createNativeStackNavigator();
+
+// Each is loaded when it is first opened.
+const SCREENS = {
+  Portfolio: () => require('../screens/PortfolioScreen'),
+  AddItem: () => require('../screens/AddItemScreen'),
+  Holding: () => require('../screens/HoldingScreen'),
+  Import: () => require('../screens/ImportScreen'),
+  Player: () => require('../screens/PlayerScreen'),
+  Radio: () => require('../screens/RadioScreen'),
+  Paywall: () => require('../screens/PaywallScreen'),
+  Cohosts: () => require('../screens/CohostsScreen'),
+  Theme: () => require('../screens/ThemeScreen'),
+  Sync: () => require('../screens/SyncScreen'),
+  SharedPortfolio: () => require('../screens/SharedPortfolioScreen'),
+};
+
+const RISING = { animation: 'slide_from_bottom' };
+const OPTIONS = { Player: RISING, Radio: RISING };
+
+const theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.brand, background: colors.page },
+};
+
+export function RootNavigator() {
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
+      <SaveFailureBar />
+      <Stack.Navigator
+        screenLayout={(props) => <Docked {...props} />}
+        screenOptions={{ headerShown: false }}
+      >
+        <Stack.Screen name="Tabs" component={Home} />
+        {Object.entries(SCREENS).map(([name, load]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            options={OPTIONS[name]}
+            getComponent={() => load().default}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

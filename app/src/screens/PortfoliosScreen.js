@@ -1,0 +1,86 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { liveHoldings } from '#core/library/records.js';
+import { FollowArt } from '../components/Art/FollowArt';
+import { NameDialog } from '../components/Portfolios/NameDialog';
+import { PortfolioTile } from '../components/Portfolios/PortfolioTile';
+import { RadioBanner } from '../components/Portfolios/RadioBanner';
+import { ReorderList } from '../components/Portfolios/ReorderList';
+import { MarketNotices } from '../components/Quote';
+import { EnterShareCode } from '../components/Share/EnterShareCode';
+import { Button, EmptyState, IconButton, Screen } from '../components/ui';
+import { useMarket } from '../hooks/useMarket';
+import { createPortfolio, selectPortfolios } from '../store/librarySlice';
+
+const selectEveryHolding = createSelector([(state) => state.library.holdings], liveHoldings);
+
+export default function PortfoliosScreen({ navigation }) {
+  const dispatch = useDispatch();
+  const portfolios = useSelector(selectPortfolios);
+  const { market, loading, ...status } = useMarket(useSelector(selectEveryHolding));
+  const [mode, setMode] = useState('list');
+
+  if (mode === 'reorder') {
+    return (
+      <Screen title="Portfolios" actions={<Button label="Done" onPress={() => setMode('list')} />}>
+        <ReorderList portfolios={portfolios} />
+      </Screen>
+    );
+  }
+
+  const create = () => setMode('create');
+  return (
+    <Screen
+      title="Portfolios"
+      refreshControl={<RefreshControl refreshing={status.refreshing} onRefresh={status.refresh} />}
+      actions={
+        <>
+          {portfolios.length > 1 && (
+            <IconButton
+              icon="swap-vertical"
+              label="Reorder portfolios"
+              onPress={() => setMode('reorder')}
+            />
+          )}
+          <IconButton filled icon="add" label="New portfolio" onPress={create} />
+        </>
+      }
+    >
+      {portfolios.length === 0 ? (
+        <EmptyState
+          art={<FollowArt width={240} />}
+          title="No portfolios yet"
+          message="Gather the stocks, crypto, forex and indexes you follow, and your cohosts will turn them into a podcast."
+          action={{ label: 'Create your first portfolio', icon: 'add', onPress: create }}
+        >
+          <EnterShareCode />
+        </EmptyState>
+      ) : (
+        <>
+          <RadioBanner onPress={() => navigation.navigate('Radio')} />
+          <MarketNotices quotes={market.quotes} {...status} />
+          {portfolios.map((portfolio) => (
+            <PortfolioTile
+              key={portfolio.id}
+              portfolio={portfolio}
+              market={market}
+              loading={loading}
+              onOpen={() => navigation.navigate('Portfolio', { portfolioId: portfolio.id })}
+            />
+          ))}
+          <EnterShareCode />
+        </>
+      )}
+      {mode === 'create' && (
+        <NameDialog
+          title="New portfolio"
+          saveLabel="Create"
+          onSave={(name) => dispatch(createPortfolio({ name }))}
+          onClose={() => setMode('list')}
+        />
+      )}
+    </Screen>
+  );
+}

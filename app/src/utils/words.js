@@ -1,0 +1,17 @@
+import dayjs from 'dayjs';
+import { locale } from './locale';
+
+export const TYPE_NAMES = { stock: 'Stock', crypto: 'Crypto', forex: 'Forex', index: 'Index' };
+
+export const countOf = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** "today, 9:41 AM", "yesterday, 9:41 AM" or "Feb 21, 9:41 AM"; with the year if it is another. */
+export function describeMoment(moment, now) {
+  const then = dayjs(moment);
+  const time = then.toDate().toLocaleTimeString(locale, { hour: 'numeric', minute: '2-digit' });
+  if (then.isSame(now, 'day')) return `today, ${time}`;
+  if (then.isSame(dayjs(now).subtract(1, 'day'), 'day')) return `yesterday, ${time}`;
+  const year = then.isSame(now, 'year') ? undefined : 'numeric';
+  const day = then.toDate().toLocaleDateString(locale, { year, month: 'short', day: 'numeric' });
+  return `${day}, ${time}`;
+}
