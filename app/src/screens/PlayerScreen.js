@@ -6,12 +6,14 @@ import { ListeningView } from '../components/Player/ListeningView';
 import { NightScreen } from '../components/Player/NightScreen';
 import { StatusLine } from '../components/Player/StatusLine';
 import { Button, Icon } from '../components/ui/index.js';
+import { useNow } from '../hooks/useNow';
 import { cancelBriefing } from '../services/briefings';
 import { selectCurrentBriefing } from '../store/briefingsSlice';
-import { briefingTime } from '../utils/briefingTime';
+import { describeMoment } from '../utils/words';
 
 export default function PlayerScreen({ navigation }) {
   const briefing = useSelector(selectCurrentBriefing);
+  const now = useNow();
   const leave = () => navigation.goBack();
 
   function cancel() {
@@ -37,7 +39,7 @@ export default function PlayerScreen({ navigation }) {
   return (
     <NightScreen
       title={title}
-      subtitle={<StatusLine detail={briefingTime(createdAt)} />}
+      subtitle={<StatusLine detail={describeMoment(createdAt, now)} />}
       onClose={leave}
     >
       {status === 'generating' && <GeneratingView briefing={briefing} onCancel={cancel} />}

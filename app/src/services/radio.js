@@ -2,7 +2,7 @@ import { StackActions } from '@react-navigation/native';
 import { navigationRef } from '../navigation/ref';
 import { selectBriefing, selectCurrentBriefing, selectKeptBriefing } from '../store/briefingsSlice';
 import { selectDevice } from '../store/deviceSlice';
-import { selectSound } from '../store/playerSlice';
+import { selectSound, selectWantsSound } from '../store/playerSlice';
 import {
   radioEnded,
   radioStarted,
@@ -71,7 +71,7 @@ function end(phase) {
 }
 
 /** Goes on to the next portfolio, if the entitlement still holds. */
-export async function advanceRadio() {
+export async function advanceRadio({ play = true } = {}) {
   if (advancing) return;
   advancing = true;
   const entitled = await checkRadioMode();
@@ -81,14 +81,16 @@ export async function advanceRadio() {
   if (!entitled) return end('locked');
   if (!next) return end('finished');
   store.dispatch(turnBegan(next.id));
-  cue(briefingFor(next.id), { play: true, bridge: true });
+  cue(briefingFor(next.id), { play, bridge: true });
 }
 
 function fallBack() {
   const cached = read(selectKeptBriefing, read(selectCurrentBriefing).portfolioId);
   store.dispatch(turnFellBack(cached ? 'cached' : 'skipped'));
-  if (!cached) return advanceRadio();
-  cue(cached.id, { play: true });
+  // A failure must not start sound during a call or a pause.
+  const play = read(selectWantsSound);
+  if (!cached) return advanceRadio({ play });
+  cue(cached.id, { play });
   restoreNotes(cached.id);
 }
 

@@ -1,11 +1,15 @@
 const RESTART_AFTER_MS = 2500;
+// Players land a little short of where they were sent.
+const SLACK_MS = 60;
 
 const isVoiced = (segment) => segment.startMs != null;
 
 /** The segment being spoken or last spoken at `ms`; -1 during the opening music. */
 export function segmentIndexAt(segments, ms) {
-  // Players land a few milliseconds short of where they were sent.
-  return segments.findLastIndex((segment) => isVoiced(segment) && segment.startMs <= ms + 60);
+  const index = segments.findLastIndex((each) => isVoiced(each) && each.startMs <= ms + SLACK_MS);
+  // A turn gets its times only when all of it is voiced, by which time it may be playing.
+  const next = segments[index + 1];
+  return next && !isVoiced(next) && ms > segments[index]?.endMs ? index + 1 : index;
 }
 
 /** Where "next" goes, or null when nothing later has been voiced. */
@@ -17,7 +21,7 @@ export function nextStartMs(segments, ms) {
 export function previousStartMs(segments, ms) {
   const index = segmentIndexAt(segments, ms);
   if (index < 0) return 0;
-  const { startMs } = segments[index];
+  const startMs = segments[index].startMs ?? segments[index - 1].endMs;
   return ms - startMs > RESTART_AFTER_MS ? startMs : (segments[index - 1]?.startMs ?? 0);
 }
 

@@ -21,7 +21,7 @@ const curls = (color, radius, centres) =>
 
 const nora = [
   dot(50, 40, 24, '#2B1533'),
-  ...curls('#2B1533', 9.5, '28,55 23,43 26,30 35,20 50,16 65,20 74,30 77,43 72,55'),
+  ...curls('#2B1533', 9.5, '29,55 24,44 26,32 35,23 50,19.5 65,23 74,32 76,44 71,55'),
   shoulders('#6C4BC4'),
   shape('M39 74.5H61L50 100Z', WHITE),
   neck('#9C5F3C'),
@@ -109,7 +109,7 @@ const priya = [
 
 const emma = [
   shape('M26 44C26 25 36 16.5 50 16.5S74 25 74 44V60Q74 67 66 67H34Q26 67 26 60Z', '#9A3A22'),
-  shoulders('#2D1760'),
+  shoulders('#5B3CAB'),
   neck('#E9BCA4'),
   shape('M41 70Q50 73.5 59 70L60.5 79Q50 83 39.5 79Z', '#4B2E8F'),
   line('M38 83Q50 94 62 83', WHITE, 1.8),
@@ -149,12 +149,12 @@ const felix = [
 ];
 
 const george = [
-  shoulders('#1F2F63'),
+  shoulders('#33489A'),
   shape('M39 74H61L50 100Z', WHITE),
   neck('#DFA692'),
   shape('M50 80L41 76V85L50 81L59 85V76Z', '#C9353F'),
   dot(50, 80.5, 2.2, '#9D222D'),
-  dot(68, 91, 1.8, GOLD),
+
   ...head('#F3C4B0', '#DFA692'),
   shape(
     'M31 46C26 33 31 24 37 23C42 16 62 16 67 25C73 30 72 39 69 46C66 41 66 34 63 29.5C55 31 45 30 40 27C35 31 34.5 40 31 46Z',

@@ -1,17 +1,17 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useOnline } from '../../hooks/useOnline';
-import { warmUp } from '../../services/briefing/request';
+import { useNow } from '../../hooks/useNow';
 import { generateBriefing, openPlayer, resumeBriefing } from '../../services/briefings';
 import { selectPlayableBriefing } from '../../store/briefingsSlice';
 import { selectHoldings } from '../../store/librarySlice';
 import { space } from '../../theme/index.js';
-import { briefingTime } from '../../utils/briefingTime';
+import { describeMoment } from '../../utils/words';
 import { clockText } from '../../utils/timeline';
 import { AppText, Button, Icon, Touchable } from '../ui/index.js';
 
 function LastBriefing({ briefing: { id, createdAt, durationMs, positionMs } }) {
+  const now = useNow();
   const begun = positionMs > 0;
   const length = durationMs && `${clockText(durationMs - positionMs)}${begun ? ' left' : ''}`;
   function listen() {
@@ -26,7 +26,7 @@ function LastBriefing({ briefing: { id, createdAt, durationMs, positionMs } }) {
           {begun ? 'Resume' : 'Play'} last briefing
         </AppText>
         <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
-          {[briefingTime(createdAt), length].filter(Boolean).join(' · ')}
+          {[describeMoment(createdAt, now), length].filter(Boolean).join(' · ')}
         </AppText>
       </View>
     </Touchable>
@@ -39,10 +39,6 @@ export function BriefingActions({ portfolioId }) {
   const holdings = useSelector((state) => selectHoldings(state, portfolioId));
   const last = useSelector((state) => selectPlayableBriefing(state, portfolioId));
   const currentId = useSelector((state) => state.player.currentId);
-
-  useEffect(() => {
-    if (online) warmUp(holdings);
-  }, [online, holdings]);
 
   function generate() {
     generateBriefing({ portfolioId });

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { useElapsedMs } from '../../hooks/usePlayhead';
 import { seekTo } from '../../services/playback/playback';
 import { selectTimeline } from '../../store/nowPlaying';
+import { selectCurrentContent } from '../../store/playerSlice';
 import { colors, TARGET } from '../../theme/index.js';
 import { night } from '../../theme/night';
 import { chapterIndexAt, clockText } from '../../utils/timeline';
@@ -36,6 +37,9 @@ function ChapterBar({ chapter: { startMs, endMs }, playedMs, reachMs }) {
 /** A bar for each chapter, under a slider. What is voiced but not yet played shows paler. */
 export function Scrubber() {
   const { chapters, totalMs, reachMs } = useSelector(selectTimeline);
+  const recordedPct = useSelector((state) =>
+    Math.floor(100 * selectCurrentContent(state).progress),
+  );
   const elapsedMs = useElapsedMs();
   const [dragMs, setDragMs] = useState(null);
   const shownMs = dragMs ?? elapsedMs;
@@ -82,7 +86,7 @@ export function Scrubber() {
       <View style={styles.times}>
         <Small>{clockText(shownMs)}</Small>
         <Small align="center" style={styles.middle}>
-          {dragged || (whole ? '' : 'Still recording')}
+          {dragged || (whole ? '' : `${recordedPct}% recorded`)}
         </Small>
         <Small>{whole ? `−${clockText(totalMs - shownMs)}` : `~${clockText(totalMs)}`}</Small>
       </View>

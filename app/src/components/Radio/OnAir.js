@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useNow } from '../../hooks/useNow';
 import { useElapsedMs } from '../../hooks/usePlayhead';
 import { useStageSize } from '../../hooks/useStageSize';
 import { openPlayer } from '../../services/briefings';
@@ -8,7 +9,7 @@ import { selectTimeline } from '../../store/nowPlaying';
 import { selectRadio, selectUpNext } from '../../store/radioSlice';
 import { radius, space } from '../../theme/index.js';
 import { night } from '../../theme/night';
-import { briefingTime } from '../../utils/briefingTime';
+import { describeMoment } from '../../utils/words';
 import { PlayButton } from '../Player/PlayButton';
 import { ProgressLine } from '../Player/ProgressLine';
 import { Stage } from '../Player/Stage';
@@ -26,6 +27,7 @@ const Side = (props) => <IconButton size={30} color="onBrand" style={styles.side
 export function OnAir({ briefing, onStop }) {
   const [next] = useSelector(selectUpNext);
   const cached = useSelector((state) => selectRadio(state).turns.at(-1)?.outcome === 'cached');
+  const now = useNow();
   const size = useStageSize();
   return (
     <>
@@ -43,7 +45,7 @@ export function OnAir({ briefing, onStop }) {
             {briefing.title}
           </AppText>
           <StatusLine
-            detail={cached && `saved briefing from ${briefingTime(briefing.createdAt)}`}
+            detail={cached && `saved briefing from ${describeMoment(briefing.createdAt, now)}`}
           />
         </View>
         <Played />

@@ -11,12 +11,6 @@ import { sleep } from '../playback/sleep';
 
 const STILL_TRUE_MS = 6 * 60 * 60 * 1000;
 
-/** Fetches news and fundamentals before the tap, so that a slow feed has them ready for it. */
-export function warmUp(items) {
-  items.forEach(loadNews);
-  items.forEach(loadFundamentals);
-}
-
 function lastSeen(kind, item) {
   const { data, dataUpdatedAt } = queryClient.getQueryState(detailQuery(kind, item).queryKey) ?? {};
   return Date.now() - dataUpdatedAt < STILL_TRUE_MS ? data : [];

@@ -49,10 +49,13 @@ export function openOutput(report) {
 
   function resumedFromOutside(positionMs) {
     wanted = true;
-    if (track.interrupted) seek(Math.max(0, positionMs - REWIND_MS));
+    const fromMs = Math.max(0, positionMs - (track.interrupted ? REWIND_MS : 0));
+    if (track.interrupted) seek(fromMs);
     track.interrupted = false;
     // Android's lock screen resumes without audio focus, and iOS resumes after a call at 1×.
     start();
+    sounded = true;
+    if (wanted) report('playing', fromMs);
   }
 
   player.addListener('playbackStatusUpdate', ({ error, didJustFinish }) => {
@@ -72,8 +75,9 @@ export function openOutput(report) {
       report('ended');
     } else if (track.seeks > 0) {
       // The old position would be reported until the seek lands.
+    } else if (sounding && !wanted) {
+      resumedFromOutside(positionMs);
     } else if (sounding) {
-      if (!wanted) resumedFromOutside(positionMs);
       sounded = true;
       report('playing', positionMs);
     } else if (wanted && sounded && !isBuffering) {

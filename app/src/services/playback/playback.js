@@ -75,11 +75,10 @@ function onOutput(state, positionMs) {
   } else if (held.kind === 'bridge') {
     setSound(state === 'paused' ? 'paused' : 'waiting');
   } else if (state === 'ended') {
-    const { durationMs } = read(selectCurrentBriefing);
-    held = null;
-    playhead.set(durationMs ?? playhead.get());
-    savePosition(0);
+    release();
     store.dispatch(playerChanged({ sound: 'ended', streamingId: null }));
+    playhead.set(read(selectCurrentBriefing).durationMs ?? playhead.get());
+    savePosition(0);
   } else {
     if (positionMs !== undefined) playhead.set(positionMs);
     const unsavedMs = Math.abs(playhead.get() - read(selectCurrentBriefing).positionMs);
@@ -131,8 +130,8 @@ export function cue(id, { play, startMs = 0, bridge = false }) {
 export function play() {
   if (read(selectWantsSound)) return;
   if (read(selectSound) === 'ended') playhead.set(0);
-  if (held?.ready) output.play();
   setSound('waiting');
+  if (held?.ready) output.play();
 }
 
 export function pause() {

@@ -1,0 +1,97 @@
+import { launchRig } from '../../../test/listeningRig';
+
+describe.each(['ios', 'android'])('on %s', (os) => {
+  let rig, phone, native;
+  beforeEach(async () => {
+    rig = await launchRig({ os });
+    ({ phone, native } = rig);
+    await rig.generate(rig.addPortfolio('Tech'), 'finish');
+    await rig.hear(33);
+  });
+
+  test('check 10: audio goes on while locked, pauses for a call and resumes after', async () => {
+    await rig.act(() => rig.setDevice({ speed: 1.5 }));
+    await rig.act(phone.lock);
+    await rig.hear(2);
+    expect([rig.status(), rig.position()]).toEqual(['Playing', 36_000]);
+
+    await rig.act(phone.interrupt);
+    await rig.hear(60);
+    expect([native.playing, rig.status(), rig.position()]).toEqual([false, 'Ready', 36_000]);
+
+    await rig.act(phone.endInterruption);
+    expect([native.playing, rig.status(), native.rate]).toEqual([true, 'Playing', 1.5]);
+    expect(rig.position()).toBe(34_000);
+  });
+
+  test('the lock screen shows the briefing, with artwork and seek buttons', () => {
+    expect(native.lockScreen).toMatchObject({
+      metadata: { title: 'Tech', artist: 'Nora and Marcus', artworkUrl: 'file:///bundled' },
+      options: { showSeekBackward: true, showSeekForward: true, isLiveStream: false },
+    });
+    expect(native.options.keepAudioSessionActive).toBe(true);
+  });
+
+  test('a briefing that was paused stays paused after a call', async () => {
+    await rig.act(rig.playback.pause);
+    await rig.act(phone.interrupt);
+    await rig.act(phone.endInterruption);
+    expect([native.playing, rig.position()]).toEqual([false, 33_000]);
+  });
+
+  test('a call pauses a briefing that was resumed from the lock screen', async () => {
+    await rig.act(phone.pressLockScreenButton);
+    expect(rig.status()).toBe('Ready');
+    await rig.act(phone.pressLockScreenButton);
+    expect(rig.status()).toBe('Playing');
+    await rig.act(phone.interrupt);
+    expect(native.playing).toBe(false);
+  });
+
+  test('a briefing that was closed during a call does not come back after it', async () => {
+    await rig.act(phone.interrupt);
+    await rig.act(rig.briefings.closeBriefing);
+    await rig.act(phone.endInterruption);
+    expect(native.playing).toBe(false);
+  });
+
+  test('the lock-screen button still works for a second briefing', async () => {
+    await rig.act(rig.briefings.closeBriefing);
+    await rig.generate(rig.addPortfolio('Coins'), 'stream');
+    expect(native.lockScreen.metadata.title).toBe('Coins');
+    await rig.act(phone.pressLockScreenButton);
+    expect(native.playing).toBe(false);
+  });
+
+  test('a pause is not undone by a status event that was already on its way', async () => {
+    await rig.act(() => {
+      phone.pass(1);
+      rig.playback.pause();
+    });
+    expect(native.playing).toBe(false);
+  });
+
+  test('a seek lands where it was sent', async () => {
+    await rig.act(() => rig.playback.seekTo(54_000));
+    expect([native.currentTime, rig.position()]).toEqual([54, 54_000]);
+  });
+
+  test('a preview pauses the briefing, has two layers, and gives way to the briefing', async () => {
+    const { playPreview } = require('../preview');
+    const ends = [];
+    const preview = (name, layer) => playPreview(name, { layer, onEnd: () => ends.push(name) });
+    const heard = () => phone.players.filter((p) => p.playing).map((p) => p.source);
+    await rig.act(() => [preview('one'), preview('theme'), preview('nora', 'voice')]);
+    expect([heard(), ends]).toEqual([['theme', 'nora'], ['one']]);
+    await rig.act(rig.playback.play);
+    expect([heard(), ends]).toEqual([[native.source], ['one', 'theme', 'nora']]);
+  });
+});
+
+test('Play during a call on iOS leaves the briefing paused', async () => {
+  const rig = await launchRig();
+  await rig.generate(rig.addPortfolio('Tech'), 'finish');
+  await rig.act(rig.phone.interrupt);
+  await rig.act(rig.playback.play);
+  expect(rig.store.getState().player.sound).toBe('paused');
+});
