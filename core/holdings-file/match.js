@@ -32,8 +32,8 @@ function obstacleTo(holding, [quote, rival], taken) {
 
 /** A file whose own current price is in pence has its costs in pence too. */
 function costOf({ avgCost, costCurrency, filePrice }, quote, locale) {
-  if (avgCost == null || costCurrency) return { avgCost, notice: null };
-  if (majorUnitCost(filePrice, quote)) {
+  if (avgCost == null) return { avgCost, notice: null };
+  if (!costCurrency && majorUnitCost(filePrice, quote)) {
     return { avgCost: asText(decimal(avgCost).times('0.01')), notice: null };
   }
   const hint = minorUnitHint(avgCost, quote, { locale });

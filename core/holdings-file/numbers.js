@@ -3,7 +3,7 @@ import { readingsOf } from '../money/parse.js';
 import { Refusal } from '../refusal.js';
 
 const NUMBER_COLUMNS = ['quantity', 'avgCost', 'totalCost', 'price', 'value'];
-const BLANK = /^([-–—]*|n\/?a|#n\/a|null|none|nan|incomplete)$/i;
+const BLANK = /^([-–—]*|n\/?a|null|none|incomplete)$/i;
 
 const readings = (cell) => readingsOf(cell.replace(/(\d) ?(p|GBp|GBX|ZAc|ILA)$/, '$1'));
 

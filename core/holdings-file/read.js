@@ -36,6 +36,19 @@ function attempt(work) {
   }
 }
 
+/** A row with no type is of the type that another row gives its symbol. */
+function byInstrument(rows) {
+  const types = new Map(rows.filter(({ type }) => type).map(({ symbol, type }) => [symbol, type]));
+  const groups = new Map();
+  for (const row of rows) {
+    const typed = { ...row, type: row.type ?? types.get(row.symbol) ?? null };
+    const key = instrumentKey(typed);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(typed);
+  }
+  return groups.values();
+}
+
 /** One unusable row spoils its whole symbol: the other rows alone would give a wrong position. */
 function positionOf(rows, header, read) {
   const lots = rows.map((row) => attempt(() => lotIn(row, header, read)));
@@ -53,24 +66,18 @@ function positionOf(rows, header, read) {
 export function readHoldingsFile(text, { locale } = {}) {
   checkText(text);
   const table = readTable(text);
-  const { header, skipped } = table;
+  const { header } = table;
   checkCostColumn(header);
   const read = numberReaderFor(table, locale);
 
-  const groups = new Map();
-  for (const row of table.rows) {
-    const { reason, ...instrument } = attempt(() => identify(row, header));
-    const key = instrumentKey(instrument);
-    if (reason) skipped.push({ ...row, reason });
-    else if (groups.has(key)) groups.get(key).rows.push(row);
-    else groups.set(key, { instrument, rows: [row] });
-  }
+  const identified = table.rows.map((row) => ({ ...row, ...attempt(() => identify(row, header)) }));
+  const skipped = [...table.skipped, ...identified.filter(({ reason }) => reason)];
 
   const holdings = [];
-  for (const { instrument, rows } of groups.values()) {
+  for (const rows of byInstrument(identified.filter(({ reason }) => !reason))) {
     const { position, unused = [] } = positionOf(rows, header, read);
-    const [{ line, text }] = rows;
-    if (position) holdings.push({ line, text, ...instrument, ...position, suffix: header.suffix });
+    const [{ cells: _cells, runsOn: _runsOn, ...instrument }] = rows;
+    if (position) holdings.push({ ...instrument, ...position, suffix: header.suffix });
     for (const row of unused) skipped.push(row);
     if (holdings.length > LIMITS.holdings) {
       const reason = `The file has more than ${LIMITS.holdings} holdings, the most for a portfolio.`;

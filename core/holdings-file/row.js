@@ -32,9 +32,10 @@ function symbolIn(cell, cells) {
 /** The instrument that a row is about. */
 export function identify({ cells }, { at }) {
   const cell = (column) => cells[at[column]] ?? '';
+  const type = cell('type').replace(/\.$/, '');
   return {
     symbol: symbolIn(cell('symbol'), cells),
-    type: TYPES.find(([, names]) => names.test(cell('type')))?.[0] ?? null,
+    type: TYPES.find(([, names]) => names.test(type))?.[0] ?? null,
     displayName: cell('displayName').replace(/\s+/g, ' ').slice(0, NAME_LENGTH) || null,
   };
 }
@@ -45,22 +46,35 @@ function isSale(side, quantity) {
   throw unusable(`"${side.slice(0, 30)}" is neither a purchase nor a sale`);
 }
 
-/** A total is preferred to an average, which brokers round. Zero means that the cost is unknown. */
-function costIn(cell, header, quantity, read) {
-  const each = header.at.avgCost === undefined && cell('side') ? 'price' : 'avgCost';
-  for (const column of quantity ? ['totalCost', each] : [each]) {
-    const amount = read(cell(column), 'cost');
-    if (Number(amount) === 0) continue;
-    if (amount < 0) throw unusable('The cost is below zero');
-    const named = unitNamedIn(cell(column)) ?? unitNamedIn(header.cells[header.at[column]]);
-    const unit = named ?? (cell('currency') || header.currency);
-    const perUnit = column === 'totalCost' ? divide(amount, quantity) : amount;
-    return {
-      avgCost: checkAmount(inMajorUnits(perUnit, unit)),
-      costCurrency: unit && majorCurrency(unit),
-    };
+/** The cost of one unit by one column, or null. Brokers write zero for an unknown cost. */
+function costBy(column, quantity, { cell, header, read }) {
+  const amount = read(cell(column), 'cost');
+  if (Number(amount) === 0) return null;
+  if (amount < 0) throw unusable('The cost is below zero');
+  const named = unitNamedIn(cell(column)) ?? unitNamedIn(header.cells[header.at[column]]);
+  const unit = named ?? (cell('currency') || header.currency);
+  const each = quantity ? divide(amount, quantity) : amount;
+  return {
+    avgCost: checkAmount(inMajorUnits(each, unit)),
+    costCurrency: unit && majorCurrency(unit),
+  };
+}
+
+// Fees and rounding part a total from its average a little; another currency parts them a lot.
+const disagree = (total, average) => Math.abs(total - average) > 0.1 * total + 0.01;
+
+/** A total is preferred to an average, which brokers round. */
+function costIn(row, quantity) {
+  const isTrade = row.header.at.avgCost === undefined && row.cell('side');
+  const average = costBy(isTrade ? 'price' : 'avgCost', null, row);
+  const total = quantity && costBy('totalCost', quantity, row);
+  if (total && average) {
+    if (total.costCurrency !== average.costCurrency) return average.costCurrency ? average : total;
+    if (disagree(total.avgCost, average.avgCost)) {
+      throw unusable('The total cost is not the quantity times the average cost');
+    }
   }
-  return { avgCost: null, costCurrency: null };
+  return total ?? average;
 }
 
 /** A row's figures, as one purchase or sale. Throws a Refusal that says why it cannot be used. */
@@ -76,7 +90,9 @@ export function lotIn({ cells }, header, read) {
   return {
     quantity,
     sale,
-    ...(sale ? { avgCost: null, costCurrency: null } : costIn(cell, header, quantity, read)),
+    avgCost: null,
+    costCurrency: null,
+    ...(!sale && costIn({ cell, header, read }, quantity)),
     date: /^\d{4}-?\d\d-?\d\d/.exec(cell('date'))?.[0].replace(/-/g, '') ?? null,
     filePrice: asText(prices['.'] ?? prices[',']),
   };

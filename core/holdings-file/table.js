@@ -9,6 +9,7 @@ const LONGEST_EXCERPT = 120;
 // Undoes the two ways of keeping a cell from being read as a formula or a number.
 const tidy = (cell) =>
   cell
+    .normalize('NFKC')
     .replace(/[\u200b\ufeff]/g, '')
     .trim()
     .replace(/^'(?=[=+\-@\d])/, '')

@@ -1,0 +1,102 @@
+// Faults that users of portfolio trackers have reported, as far as they arise in a feed.
+import assert from 'node:assert/strict';
+import { writeFileSync } from 'node:fs';
+import { test } from 'node:test';
+import { valuePortfolio } from '#core/money/portfolio.js';
+import { openMarket } from './index.js';
+import { writeFeed } from './testing.js';
+
+const asOf = '2025-02-25T12:00:00Z';
+const now = () => Date.parse(asOf);
+
+const records = (list) => ({
+  instruments: list.map((at) => ({ symbol: 'A', type: 'stock', currency: 'USD', asOf, ...at })),
+});
+const marketOf = (t, ...list) => openMarket({ feed: writeFeed(t, records(list)), now });
+
+async function positionIn(market, quantity, avgCost = '1') {
+  const holdings = [{ symbol: 'A', type: 'stock', quantity, avgCost, quoteCurrency: 'GBP' }];
+  const quotes = await market.quotes(['A']);
+  return valuePortfolio({ holdings, quotes, currency: 'GBP', now: now() }).total;
+}
+
+test('pence are not pounds', async (t) => {
+  const market = await marketOf(t, { price: 250, currency: 'GBp' });
+  assert.equal((await positionIn(market, '200')).value, '500');
+});
+
+test('cents and agorot become rand and shekels', async (t) => {
+  for (const [currency, major] of Object.entries({ ZAc: 'ZAR', ILA: 'ILS', GBX: 'GBP' })) {
+    const [quote] = await (await marketOf(t, { price: 127.5, currency })).quotes(['A']);
+    assert.deepEqual([quote.price, quote.currency], [1.275, major]);
+  }
+});
+
+test('the range is in pence with the price, but the market cap is not', async (t) => {
+  const figures = { price: 500, prevClose: 490, week52High: 520, week52Low: 0, marketCap: 9e9 };
+  const market = await marketOf(t, { ...figures, currency: 'GBp' });
+  const { value, gain, dayChange } = await positionIn(market, '10', '4');
+  assert.deepEqual([value, gain, dayChange], ['50', '10', '1']);
+  const { week52High, week52Low, marketCap } = await market.fundamentals('A');
+  assert.deepEqual([week52High, week52Low, marketCap], [5.2, null, 9e9]);
+});
+
+test('a feed that changes its unit overnight gives the same value', async (t) => {
+  const feed = writeFeed(t, records([{ price: 210, currency: 'GBp' }]));
+  const market = await openMarket({ feed, now });
+  assert.equal((await positionIn(market, '100')).value, '210');
+  writeFileSync(feed, JSON.stringify(records([{ price: 2.1, currency: 'GBP', prevClose: 2 }])));
+  const { value, dayChange } = await positionIn(market, '100');
+  assert.deepEqual([value, dayChange], ['210', '10']);
+});
+
+test('a close or a range in another unit than the price is unknown', async (t) => {
+  const market = await marketOf(t, { price: 4.5, prevClose: 448, week52Low: 400, week52High: 520 });
+  const [{ prevClose, changePct }] = await market.quotes(['A']);
+  const { week52High } = await market.fundamentals('A');
+  assert.deepEqual([prevClose, changePct, week52High], [null, null, null]);
+});
+
+test('a zero price is no quote, and the change is worked out from the two prices', async (t) => {
+  const dead = { symbol: 'DEAD', price: 0, prevClose: 18 };
+  const market = await marketOf(t, dead, { price: 105, prevClose: 100, changePct: 0.05 });
+  const quotes = await market.quotes(['DEAD', 'A']);
+  assert.deepEqual(
+    quotes.map((quote) => [quote.symbol, quote.changePct]),
+    [['A', 5]],
+  );
+});
+
+test('a records file that breaks leaves the last price, marked stale', async (t) => {
+  const feed = writeFeed(t, records([{ price: 100, currency: 'EUR' }]));
+  const market = await openMarket({ feed, now });
+  assert.equal((await market.quotes(['A']))[0].stale, false);
+  writeFileSync(feed, '{"instrum');
+  const [{ price, stale }] = await market.quotes(['A']);
+  assert.deepEqual([price, stale], [100, true]);
+});
+
+test('an instrument is its type and symbol together', async (t) => {
+  const market = await marketOf(t, { price: 25 }, { price: 2800, type: 'crypto' });
+  const prices = async (type) => (await market.quotes(['a'], type)).map(({ price }) => price);
+  assert.deepEqual(
+    [await prices('crypto'), await prices(), await prices('index')],
+    [[2800], [25, 2800], []],
+  );
+});
+
+test('rates come from pairs; two Bitcoin prices do not make USDT a dollar', async (t) => {
+  const market = await marketOf(
+    t,
+    { type: 'forex', symbol: 'JPY=X', currency: 'JPY', price: 160 },
+    { type: 'forex', symbol: 'EURUSD=X', price: 1.25 },
+    { type: 'crypto', symbol: 'BTC-USD', price: 90000 },
+    { type: 'crypto', symbol: 'BTCUSDT', currency: 'USDT', price: 9000 },
+    { type: 'crypto', symbol: 'MNT-USD', price: 0.8 },
+  );
+  const rates = await market.rates(['JPY', 'BTC', 'USDT', 'MNT', 'GBP', 'EUR'], 'EUR');
+  assert.deepEqual(rates, [
+    { from: 'JPY', to: 'EUR', rate: 0.005, asOf },
+    { from: 'BTC', to: 'EUR', rate: 72000, asOf },
+  ]);
+});
