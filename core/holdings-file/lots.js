@@ -10,7 +10,7 @@ function inOrder(lots) {
 
 function apply(position, { quantity, avgCost, sale }) {
   const held = decimal(position.quantity ?? 0);
-  if (sale && held.lt(quantity)) {
+  if (sale && held.compare(quantity) < 0) {
     throw new Refusal('short', 'More is sold than bought; short positions are not supported');
   }
   if (sale) return recordSale(position, { quantity });

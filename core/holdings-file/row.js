@@ -42,7 +42,8 @@ export function identify({ cells }, { at }) {
 
 function isSale(side, quantity) {
   if (/^(sell|sold|sale|s$)/i.test(side)) return true;
-  if (!side || /^(buy|bought|purchase|reinvest|long|b$)/i.test(side)) return quantity.lt(0);
+  if (!side || /^(buy|bought|purchase|reinvest|long|b$)/i.test(side))
+    return quantity.compare(0) < 0;
   throw unusable(`"${side.slice(0, 30)}" is neither a purchase nor a sale`);
 }
 
@@ -84,7 +85,7 @@ export function lotIn({ cells }, header, read) {
     throw unusable('The row has more cells than the header; a comma may have split a number');
   }
   const signed = decimal(read(cell('quantity'), 'quantity') ?? 0);
-  const quantity = signed.eq(0) ? null : checkAmount(signed.abs());
+  const quantity = signed.compare(0) === 0 ? null : checkAmount(signed.abs());
   const sale = quantity !== null && isSale(cell('side'), signed);
   const prices = readingsOf(cell('price'));
   return {

@@ -1,7 +1,9 @@
 // Holds the decimal arithmetic against fractions of whole numbers, which cannot round.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import Big from 'big.js';
 import fc from 'fast-check';
+import { asText, cutTo, decimal, divide, roundTo, roundToDigits } from './decimal.js';
 import { formatForEditing, formatMoney, formatPercent, formatQuantity } from './format.js';
 import { parseAmount } from './parse.js';
 import { valuePortfolio } from './portfolio.js';
@@ -125,4 +127,24 @@ test('an amount as any locale shows or edits it is read back unchanged', () => {
       assertEqual(parseAmount(format(text, { locale }), locale), exact(text));
     }
   });
+});
+
+test('every decimal operation agrees with big.js, for numbers of any sign and size', () => {
+  const Reference = Object.assign(Big(), { DP: 120, RM: Big.roundDown });
+  const number = fc
+    .tuple(fc.bigInt(-(10n ** 18n), 10n ** 18n), fc.integer({ min: -25, max: 10 }), fc.boolean())
+    .map(([units, power, asFloat]) => (asFloat ? Number : String)(`${units}e${power}`));
+  check(number, number, fc.integer({ min: -3, max: 20 }), (a, b, places) => {
+    const same = (ours, theirs) => assert.equal(asText(ours), theirs.plus(0).toFixed());
+    const [ours, theirs] = [decimal(a), Reference(a)];
+    for (const name of ['plus', 'minus', 'times', 'abs']) same(ours[name](b), theirs[name](b));
+    assert.deepEqual([ours.compare(b), ours.magnitude()], [theirs.cmp(b), theirs.e]);
+    same(roundTo(a, places), theirs.round(places, Big.roundHalfUp));
+    same(cutTo(a, places), theirs.round(places, Big.roundDown));
+    same(roundToDigits(a), theirs.prec(15, Big.roundHalfUp));
+    if (Number(b) !== 0) same(divide(a, b), theirs.div(b).prec(15, Big.roundHalfUp));
+  });
+  for (const bad of ['', '-', '.', 'e5', '1,5', NaN, null, undefined]) {
+    assert.throws(() => decimal(bad), TypeError);
+  }
 });

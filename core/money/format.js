@@ -1,7 +1,7 @@
 // Hermes has no formatToParts, signDisplay or compact notation on iOS, so Intl only lays out a
 // figure that is already rounded and has no sign.
 import { currencyDigits, isIsoCurrency } from './currencies.js';
-import { PRECISION, asText, decimal, roundTo } from './decimal.js';
+import { PRECISION, asText, decimal, roundTo, roundToDigits } from './decimal.js';
 
 export const UNKNOWN = '—';
 const MINUS = '−';
@@ -25,7 +25,7 @@ function layOutMoney(size, currency, locale, range) {
 
 /** The colour of an amount as it is shown, so that a figure rounded to zero is neutral. */
 export function toneOf(amount, digits = 2) {
-  const side = amount == null ? 0 : roundTo(amount, digits).cmp(0);
+  const side = amount == null ? 0 : roundTo(amount, digits).compare(0);
   return ['loss', 'flat', 'gain'][side + 1];
 }
 
@@ -37,7 +37,7 @@ function withSign(amount, digits, signed, write) {
 
 /** Decimals needed to show `digits` significant digits of `value`, and at least `least`. */
 const placesFor = (value, digits, least) =>
-  Math.min(MOST_PLACES, Math.max(least, digits - 1 - decimal(value).e));
+  Math.min(MOST_PLACES, Math.max(least, digits - 1 - decimal(value).magnitude()));
 
 export function formatMoney(amount, currency, { locale, signed = false } = {}) {
   if (amount == null) return UNKNOWN;
@@ -75,7 +75,7 @@ const SCALES = ['', 'K', 'M', 'B', 'T'];
 /** Three significant digits and a scale letter: "$2.42T". Without a currency, "2.42T". */
 export function formatCompact(amount, currency, { locale } = {}) {
   if (amount == null) return UNKNOWN;
-  const { e: magnitude } = roundTo(amount, 2 - decimal(amount).e);
+  const magnitude = roundToDigits(amount, 3).magnitude();
   const step = Math.max(0, Math.min(SCALES.length - 1, Math.floor(magnitude / 3)));
   const scaled = decimal(amount).times(`1e-${3 * step}`);
   const digits = placesFor(scaled, 3, 0);

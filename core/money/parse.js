@@ -1,6 +1,6 @@
 import { Refusal } from '../refusal.js';
 import { isIsoCurrency } from './currencies.js';
-import { asText, decimal } from './decimal.js';
+import { asText, cutTo, decimal } from './decimal.js';
 import { decimalMarkOf } from './format.js';
 
 const LONGEST_TEXT = 60;
@@ -66,9 +66,11 @@ export function readingsOf(text) {
 /** Refuses what cannot be a quantity or a cost. */
 export function checkAmount(amount) {
   const value = decimal(amount);
-  if (value.lte(0)) throw new Refusal('amount_not_positive', 'Enter a number greater than 0');
-  if (value.gte(LARGEST)) throw new Refusal('amount_too_large', 'That number is too large');
-  if (!value.round(MOST_PLACES).eq(value)) {
+  if (value.compare(0) <= 0)
+    throw new Refusal('amount_not_positive', 'Enter a number greater than 0');
+  if (value.compare(LARGEST) >= 0)
+    throw new Refusal('amount_too_large', 'That number is too large');
+  if (cutTo(value, MOST_PLACES).compare(value) !== 0) {
     throw new Refusal('amount_too_precise', `Use at most ${MOST_PLACES} decimal places`);
   }
   return asText(value);

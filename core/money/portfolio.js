@@ -1,6 +1,6 @@
 import { instrumentKey } from '../instruments.js';
 import { hasPrice, isStale, isTooOld } from '../market/quotes.js';
-import { asText, percentOf, roundToPrecision, sum } from './decimal.js';
+import { asText, percentOf, roundToDigits, sum } from './decimal.js';
 import { valuePosition } from './position.js';
 import { findRate } from './rates.js';
 
@@ -21,7 +21,7 @@ function converterTo(target, rates) {
     if (!found.has(currency)) found.set(currency, findRate(rates, currency, target)?.rate);
     const rate = found.get(currency);
     if (!rate) return null;
-    return mapAmounts(amounts, (amount) => amount && roundToPrecision(amount.times(rate)));
+    return mapAmounts(amounts, (amount) => amount && roundToDigits(amount.times(rate)));
   };
 }
 

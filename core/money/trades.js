@@ -27,8 +27,10 @@ export function addPurchase(position, { quantity, price }) {
 /** The average cost stays as it was. Selling everything clears the position. */
 export function recordSale(position, { quantity }) {
   const left = heldIn(position).minus(positive(quantity));
-  if (left.lt(0)) throw new Refusal('sale_too_large', 'That is more than you hold');
-  return left.eq(0) ? NO_POSITION : { quantity: asText(left), avgCost: asText(position.avgCost) };
+  if (left.compare(0) < 0) throw new Refusal('sale_too_large', 'That is more than you hold');
+  return left.compare(0) === 0
+    ? NO_POSITION
+    : { quantity: asText(left), avgCost: asText(position.avgCost) };
 }
 
 /** A 10-for-1 split is `{newShares: 10, oldShares: 1}`. The total cost stays as it was. */
@@ -45,7 +47,7 @@ const QUOTED_IN_HUNDREDTHS = ['GBP', 'ZAR', 'ILS'];
 export function majorUnitCost(cost, quote) {
   if (cost == null || !hasPrice(quote) || quote.type !== 'stock') return null;
   if (!QUOTED_IN_HUNDREDTHS.includes(quote.currency)) return null;
-  const likely = decimal(cost).gte(decimal(quote.price).times(IMPLAUSIBLE_RATIO));
+  const likely = decimal(cost).compare(decimal(quote.price).times(IMPLAUSIBLE_RATIO)) >= 0;
   return likely ? asText(decimal(cost).times('0.01')) : null;
 }
 

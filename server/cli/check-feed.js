@@ -1,4 +1,5 @@
 import { isIsoCurrency } from '#core/money/currencies.js';
+import { roundToDigits } from '#core/money/decimal.js';
 import { formatPercent, formatPrice } from '#core/money/format.js';
 import { findRate } from '#core/money/rates.js';
 import { isTooOld } from '#core/market/quotes.js';
@@ -90,9 +91,9 @@ async function checkSymbol(endpoints, symbol, { type, now, print }) {
   const other = await ask(endpoints, 'rates', 'forex', target);
   const records = [...own.records, ...other.records];
   report('rates', { served: own.served, records, faults: [...own.faults, ...other.faults] }, () => {
-    const rate = findRate(records, currency, target)?.rate.prec(6);
+    const rate = findRate(records, currency, target)?.rate;
     if (!rate) return ['warn', `nothing converts ${currency} to ${target}`];
-    return ['ok', `1 ${currency} = ${rate} ${target}`];
+    return ['ok', `1 ${currency} = ${roundToDigits(rate, 6)} ${target}`];
   });
   return passed;
 }

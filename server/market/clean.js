@@ -40,7 +40,7 @@ const quote = record({
     displayName: given.displayName ?? given.symbol,
     price,
     prevClose: change && prevClose,
-    changePct: change && roundTo(change.pct, 2).toNumber() + 0,
+    changePct: change && roundTo(change.pct, 2).toNumber(),
     currency: majorCurrency(given.currency),
   };
 });
