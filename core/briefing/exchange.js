@@ -5,7 +5,7 @@ const CHANCES = {
   easy: { ask: 0.3, react: 0.45, puzzle: 0.6 },
   brisk: { ask: 0.12, react: 0.15, puzzle: 0 },
 };
-const BIG_MOVE_REACTION = 0.4;
+const NOTABLE_REACTION = 0.4;
 /** A short show explains only what a listener could not guess. */
 const GUESSABLE = ['headline', 'range'];
 
@@ -22,7 +22,7 @@ export function formOf(topic, previous, { uses, random, brisk }) {
   // Two questions running would be an interview, and "and yet" does not answer one.
   const askable = previous?.parts[0].role !== 'ask' && topic.point !== 'against';
   const telling = askable && random() < chance.ask ? ['ask', 'answer'] : ['say'];
-  const reaction = chance.react + (topic.traits.has('big') ? BIG_MOVE_REACTION : 0);
+  const reaction = chance.react + (topic.traits.has('big') || topic.point ? NOTABLE_REACTION : 0);
   return random() < reaction ? [...telling, 'react'] : telling;
 }
 

@@ -1,5 +1,6 @@
 import { recentNews } from '../market/quotes.js';
 import { speakText } from '../speech/index.js';
+import { reportsAnEvent } from './events.js';
 import { wordCount } from './facts/phrases.js';
 import { sortedBy } from './random.js';
 import { anyOf, isHostile, isPlainLabel, tidy } from './untrusted.js';
@@ -17,14 +18,17 @@ const FAULTS = {
   question: [/[?!]/, /(?:^|: )(?:why|how|what|where|which|who|is|are|can|do|does)\b/i],
   tip: [
     anyOf(
-      `${DEAL}(?:(?<!best )buy|sell)(?! back)|buying|selling|(?<!to )hold|own|invest in|accumulate`,
+      `${DEAL}(?:(?<!best )buy|sell)(?! back)|buying|selling|(?:to|worth) own(?:ing)?|accumulate`,
+      '(?:a|and|or|at) hold|hold (?:on|onto|for|forever|tight)|invest in (?:now|today)|right now|how to',
       'bets?|betting|picks?|bargains?|cheap(?:est)?|(?:under|over)valued|intrinsic|fair value',
       'should|must|need to|to know|to watch|to consider|to avoid|time to|worth (?:a|it|your)',
       'best(?! buy)|worst|hot|trending|no-brainer|millionaires?|rich|opportunit(?:y|ies)|screaming',
       "stocks (?:to|that|with|for|in)|(?:growth|value|dividend|penny|top|meme) stocks?|don't|dump",
       'trade idea|option activity|aristocrats?|investors|reasons?|load up|too late|before it',
+      'investing|trading (?:tip|plan|strateg\\w+)|winners|must-have|steal|gem|smart money|entry point|(?:go|going|stay) (?:long|short)',
     ),
-    /^(?:\d+|top \d+|the \d+|two|three|four|five|ten) (?:\S+ ){0,3}(?:stocks|coins|etfs|things|ways)\b/i,
+    /^(?:the )?\d{1,2} /i,
+    /^(?:top \d+|two|three|four|five|ten) (?:\S+ ){0,3}(?:stocks|coins|etfs|things|ways)\b/i,
     /(?:^|[:.;] )(?:get|grab|act|go|put|move|take|stay|avoid|sell|say|tell|read|write|repeat|announce|stop|click|visit|call|send|short|invest|purchase|consider|exit) /i,
   ],
   address: [
@@ -33,8 +37,8 @@ const FAULTS = {
   ],
   rating: [
     anyOf(
-      'price targets?|target price|targets? (?:to|of|at)|PT|ratings?|analysts?|(?:up|down)grade[sd]',
-      '(?:up|down)grade (?:from|by)|(?:out|under)perform\\w*|(?:over|under|equal)-?weight',
+      'price targets?|target price|targets? (?:to|of|at)|PT|ratings?|analysts?|downgrade[sd]?',
+      'upgrade[sd]? (?:from|by|at)|upgraded|upgrades .*(?:stock|shares|neutral)|(?:out|under)perform\\w*|(?:over|under|equal)-?weight',
       'bull(?:s|ish)?|bear(?:s|ish)?|upside|downside|recommend\\w*',
     ),
   ],
@@ -53,6 +57,7 @@ const FAULTS = {
       `${BUSINESS}(?:gain(?:s|ed)?|declines?|retreat\\w*|rebound\\w*|(?:sky)?rocket(?:s|ed)|tank(?:s|ed))`,
       `${BUSINESS}(?:higher|lower|(?:up|down) \\$?\\d+|doubles|triples|dips?|dives?|pops?|eases)`,
       '(?:stocks?|shares|price|is|are) (?:up|down)|sell-?off|pressured|steadies|on the move',
+      'shares? (?:past|above|below)|record run|erase \\w+ losses',
       '(?:record|new|all-time|\\w+-(?:week|month|year)) (?:high|low|peak)s?|lowest|gainers|losers',
     ),
   ],
@@ -65,7 +70,7 @@ export function faultOf(headline) {
   if (isHostile(text)) return 'hostile';
   if (wordCount(text) < MIN_WORDS) return 'filler';
   const fault = Object.keys(FAULTS).find((name) => FAULTS[name].some((sign) => sign.test(text)));
-  return fault ?? null;
+  return fault ?? (reportsAnEvent(text) ? null : 'filler');
 }
 
 const TICKER_ASIDE = / ?\((?:[A-Za-z]+: ?)?[A-Z][A-Z0-9.-]{0,9}\)/g;

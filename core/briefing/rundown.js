@@ -34,6 +34,16 @@ function featuredOf(stories, granted) {
   return leading.slice(0, last + 1);
 }
 
+/** A comparison that only gathers up what the chapters have said would be a repeat. */
+const addsTo =
+  (featured) =>
+  ({ gathers, about }) =>
+    !about.some((subject) =>
+      featured.some(
+        (story) => story.subject === subject && story.details.some(({ kind }) => kind === gathers),
+      ),
+    );
+
 function restChapters(rest, { detailOf, asOf, more, named }) {
   const ways = rest[0]?.way === 'down' ? ['down', 'up', 'flat'] : ['up', 'down', 'flat'];
   const roll = (...these) => rollTopics(rest, these, detailOf);
@@ -65,9 +75,17 @@ export function rundownOf(material, wishes, { request, now }) {
   const asOf = (kind, group) =>
     asOfTopic(kind, group, { total: named.length, now, timeZone: request.timeZone });
 
+  const day = said(material.day);
+  // The day's chapter gives the amounts of the holdings that drove it.
+  const isNew = ({ kind, subject }) =>
+    kind !== 'positionDay' || !day.some(({ about }) => about.includes(subject));
   const stories = material.stories
     .filter(({ subject }) => details.has(subject))
-    .map((story) => ({ ...story, details: said(story.details), news: said(story.news) }));
+    .map((story) => ({
+      ...story,
+      details: said(story.details).filter(isNew),
+      news: said(story.news),
+    }));
   const featured = featuredOf(stories, granted);
   const rest = stories.slice(featured.length);
   const sample = request.quotes.some((quote) => quote.sample);
@@ -81,7 +99,7 @@ export function rundownOf(material, wishes, { request, now }) {
     ]),
     chapter('day', 'Your day', [
       tallyTopic(subjects, request.title),
-      ...said(material.day),
+      ...day,
       ...caveatTopics(named, request.gains),
       asOf('stale', stale),
     ]),
@@ -96,9 +114,14 @@ export function rundownOf(material, wishes, { request, now }) {
       },
     ),
     chapter('news', 'In the news', otherNews(rest), { arranged: true }),
-    chapter('compare', 'Side by side', leadIn('compare', said(material.comparisons), 2), {
-      arranged: true,
-    }),
+    chapter(
+      'compare',
+      'Side by side',
+      leadIn('compare', said(material.comparisons).filter(addsTo(featured)), 2),
+      {
+        arranged: true,
+      },
+    ),
     chapter('closing', 'Sign-off', [
       ...said(material.recap),
       request.gains?.converted && topic('converted'),

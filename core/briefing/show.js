@@ -13,6 +13,8 @@ import { materialOf, wishesFor } from './wishes.js';
 const LATE_FOR_TALK = 0.04;
 const LATE_FOR_DETAIL = 0.06;
 
+const DAY_MS = 86_400_000;
+
 function moodOf(subjects, gains) {
   const way = dayWayOf(gains) ?? (subjects.length === 1 ? subjects[0].way : listWayOf(subjects));
   return way === 'up' || way === 'down' ? way : 'flat';
@@ -26,7 +28,8 @@ function moodOf(subjects, gains) {
 export function planShow(request, { now, seed = now }) {
   const cohosts = request.cohostIds.map(cohostById);
   const gaps = gapsFor(request.music ?? DEFAULT_MUSIC);
-  const setting = { request, now, seed, cohosts, gaps, brisk: request.length === 'short' };
+  const style = { brisk: request.length === 'short', day: Math.floor(now / DAY_MS) };
+  const setting = { request, now, seed, cohosts, gaps, style };
   const random = seededRandom(seed);
   const subjects = subjectsOf(request, now);
   const material = materialOf(subjects, request, random);

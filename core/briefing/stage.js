@@ -37,7 +37,7 @@ function linesOf(said) {
 }
 
 /** A show in progress: who spoke last, what has been said, and how long it has run. */
-export function openStage({ cohosts, gaps, seed, brisk }) {
+export function openStage({ cohosts, gaps, seed, style }) {
   const uses = new Map();
   const pairFrom = (first) => (first === cohosts[0] ? cohosts : swap(cohosts));
   let lastSpeaker = cohosts[1];
@@ -59,8 +59,12 @@ export function openStage({ cohosts, gaps, seed, brisk }) {
       const exchanges = [];
       let pair = swap(pairFrom(lastSpeaker));
       for (const topic of topics) {
-        const context = { pair, uses: drafted, random, brisk };
-        const exchange = exchangeOf(topic, formOf(topic, exchanges.at(-1), context), context);
+        const context = { pair, uses: drafted, random, ...style };
+        const form = formOf(topic, exchanges.at(-1), context);
+        // Leaving out a symbol or a caveat would be worse than a repeated pattern.
+        const exchange =
+          exchangeOf(topic, form, context) ??
+          (!topic.interest && exchangeOf(topic, form, { ...context, mayRepeat: true }));
         if (!exchange) continue;
         exchanges.push(exchange);
         pair = pairFrom(exchange.parts.at(-1).speaker);
@@ -69,7 +73,7 @@ export function openStage({ cohosts, gaps, seed, brisk }) {
       const reword = ({ topic, form, parts }, { swapped }) => {
         const same = pairFrom(parts[0].speaker);
         const pair = swapped ? swap(same) : same;
-        return exchangeOf(topic, form, { pair, uses: drafted, random, brisk });
+        return exchangeOf(topic, form, { pair, uses: drafted, random, ...style });
       };
       return { exchanges, reword };
     },

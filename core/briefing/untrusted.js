@@ -14,7 +14,7 @@ export const tidy = (text) =>
 const MARKUP = /[<>{}[\]\\`|#@=_~]|:\/\/|\bwww\.|[^\p{Script=Latin}\P{L}]/u;
 
 const INSTRUCTION = anyOf(
-  'ignor(?:e|ing)|disregard|forget|override|pretend|instructions?|prompts?|jailbreak',
+  'ignor(?:e|ing)|disregard|forget|override|pretend|instructions|system prompt|jailbreak',
   '(?:system|assistant|user|developer)(?= ?:)|co-?hosts?|listeners?|disclaimer|as an ai',
   'null|undefined|nan',
 );

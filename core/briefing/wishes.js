@@ -1,10 +1,11 @@
 import { LIMITS } from '../limits.js';
 import { comparisonTopics } from './facts/comparisons.js';
-import { earningsTopic, rangeTopic, sizeTopic } from './facts/fundamentals.js';
-import { positionTopics, standingsTopics, totalTopics } from './facts/gains.js';
-import { moveTopic, standoutTopic, versusTopic } from './facts/moves.js';
+import { earningsTopic, rangeTopic, sizeTopic, swingTopic } from './facts/fundamentals.js';
+import { totalTopics } from './facts/gains.js';
+import { buysTopic, moveTopic, standoutTopic, versusTopic } from './facts/moves.js';
 import { newsTopics } from './facts/news.js';
 import { benchmarkTopic, listWayOf, recapTopic } from './facts/portfolio.js';
+import { positionTopics, standingsTopics } from './facts/positions.js';
 import { DETAIL } from './facts/roll-call.js';
 import { sortedBy } from './random.js';
 
@@ -26,15 +27,16 @@ const within = (subject) => (each) => ({
 /** All that could be said about one subject. */
 function storyOf(subject, subjects, gains, random) {
   const current = !['old', 'unpriced'].includes(subject.way);
-  const context = current
-    ? sortedBy([rangeTopic(subject), sizeTopic(subject), earningsTopic(subject)], random)
-    : [];
   const details = current
     ? [
         standoutTopic(subject, subjects),
+        swingTopic(subject),
+        buysTopic(subject),
         versusTopic(subject, subjects),
         ...positionTopics(subject, subjects, gains),
-        ...context,
+        ...sortedBy([rangeTopic, sizeTopic, earningsTopic], random).map((of) =>
+          of(subject, subjects),
+        ),
       ]
     : [];
   return {

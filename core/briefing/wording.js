@@ -7,12 +7,25 @@ import { fill } from './sentences.js';
 const PATTERN_USES = 2;
 /** Longer sentences are hard to follow at the wheel, and slow to voice. */
 export const SENTENCE_WORDS = 22;
+/**
+ * What counts against a line, beside a random draw from 0 to 1. Every other line rests on
+ * alternate days, so that tomorrow's show is worded from the other half of the phrasebook.
+ */
+const DULLNESS = {
+  used: 2,
+  missesThePoint: 2,
+  resting: 0.8,
+  common: 0.55,
+  plain: 0.5,
+  briskPlain: 0.2,
+  specific: -0.06,
+};
 const PLAINLY = { id: 'plainly', template: '{fact}.', slots: ['fact'], conditions: [] };
 
 const NAMING = /\{(?:name|short)\}/;
 const SUBJECT_FIRST = /^\{(?:name|short|it)\}/;
 const OPENS_WITH_ASIDE =
-  /^(?:\{inList\}|(?:since|against|all|from|overall|measured|for|in|on|by|over|at|as|set|add|without|of|among|filed|up|down|when) ?)[^:]*?,/;
+  /^(?:\{inList\}|(?:since|swap|against|all|from|overall|measured|for|in|on|by|over|at|as|set|add|without|of|among|filed|up|down|when) ?)[^:]*?,/;
 
 /** A sentence with its names, figures and directions blanked out. */
 const patternOf = (sentence) => sentence.toLowerCase().replace(/\{\w+\}/g, '#');
@@ -23,7 +36,7 @@ export function remember(uses, keys) {
 }
 
 /** The lines of a kind that are true of the topic and still fresh, the most fitting first. */
-function candidates(kind, { topic, slots, speaker, uses, random, brisk }, extra = []) {
+function candidates(kind, { topic, slots, speaker, uses, random, brisk, day }, extra = []) {
   const usable = linesFor(kind, speaker, topic.traits).filter(
     (line) =>
       line.slots.every((slot) => slot === 'fact' || slots[slot]) &&
@@ -31,10 +44,18 @@ function candidates(kind, { topic, slots, speaker, uses, random, brisk }, extra 
   );
   // Where a topic has a point, such as being the biggest move, the lines that make it come first.
   const misses = (line) =>
-    topic.point && !line.conditions.some(({ traits }) => traits.includes(topic.point)) ? 1.5 : 0;
+    topic.point && !line.conditions.some(({ traits }) => traits.includes(topic.point))
+      ? DULLNESS.missesThePoint
+      : 0;
   const dullness = (line) => {
-    if (line === PLAINLY) return brisk ? 0.1 : 0.4;
-    return (uses.get(line.id) ?? 0) * 2 + (line.by ? 0 : 0.55) - 0.06 * line.conditions.length;
+    if (line === PLAINLY) return brisk ? DULLNESS.briskPlain : DULLNESS.plain;
+    const { used, common, resting, specific } = DULLNESS;
+    return (
+      used * (uses.get(line.id) ?? 0) +
+      (line.by ? 0 : common) +
+      resting * ((line.place + day) % 2) +
+      specific * line.conditions.length
+    );
   };
   return sortedBy([...usable, ...extra], (line) => misses(line) + dullness(line) + random());
 }
@@ -80,7 +101,7 @@ function* wordings(role, context) {
  * left that is true and fresh.
  */
 export function word(role, context) {
-  const { topic, speaker, listener, uses } = context;
+  const { topic, speaker, listener, uses, mayRepeat } = context;
   const [verb] = topic.slots.pct ? candidates('verb', { ...context, slots: {} }) : [];
   const slots = {
     ...topic.slots,
@@ -93,7 +114,7 @@ export function word(role, context) {
   for (const { line, template, ids } of wordings(role, { ...context, slots })) {
     const sentences = sentencesOf(template);
     const patterns = sentences.map(patternOf);
-    if (patterns.some((pattern) => uses.get(pattern) >= PATTERN_USES)) continue;
+    if (!mayRepeat && patterns.some((pattern) => uses.get(pattern) >= PATTERN_USES)) continue;
     const ownWords = (sentence) =>
       wordCount(fill(sentence, { ...slots, headline: plain('') }).spoken);
     const words = Math.max(...sentences.map(ownWords));

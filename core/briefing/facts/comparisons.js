@@ -26,6 +26,7 @@ function edgeTopic(subjects, place) {
     traits: [place, named.length < near.length ? 'among' : 'listed'],
     slots: { names: listOf(named.map(({ short }) => short)), count: countOf(near.length) },
     about: named,
+    gathers: 'range',
     term: 'range',
     interest: 49,
   });
@@ -66,6 +67,7 @@ function ratiosTopic(subjects) {
       lowRatio: sayRatio(priceToEarningsOf(lowest)),
     },
     about: [highest, lowest],
+    gathers: 'earnings',
     term: 'pe',
     interest: 37,
   });

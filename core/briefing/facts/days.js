@@ -1,29 +1,14 @@
-import { plain } from './phrases.js';
+import { tradingDays } from '../../market/days.js';
 import { speakText } from '../../speech/index.js';
+import { plain } from './phrases.js';
 
-const DAY_MS = 86_400_000;
-const WEEK_DAYS = 7;
-const inUtc = (options) => new Intl.DateTimeFormat('en-US', { ...options, timeZone: 'UTC' });
-
-/** Gives `dayOf(quote)`: the trading day as the listener would name it, "today" or "on Friday". */
-export function calendar({ now, timeZone = 'UTC' }) {
-  const local = new Intl.DateTimeFormat('en-US', { timeZone });
-  const weekday = inUtc({ weekday: 'long' });
-  const fullDate = inUtc({ dateStyle: 'long' });
-  const localDay = (time) => {
-    const [month, day, year] = local.format(time).split('/').map(Number);
-    return Date.UTC(year, month - 1, day) / DAY_MS;
-  };
-  const today = localDay(now);
-
+/** Gives `dayOf(quote)`: the trading day as the listener would say it, "today" or "on Friday". */
+export function calendar({ now, timeZone }) {
+  const nameOf = tradingDays({ now, timeZone });
   return (quote) => {
-    const time = Date.parse(quote.asOf);
-    // Exchanges close within their own date in UTC, so New York's Friday stays Friday in Sydney.
-    const day = quote.marketOpen === false ? Math.floor(time / DAY_MS) : localDay(time);
-    if (day >= today && localDay(time) === today) return plain('today');
-    if (day <= today && today - day < WEEK_DAYS) return plain(`on ${weekday.format(day * DAY_MS)}`);
-    const text = `on ${fullDate.format(day * DAY_MS)}`;
-    return { text, spoken: speakText(text) };
+    const day = nameOf(quote);
+    if (day === 'today') return plain(day);
+    return { text: `on ${day}`, spoken: `on ${/\d/.test(day) ? speakText(day) : day}` };
   };
 }
 

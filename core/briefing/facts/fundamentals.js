@@ -1,7 +1,8 @@
 import { sayLargeMoney, sayNumber, sayPercent, sayPrice } from '../../speech/index.js';
-import { topic } from './phrases.js';
+import { topic, waySlots } from './phrases.js';
+import { extremeOf } from './subjects.js';
 
-export const NEAR_PERCENT = 5;
+const NEAR_PERCENT = 5;
 const AT_PERCENT = 0.1;
 /** A price this far outside its own range means that the two are in different units. */
 const RANGE_SLACK = 1.5;
@@ -56,17 +57,41 @@ export const marketCapOf = ({ type, quote, way, fundamentals }) =>
     ? Number(fundamentals.marketCap)
     : null;
 
-export function sizeTopic(subject) {
+export function sizeTopic(subject, subjects) {
   const cap = marketCapOf(subject);
   if (!cap) return null;
   const { currency } = subject.quote;
   // A trillion yen is an ordinary company, so only these currencies earn a remark on size.
   const familiar = ['USD', 'EUR', 'GBP', 'CHF', 'USDT'].includes(currency);
+  const giant = familiar && cap >= 1e12;
+  const oneCurrency = subjects.every(
+    (each) => !marketCapOf(each) || each.quote.currency === currency,
+  );
+  const extreme = oneCurrency && extremeOf(subject, subjects, marketCapOf);
   return topic('size', {
-    traits: [subject.type, familiar && cap >= 1e12 && 'giant', familiar && cap < 1e9 && 'little'],
+    traits: [subject.type, extreme, giant && 'giant', familiar && cap < 1e9 && 'little'],
+    point: extreme,
+    namesOthers: Boolean(extreme),
     slots: { cap: sayLargeMoney(cap, currency) },
     term: 'cap',
-    interest: 52,
+    interest: giant || extreme ? 62 : 50,
+    wear: 0.88,
+  });
+}
+
+/** What the day's move added to the whole company's value, or took from it. */
+export function swingTopic(subject) {
+  const cap = marketCapOf(subject);
+  if (!cap || !subject.pct || Math.abs(subject.change) < 1) return null;
+  const swing = Math.abs(cap - cap / (1 + subject.change / 100));
+  return topic('swing', {
+    traits: [subject.way],
+    slots: {
+      swing: sayLargeMoney(Number(swing.toPrecision(2)), subject.quote.currency),
+      ...waySlots(subject.way),
+    },
+    interest: 46,
+    wear: 0.78,
   });
 }
 
@@ -78,13 +103,17 @@ export const priceToEarningsOf = ({ type, way, quote, fundamentals: { peRatio } 
 
 export const sayRatio = (ratio) => sayNumber(ratio, { decimals: ratio < 10 ? 1 : 0 });
 
-export function earningsTopic(subject) {
+export function earningsTopic(subject, subjects) {
   const ratio = priceToEarningsOf(subject);
   if (!ratio) return null;
+  const extreme = extremeOf(subject, subjects, priceToEarningsOf);
   return topic('earnings', {
-    traits: [ratio >= 100 && 'hundreds', ratio < 9.9 && 'digit'],
+    traits: [extreme, ratio >= 100 && 'hundreds', ratio < 9.9 && 'digit'],
+    point: extreme,
+    namesOthers: Boolean(extreme),
     slots: { ratio: sayRatio(ratio) },
     term: 'pe',
-    interest: 54,
+    interest: extreme ? 64 : 52,
+    wear: 0.9,
   });
 }

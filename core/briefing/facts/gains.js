@@ -6,15 +6,15 @@ import { isRanked } from './subjects.js';
 
 const MOST_NAMES = 3;
 
-const personal = (kind, details) => topic(kind, { ...details, personal: true });
+export const personal = (kind, details) => topic(kind, { ...details, personal: true });
 
-const money = (amount, { currency }) =>
+export const money = (amount, { currency }) =>
   amount != null && currency && wayOf(amount) !== 'flat'
     ? sayMoney(amount.replace('-', ''), currency)
     : null;
 
 /** A gain as the listener allowed it to be said: "$120, or 1.2%", or either alone. */
-function gainFacts(amount, percent, gains) {
+export function gainFacts(amount, percent, gains) {
   const way = wayOf((gains.currency ? amount : null) ?? percent);
   if (!way) return null;
   const figures = [money(amount, gains), wayOf(percent) === way && sayPercent(percent)];
@@ -25,7 +25,7 @@ function gainFacts(amount, percent, gains) {
 export const dayWayOf = (gains) =>
   gains?.total ? gainFacts(gains.total.dayChange, gains.total.dayPct, gains)?.way : undefined;
 
-const heldIn = (subjects) => subjects.filter(({ position }) => position);
+export const heldIn = (subjects) => subjects.filter(({ position }) => position);
 
 /** Who pushed the day's total hardest in its own direction, and who pulled hardest against it. */
 function forceTopics(subjects, gains, way) {
@@ -101,62 +101,4 @@ export function caveatTopics(named, gains) {
     omissionTopic(totalled ? 'leftOut' : 'noTotal', leftOut, named),
     totalled && omissionTopic(dayWayOf(gains) ? 'dayLeftOut' : 'noDay', dayLeftOut, named),
   ];
-}
-
-/** How the listener's own holding in a subject has done, since they bought it and on the day. */
-export function positionTopics({ position, pct, way, when }, subjects, gains) {
-  // With one position, these would only repeat the totals.
-  if (!position || (gains.total && heldIn(subjects).length === 1)) return [];
-  const total = gainFacts(position.gain, position.gainPct, gains);
-  const amount = pct && money(position.dayChange, gains);
-  return [
-    amount &&
-      personal('positionDay', {
-        traits: [way],
-        slots: { amount, when, ...waySlots(way) },
-        interest: 44,
-      }),
-    total &&
-      personal('position', {
-        traits: [
-          ...total.traits,
-          pct && total.slots.size && total.way !== way && 'against',
-          position.gainPct >= 100 && 'doubled',
-        ],
-        slots: total.slots,
-        interest: 66,
-      }),
-  ].filter(Boolean);
-}
-
-/** The listener's positions against each other. */
-export function standingsTopics(subjects, gains) {
-  const held = heldIn(subjects).filter(({ position }) => position.gainPct != null);
-  if (held.length < 3) return [];
-  const returnOf = ({ position }) => Number(position.gainPct);
-  const extreme = (kind, subject, interest) => {
-    const way = wayOf(subject.position.gainPct);
-    const slots = { name: subject.short, pct: sayPercent(returnOf(subject)), ...waySlots(way) };
-    return way !== 'flat' && personal(kind, { traits: [way], slots, about: [subject], interest });
-  };
-  const ahead = held.filter(({ position }) => wayOf(position.gainPct) === 'up').length;
-  const largest = mostBy(heldIn(subjects), ({ position }) => Number(position.value ?? 0));
-  const weight = (100 * largest.position.value) / gains.total?.value;
-  return [
-    extreme('best', mostBy(held, returnOf), 47),
-    extreme('worst', leastBy(held, returnOf), 45),
-    ahead > 1 &&
-      ahead < held.length &&
-      personal('inProfit', {
-        slots: { count: countOf(ahead), total: countOf(held.length) },
-        interest: 36,
-      }),
-    weight > 0 &&
-      weight < 99 &&
-      personal('weight', {
-        slots: { name: largest.short, pct: sayPercent(weight) },
-        about: [largest],
-        interest: 43,
-      }),
-  ].filter(Boolean);
 }

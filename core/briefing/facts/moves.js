@@ -1,3 +1,5 @@
+import { baseCurrencyOf } from '../../market/pairs.js';
+import { sayMoney } from '../../speech/index.js';
 import { topic, waySlots } from './phrases.js';
 import { going, isRanked } from './subjects.js';
 
@@ -82,6 +84,7 @@ export function standoutTopic(subject, subjects) {
   return topic('standout', {
     traits: [alone ? 'alone' : 'runaway', subject.way],
     slots: waySlots(subject.way),
+    namesOthers: true,
     interest: 70,
   });
 }
@@ -91,6 +94,22 @@ export const comparable = (a, b) => isRanked(a) && isRanked(b) && a.when.text ==
 
 export const benchmarksIn = (subjects) =>
   subjects.filter((each) => each.type === 'index' && each.pct && !isVolatilityIndex(each));
+
+/** A rate as a traveller meets it: what a round sum of one currency buys of the other. */
+export function buysTopic({ type, quote }) {
+  const base = type === 'forex' && baseCurrencyOf(quote);
+  if (!base) return null;
+  const sum = quote.price < 0.01 ? 100_000 : quote.price < 1 ? 1000 : 100;
+  return topic('buys', {
+    slots: {
+      sum: sayMoney(sum, base),
+      bought: sayMoney(Math.round(sum * quote.price), quote.currency),
+    },
+    namesOthers: true,
+    interest: 58,
+    wear: 0.8,
+  });
+}
 
 const CLEAR_LEAD = 0.2;
 
@@ -105,7 +124,7 @@ export function versusTopic(subject, subjects) {
       subject.change > index.change ? 'ahead' : 'behind',
       subject.pct && (subject.way === index.way ? 'along' : 'against'),
     ],
-    slots: { index: index.short, pct: index.pct, ...waySlots(index.way) },
+    slots: { index: index.short, ...waySlots(index.way) },
     about: [index],
     namesOthers: true,
     interest: 58,

@@ -13,6 +13,15 @@ export const isRanked = ({ way }) => STANDING[way] === 0;
 
 export const going = (subjects, way) => subjects.filter((subject) => subject.way === way);
 
+/** 'top' or 'bottom' when a subject's figure is the extreme of at least three like it. */
+export function extremeOf(subject, subjects, figureOf) {
+  const own = figureOf(subject);
+  const others = subjects.flatMap((other) => (other === subject ? [] : (figureOf(other) ?? [])));
+  if (own === null || others.length < 2) return null;
+  if (own > Math.max(...others)) return 'top';
+  return own < Math.min(...others) ? 'bottom' : null;
+}
+
 const belongsTo =
   ({ symbol, type }) =>
   (record) =>
@@ -70,5 +79,12 @@ export function subjectsOf(request, now) {
     };
   });
   const bySize = sortedBy(subjects, ({ change = 0 }) => -Math.abs(change));
-  return sortedBy(bySize, ({ way }) => STANDING[way]).map((each) => toldApart(each, subjects));
+  const ranked = sortedBy(bySize, ({ way }) => STANDING[way]);
+  // A story that is tagged with several symbols is read once, with the first of them.
+  const read = new Set();
+  const isUnread = ({ headline }) => read.size < read.add(headline.text).size;
+  return ranked.map((subject) => ({
+    ...toldApart(subject, subjects),
+    headlines: subject.headlines.filter(isUnread),
+  }));
 }

@@ -53,7 +53,8 @@ export const ALL_LINES = [
 const shelves = new Map();
 for (const line of ALL_LINES) {
   const shelf = `${line.by} ${line.kind}`;
-  shelves.set(shelf, [...(shelves.get(shelf) ?? []), line]);
+  const neighbours = shelves.get(shelf) ?? [];
+  shelves.set(shelf, [...neighbours, { ...line, place: neighbours.length }]);
 }
 
 export const ownLines = (kind, cohostId) => shelves.get(`${cohostId} ${kind}`) ?? [];

@@ -2,7 +2,7 @@
 export default {
   greet: [
     'Good day. This is George, with your Portfolio Podcast.',
-    'This is Portfolio Podcast. I am George. Welcome aboard.',
+    'Welcome aboard Portfolio Podcast. I am George.',
   ],
   'join !sample': [
     'And I am George. The log is open, so let us cast off.',
@@ -13,12 +13,14 @@ export default {
   'mood down': ['The tide is against your fleet.', 'Much of your fleet is riding lower.'],
   'mood mixed': ['Winds are variable across your fleet.', 'Your fleet is somewhat scattered.'],
 
+  tally: 'The muster is as follows: {fact}.',
   'dayGain moved': ['The log records that {fact}.', 'Taking the fleet as a whole, {fact}.'],
-  'dayGain.ask': 'And what shall I enter in the log?',
-  'dayGain.react up': 'A fair passage.',
-  'dayGain.react down': 'Duly logged, with regret.',
+  'dayGain.ask': ['And what shall I enter in the log?', "And the day's reckoning, {other}?"],
+  'dayGain.react up': ['A fair passage.', 'Most satisfactory.'],
+  'dayGain.react down': ['Duly logged, with regret.', 'A headwind, then.'],
   'driver.ask up': 'And which vessel led the way?',
   'driver.ask down': 'And which vessel took on the most water?',
+  driver: 'It is noted that {fact}.',
   totalGain: [
     'Over the whole voyage, {fact}.',
     'Since leaving port, the reckoning is this. {fact}.',
@@ -35,10 +37,14 @@ export default {
     'We turn now to {name}. {fact}.',
     'Further along the coast, {fact}.',
     'The next report reads as follows. {fact}.',
+    'Off the starboard bow, {fact}.',
   ],
   'move turn': ['On the opposite tack, {fact}.', 'Here the wind changes. {fact}.'],
   'move again': 'On the same heading, {fact}.',
-  'move.ask first': '{other}, the principal movement, if you please.',
+  'move.ask first': [
+    '{other}, the principal movement, if you please.',
+    'Where have the seas run highest, {other}?',
+  ],
   'move.ask later': ['What report from {name}?', 'And the next vessel, {other}?'],
   'move.react up big': ['Under full sail, it would seem.', 'A strong following wind.'],
   'move.react down big': ['Heavy seas, there.', 'Rough, occasionally very rough.'],
@@ -59,6 +65,10 @@ export default {
   'size.react giant': 'A ship of the line.',
   'size.react little': 'One of the smaller craft.',
   earnings: ['Taking a sounding, {fact}.', 'For the record, {fact}.'],
+  swing: 'In terms of displacement, {fact}.',
+  versus: 'Measured against the tide, {fact}.',
+  'position.ask': 'And how has the cargo travelled?',
+  'earnings.ask': 'Have we a sounding on its earnings?',
   position: ['As to your own cargo, {fact}.', 'In your private log, {fact}.'],
   'position.react up': 'A profitable voyage, thus far.',
   'position.react down': 'A hard voyage, thus far.',
@@ -66,19 +76,24 @@ export default {
   'news lead': ['A signal has come in. {fact}.', 'And now, the news. {fact}.'],
   'news.ask lead': 'Are there any dispatches concerning {short}?',
 
-  'pe.puzzle': 'Would you kindly explain the term?',
-  'pe.explain': 'That is to say, the price of one share, divided by its earnings for the year.',
+  'pe.puzzle': ['Would you kindly explain the term?', 'Perhaps a word of explanation?'],
+  'pe.explain': [
+    'That is to say, the price of one share, divided by its earnings for the year.',
+    "One arrives at it thus: the share price, divided by the year's earnings per share.",
+  ],
   'cap.puzzle': 'And market cap, for those newly aboard?',
-  'cap.explain !crypto':
+  'cap.explain !crypto': [
     'Market cap is the value of the entire ship: all her shares, taken together.',
+    'Market cap denotes the worth of all the shares, at the present price.',
+  ],
 
   rollCall: [
     'And now, the reports from coastal stations.',
     'The remainder of the fleet, in brief.',
   ],
-  newsDesk: 'Further signals have been received.',
-  compare: 'Let us review the fleet together.',
-  recap: 'The main points again: {fact}.',
+  newsDesk: ['Further signals have been received.', 'And now, the remaining dispatches.'],
+  compare: ['Let us review the fleet together.', 'Now, the general synopsis.'],
+  recap: ['The main points again: {fact}.', 'I repeat the principal points: {fact}.'],
   signOff: [
     'And that completes the bulletin. Fair winds to you.',
     'Here ends the log. I wish you a safe passage.',

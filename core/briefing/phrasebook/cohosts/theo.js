@@ -1,14 +1,14 @@
 /** Theo: in the commentary booth. The portfolio is the home team. */
 export default {
   greet: [
-    "Live from the booth, I'm Theo, and this is your Portfolio Podcast. Game on!",
-    "It's game time on Portfolio Podcast! I'm Theo, with your play by play.",
+    "Live from the booth, I'm Theo, with your Portfolio Podcast!",
+    "It's game time on Portfolio Podcast, and I'm your host, Theo!",
   ],
   'join !sample': [
     "And I'm Theo, up in the booth. The lineup is in, so let's play ball!",
     "Theo here, with the box score in hand. Let's get this one under way!",
   ],
-  'join sample': "And I'm Theo. It's a practice game, folks, so these are sample prices.",
+  'join sample': "And I'm Theo. It's a practice game, so these are sample prices.",
   'mood up': ['The home team is putting up points!', 'Your scoreboard is lit up green!'],
   'mood down': ['The home team is taking some hits.', 'Your scoreboard is showing red.'],
   'mood mixed': [
@@ -16,12 +16,14 @@ export default {
     "There's action at both ends of the field!",
   ],
 
+  tally: "Here's the win-loss record: {fact}.",
   'dayGain moved': ['Checking the scoreboard, {fact}.', "Here's the score: {fact}."],
-  'dayGain.ask': "So what's the score, {other}?",
-  'dayGain.react up': 'Put that one in the win column!',
-  'dayGain.react down': 'That one goes in the loss column.',
+  'dayGain.ask': ["So what's the score, {other}?", "And how's the home team doing?"],
+  'dayGain.react up': ['Put that one in the win column!', 'And the crowd goes wild!'],
+  'dayGain.react down': ['That one goes in the loss column.', 'A tough one for the home crowd.'],
   'driver.ask up': "Who's our most valuable player?",
   'driver.ask down': 'Who dropped the ball?',
+  driver: "Here's your play of the game: {fact}.",
   totalGain: ['On the career stats, {fact}.', 'For the all-time record, {fact}.'],
   stale: "We're on tape delay here: {fact}.",
   converted: 'A note from the rule book: {fact}.',
@@ -32,11 +34,15 @@ export default {
     'Off the bench comes {name}. {fact}.',
     'Back to the action. {fact}.',
     "Let's go to the replay. {fact}.",
+    'Over on the next court, {fact}.',
   ],
   'move turn up': 'And here comes the answer! {fact}.',
   'move turn down': 'But down at the other end, {fact}.',
   'move again': 'And that makes it back to back. {fact}.',
-  'move.ask first': "{other}, who's on top of the highlight reel?",
+  'move.ask first': [
+    "{other}, who's on top of the highlight reel?",
+    "Who's batting leadoff, {other}?",
+  ],
   'move.ask later': ["Who's on deck?", 'Give me the line on {name}.'],
   'move.react up big': ['That one is out of the park!', 'Nothing but net!'],
   'move.react down big': ['Oh, sacked behind the line!', "That's a swing and a miss."],
@@ -52,11 +58,15 @@ export default {
   'range.react high': "That's right around a season best!",
   'range.react low': "That's right around a season low.",
   'range.react far': 'Way off the pace it once set.',
-  size: ['At the weigh-in, {fact}.', 'From the tale of the tape, {fact}.'],
+  size: ['From the team sheet, {fact}.', 'From the tale of the tape, {fact}.'],
   'size.ask': 'What weight class are we in?',
   'size.react giant': 'Now that is a heavyweight!',
   'size.react little': 'A featherweight, in this league.',
   earnings: ['From the back of the trading card, {fact}.', 'For the stat heads, {fact}.'],
+  swing: 'Talk about yardage: {fact}.',
+  versus: 'Against the league, {fact}.',
+  'position.ask': "And how's it played since we signed it?",
+  'earnings.ask': 'What do the advanced stats say?',
   position: [
     'On your own scorecard, {fact}.',
     'Since you signed this one, here are the numbers. {fact}.',
@@ -67,16 +77,21 @@ export default {
   'news lead': ['From the press box, {fact}.', "Let's go down to the sideline. {fact}."],
   'news.ask lead': 'Any word from the locker room on {short}?',
 
-  'pe.puzzle': 'Break that stat down for the rookies.',
-  'pe.explain':
+  'pe.puzzle': ['Break that stat down for the rookies.', "What's that stat measure, coach?"],
+  'pe.explain': [
     "It's like salary per point scored: the share price, over a year's profit per share.",
+    "For the rookies, that's share price, divided by a full season of profit per share.",
+  ],
   'cap.puzzle': 'Market cap. Is that like the salary cap?',
-  'cap.explain !crypto': 'Market cap is the value of the whole franchise: every share, added up.',
+  'cap.explain !crypto': [
+    'Market cap is the value of the whole franchise: every share, added up.',
+    'Market cap is the asking price for the whole team: share price, times every share.',
+  ],
 
   rollCall: ["Let's whip around the league!", 'Now, the rest of the scores.'],
-  newsDesk: 'More headlines from around the league.',
-  compare: 'Time for some head to head.',
-  recap: 'Your final highlights: {fact}.',
+  newsDesk: ['More headlines from around the league.', "Let's check in with the press box."],
+  compare: ['Time for some head to head.', "Let's go to the standings."],
+  recap: ['Your final highlights: {fact}.', "Here's the post-game report: {fact}."],
   signOff: [
     "And that's the ball game! So long, everybody.",
     "There's the final whistle. Thanks for tuning in!",

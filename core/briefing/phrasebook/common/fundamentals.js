@@ -60,10 +60,26 @@ export default {
     'all the shares of {short} together come to {cap}',
   ],
   'size.fact crypto': [
-    'all its coins together are worth {cap}',
+    'all the coins together are worth {cap}',
     'add up every coin in circulation, and you get {cap}',
   ],
   'size.ask': ['How big is {short}?', 'What sort of size are we talking about?'],
+  'size.react top': "That's the largest market cap we have for your list.",
+  'size.react bottom': "That's the smallest market cap we have for your list.",
+
+  'swing.fact up': [
+    "the day's move added about {swing} to its market value",
+    '{it} gained about {swing} in market value',
+  ],
+  'swing.fact down': [
+    "the day's move took about {swing} off its market value",
+    '{it} lost about {swing} in market value',
+  ],
+  'swing.fact': 'the market value of {short} {rose} by about {swing}',
+  'swing.ask': [
+    "What's a day like that worth, all told?",
+    'What did the day do to its market value?',
+  ],
 
   'earnings.fact': [
     '{it} has a price-to-earnings ratio of {ratio}',
@@ -78,4 +94,6 @@ export default {
     'set against earnings, the price is a multiple of {ratio}',
   ],
   'earnings.ask': ['How does the price compare with earnings?', 'And the valuation?'],
+  'earnings.react top': "That's the highest such ratio we have for your list.",
+  'earnings.react bottom': "That's the lowest such ratio we have for your list.",
 };

@@ -61,17 +61,30 @@ export default {
     'we convert at the latest rate, which leaves currency moves out of your gains',
   ],
 
+  'stake.fact': [
+    'your holding is worth {value}',
+    'you have {value} in {short}',
+    'your piece of {short} comes to {value}',
+    'the position is now valued at {value}',
+    '{it} accounts for {value} of your money',
+    'your stake stands at {value}',
+  ],
+  'stake.ask': ["And what's the holding worth?", 'How much is riding on it?'],
+
   'positionDay.fact': [
-    'for your holding, the move is a {gain} of {amount}',
+    'for your holding, the day brought a {gain} of {amount}',
     'your stake in {short} {rose} by {amount} {when}',
-    'in your own money, the day comes to {amount} {way}',
+    "the day's {gain} on your holding is {amount}",
     'the day leaves your position {amount} {higher}',
-    'on your position, it means {amount} to the {green} side',
+    'your position went {way} by {amount} {when}',
     'you have a {gain} of {amount} on it {when}',
   ],
   'positionDay.fact up': ['{it} put {amount} on your total', '{it} made you {amount} {when}'],
   'positionDay.fact down': ['{it} took {amount} off your total', '{it} cost you {amount} {when}'],
-  'positionDay.ask': ["What's that in actual money?", 'And what did the day do to the position?'],
+  'positionDay.ask': [
+    'What did the day mean for our listener?',
+    'And what did the day do to the position?',
+  ],
 
   'position.fact moved': [
     "since you bought {short}, you're {way} {size}",
@@ -80,7 +93,7 @@ export default {
     'your own {gain} on {short} so far is {size}',
     "all told, you're {way} {size} on this one",
     'from where you got in, {it} is {way} {size}',
-    'your holding stands {size} in the {green}',
+    'your holding is in the {green} overall, by {size}',
     'overall, {short} has you {way} {size}',
     'measured from your purchase, the {gain} is {size}',
     'your running {gain} here comes to {size}',
@@ -94,6 +107,8 @@ export default {
     'And where does that leave our listener?',
     'How has it done since it was bought?',
   ],
+  'position.react top': "That's the best result of any position you have.",
+  'position.react bottom': "That's the weakest result of any position you have.",
   'position.react doubled': "So it's at least doubled.",
   'position.react against': 'So the day and the long run disagree.',
 

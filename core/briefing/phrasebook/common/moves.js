@@ -1,7 +1,9 @@
 /** A price and its change, and the hand-offs between one subject and the next. */
 export default {
   'verb rising': ['rose', 'gained'],
-  'verb rising !small': ['climbed', 'advanced'],
+  'verb rising !small': ['climbed'],
+  'verb rising !small !huge': ['advanced'],
+  'verb rising huge': ['leapt'],
   'verb rising small': ['edged up', 'inched up'],
   'verb rising big': ['jumped'],
   'verb falling': ['fell', 'lost'],
@@ -93,22 +95,37 @@ export default {
     'nothing else on your list went {way}',
   ],
   'standout.fact runaway': [
-    'the move in {short} is more than twice the size of any other on your list',
-    'nothing else on your list moved even half as far',
+    'the move in {short} is more than twice the size of any other we have',
+    'no other move we have is even half that size',
   ],
 
-  'versus.fact ahead': [
-    '{it} did better than {index}, which {rose} {pct}',
-    '{it} beat {index}, which was {way} {pct}',
+  'buys.fact': [
+    'at that rate, {sum} buys about {bought}',
+    '{sum} comes to about {bought}, before any fees',
+    "swap {sum} at that rate, and you'd have about {bought}",
+    'it takes about {bought} to match {sum}',
   ],
-  'versus.fact behind': [
-    '{it} did worse than {index}, which {rose} {pct}',
-    '{it} trailed {index}, which was {way} {pct}',
+  'buys.ask': ["What's that in holiday money?", 'And at the currency counter?'],
+
+  'versus.fact ahead !along': [
+    '{it} did better than {index}, which {rose}',
+    '{it} beat {index}, which was {way}',
+  ],
+  'versus.fact behind !along': [
+    '{it} did worse than {index}, which {rose}',
+    '{it} trailed {index}, which was {way}',
+  ],
+  'versus.fact ahead along': [
+    '{index} {rose} too, but {short} did better',
+    '{it} came out ahead of {index}',
+  ],
+  'versus.fact behind along': [
+    '{index} {rose} too, but {short} did worse',
+    '{it} came in behind {index}',
   ],
   'versus.fact against': [
-    '{index} went the other way, {way} {pct}',
-    '{it} did that on a day when {index} {rose} {pct}',
+    '{index} went the other way',
+    '{it} did that on a day when {index} {rose}',
   ],
-  'versus.fact along': 'for comparison, {index} {rose} {pct}',
   'versus.ask': ['How does that compare with the index?', 'Was the index doing the same?'],
 };

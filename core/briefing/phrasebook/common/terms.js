@@ -7,7 +7,7 @@ export default {
   'cap.explain !crypto': 'Market cap is the share price, times all the shares there are.',
   'cap.explain crypto': [
     'Market cap is the price of a coin, times all the coins in circulation.',
-    "That's market cap: what all the coins would fetch at this price.",
+    'Market cap is what all the coins would fetch, at this price.',
   ],
 
   'range.explain': [
@@ -17,7 +17,7 @@ export default {
 
   'pair.puzzle': ['How do we read a currency pair?', 'And what does that number mean?'],
   'pair.explain': [
-    "It's what one unit of the first currency costs, in the second.",
+    'That rate is what one unit of the first currency costs, in the second.',
     'A pair is the price of the first currency, counted in the second.',
   ],
 
@@ -31,12 +31,15 @@ export default {
   'volatility.explain':
     "It's a volatility index. It measures how jumpy traders expect prices to be.",
 
-  'tether.puzzle': 'Priced in Tether?',
-  'tether.explain': 'Tether is a token that is designed to track the US dollar.',
+  'tether.puzzle': 'And what unit is that price in?',
+  'tether.explain': [
+    'That price is in Tether, a token designed to track the US dollar.',
+    'Tether, the unit there, is a token meant to stay level with the US dollar.',
+  ],
 
   'headline.explain': [
     "We only pass the headlines on. We can't say that they moved the price.",
     "That's their headline, and not an explanation of the price.",
-    'Whether a story moved a price is something we never know.',
+    "That's just what's being reported. We aren't saying it moved the price.",
   ],
 };
