@@ -1,0 +1,112 @@
+import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { writeFile } from 'node:fs/promises';
+import { createServer } from 'node:net';
+import { join } from 'node:path';
+import { describe, test } from 'node:test';
+import { defaultModelsDir } from '../server/models/folder.js';
+import { openWriter } from '../server/writer/index.js';
+import { ensureSmolLm } from '../server/writer/smollm.js';
+import { byModel, chaptersOf, sampleShow } from '../server/writer/testing.js';
+import { until } from './support/briefings.js';
+import { scratchFolder } from './support/server.js';
+
+const modelsDir = process.env.MODELS_DIR ?? defaultModelsDir();
+const gguf = await ensureSmolLm({ modelsDir });
+
+// These tests are about what the model writes, so a busy machine must not cut it short.
+const timing = { turnMs: 300_000, cutoffMs: 300_000, deadlineMs: 300_000 };
+
+async function open(t, settings) {
+  const writer = await openWriter({ modelsDir, timing, ...settings });
+  t.after(writer.close);
+  return writer;
+}
+
+/** The show, with every choice that the model makes for it. */
+function watched(show) {
+  const choices = [];
+  const perform = (index, choice) => {
+    if (choice) choices.push({ offer: show.offer(index), lines: choice.lines });
+    return show.perform(index, choice);
+  };
+  return { choices, show: { ...show, perform } };
+}
+
+const isOfferedOrder = ({ offer, lines }) =>
+  offer.orders.some((order) => order.join('') === lines.map(({ id }) => id?.[0] ?? '').join(''));
+
+function assertWhole(chapters) {
+  const segments = chapters.flat();
+  segments.slice(1).forEach(({ speaker }, at) => assert.notEqual(speaker, segments[at].speaker));
+  assert.match(segments.at(-1).text, /not investment advice/);
+  for (const { spoken } of segments) assert.doesNotMatch(spoken, /[\d{}$%]/);
+}
+
+async function startLlamaServer(t) {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address();
+  await once(probe.close(), 'close');
+  const args = ['-m', gguf, '--host', '127.0.0.1', '--port', port, '-t', 1, '-c', 4096];
+  const server = spawn(process.env.LLAMA_SERVER ?? 'llama-server', args, { stdio: 'ignore' });
+  await once(server, 'spawn');
+  t.after(() => server.kill('SIGKILL'));
+  const url = `http://127.0.0.1:${port}`;
+  await until(() =>
+    fetch(`${url}/health`).then(
+      ({ ok }) => ok,
+      () => false,
+    ),
+  );
+  return url;
+}
+
+describe('the default model', () => {
+  test('arranges the five leading chapters of the longest show within its budget', async (t) => {
+    const { show, choices } = watched(sampleShow({ length: 'long' }));
+    const chapters = await chaptersOf(await open(t), show);
+    const movers = chapters.filter(([{ chapter }]) => chapter.kind === 'mover');
+    assert.ok(movers.slice(0, 5).every(byModel));
+    assert.ok(!movers.every(byModel), 'the budget ends its work');
+    assert.ok(choices.every(isOfferedOrder));
+    const wordings = new Set(choices.flatMap(({ lines }) => lines.map(({ id }) => id[1])));
+    assert.ok(wordings.size > 1, 'it does not always take the same option');
+    assert.ok(chapters.flat().every(({ author }) => author !== 'model'));
+    assertWhole(chapters);
+  });
+
+  test('is replaced when it is killed, and serves two shows at once', async (t) => {
+    const writer = await open(t);
+    process.kill(writer.pid(), 'SIGKILL');
+    const shows = [1, 2].map((seed) => sampleShow({ length: 'short', seed }));
+    for (const chapters of await Promise.all(shows.map((show) => chaptersOf(writer, show)))) {
+      assert.ok(chapters.some(byModel));
+      assertWhole(chapters);
+    }
+  });
+});
+
+describe("an operator's model", () => {
+  test('as a GGUF file arranges lines and writes talk under the grammar', async (t) => {
+    const { show, choices } = watched(sampleShow({ length: 'short' }));
+    assertWhole(await chaptersOf(await open(t, { model: gguf }), show));
+    assert.ok(choices.length > 0 && choices.every(isOfferedOrder));
+    assert.ok(choices.some(({ lines }) => lines.some(({ talk }) => talk)));
+  });
+
+  test('that is not a GGUF file is refused at the start', async (t) => {
+    const model = join(scratchFolder(), 'notes.gguf');
+    await writeFile(model, 'not a model');
+    await assert.rejects(open(t, { model }), { name: 'Refusal', message: /notes\.gguf/ });
+  });
+
+  test("behind llama.cpp's server keeps to the schema", async (t) => {
+    const writer = await open(t, { url: await startLlamaServer(t), model: 'smollm' });
+    const { show, choices } = watched(sampleShow({ length: 'short' }));
+    const chapters = await chaptersOf(writer, show);
+    assert.ok(choices.length > 0 && chapters.some(byModel));
+    assertWhole(chapters);
+  });
+});
