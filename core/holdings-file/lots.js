@@ -25,6 +25,9 @@ export function mergeLots(lots) {
     throw new Refusal('mixed_currencies', `Its costs are in ${currencies.join(' and ')}`);
   }
   const trades = lots.filter(({ quantity }) => quantity !== null);
+  if (trades.length > 0 && lots.some(({ quantity, avgCost }) => avgCost && !quantity)) {
+    throw new Refusal('no_quantity', 'One of its rows has a cost but no quantity');
+  }
   const start = { quantity: null, avgCost: trades.length > 0 ? null : lots[0].avgCost };
   return {
     ...inOrder(trades).reduce(apply, start),

@@ -1,4 +1,5 @@
 import { instrumentKey } from '../instruments.js';
+import { IMPLAUSIBLE_RATIO } from '../market/quotes.js';
 import { asText, decimal } from '../money/decimal.js';
 import { majorUnitCost, minorUnitHint } from '../money/trades.js';
 
@@ -30,14 +31,23 @@ function obstacleTo(holding, [quote, rival], taken) {
   return twin && `${quote.symbol} is already on line ${twin.line}`;
 }
 
+/** A cost far above the price may be in pence, or be a coin's cost on a fund with its ticker. */
+function doubtAbout({ avgCost, type }, quote, locale) {
+  const hint = minorUnitHint(avgCost, quote, { locale });
+  if (hint) return `The cost was read as ${avgCost} ${quote.currency}. ${hint}`;
+  if (type || avgCost < quote.price * IMPLAUSIBLE_RATIO) return null;
+  const taken = `${quote.displayName ?? quote.symbol} (${quote.type})`;
+  return `Taken as ${taken}, whose price is far below this cost. Is that the right one?`;
+}
+
 /** A file whose own current price is in pence has its costs in pence too. */
-function costOf({ avgCost, costCurrency, filePrice }, quote, locale) {
+function costOf(holding, quote, locale) {
+  const { avgCost, costCurrency, filePrice } = holding;
   if (avgCost == null) return { avgCost, notice: null };
   if (!costCurrency && majorUnitCost(filePrice, quote)) {
     return { avgCost: asText(decimal(avgCost).times('0.01')), notice: null };
   }
-  const hint = minorUnitHint(avgCost, quote, { locale });
-  return { avgCost, notice: hint && `The cost was read as ${avgCost} ${quote.currency}. ${hint}` };
+  return { avgCost, notice: doubtAbout(holding, quote, locale) };
 }
 
 /**

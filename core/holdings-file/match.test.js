@@ -69,3 +69,8 @@ test('an export reads back the same, and none of its cells is a formula', () => 
   const read = readHoldingsFile(text, { locale: 'de-DE' });
   assert.deepEqual(read.holdings.map(essence), holdings.map(essence));
 });
+
+test('a row with no type whose cost is far above the price it matched is questioned', () => {
+  assert.match(match('symbol,qty,avgCost\nHAL,1,3000').notices[0], /^Taken as HAL \(stock\)/);
+  assert.deepEqual(match('symbol,qty,avgCost,currency\nHAL,1,30,$').notices, [null]);
+});

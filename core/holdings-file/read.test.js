@@ -125,7 +125,19 @@ test('a file that cannot be read is refused with its cause', () => {
     unclear_cost: 'symbol,quantity,cost\nA,10,100',
     open_quote: 'symbol,name,quantity\nA,"Acme,1\nB,Bolt,2',
     too_many_holdings: `symbol\n${many}`,
+    too_many_lines: `symbol\n${'A\n'.repeat(10_000)}`,
     file_too_large: 'x'.repeat(2 ** 20 + 1),
   };
   for (const [code, text] of Object.entries(files)) assert.throws(() => read(text), { code });
+});
+
+test('a lot that lost its quantity is named, not dropped from its position', () => {
+  assert.deepEqual(read('symbol,qty,total cost\nF,,900\nF,10,100').held, []);
+  const { skipped } = read('symbol,qty,avg cost\nF,n/a,9\nF,10,10');
+  assert.equal(skipped[0], '2: One of its rows has a cost but no quantity');
+});
+
+test('CASH is cash, unless its row says that it is a stock', () => {
+  assert.deepEqual(read('symbol,qty,avg cost\nCASH,5000,1').held, []);
+  assert.deepEqual(read('symbol,type,qty,avg cost\nCASH,stock,5,70').held, ['CASH 5 70']);
 });

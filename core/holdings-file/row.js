@@ -19,9 +19,10 @@ const TOTAL = /^((account|grand|positions|sub) ?)?totals?\b/i;
 
 const unusable = (reason) => new Refusal('unusable_row', reason);
 
-function symbolIn(cell, cells) {
-  // CASH in capitals is a listed company.
-  if (CASH.test(cell) && cell !== 'CASH') throw unusable('Cash is not a holding');
+function symbolIn(cell, cells, type) {
+  // CASH is also a listed company, but only a row that says it is a stock means that one.
+  if (CASH.test(cell) && !(cell === 'CASH' && type === 'stock'))
+    throw unusable('Cash is not a holding');
   if (TOTAL.test(cell || cells.find(Boolean))) throw unusable('A total, not a holding');
   const { data } = symbolSchema.safeParse(cell);
   if (data && data.split(' ').length <= 2) return data.toUpperCase();
@@ -32,10 +33,11 @@ function symbolIn(cell, cells) {
 /** The instrument that a row is about. */
 export function identify({ cells }, { at }) {
   const cell = (column) => cells[at[column]] ?? '';
-  const type = cell('type').replace(/\.$/, '');
+  const written = cell('type').replace(/\.$/, '');
+  const type = TYPES.find(([, names]) => names.test(written))?.[0] ?? null;
   return {
-    symbol: symbolIn(cell('symbol'), cells),
-    type: TYPES.find(([, names]) => names.test(type))?.[0] ?? null,
+    symbol: symbolIn(cell('symbol'), cells, type),
+    type,
     displayName: cell('displayName').replace(/\s+/g, ' ').slice(0, NAME_LENGTH) || null,
   };
 }
@@ -47,13 +49,15 @@ function isSale(side, quantity) {
   throw unusable(`"${side.slice(0, 30)}" is neither a purchase nor a sale`);
 }
 
+const unitInColumn = (text) => (/^[a-z]{3,5}$/i.test(text) ? text : unitNamedIn(text));
+
 /** The cost of one unit by one column, or null. Brokers write zero for an unknown cost. */
 function costBy(column, quantity, { cell, header, read }) {
   const amount = read(cell(column), 'cost');
   if (Number(amount) === 0) return null;
   if (amount < 0) throw unusable('The cost is below zero');
   const named = unitNamedIn(cell(column)) ?? unitNamedIn(header.cells[header.at[column]]);
-  const unit = named ?? (cell('currency') || header.currency);
+  const unit = named ?? unitInColumn(cell('currency')) ?? header.currency;
   const each = quantity ? divide(amount, quantity) : amount;
   return {
     avgCost: checkAmount(inMajorUnits(each, unit)),
@@ -68,7 +72,8 @@ const disagree = (total, average) => Math.abs(total - average) > 0.1 * total + 0
 function costIn(row, quantity) {
   const isTrade = row.header.at.avgCost === undefined && row.cell('side');
   const average = costBy(isTrade ? 'price' : 'avgCost', null, row);
-  const total = quantity && costBy('totalCost', quantity, row);
+  const total = costBy('totalCost', quantity, row);
+  if (total && !quantity) throw unusable('The row has a total cost but no quantity');
   if (total && average) {
     if (total.costCurrency !== average.costCurrency) return average.costCurrency ? average : total;
     if (disagree(total.avgCost, average.avgCost)) {

@@ -4,6 +4,7 @@ import { headerOf, looksLikeHeader } from './columns.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_ROWS = 200;
+const MOST_LINES = 10_000;
 const LONGEST_EXCERPT = 120;
 
 // Undoes the two ways of keeping a cell from being read as a formula or a number.
@@ -48,6 +49,9 @@ function findHeader(text) {
 /** The rows under the header, and under any repeat of it. Other tables are named in `skipped`. */
 export function readTable(source) {
   const text = source.replace(/\r\n?/g, '\n');
+  if (text.split('\n').filter((line) => /[^\s,;|]/.test(line)).length > MOST_LINES) {
+    throw new Refusal('too_many_lines', `The file is over the limit of ${MOST_LINES} lines.`);
+  }
   const header = findHeader(text);
   const rows = [];
   const skipped = [];
