@@ -1,4 +1,5 @@
 const { version } = require('./package.json');
+const { scheme } = require('./widgets.json');
 const widgets = require('./widgets.config');
 
 const BRAND = '#210F47';
@@ -7,7 +8,7 @@ const APP_ID = 'app.portfoliopodcast';
 module.exports = {
   name: 'Portfolio Podcast',
   slug: 'portfolio-podcast',
-  scheme: 'portfoliopodcast',
+  scheme,
   version,
   orientation: 'portrait',
   userInterfaceStyle: 'light',
@@ -45,6 +46,7 @@ module.exports = {
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-font',
     'expo-localization',
+    require('./share-links.config'),
     ...widgets.plugins,
   ],
 };

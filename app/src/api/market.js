@@ -1,5 +1,6 @@
 import { instrumentKey, INSTRUMENT_TYPES } from '#core/instruments.js';
 import { LIMITS } from '#core/limits.js';
+import { TOO_OLD_MS } from '#core/market/quotes.js';
 import { client } from './client';
 import { queryClient } from './queryClient';
 import { EMPTY_BOOK, entryFor, quotesIn, withFailure, withReply } from './quoteBook';
@@ -86,15 +87,21 @@ const pairOf = (from, to) => `${from}/${to}`;
 export const ratesIn = (book, currencies, to) =>
   [...new Set(currencies)].flatMap((from) => book[pairOf(from, to)]?.rate ?? []);
 
+/** A rate that the server has not confirmed for days is dropped, so the total says it has none. */
+function keepRates(rates, to) {
+  const kept = Object.entries(rateBook()).filter(([, entry]) => isFresh(entry, TOO_OLD_MS));
+  const entries = rates.map((rate) => [pairOf(rate.from, to), { rate, checkedAt: Date.now() }]);
+  queryClient.setQueryData(RATES_KEY, Object.fromEntries([...kept, ...entries]));
+}
+
 /** Never rejects: a rate that cannot be refreshed is the last one known, or is absent. */
 export async function loadRates(currencies, to, { force = false } = {}) {
   const due = [...new Set(currencies)]
     .filter((from) => from && from !== to)
     .filter((from) => force || !isFresh(rateBook()[pairOf(from, to)], FRESH.rates));
   if (due.length) {
-    const rates = await getShared('/rates', { from: due.sort().join(','), to }).catch(() => []);
-    const entries = rates.map((rate) => [pairOf(rate.from, to), { rate, checkedAt: Date.now() }]);
-    queryClient.setQueryData(RATES_KEY, { ...rateBook(), ...Object.fromEntries(entries) });
+    const rates = await getShared('/rates', { from: due.sort().join(','), to }).catch(() => null);
+    if (rates) keepRates(rates, to);
   }
   return ratesIn(rateBook(), currencies, to);
 }
@@ -124,6 +131,6 @@ export const searchQuery = (type, text) => ({
   gcTime: 5 * MINUTE,
 });
 
-/** Without a `type`, the server works it out. Rejects when it cannot answer. */
-export const lookUpSymbols = (symbols, type) =>
-  get('/quotes', { symbols: symbols.join(','), type });
+/** Quotes of every type for bare symbols. Rejects when the server cannot answer. */
+export const lookUpSymbols = async (symbols) =>
+  symbols.length > 0 ? get('/quotes', { symbols: symbols.join(',') }) : [];

@@ -28,7 +28,12 @@ export function OfflineBar() {
         size={18}
         color="onBrand"
       />
-      <AppText variant="captionStrong" color="onBrand" style={styles.words}>
+      <AppText
+        variant="captionStrong"
+        color="onBrand"
+        maxFontSizeMultiplier={1.3}
+        style={styles.words}
+      >
         {online ? 'Back online' : 'Offline. New briefings need a connection.'}
       </AppText>
     </View>

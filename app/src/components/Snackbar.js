@@ -8,7 +8,7 @@ export function Snackbar() {
   const snack = useCurrentSnack();
   if (!snack) return null;
   return (
-    <View role="status" style={styles.bar}>
+    <View role="status" style={[styles.bar, !snack.action && styles.inert]}>
       <AppText color="onBrand" style={styles.message}>
         {snack.message}
       </AppText>
@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     backgroundColor: colors.text,
   },
+  inert: { pointerEvents: 'none' },
   message: { flex: 1, paddingHorizontal: space.lg, paddingVertical: space.md },
   action: { justifyContent: 'center', paddingHorizontal: space.lg },
 });

@@ -5,6 +5,7 @@ import { searchQuery } from '../api/market';
 
 const PAUSE_MS = 200;
 
+/** With nothing typed, the results are whatever the feed suggests. */
 export function useSymbolSearch(type, typed) {
   const text = typed.trim();
   const [settled, setSettled] = useState(text);
@@ -16,14 +17,14 @@ export function useSymbolSearch(type, typed) {
 
   const query = useQuery({
     ...searchQuery(type, settled),
-    enabled: settled !== '',
+
     placeholderData: keepPreviousData,
   });
-  const found = text ? (query.data ?? []) : [];
+
   return {
-    results: found.filter((result) => result.type === type),
-    searching: text !== '' && (text !== settled || query.isFetching),
-    error: text ? query.error : null,
+    results: (query.data ?? []).filter((result) => result.type === type),
+    searching: text !== settled || query.isFetching,
+    error: query.error,
     retry: () => query.refetch(),
   };
 }

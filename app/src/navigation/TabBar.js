@@ -22,7 +22,11 @@ export function TabBar({ state, navigation, insets }) {
               <View style={[styles.pill, active && styles.active]}>
                 <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} color={color} />
               </View>
-              <AppText variant={active ? 'captionStrong' : 'caption'} color={color}>
+              <AppText
+                variant={active ? 'captionStrong' : 'caption'}
+                color={color}
+                maxFontSizeMultiplier={1.3}
+              >
                 {name}
               </AppText>
             </Touchable>

@@ -1,4 +1,5 @@
 import { createURL } from 'expo-linking';
+import { scheme } from '../../widgets.json';
 import { serverUrl } from '../api/client';
 
 const PATHS = {
@@ -7,7 +8,7 @@ const PATHS = {
 };
 
 export const linking = {
-  prefixes: [createURL('/'), 'portfoliopodcast://', serverUrl('')],
+  prefixes: [createURL('/'), `${scheme}://`, serverUrl('')],
   config: {
     initialRouteName: 'Tabs',
     screens: { Tabs: '', Portfolio: 'portfolio/:portfolioId', SharedPortfolio: 's/:code' },

@@ -11,7 +11,7 @@ import { useRemoveHolding } from '../hooks/useRemoveHolding';
 import { useValuation } from '../hooks/useValuation';
 
 function HoldingScreen({ portfolio, route, navigation }) {
-  const { rows, loading, ...status } = useValuation(portfolio.id);
+  const { rows, loading, pending, ...status } = useValuation(portfolio.id);
   const removeHolding = useRemoveHolding();
   const row = rows.find(({ holding }) => holding.id === route.params.holdingId);
   if (!row) return <Gone title={portfolio.name} message="This item has been removed." />;
@@ -33,7 +33,7 @@ function HoldingScreen({ portfolio, route, navigation }) {
       <MarketNotices {...status} quotes={[quote]} />
       <PriceHeader row={row} loading={loading} />
       <SpeakGainsQuestion holdings={[holding]} />
-      <PositionSection row={row} loading={loading} />
+      <PositionSection row={row} pending={pending} />
       {quote && <Fundamentals quote={quote} />}
       <Headlines item={holding} />
     </Screen>

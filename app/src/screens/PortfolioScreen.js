@@ -18,7 +18,7 @@ const themeName = (id) => (id ? (themeById(id)?.name ?? 'None') : 'Default');
 
 function PortfolioScreen({ portfolio, navigation }) {
   const portfolioId = portfolio.id;
-  const { holdings, rows, total, loading, ...status } = useValuation(portfolioId);
+  const { holdings, rows, total, loading, pending, ...status } = useValuation(portfolioId);
   const show = useSnackbar();
   useBriefingPrefetch(status.quotes);
 
@@ -63,11 +63,12 @@ function PortfolioScreen({ portfolio, navigation }) {
         <>
           <MarketNotices {...status} />
           <SpeakGainsQuestion holdings={holdings} />
-          <SummaryCard rows={rows} total={total} loading={loading} />
+          <SummaryCard rows={rows} total={total} loading={loading} pending={pending} />
           <Section bare title="Holdings" action={<Button variant="tonal" {...addItem} />}>
             <HoldingList
               rows={rows}
               loading={loading}
+              pending={pending}
               onOpen={({ id }) => open('Holding', { holdingId: id })}
             />
           </Section>

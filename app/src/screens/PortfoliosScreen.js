@@ -52,7 +52,7 @@ export default function PortfoliosScreen({ navigation }) {
         <EmptyState
           art={<FollowArt width={240} />}
           title="No portfolios yet"
-          message="Gather the stocks, crypto, forex and indexes you follow, and your cohosts will turn them into a podcast."
+          message="Add what you follow, and your cohosts will turn it into a podcast."
           action={{ label: 'Create your first portfolio', icon: 'add', onPress: create }}
         >
           <EnterShareCode />

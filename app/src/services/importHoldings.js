@@ -13,13 +13,8 @@ export async function readImport(file) {
     throw new Refusal('file_too_large', `The file is over the limit of ${limit}.`);
   }
   const read = readHoldingsFile(await file.text(), { locale });
-  const types = [...new Set(read.holdings.map(({ type }) => type))];
-  const replies = await Promise.all(
-    types.map((type) =>
-      lookUpSymbols(symbolsToQuote(read.holdings.filter((row) => row.type === type)), type),
-    ),
-  );
-  const { holdings, skipped } = matchHoldings(read.holdings, replies.flat(), { locale });
+  const quotes = await lookUpSymbols(symbolsToQuote(read.holdings));
+  const { holdings, skipped } = matchHoldings(read.holdings, quotes, { locale });
   return { name: file.name, holdings, skipped: [...read.skipped, ...skipped] };
 }
 

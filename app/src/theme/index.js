@@ -9,23 +9,24 @@ export const fonts = {
   bold: 'Poppins_700Bold',
 };
 
-const face = (fontFamily, size, line) => ({
-  fontFamily,
-  fontSize: textSize(size),
-  lineHeight: textSize(line),
-});
-
-export const type = {
-  display: face(fonts.bold, 28, 38),
-  title: face(fonts.bold, 24, 32),
-  heading: face(fonts.bold, 20, 28),
-  cardTitle: face(fonts.bold, 16, 24),
-  large: face(fonts.regular, 16, 25),
-  label: face(fonts.semibold, 14, 21),
-  body: face(fonts.regular, 14, 21),
-  captionStrong: face(fonts.semibold, 12, 18),
-  caption: face(fonts.regular, 12, 18),
+const FACES = {
+  display: [fonts.bold, 28, 38],
+  title: [fonts.bold, 24, 32],
+  heading: [fonts.bold, 20, 28],
+  cardTitle: [fonts.bold, 16, 24],
+  large: [fonts.regular, 16, 25],
+  label: [fonts.semibold, 14, 21],
+  body: [fonts.regular, 14, 21],
+  captionStrong: [fonts.semibold, 12, 18],
+  caption: [fonts.regular, 12, 18],
 };
+
+export function face(variant, maxScale) {
+  const [fontFamily, size, line] = FACES[variant];
+  return { fontFamily, fontSize: textSize(size, maxScale), lineHeight: textSize(line, maxScale) };
+}
+
+export const type = Object.fromEntries(Object.keys(FACES).map((name) => [name, face(name)]));
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 };
 

@@ -3,6 +3,10 @@ import { locale } from './locale';
 
 export const TYPE_NAMES = { stock: 'Stock', crypto: 'Crypto', forex: 'Forex', index: 'Index' };
 
+/** An item added offline has only its symbol for a name until it has a quote. */
+export const nameOf = ({ symbol, displayName }, quote) =>
+  (displayName !== symbol && displayName) || quote?.displayName || symbol;
+
 export const countOf = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 /** "today, 9:41 AM", "yesterday, 9:41 AM" or "Feb 21, 9:41 AM"; with the year if it is another. */

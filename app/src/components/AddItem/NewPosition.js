@@ -6,6 +6,7 @@ import { useAmountForm } from '../../hooks/useAmountForm';
 import { useQuotes } from '../../hooks/useQuotes';
 import { addHolding } from '../../store/librarySlice';
 import { attempt } from '../../utils/attempt';
+import { nameOf } from '../../utils/words';
 import { discardQuestion } from '../Position/FormDialog';
 import { PositionFields } from '../Position/PositionFields';
 import { QuoteRow, SampleBadge } from '../Quote';
@@ -33,7 +34,7 @@ export function NewPosition({ portfolioId, item, onCancel }) {
   const save = () => {
     if (saved.current) return;
     if (!form.valid) return form.showErrors();
-    const displayName = item.displayName === item.symbol ? quote?.displayName : item.displayName;
+    const displayName = nameOf(item, quote);
     const holding = { ...item, displayName, quoteCurrency: quote?.currency, ...form.values };
     const { error } = attempt(() => dispatch(addHolding(portfolioId, holding)));
     if (error) return setRefusal(error);

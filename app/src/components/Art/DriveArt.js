@@ -4,7 +4,7 @@ import { Canvas } from './Canvas';
 
 const { brand, brandMid, brandSoft, page, selected, warningFill } = colors;
 const line = { fill: 'none', strokeLinecap: 'round' };
-const SKYLINE = [36, 54, 46, 76, 98];
+const SKYLINE = [36, 46, 60, 78, 96];
 
 export function DriveArt(props) {
   return (
@@ -13,7 +13,7 @@ export function DriveArt(props) {
       {SKYLINE.map((height, index) => (
         <Rect
           key={index}
-          x={70 + index * 35}
+          x={60 + index * 35}
           y={150 - height}
           width={27}
           height={height + 20}

@@ -4,8 +4,8 @@ import { ConversionNote } from '../Portfolio/SummaryNotes';
 import { Figure } from '../Position/Figure';
 import { Gain } from '../Position/Gain';
 
-export function PositionFigures({ row }) {
-  const { holding, quote, own, shown, gainPct, weight } = row;
+export function PositionFigures({ row, pending }) {
+  const { holding, quote, own, shown, gainPct, weight, dayLabel } = row;
   const { money, quantity, unitCost } = useAmounts();
   const amounts = shown ?? own;
   const currency = amounts?.currency;
@@ -18,13 +18,13 @@ export function PositionFigures({ row }) {
           <Figure label="Gain">
             <Gain amount={amounts.gain} pct={gainPct} currency={currency} />
           </Figure>
-          <Figure label="Today">
+          <Figure label={dayLabel}>
             <Gain amount={amounts.dayChange} currency={currency} />
           </Figure>
           <Figure label="Cost" value={money(amounts.cost, currency)} />
         </>
       )}
-      {weight && <Figure label="Share of total" value={formatWeight(weight)} />}
+      {weight && !pending && <Figure label="Share of total" value={formatWeight(weight)} />}
       <Figure label="Quantity" value={quantity(holding.quantity)} />
       <Figure
         label="Average cost"

@@ -15,7 +15,7 @@ const tradesFor = ({ holding, leftOut }) => {
   return holding.type === 'stock' ? ['purchase', 'sale', 'split'] : ['purchase', 'sale'];
 };
 
-export function PositionSection({ row, loading }) {
+export function PositionSection({ row, pending }) {
   const { holding, quote, leftOut } = row;
   const dispatch = useDispatch();
   const show = useSnackbar();
@@ -45,12 +45,12 @@ export function PositionSection({ row, loading }) {
       action={<Button variant="tonal" {...edit} onPress={() => setOpen('edit')} />}
     >
       {holding.twinNotice && <Notice tone="warning" message={holding.twinNotice} />}
-      {leftOut && !loading && (
+      {leftOut && !pending && (
         <Notice tone="warning" message={`Left out of the total. ${leftOut.message}.`} />
       )}
       {held ? (
         <>
-          <PositionFigures row={row} />
+          <PositionFigures row={row} pending={pending} />
           <View style={styles.actions}>
             {tradesFor(row).map((kind) => (
               <Row

@@ -3,7 +3,8 @@ import { formatPrice } from '#core/money/format.js';
 import { useNow } from '../../hooks/useNow';
 import { space } from '../../theme';
 import { locale } from '../../utils/locale';
-import { describeMoment, TYPE_NAMES } from '../../utils/words';
+import { describeMoment, nameOf, TYPE_NAMES } from '../../utils/words';
+import { BigFigure } from '../Position/BigFigure';
 import { DayChange, StaleClock } from '../Quote';
 import { AppText } from '../ui';
 
@@ -16,11 +17,11 @@ export function PriceHeader({ row: { holding, quote, stale }, loading }) {
   ];
   return (
     <View>
-      <AppText variant="large">{holding.displayName}</AppText>
+      <AppText variant="large">{nameOf(holding, quote)}</AppText>
       <View style={styles.price}>
-        <AppText variant="display" maxFontSizeMultiplier={1.3} style={styles.shrink}>
+        <BigFigure>
           {quote ? formatPrice(quote.price, quote, { locale }) : loading ? 'Loading…' : 'No price'}
-        </AppText>
+        </BigFigure>
         {quote && <DayChange quote={quote} variant="cardTitle" />}
       </View>
       <View style={styles.facts}>

@@ -32,10 +32,7 @@ export function IntroCards({ onDone }) {
   const pager = useRef(null);
   const last = index === CARDS.length - 1;
 
-  const next = () => {
-    setIndex(index + 1);
-    pager.current.scrollTo({ x: (index + 1) * width, animated: false });
-  };
+  const next = () => pager.current.scrollTo({ x: (index + 1) * width });
 
   return (
     <View style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
@@ -71,11 +68,7 @@ export function IntroCards({ onDone }) {
             <View key={title} style={[styles.dot, place === index && styles.current]} />
           ))}
         </View>
-        <Button
-          block
-          label={last ? 'Choose your cohosts' : 'Next'}
-          onPress={last ? onDone : next}
-        />
+        <Button block label={last ? 'Choose cohosts' : 'Next'} onPress={last ? onDone : next} />
       </View>
     </View>
   );

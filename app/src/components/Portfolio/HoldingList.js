@@ -22,7 +22,7 @@ function RemoveAction() {
   );
 }
 
-function HoldingCard({ row, loading, onOpen, onRemove }) {
+function HoldingCard({ row, loading, pending, onOpen, onRemove }) {
   const { holding, quote, own, leftOut } = row;
   // In the browser, the click that ends a drag would also open the holding.
   const dragged = useRef(false);
@@ -46,8 +46,8 @@ function HoldingCard({ row, loading, onOpen, onRemove }) {
           nativeEvent.actionName === 'remove' && onRemove(holding)
         }
       >
-        {(own || holding.twinNotice || (leftOut && !loading)) && (
-          <PositionLines row={row} loading={loading} />
+        {(own || holding.twinNotice || (leftOut && !pending)) && (
+          <PositionLines row={row} pending={pending} />
         )}
       </QuoteRow>
     </Swipeable>

@@ -6,10 +6,13 @@ import { AppText } from '../ui';
 import { formatWeight } from './AllocationRing';
 
 /** The lower half of a holding's card. */
-export function PositionLines({ row: { holding, own, shown, gainPct, weight, leftOut }, loading }) {
+export function PositionLines({
+  row: { holding, own, shown, gainPct, weight, leftOut, dayLabel },
+  pending,
+}) {
   const { money } = useAmounts();
   const amounts = shown ?? own;
-  const warning = holding.twinNotice ?? (!loading && leftOut?.message);
+  const warning = holding.twinNotice ?? (!pending && leftOut?.message);
   return (
     <>
       {amounts && (
@@ -27,10 +30,10 @@ export function PositionLines({ row: { holding, own, shown, gainPct, weight, lef
           </View>
           <View style={styles.line}>
             <AppText variant="caption" color="muted" style={styles.shrink}>
-              {weight ? `${formatWeight(weight)} of total` : 'Not in the total'}
+              {!pending && (weight ? `${formatWeight(weight)} of total` : 'Not in the total')}
             </AppText>
             <AppText variant="caption" color="muted" style={styles.right}>
-              Today{' '}
+              {dayLabel}{' '}
               <Gain variant="caption" amount={amounts.dayChange} currency={amounts.currency} />
             </AppText>
           </View>

@@ -3,6 +3,7 @@ import { useDispatch } from 'react-redux';
 import { useAmounts } from '../../hooks/useAmounts';
 import { setDevice } from '../../store/deviceSlice';
 import { colors, space } from '../../theme';
+import { BigFigure } from '../Position/BigFigure';
 import { Gain } from '../Position/Gain';
 import { StaleClock } from '../Quote';
 import { AppText, Card, IconButton } from '../ui';
@@ -44,14 +45,7 @@ function Totals({ rows, total }) {
           </AppText>
           {total.stale && <StaleClock />}
         </View>
-        <AppText
-          variant="display"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
-          testID="total-value"
-        >
-          {money(total.value, currency)}
-        </AppText>
+        <BigFigure testID="total-value">{money(total.value, currency)}</BigFigure>
         <AppText variant="caption" color="muted">
           Cost {money(total.cost, currency)}
         </AppText>
@@ -63,7 +57,7 @@ function Totals({ rows, total }) {
         />
       </View>
       <View style={styles.pair}>
-        <Stat label="Today">
+        <Stat label={total.dayLabel}>
           <Gain amount={total.dayChange} pct={total.dayPct} digits={2} currency={currency} />
         </Stat>
         <Stat label="Total gain">
@@ -84,27 +78,35 @@ function Totals({ rows, total }) {
   );
 }
 
-export function SummaryCard({ rows, total, loading }) {
-  const priced = rows.some(({ quote }) => quote);
+function Watchlist({ rows, total }) {
+  if (!rows.some(({ quote }) => quote)) return <AppText variant="heading">No prices yet</AppText>;
+  return (
+    <Stat label={total.dayLabel}>
+      <Breadth total={total} variant="heading" />
+      {total.leftOut.length === 0 && (
+        <AppText variant="caption" color="muted">
+          Open an item and add your position to see your gain and loss.
+        </AppText>
+      )}
+    </Stat>
+  );
+}
+
+export function SummaryCard({ rows, total, loading, pending }) {
+  const waiting = pending || (loading && !rows.some(({ quote }) => quote));
+  const Figures = total.value === null ? Watchlist : Totals;
   return (
     <Card raised testID="summary" style={styles.card}>
-      {total.value == null ? (
-        <Stat label="Today">
-          {priced ? (
-            <Breadth total={total} variant="heading" />
-          ) : (
-            <AppText variant="heading">{loading ? 'Loading prices…' : 'No prices yet'}</AppText>
-          )}
-          {total.leftOut.length === 0 && (
-            <AppText variant="caption" color="muted">
-              Open an item and add your position to see your gain and loss.
-            </AppText>
-          )}
-        </Stat>
+      {waiting ? (
+        <AppText variant="heading" color="muted">
+          Loading prices…
+        </AppText>
       ) : (
-        <Totals rows={rows} total={total} />
+        <>
+          <Figures rows={rows} total={total} />
+          <SummaryNotes total={total} />
+        </>
       )}
-      {!loading && <SummaryNotes total={total} />}
     </Card>
   );
 }

@@ -35,7 +35,7 @@ export function SummaryNotes({ total }) {
     <>
       {total.converted && <ConversionNote currency={total.currency} />}
       <LeftOut title="Left out of the total" entries={total.leftOut} />
-      <LeftOut title="Left out of today’s change" entries={total.dayLeftOut} />
+      <LeftOut title="Left out of the day’s change" entries={total.dayLeftOut} />
     </>
   );
 }

@@ -26,7 +26,7 @@ export function NameDialog({ title, saveLabel, initialName = '', onSave, onClose
         autoFocus
         selectTextOnFocus
         label="Portfolio name"
-        placeholder="Retirement, Tech, Watchlist…"
+        placeholder="Retirement"
         autoCapitalize="words"
         returnKeyType="done"
         submitBehavior="submit"

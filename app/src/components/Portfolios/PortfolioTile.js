@@ -1,13 +1,14 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { valuePortfolio } from '#core/money/portfolio.js';
+
 import { useAmounts } from '../../hooks/useAmounts';
+import { useValued } from '../../hooks/useValued';
 import { selectLastBriefingAt } from '../../store/briefingsSlice';
-import { selectHoldings } from '../../store/librarySlice';
+
 import { colors, radius, space, TARGET } from '../../theme';
 import { countOf, describeMoment } from '../../utils/words';
 import { Breadth } from '../Portfolio/Breadth';
+import { BigFigure } from '../Position/BigFigure';
 import { Gain } from '../Position/Gain';
 import { StaleClock } from '../Quote';
 import { AppText, Icon, Touchable } from '../ui';
@@ -19,11 +20,11 @@ function Day({ rows, total }) {
   const valued = total.value != null;
   return (
     <View style={styles.day}>
-      {valued && <AppText variant="heading">{money(total.value, total.currency)}</AppText>}
+      {valued && <BigFigure largest="heading">{money(total.value, total.currency)}</BigFigure>}
       <View style={styles.line}>
         {rows.some(({ stale }) => stale) && <StaleClock />}
         <AppText variant="caption" color="muted">
-          Today
+          {total.dayLabel}
         </AppText>
         {valued ? (
           <Gain amount={total.dayChange} pct={total.dayPct} digits={2} currency={total.currency} />
@@ -36,13 +37,9 @@ function Day({ rows, total }) {
 }
 
 export function PortfolioTile({ portfolio, market, loading, onOpen }) {
-  const holdings = useSelector((state) => selectHoldings(state, portfolio.id));
   const briefedAt = useSelector((state) => selectLastBriefingAt(state, portfolio.id));
-  const { rows, total } = useMemo(
-    () => valuePortfolio({ holdings, ...market }),
-    [holdings, market],
-  );
-  const leftOut = loading ? 0 : total.leftOut.length;
+  const { rows, total, pending } = useValued(portfolio.id, market, loading);
+  const leftOut = pending ? 0 : total.leftOut.length;
   return (
     <View style={styles.tile}>
       <Touchable onPress={onOpen} style={styles.body}>
@@ -51,11 +48,15 @@ export function PortfolioTile({ portfolio, market, loading, onOpen }) {
             {portfolio.name}
           </AppText>
           <AppText variant="caption" color="muted">
-            {countOf(holdings.length, 'item')}
+            {countOf(rows.length, 'item')}
             {leftOut > 0 && ` · ${leftOut} left out of the total`}
           </AppText>
         </View>
-        <Day rows={rows} total={total} />
+        {pending ? (
+          <AppText color="muted">Loading prices…</AppText>
+        ) : (
+          <Day rows={rows} total={total} />
+        )}
         <View style={styles.briefed}>
           <Icon name="headset-outline" size={16} color="muted" />
           <AppText variant="caption" color="muted" style={styles.shrink}>

@@ -6,7 +6,7 @@ import { Field, Notice } from '../ui';
 function unitOf(currency) {
   if (!currency) return 'For one unit, in the currency it is quoted in (pounds, not pence)';
   const name = DISPLAY_CURRENCIES.find(({ code }) => code === currency)?.name ?? currency;
-  return `${name} amount paid for one unit`;
+  return `${name}, for one share or unit`;
 }
 
 /** A price for one unit. It names its currency, and questions a figure that looks like pence. */

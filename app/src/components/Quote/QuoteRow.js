@@ -5,6 +5,7 @@ import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
 import { colors, radius, space } from '../../theme';
 import { locale } from '../../utils/locale';
+import { nameOf } from '../../utils/words';
 import { AppText, Touchable } from '../ui';
 import { DayChange } from './DayChange';
 import { StaleClock } from './StaleClock';
@@ -33,7 +34,7 @@ export function QuoteRow({ quote, item = quote, loading, children, ...control })
       <View style={styles.line}>
         <View style={styles.names}>
           <AppText variant="label" numberOfLines={2}>
-            {item.displayName ?? item.symbol}
+            {nameOf(item, quote)}
           </AppText>
           <AppText variant="caption" color="muted">
             {item.symbol}

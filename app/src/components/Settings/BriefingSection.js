@@ -8,9 +8,9 @@ import { space } from '../../theme';
 import { Row, Section, Segments } from '../ui';
 
 const LENGTHS = [
-  { value: 'short', label: 'Short', detail: '~2 min' },
-  { value: 'standard', label: 'Standard', detail: '~5 min' },
-  { value: 'long', label: 'Long', detail: '~10 min' },
+  { value: 'short', label: 'Short', detail: '2 min' },
+  { value: 'standard', label: 'Standard', detail: '5 min' },
+  { value: 'long', label: 'Long', detail: '10 min' },
 ];
 
 export function BriefingSection() {
@@ -18,7 +18,10 @@ export function BriefingSection() {
   const navigation = useNavigation();
   const { cohostIds, music, length } = useSelector(selectPreferences);
   return (
-    <Section title="Briefings" note="A briefing runs shorter when there is less to say.">
+    <Section
+      title="Briefings"
+      note="Lengths are rough, and a briefing is shorter when there is less to say."
+    >
       <Row
         icon="people-outline"
         label="Cohosts"

@@ -7,7 +7,7 @@ export function Chip({ label, icon, ink = 'brand', ground = 'selected', style })
   return (
     <View style={[styles.chip, { backgroundColor: colors[ground] }, style]}>
       {icon && <Icon name={icon} size={14} color={ink} />}
-      <AppText variant="captionStrong" color={ink} style={styles.label}>
+      <AppText variant="captionStrong" color={ink} numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
     </View>

@@ -35,12 +35,12 @@ export function Dialog(props) {
             </AppText>
             {message ? <AppText color="muted">{message}</AppText> : null}
             {children}
-            <View style={styles.actions}>
-              {actions.map((action) => (
-                <Button key={action.label} style={styles.action} {...action} />
-              ))}
-            </View>
           </ScrollView>
+          <View style={styles.actions}>
+            {actions.map((action) => (
+              <Button key={action.label} style={styles.action} {...action} />
+            ))}
+          </View>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -63,7 +63,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.dialog,
     backgroundColor: colors.page,
   },
-  body: { gap: space.md, padding: space.xl },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
+  body: { gap: space.md, padding: space.xl, paddingBottom: space.xs },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+    padding: space.xl,
+    paddingTop: space.md,
+  },
   action: { flexGrow: 1 },
 });

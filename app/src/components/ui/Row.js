@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     minHeight: 48,
-    paddingVertical: space.xs,
+    paddingVertical: 6,
   },
   words: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },

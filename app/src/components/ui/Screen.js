@@ -23,7 +23,7 @@ export function Screen(props) {
             role="heading"
             variant={onBack ? 'heading' : 'title'}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={1.15}
             style={styles.fill}
           >
             {title}

@@ -27,5 +27,5 @@ const styles = StyleSheet.create({
   section: { gap: space.sm },
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   title: { flexGrow: 1, flexShrink: 1 },
-  card: { gap: space.xs, paddingVertical: space.sm },
+  card: { gap: space.xs, paddingVertical: space.md },
 });

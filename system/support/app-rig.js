@@ -1,0 +1,80 @@
+import assert from 'node:assert/strict';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { after, before } from 'node:test';
+import { launchBrowser, openApp } from './browser.js';
+import { scratchFolder, startServer } from './server.js';
+import { finishOnboarding } from './steps.js';
+
+const instrument = (type, symbol, displayName, currency, price, prevClose, rest) => ({
+  ...{ type, symbol, displayName, currency, price, prevClose, exchange: 'Test Exchange' },
+  ...{ asOf: new Date().toISOString(), marketOpen: true, ...rest },
+});
+
+const APPLE_FUNDAMENTALS = { marketCap: 1.8e12, peRatio: 28.44, week52Low: 90, week52High: 130 };
+
+/** Invented records. There is a rate for the euro and the pound, and none for the yen. */
+export const records = () => ({
+  instruments: [
+    instrument('stock', 'AAPL', 'Apple', 'USD', 120, 118, APPLE_FUNDAMENTALS),
+    instrument('stock', 'MSFT', 'Microsoft', 'USD', 400, 410),
+    instrument('stock', 'SHEL.L', 'Shell', 'GBp', 3300, 3250),
+    instrument('stock', '7203.T', 'Toyota', 'JPY', 1500, 1490),
+    instrument('crypto', 'BTCUSDT', 'Bitcoin', 'USDT', 60000, 59000),
+    instrument('forex', 'EURUSD=X', 'EUR/USD', 'USD', 1.2, 1.19),
+    instrument('forex', 'GBPUSD=X', 'GBP/USD', 'USD', 1.25, 1.26),
+    instrument('index', '^GSPC', 'S&P 500', 'USD', 5000, 4950),
+  ],
+  news: [
+    {
+      symbol: 'AAPL',
+      headline: 'Apple opens a <b>new</b> campus',
+      source: 'Test Wire',
+      publishedAt: new Date().toISOString(),
+    },
+  ],
+});
+
+/** One server and one browser for a test file. `newDevice(t)` is a fresh install. */
+export function setUpApp({ waitForVoices = false } = {}) {
+  const rig = { feed: join(scratchFolder(), 'records.json') };
+  before(async () => {
+    writeFileSync(rig.feed, JSON.stringify(records()));
+    const env = { VOICE_PROCESSES: '1' };
+    rig.server = await startServer({ env, feed: rig.feed, waitForVoices });
+    rig.browser = await launchBrowser();
+  });
+  after(() => Promise.all([rig.browser.close(), rig.server.kill()]));
+
+  rig.newDevice = async (t, { onboard = true, ...options } = {}) => {
+    const { context, page } = await openApp(rig.browser, rig.server.url, options);
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    t.after(async () => {
+      await context.close();
+      assert.deepEqual(errors, []);
+    });
+    if (onboard) await finishOnboarding(page);
+    return page;
+  };
+  return rig;
+}
+
+/** Waits until `locator` holds each of `texts`, and fails with what it holds instead. */
+export async function expectTexts(locator, ...texts) {
+  for (const hasText of texts) {
+    await locator
+      .filter({ hasText })
+      .waitFor({ timeout: 20_000 })
+      .catch(async () => assert.fail(`"${hasText}" is not in: ${await locator.allInnerTexts()}`));
+  }
+}
+
+/** Reloads the page once `text` has reached the device's storage. */
+export async function restartAfterSaving(page, ...texts) {
+  await page.waitForFunction(
+    (wanted) => wanted.every((text) => Object.values(localStorage).join().includes(text)),
+    texts,
+  );
+  await page.reload();
+}
