@@ -100,3 +100,9 @@ test('rates come from pairs; two Bitcoin prices do not make USDT a dollar', asyn
     { from: 'BTC', to: 'EUR', rate: 72000, asOf },
   ]);
 });
+
+test('a record that would not make a valid reply is dropped alone', async (t) => {
+  const odd = [{ price: 1e-20, currency: 'GBp' }, { price: 1, asOf: 'soon' }, { price: [] }];
+  const market = await marketOf(t, ...odd, { symbol: 'B', price: 1 });
+  assert.deepEqual((await market.quotes(['A', 'B'])).length, 1);
+});

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { INSTRUMENT_TYPES, currencySchema, symbolSchema } from '#core/instruments.js';
 import { IMPLAUSIBLE_RATIO, changeOf } from '#core/market/quotes.js';
-import { HEADLINE_LENGTH, NAME_LENGTH } from '#core/market/schemas.js';
+import { HEADLINE_LENGTH, NAME_LENGTH, quoteSchema } from '#core/market/schemas.js';
 import { inMajorUnits, isIsoCurrency, majorCurrency } from '#core/money/currencies.js';
 import { roundTo } from '#core/money/decimal.js';
 import {
@@ -31,19 +31,21 @@ const quote = record({
   currency: unit,
   asOf: time,
   marketOpen: z.boolean().nullable().catch(null),
-}).transform((given) => {
-  const price = major(given.price, given.currency);
-  const prevClose = major(given.prevClose, given.currency);
-  const change = changeOf({ price, prevClose });
-  return {
-    ...given,
-    displayName: given.displayName ?? given.symbol,
-    price,
-    prevClose: change && prevClose,
-    changePct: change && roundTo(change.pct, 2).toNumber(),
-    currency: majorCurrency(given.currency),
-  };
-});
+})
+  .transform((given) => {
+    const price = major(given.price, given.currency);
+    const prevClose = major(given.prevClose, given.currency);
+    const change = changeOf({ price, prevClose });
+    return {
+      ...given,
+      displayName: given.displayName ?? given.symbol,
+      price,
+      prevClose: change && prevClose,
+      changePct: change && roundTo(change.pct, 2).toNumber(),
+      currency: majorCurrency(given.currency),
+    };
+  })
+  .pipe(quoteSchema);
 
 /** A range far from the price is in another unit. Without a currency its unit is unknown. */
 function isSoundRange({ price, currency, week52High: high, week52Low: low }) {
