@@ -1,6 +1,7 @@
 import { Refusal } from '#core/refusal.js';
 import { buildApp } from './app.js';
 import { createLeases } from './briefings/leases.js';
+import { openWriterFor, warmPlanner } from './briefings/plan.js';
 import { createProducer } from './briefings/producer.js';
 import { openRemoteStudio } from './briefings/queue.js';
 import { createBriefingStore } from './briefings/store.js';
@@ -10,7 +11,6 @@ import { HEARTBEAT_MS, repeat } from './briefings/timing.js';
 import { isLoopback } from './config.js';
 import { openMarket } from './market/index.js';
 import { openStorage } from './storage/index.js';
-import { openWriter } from './writer/index.js';
 
 function feedFor({ marketFeed, host, publicUrl, trustProxy }) {
   if (marketFeed) return marketFeed;
@@ -22,17 +22,13 @@ function feedFor({ marketFeed, host, publicUrl, trustProxy }) {
   );
 }
 
-export const openWriterFor = ({ modelsDir, writerModel, writerUrl }, options) =>
-  openWriter({ modelsDir, model: writerModel, url: writerUrl, ...options });
-
 /**
  * Listens first and loads the models after, so that portfolios work during a first download.
- * Whatever it opens is handed to `onExit`, to be closed in the reverse order.
+ * Whatever it opens is handed to `own` or `onExit`, to be closed in the reverse order.
  */
-export async function serve({ config, env, now, log, onListening, onProgress, onExit }) {
+export async function serve({ config, env, now, log, onListening, onProgress, onExit, own }) {
   const market = await openMarket({ feed: feedFor(config), now, env, log });
-  const storage = await openStorage({ ...config, log });
-  onExit(storage.close);
+  const storage = own(await openStorage({ ...config, log }));
   const { db } = storage;
   const store = createBriefingStore(storage);
   const leases = createLeases(storage);
@@ -40,16 +36,17 @@ export async function serve({ config, env, now, log, onListening, onProgress, on
 
   const app = await buildApp({ config, log, now, db, market, store, producer });
   await app.listen({ host: config.host, port: config.port });
-  onExit(() => app.close());
+  own(app);
   onListening({ port: app.server.address().port, sample: market.sample });
 
   const openStudio = config.databaseUrl ? openRemoteStudio : openLocalStudio;
-  const studio = await openStudio({ config, storage, store, leases, onProgress, log });
-  onExit(studio.close);
-  const writer = await openWriterFor(config, { onProgress, log });
-  onExit(() => writer.close());
+  const [studio, writer] = await Promise.all([
+    openStudio({ config, storage, store, leases, onProgress, log }).then(own),
+    openWriterFor(config, { onProgress, log }).then(own),
+  ]);
+  warmPlanner(now());
 
   producer.open({ writer, studio });
-  onExit(producer.close);
+  own(producer);
   onExit(repeat(() => sweepBriefings({ db, store, leases, studio }), HEARTBEAT_MS, log));
 }

@@ -22,6 +22,7 @@ const amount = z
   .string()
   .regex(/^-?\d{1,24}(\.\d{1,80})?$/, 'an amount is a decimal string such as "-12.50"')
   .nullish();
+const symbols = z.array(symbolSchema).max(LIMITS.symbolsPerCall).optional();
 const figures = { value: amount, gain: amount, gainPct: amount, dayChange: amount };
 
 /** Every amount is in `currency`. Amounts are absent when the listener chose percentages. */
@@ -32,7 +33,8 @@ const gainsSchema = z.object({
     .object({
       ...figures,
       dayPct: amount,
-      leftOut: z.array(symbolSchema).max(LIMITS.symbolsPerCall).optional(),
+      leftOut: symbols.describe('Positions that the total does not cover'),
+      dayLeftOut: symbols.describe('Positions in the total whose day is unknown'),
     })
     .optional(),
   positions: z

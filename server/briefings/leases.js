@@ -17,7 +17,15 @@ export function createLeases({ db }) {
       return Boolean(claimed);
     },
 
-    renew: (owner) => working().set(fresh()).where('owner', '=', owner).execute(),
+    /** The ids that `owner` still holds. */
+    async renew(owner) {
+      const held = await working()
+        .set(fresh())
+        .where('owner', '=', owner)
+        .returning('id')
+        .execute();
+      return held.map(({ id }) => id);
+    },
 
     /** An orderly handover, which does not count against the briefing. */
     release: (owner) =>

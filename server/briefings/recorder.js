@@ -8,6 +8,7 @@ import { HEARTBEAT_MS, PATIENCE_MS, repeat } from './timing.js';
 const BRIEFINGS_PER_PROCESS = 2;
 
 const WITHDRAWN = new Error('The briefing was deleted, has failed or has another owner');
+const STALLED = new Refusal('voicing_stalled', 'The voices stopped making progress.');
 
 /** Voices stored briefings and saves the results, inside a server or a worker alike. */
 export function createRecorder({ store, leases, voices, log, patienceMs = PATIENCE_MS }) {
@@ -29,9 +30,11 @@ export function createRecorder({ store, leases, voices, log, patienceMs = PATIEN
     }
   }
 
-  async function record(id, signal) {
+  async function record(id, job) {
+    const { signal } = job.control;
     const briefing = (await leases.claim(id, owner)) && (await store.read(id));
     if (!briefing) return;
+    job.claimed = true;
     const { plan, recording: earlier } = briefing;
     let savedPieces = earlier.pieces.length;
 
@@ -64,20 +67,18 @@ export function createRecorder({ store, leases, voices, log, patienceMs = PATIEN
     await store.fail(id, err instanceof Refusal ? err.message : 'The voices failed. Try again.');
   }
 
-  // A briefing that is far ahead of its listener rightly waits while others are voiced, so it is
-  // the voices as a whole that must make progress.
-  const stopHeartbeat = repeat(
-    async () => {
-      for (const { startedAt, control } of jobs.values()) {
-        if (Date.now() - Math.max(startedAt, lastVoicedAt) > patienceMs) {
-          control.abort(new Refusal('voicing_stalled', 'The voices stopped making progress.'));
-        }
-      }
-      if (jobs.size > 0) await leases.renew(owner);
-    },
-    Math.min(HEARTBEAT_MS, patienceMs),
-    log,
-  );
+  async function heartbeat() {
+    const claimed = [...jobs].filter(([, job]) => job.claimed);
+    if (claimed.length === 0) return;
+    const stillOwned = await leases.renew(owner);
+    for (const [id, { startedAt, control }] of claimed) {
+      if (!stillOwned.includes(id)) control.abort(WITHDRAWN);
+      // A briefing that is far ahead of its listener rightly waits while others are voiced, so it
+      // is the voices as a whole that must make progress.
+      else if (Date.now() - Math.max(startedAt, lastVoicedAt) > patienceMs) control.abort(STALLED);
+    }
+  }
+  const stopHeartbeat = repeat(heartbeat, Math.min(HEARTBEAT_MS, patienceMs), log);
 
   return {
     id: owner,
@@ -87,7 +88,7 @@ export function createRecorder({ store, leases, voices, log, patienceMs = PATIEN
     start(id) {
       jobs.get(id)?.control.abort(WITHDRAWN);
       const job = { startedAt: Date.now(), control: new AbortController() };
-      job.ended = record(id, job.control.signal)
+      job.ended = record(id, job)
         .catch((error) => report(id, error))
         .catch((err) => log.error({ err }, 'could not save a failure'))
         .finally(() => jobs.get(id) === job && jobs.delete(id));

@@ -13,6 +13,7 @@ export function timedSegments(script, lines) {
     const voiced = own.length === sentences.length;
     return {
       ...segment,
+      personal: sentences.some(({ personal }) => personal),
       startMs: voiced ? own[0].startMs : null,
       endMs: voiced ? own.at(-1).endMs : null,
     };

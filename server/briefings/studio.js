@@ -1,5 +1,6 @@
 import { standingLines } from '#core/briefing/standing.js';
 import { cohostById } from '#core/cohosts.js';
+import { warmMixer } from '../audio/mix.js';
 import { openVoices } from '../voices/index.js';
 import { createRecorder } from './recorder.js';
 
@@ -17,9 +18,14 @@ export function studioOver(recorder) {
 export async function openLocalStudio({ config, store, leases, onProgress, log }) {
   const { modelsDir, voiceProcesses: processes } = config;
   const voices = await openVoices({ modelsDir, processes, onProgress, log });
-  await voices.keep(
-    standingLines().map(({ cohostId, spoken }) => ({ voice: cohostById(cohostId).voice, spoken })),
-  );
+  const standing = standingLines().map(({ cohostId, ...line }) => ({
+    ...line,
+    voice: cohostById(cohostId).voice,
+  }));
+  const greetings = standing.filter(({ greeting }) => greeting);
+  await Promise.all([voices.keep(greetings, { onProgress }), warmMixer()]);
+  // The other fixed lines only help, so a briefing may go ahead of them or do without.
+  voices.keep(standing.filter(({ greeting }) => !greeting)).catch(() => {});
   const studio = studioOver(createRecorder({ store, leases, voices, log }));
   return { ...studio, close: () => studio.close().finally(() => voices.close()) };
 }

@@ -6,8 +6,8 @@ import { createProgress } from './progress.js';
 const GRACE_MS = 15_000;
 
 /**
- * What every long command needs: settings, a log, a progress bar, and `onExit` for clean-up,
- * which runs in the reverse order on a signal or on `close`.
+ * What every long command needs: settings, a log, a progress bar, and clean-up, which runs in
+ * the reverse order on a signal or on `close`. `own(thing)` has `thing.close()` called then.
  */
 export function startLifetime() {
   const config = readConfig(process.env);
@@ -18,6 +18,10 @@ export function startLifetime() {
     while (closers.length > 0) await closers.pop()();
   };
   const onExit = (closer) => closers.push(closer);
+  const own = (thing) => {
+    onExit(() => thing.close());
+    return thing;
+  };
 
   const closeOnSignal = () =>
     closeWithGrace({ delay: GRACE_MS, logger: false }, ({ err }) => {
@@ -25,5 +29,5 @@ export function startLifetime() {
       return close();
     });
 
-  return { config, log, onProgress, onExit, close, closeOnSignal };
+  return { config, log, onProgress, onExit, own, close, closeOnSignal };
 }

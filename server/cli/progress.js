@@ -10,7 +10,8 @@ export function createProgress() {
 
   function onProgress({ label, done, total }) {
     if (label !== shown) {
-      stop();
+      // Two models load side by side; the second gets its bar when the first is done.
+      if (bar?.isActive || done >= total) return;
       shown = label;
       bar = new SingleBar({
         format: `${label} [{bar}] {percentage}%`,

@@ -4,5 +4,6 @@ import { startLifetime } from './lifetime.js';
 export async function workerCommand() {
   const lifetime = startLifetime();
   lifetime.closeOnSignal();
-  console.log(`Ready to voice ${await work(lifetime)} briefings at once.`);
+  const { id, slots } = await work(lifetime);
+  console.log(`Ready to voice ${slots} briefings at once, as worker ${id}.`);
 }

@@ -22,6 +22,7 @@ export const statusSchema = z.object({
       spoken: z.string(),
       author: z.enum(['code', 'arranged', 'model']),
       chapter: z.looseObject({ index: z.number(), kind: z.string() }),
+      personal: z.boolean(),
       startMs: z.number().nullable(),
       endMs: z.number().nullable(),
     }),
