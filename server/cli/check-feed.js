@@ -81,9 +81,7 @@ async function checkSymbol(endpoints, symbol, { type, now, print }) {
   const more = (kind, key) => ask(endpoints, kind, quote.type, key);
   report('fundamentals', await more('fundamentals', symbol), describeFundamentals);
   report('news', await more('news', symbol), describeNews);
-  report('search', await more('search', symbol.toLowerCase()), (all) =>
-    describeSearch(all, symbol),
-  );
+  report('search', await more('search', symbol), (all) => describeSearch(all, symbol));
 
   const { currency } = quote;
   const target = currency === 'USD' ? 'EUR' : 'USD';

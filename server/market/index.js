@@ -83,7 +83,7 @@ export async function openMarket({ feed, now, env = {}, log, clock = () => perfo
   }
 
   async function search(type, query) {
-    return rankMatches(await askAll('search', type, query.trim().toLowerCase()), query);
+    return rankMatches(await askAll('search', type, query.trim()), query);
   }
 
   async function rates(from, to) {
