@@ -1,6 +1,7 @@
 import { constants } from 'node:fs';
 import { access, stat, writeFile } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
+import { Readable } from 'node:stream';
 import { briefingRequestSchema, requestFor } from '#core/briefing/request.js';
 import { cohostById } from '#core/cohosts.js';
 import { gainsToSpeak } from '#core/money/gains.js';
@@ -60,7 +61,7 @@ async function perform(request, { now, scriptOnly }, { config, log, onProgress, 
     }
   }
   if (scriptOnly) {
-    for await (const _ of chapters());
+    await Readable.from(chapters()).toArray();
     return { segments: timedSegments(script, []) };
   }
 
