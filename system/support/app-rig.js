@@ -44,7 +44,7 @@ export function setUpApp({ waitForVoices = false } = {}) {
     rig.server = await startServer({ env, feed: rig.feed, waitForVoices });
     rig.browser = await launchBrowser();
   });
-  after(() => Promise.all([rig.browser.close(), rig.server.kill()]));
+  after(() => Promise.all([rig.browser?.close(), rig.server?.kill()]));
 
   rig.newDevice = async (t, { onboard = true, ...options } = {}) => {
     const { context, page } = await openApp(rig.browser, rig.server.url, options);

@@ -1,0 +1,15 @@
+// The player, Radio Mode and the paywall need sound, so player.test.js audits those.
+import assert from 'node:assert/strict';
+import test from 'node:test';
+import { setUpApp } from './support/app-rig.js';
+import { auditScreen } from './support/audit.js';
+import { tourScreens } from './support/tour.js';
+
+const app = setUpApp();
+
+test('no screen has a serious axe finding, a small target or words off its side', async (t) => {
+  const page = await app.newDevice(t, { onboard: false });
+  const faults = [];
+  await tourScreens(page, async (name) => faults.push(...(await auditScreen(page, name))));
+  assert.deepEqual(faults, []);
+});
