@@ -62,6 +62,12 @@ function talkOf(line, { cohosts, talked }) {
   return { speaker, talk: line.talk };
 }
 
+/** Whether one cohost would say a third thing running. */
+function makesAMonologue(said, next) {
+  const speakers = said.flatMap((each) => each.parts ?? each).map(({ speaker }) => speaker);
+  return speakers.length > 1 && speakers.slice(-2).every((each) => each === next.parts[0].speaker);
+}
+
 /**
  * What goes on air for a model's choice. Whatever it got wrong or left out is made good from the
  * code's own draft, so every beat is said exactly once.
@@ -79,11 +85,16 @@ export function resolveChoice({ beats, orders, beyond }, choice, { cohosts, talk
     }
   }
   const order = orders.find((each) => each.join() === [...chosen.keys()].join()) ?? orders[0];
-  const said = order.flatMap((id) => [
-    chosen.has(id)
-      ? { ...chosen.get(id), author: 'arranged' }
-      : beats.find((beat) => beat.id === id).options[0].wording,
-    ...talkAfter.filter(({ after }) => after === id).map(({ talk }) => talk),
-  ]);
+  const said = [];
+  for (const id of order) {
+    const wordings = beats.find((beat) => beat.id === id).options.map(({ wording }) => wording);
+    const wanted = chosen.has(id) ? { ...chosen.get(id), author: 'arranged' } : wordings[0];
+    const relief =
+      makesAMonologue(said, wanted) && wordings.find((each) => !makesAMonologue(said, each));
+    said.push(
+      relief || wanted,
+      ...talkAfter.filter(({ after }) => after === id).map(({ talk }) => talk),
+    );
+  }
   return [...said, ...beyond];
 }

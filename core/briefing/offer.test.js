@@ -33,6 +33,19 @@ test("a model's choice changes the wording, and turns still alternate", () => {
   assert.ok(alternates(segments));
 });
 
+test('a model that gives one cohost every line does not get a monologue', () => {
+  const choose = ({ beats, speaker }) => ({
+    lines: beats.map(({ options }) => options.find((option) => option.speaker === speaker) ?? {}),
+  });
+  const FACTS = [/52.week/, /market cap|valued|values/, /earn/, /Ohio/];
+  for (let seed = 0; seed < 5; seed += 1) {
+    for (const { text } of scriptOf(portfolioOf(6, { length: 'long' }), { seed, choose })
+      .segments) {
+      assert.ok(FACTS.filter((fact) => fact.test(text)).length <= 2, text);
+    }
+  }
+});
+
 test('a useless choice gives way to the phrasebook', () => {
   const useless = [
     {},

@@ -124,7 +124,6 @@ export function rundownOf(material, wishes, { request, now }) {
     ),
     chapter('closing', 'Sign-off', [
       ...said(material.recap),
-      request.gains?.converted && topic('converted'),
       topic('signOff'),
       topic('disclaimer'),
     ]),

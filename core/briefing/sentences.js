@@ -6,13 +6,19 @@ const capitalised = (sentence) =>
 
 function filled(template, slots, form) {
   const words = template.replace(/\{(\w+)\}/g, (_, slot) => slots[slot][form]);
-  return capitalised(words.replace(/ +(?=[ ,.:])/g, '').replace(/^[ ,]+|(?<=\.)\.$/g, ''));
+  return capitalised(
+    words.replace(/[ ,]+(?=[,.:!])| (?= )/g, '').replace(/^[ ,]+|(?<=\.)\.$/g, ''),
+  );
 }
+
+/** A headline is voiced as a sentence of its own, which gives it the pause that quotes would. */
+const forTheEar = (template) =>
+  template.replace(/\b52\b/g, 'fifty-two').replace(': {headline}', '. {headline}');
 
 /** One sentence of the phrasebook with its slots filled, in both forms. */
 export const fill = (template, slots) => ({
   text: filled(template, slots, 'text'),
-  spoken: filled(template.replace(/\b52\b/g, 'fifty-two'), slots, 'spoken'),
+  spoken: filled(forTheEar(template), slots, 'spoken'),
 });
 
 /** Lines in order, as turns: neighbours by one speaker become one segment, so turns alternate. */

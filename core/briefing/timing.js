@@ -44,9 +44,10 @@ export function fitToLength(material, { wishes, naming }, setting) {
     ...rehearse(rundownOf(material, wishes.slice(0, count), setting), setting),
   });
   const named = tryCount(naming);
-  if (named.seconds > target * NAMING_ALLOWANCE) {
+  const ceiling = target * NAMING_ALLOWANCE;
+  if (named.seconds > ceiling) {
     const bare = tryCount(0);
-    return bare.seconds > target ? bare : narrow(bare, named, target, tryCount);
+    return bare.seconds > ceiling ? bare : narrow(bare, named, ceiling, tryCount);
   }
   if (named.seconds > target) return named;
   let under = named;

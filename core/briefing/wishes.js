@@ -93,6 +93,7 @@ export function wishesFor({ stories, essential, day, comparisons, recap }, rando
         score: Math.min(interestOf(topic) * fade * whim(), chapterInterest(rank) - 0.001),
       })),
       ...news.map((topic) => ({ topic, score: interestOf(topic) * fade * newsWhim })),
+      { subject, detail: DETAIL.heading, score: 82 - rank },
       { subject, detail: DETAIL.change, score: 60 - rank },
       { subject, detail: DETAIL.price, score: 40 - rank },
     ];

@@ -72,12 +72,13 @@ function shows(written, suffix = '', { unit, value, slack }) {
 
 /** Replaces each instrument's name with a mark of letters, and gives a way to read marks back. */
 function nameMarker(items) {
-  const spellings = items.flatMap((item, at) => {
-    const { text, short } = sayName(item);
-    return [text, short.text].flatMap((name) =>
-      [name, name[0].toUpperCase() + name.slice(1)].map((spelling) => ({ spelling, at })),
-    );
-  });
+  // Full names come first, since one listing's full name can be another's short one.
+  const spellings = [({ text }) => text, ({ short }) => short.text].flatMap((formOf) =>
+    items.flatMap((item, at) => {
+      const name = formOf(sayName(item));
+      return [name, name[0].toUpperCase() + name.slice(1)].map((spelling) => ({ spelling, at }));
+    }),
+  );
   const escape = ({ spelling }) => spelling.replace(/[^\w ]/g, '\\$&');
   const longestFirst = [...spellings].sort((a, b) => b.spelling.length - a.spelling.length);
   const pattern = new RegExp(`(?<![\\w'])(?:${longestFirst.map(escape).join('|')})(?![\\w'])`, 'g');

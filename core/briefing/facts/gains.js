@@ -18,7 +18,9 @@ export function gainFacts(amount, percent, gains) {
   const way = wayOf((gains.currency ? amount : null) ?? percent);
   if (!way) return null;
   const figures = [money(amount, gains), wayOf(percent) === way && sayPercent(percent)];
-  const size = way === 'flat' ? null : join(figures.filter(Boolean), ', or ');
+  const known = figures.filter(Boolean);
+  // The percentage is an aside to the amount, so a comma closes it.
+  const size = way === 'flat' ? null : join([join(known, ', or '), plain(known[1] ? ',' : '')], '');
   return { way, traits: [way, size && 'moved'], slots: { size, ...waySlots(way) } };
 }
 
@@ -100,5 +102,6 @@ export function caveatTopics(named, gains) {
   return [
     omissionTopic(totalled ? 'leftOut' : 'noTotal', leftOut, named),
     totalled && omissionTopic(dayWayOf(gains) ? 'dayLeftOut' : 'noDay', dayLeftOut, named),
+    gains.converted && topic('converted'),
   ];
 }

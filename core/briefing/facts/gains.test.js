@@ -36,7 +36,7 @@ test("the cohosts say the listener's day, their total and what drove the day", (
   for (const length of ['short', 'standard']) {
     for (let seed = 0; seed < 15; seed += 1) {
       const day = dayOf(requestWith('amounts', { length }), seed);
-      assert.match(day, /(up|rose) \$80, or 4\.2% today/);
+      assert.match(day, /(up|rose) \$80, or 4\.2%, today/);
       assert.match(day, /Alder Foods \(ALFO\)/);
       assert.match(day, /(up|gain since buying is) \$100, or 5\.3%/);
     }

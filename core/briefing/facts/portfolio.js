@@ -22,7 +22,7 @@ function placeOf(title) {
   const spoken = title && isPlainLabel(title) && speakText(title)?.replace(/[.,]+$/, '');
   return spoken
     ? { personal: true, inList: { text: `in “${title}”`, spoken: `in ${spoken}` } }
-    : { personal: false, inList: plain('on your list') };
+    : { personal: false, inList: plain('in your portfolio') };
 }
 
 /** The first fact of the show. It is short, since it has to be voiced during the greetings. */

@@ -15,6 +15,7 @@ export function positionTopics(subject, subjects, gains) {
   const amount = pct && money(position.dayChange, gains);
   const value = money(position.value, gains);
   const extreme = extremeOf(subject, subjects, returnOf);
+  const against = pct && total?.slots.size && total.way !== way;
   return [
     amount &&
       personal('positionDay', {
@@ -27,11 +28,11 @@ export function positionTopics(subject, subjects, gains) {
         traits: [
           ...total.traits,
           extreme,
-          pct && total.slots.size && total.way !== way && 'against',
+          against && 'against',
           position.gainPct >= 100 && 'doubled',
         ],
         slots: total.slots,
-        point: extreme,
+        point: extreme ?? (against && 'against'),
         namesOthers: Boolean(extreme),
         interest: 66,
       }),

@@ -5,8 +5,8 @@ export default {
     "Portfolio Podcast again. I'm Emma, and I have put the kettle on.",
   ],
   'join !sample': [
-    "And I'm Emma. I have read all of the figures, so that you needn't bother.",
-    "And I'm Emma, containing my excitement as best I can, under the strain.",
+    "And I'm Emma. I have waded through all the figures, so that you needn't bother.",
+    "And I'm Emma, containing my excitement as well as I possibly can.",
   ],
   'join sample': "And I'm Emma. These are only sample prices, and entirely made up.",
   'mood up': ['Your list is looking rather green.', 'Your list seems pleased with itself.'],

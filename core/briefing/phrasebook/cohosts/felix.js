@@ -1,7 +1,7 @@
 /** Felix: the storyteller. Every holding is a character, and every day a play. */
 export default {
   greet: [
-    "Curtain up! I'm Felix, and this is Portfolio Podcast.",
+    "Curtain up! I'm Felix, with your Portfolio Podcast.",
     'Gather round! Felix here, with your Portfolio Podcast.',
   ],
   'join !sample': [

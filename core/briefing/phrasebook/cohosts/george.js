@@ -2,13 +2,13 @@
 export default {
   greet: [
     'Good day. This is George, with your Portfolio Podcast.',
-    'Welcome aboard Portfolio Podcast. I am George.',
+    'Welcome aboard your Portfolio Podcast. I am George.',
   ],
   'join !sample': [
     'And I am George. The log is open, so let us cast off.',
     'And this is George, on watch, with the latest reports.',
   ],
-  'join sample': 'I am George. Be advised, these are sample prices.',
+  'join sample': 'And I am George. Be advised, these are sample prices.',
   'mood up': ['The tide is with your fleet.', 'Much of your fleet is riding higher.'],
   'mood down': ['The tide is against your fleet.', 'Much of your fleet is riding lower.'],
   'mood mixed': ['Winds are variable across your fleet.', 'Your fleet is somewhat scattered.'],

@@ -13,7 +13,7 @@ export default {
   'mood down': ["There's a lot of red on your list.", 'Your list is leaning down.'],
   'mood mixed': ["You've got some ups and some downs.", "It's a bit of both on your list."],
 
-  tally: "Here's how it splits: {fact}.",
+  'tally split': "Here's how it splits: {fact}.",
   'dayGain up': ["Here's the part you came for: {fact}.", 'Good news first: {fact}.'],
   'dayGain down': ["I'll give it to you straight: {fact}.", 'No sugarcoating: {fact}.'],
   'dayGain.ask': ['And what does that mean for our friend here?', 'So how did our listener do?'],

@@ -1,7 +1,7 @@
 /** Theo: in the commentary booth. The portfolio is the home team. */
 export default {
   greet: [
-    "Live from the booth, I'm Theo, with your Portfolio Podcast!",
+    "Live from the booth, I'm Theo, and this is your Portfolio Podcast!",
     "It's game time on Portfolio Podcast, and I'm your host, Theo!",
   ],
   'join !sample': [

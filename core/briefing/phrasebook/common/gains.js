@@ -57,7 +57,7 @@ export default {
   'dayLeftOut.fact': "the day's figure leaves out {names}, where we have no recent change",
   'noDay.fact': "we can't total your day, since we have no recent change for {names}",
   'converted.fact': [
-    'gains are converted at the latest exchange rate, so they leave out currency moves',
+    'converted gains use the latest rate, so they leave out currency moves',
     'we convert at the latest rate, which leaves currency moves out of your gains',
   ],
 
@@ -90,19 +90,22 @@ export default {
     "since you bought {short}, you're {way} {size}",
     'your position is {way} {size} on what you paid',
     'against your cost, {it} shows a {gain} of {size}',
-    'your own {gain} on {short} so far is {size}',
-    "all told, you're {way} {size} on this one",
+    'your {gain} on {short} since you bought it is {size}',
+    "since the day you bought it, you're {way} {size}",
     'from where you got in, {it} is {way} {size}',
-    'your holding is in the {green} overall, by {size}',
-    'overall, {short} has you {way} {size}',
+    'your holding is in the {green} against its cost, by {size}',
+    'since you bought in, {short} has you {way} {size}',
     'measured from your purchase, the {gain} is {size}',
-    'your running {gain} here comes to {size}',
+    'your {gain} since buying comes to {size}',
   ],
   'position.fact flat': [
     "you're level with what you paid for {short}",
     '{it} is right at your cost',
   ],
-  'position against': ['Whatever the day did, {fact}.', 'Despite the day, {fact}.'],
+  'position against': [
+    'The long run is another story. {fact}.',
+    'But that is only one day. {fact}.',
+  ],
   'position.ask': [
     'And where does that leave our listener?',
     'How has it done since it was bought?',
@@ -110,7 +113,6 @@ export default {
   'position.react top': "That's the best result of any position you have.",
   'position.react bottom': "That's the weakest result of any position you have.",
   'position.react doubled': "So it's at least doubled.",
-  'position.react against': 'So the day and the long run disagree.',
 
   'best.fact': [
     'since you bought, your best performer is {name}, {way} {pct}',

@@ -33,6 +33,14 @@ export default {
     "it's a {gain} of {pct} {when} for {name}. {others} also {rose}",
     '{name} shows a {gain} of {pct} {when}, with {others} {higher} as well',
   ],
+  'roll.fact bare': [
+    '{names} were {way}',
+    '{names} {rose}',
+    'we have {gains} for {names}',
+    '{names} went {higher}',
+    'it was {green} for {names}',
+  ],
+  'roll.fact bare again': ['{names} also {rose}', '{way} as well were {names}'],
   'roll.fact list flat': [
     '{names} were flat {when}',
     '{names} stayed where they were {when}',
@@ -54,7 +62,7 @@ export default {
     'the old prices include {names}',
     '{names} are in that group',
     'we have nothing recent for {names}',
-    '{names} are out of date',
+    'that is the case for {names}',
     "there's no fresh price for {names}",
   ],
   'roll.fact unpriced': [

@@ -11,8 +11,8 @@ export default {
   ],
 
   'range.explain': [
-    'The 52-week high and low are just the extremes of the past year.',
-    'When we say 52-week, we just mean the past year.',
+    'A 52-week high is the most anyone paid in the past year, and the low is the least.',
+    'The 52-week range is how low, and how high, it went in the past year.',
   ],
 
   'pair.puzzle': ['How do we read a currency pair?', 'And what does that number mean?'],
