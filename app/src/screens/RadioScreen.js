@@ -1,5 +1,6 @@
-import { useEffect } from 'react';
-import { useSelector } from 'react-redux';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { useSelector, useStore } from 'react-redux';
 import { NightScreen } from '../components/Player/NightScreen';
 import { OnAir } from '../components/Radio/OnAir';
 import { SignOff } from '../components/Radio/SignOff';
@@ -12,7 +13,14 @@ import { selectRadio } from '../store/radioSlice';
 function Station({ onLeave }) {
   const { phase, turns } = useSelector(selectRadio);
   const briefing = useSelector(selectCurrentBriefing);
+  const store = useStore();
   useEffect(startRadio, []);
+  // Coming back from the player or the paywall, the radio may have been stopped there.
+  useFocusEffect(
+    useCallback(() => {
+      if (['off', 'locked'].includes(selectRadio(store.getState()).phase)) onLeave();
+    }, [store, onLeave]),
+  );
 
   function stop() {
     closeBriefing();
@@ -25,7 +33,7 @@ function Station({ onLeave }) {
 }
 
 export default function RadioScreen({ navigation }) {
-  const leave = () => navigation.goBack();
+  const leave = useCallback(() => navigation.goBack(), [navigation]);
   return (
     <NightScreen title="Radio Mode" onClose={leave}>
       <RadioGuard>

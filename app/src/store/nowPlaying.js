@@ -8,12 +8,13 @@ export const selectTimeline = createSelector(
   timelineOf,
 );
 
-/** The spec's four states, and the two that the listener meets between them. */
+/** The spec's four states, and those that the listener meets between them. */
 export function selectPlayerStatus(state) {
-  const status = selectCurrentBriefing(state)?.status;
+  const { status, positionMs } = selectCurrentBriefing(state) ?? {};
   const sound = selectSound(state);
   if (status === 'failed') return 'Failed';
   if (sound !== 'playing' && selectCurrentContent(state).reconnecting) return 'Reconnecting';
   if (status === 'generating') return 'Generating';
+  if (sound === 'waiting' && positionMs > 0) return 'Buffering';
   return { playing: 'Playing', ended: 'Finished' }[sound] ?? 'Ready';
 }

@@ -15,7 +15,12 @@ import { StatusLine } from './StatusLine';
 
 function Played() {
   const { totalMs } = useSelector(selectTimeline);
-  return <ProgressLine share={useElapsedMs() / totalMs} height={2} />;
+  const elapsedMs = useElapsedMs();
+  return (
+    <View style={styles.played}>
+      <ProgressLine share={totalMs && elapsedMs / totalMs} height={2} />
+    </View>
+  );
 }
 
 function Bar({ briefing }) {
@@ -65,7 +70,8 @@ export function MiniPlayer() {
 
 const styles = StyleSheet.create({
   margin: { ...column, paddingHorizontal: space.sm, paddingVertical: space.xs },
-  bar: { overflow: 'hidden', borderRadius: radius.row, backgroundColor: colors.brand },
+  bar: { overflow: 'hidden', borderRadius: radius.row, backgroundColor: colors.brandMid },
+  played: { marginHorizontal: space.md, marginTop: -2, marginBottom: 3 },
   row: { flexDirection: 'row', alignItems: 'center' },
   open: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.sm },
   words: { flex: 1 },

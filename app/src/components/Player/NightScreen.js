@@ -6,6 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, column, space, TARGET } from '../../theme/index.js';
 import { AppText, IconButton } from '../ui/index.js';
 
+// Flat through the middle, where the transcript fades out into it.
+const [dawn, ground, dusk] = colors.gradient;
+
 /** The indigo page of the player, Radio Mode and its paywall. */
 export function NightScreen({
   title,
@@ -18,7 +21,8 @@ export function NightScreen({
   const { top, bottom } = useSafeAreaInsets();
   return (
     <LinearGradient
-      colors={colors.gradient}
+      colors={[dawn, ground, ground, dusk]}
+      locations={[0, 0.28, 0.8, 1]}
       style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}
     >
       {useIsFocused() && <StatusBar style="light" />}

@@ -4,7 +4,7 @@ import { night } from '../../theme/night';
 
 /** `share` is from 0 to 1. Without a `label` it is decoration. */
 export function ProgressLine({ share, label, height = 5 }) {
-  const percent = Math.round(100 * Math.min(1, share || 0));
+  const percent = Math.round(100 * Math.min(1, share));
   const meaning = label && { role: 'progressbar', 'aria-label': label, 'aria-valuenow': percent };
   return (
     <View style={[styles.track, { height }]} {...meaning}>

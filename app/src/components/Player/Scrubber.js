@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useElapsedMs } from '../../hooks/usePlayhead';
@@ -41,11 +41,26 @@ export function Scrubber() {
     Math.floor(100 * selectCurrentContent(state).progress),
   );
   const elapsedMs = useElapsedMs();
-  const [dragMs, setDragMs] = useState(null);
-  const shownMs = dragMs ?? elapsedMs;
+  const [drag, setDrag] = useState(null);
+  const dragging = useRef(false);
+  const shownMs = drag?.toMs ?? elapsedMs;
   const whole = totalMs > 0 && reachMs === totalMs;
   const seek = (ms) => seekTo(Math.max(0, Math.min(ms, reachMs)));
-  const dragged = dragMs !== null && chapters[chapterIndexAt(chapters, dragMs)]?.title;
+  const dragged = drag && chapters[chapterIndexAt(chapters, drag.toMs)]?.title;
+
+  function grab() {
+    dragging.current = true;
+    setDrag({ fromMs: elapsedMs, toMs: elapsedMs });
+  }
+
+  // A screen reader moves the slider without a drag.
+  const move = (toMs) => (dragging.current ? setDrag((now) => ({ ...now, toMs })) : seek(toMs));
+
+  function drop(ms) {
+    dragging.current = false;
+    seek(ms);
+    setDrag(null);
+  }
 
   return (
     <View>
@@ -68,17 +83,14 @@ export function Scrubber() {
           aria-valuetext={`${clockText(shownMs)} of ${clockText(totalMs)}`}
           tabIndex={0}
           tapToSeek
-          value={dragMs === null ? elapsedMs : undefined}
+          value={drag?.fromMs ?? elapsedMs}
           maximumValue={Math.max(1, totalMs)}
           minimumTrackTintColor="transparent"
           maximumTrackTintColor="transparent"
           thumbTintColor={colors.onBrand}
-          onSlidingStart={() => setDragMs(elapsedMs)}
-          onValueChange={(ms) => setDragMs((dragging) => (dragging === null ? null : ms))}
-          onSlidingComplete={(ms) => {
-            seek(ms);
-            setDragMs(null);
-          }}
+          onSlidingStart={grab}
+          onValueChange={move}
+          onSlidingComplete={drop}
           onKeyDown={({ key }) => KEY_STEPS_MS[key] && seek(elapsedMs + KEY_STEPS_MS[key])}
           style={styles.slider}
         />

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { cohostById } from '#core/cohosts.js';
 import { useSpokenSegment } from '../../hooks/usePlayhead';
@@ -10,15 +10,15 @@ import { Portrait } from '../Cohosts/Portrait';
 import { AppText } from '../ui/index.js';
 import { VoiceBars } from './VoiceBars';
 
+const spotlight = (dimmed) => ({
+  opacity: dimmed ? 0.6 : 1,
+  transform: [{ scale: dimmed ? 0.88 : 1 }],
+  transitionProperty: ['opacity', 'transform'],
+  transitionDuration: 250,
+});
+
 function Host({ cohostId, size, lit, dimmed, beside }) {
   const { name } = cohostById(cohostId);
-  const spotlight = useAnimatedStyle(
-    () => ({
-      opacity: withTiming(dimmed ? 0.55 : 1),
-      transform: [{ scale: withTiming(dimmed ? 0.88 : 1) }],
-    }),
-    [dimmed],
-  );
   return (
     <View
       accessible
@@ -26,7 +26,7 @@ function Host({ cohostId, size, lit, dimmed, beside }) {
       aria-label={lit ? `${name}, speaking` : name}
       style={[styles.host, beside && styles.beside]}
     >
-      <Animated.View style={[styles.ring, lit && styles.lit, spotlight]}>
+      <Animated.View style={[styles.ring, lit && styles.lit, spotlight(dimmed)]}>
         <Portrait cohostId={cohostId} size={size} />
         {lit && (
           <View style={styles.badge}>

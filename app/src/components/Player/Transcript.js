@@ -1,16 +1,19 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { usePlayhead } from '../../hooks/usePlayhead';
 import { selectDevice } from '../../store/deviceSlice';
 import { selectSegments } from '../../store/playerSlice';
-import { shadow, space } from '../../theme/index.js';
+import { colors, shadow, space } from '../../theme/index.js';
 import { segmentIndexAt } from '../../utils/timeline';
 import { Button } from '../ui/index.js';
 import { TranscriptLine } from './TranscriptLine';
 
 const STEPS = 4;
+const NO_LINES = [];
+const FADE = [colors.brand, `${colors.brand}00`];
 
 /** How far through its turn the speech is, in quarters, so that a long turn scrolls as it is read. */
 function shareSpoken(segment, ms) {
@@ -21,7 +24,8 @@ function shareSpoken(segment, ms) {
 
 /** Scrolls with the speech until the listener scrolls it themselves. */
 export function Transcript() {
-  const segments = useSelector(selectSegments);
+  // Deferred, so that drawing a long transcript never holds up the start of the sound.
+  const segments = useDeferredValue(useSelector(selectSegments), NO_LINES);
   const hideAmounts = useSelector((state) => selectDevice(state).hideAmounts);
   const index = usePlayhead((ms) => segmentIndexAt(segments, ms));
   const share = usePlayhead((ms) => shareSpoken(segments[index], ms));
@@ -42,7 +46,7 @@ export function Transcript() {
       const y = spare > 0 ? top - spare / 4 : top - spare * share;
       scroller.current?.scrollTo({ y: Math.max(0, y), animated });
     });
-  }, [following, index, share, viewHeight, animated]);
+  }, [following, index, share, viewHeight, animated, hideAmounts]);
 
   return (
     <View style={styles.frame} onLayout={(event) => setViewHeight(event.nativeEvent.layout.height)}>
@@ -70,6 +74,8 @@ export function Transcript() {
           ))}
         </View>
       </ScrollView>
+      <LinearGradient colors={FADE} style={[styles.fade, styles.topFade]} />
+      <LinearGradient colors={FADE} style={[styles.fade, styles.bottomFade]} />
       {!following && (
         <Button
           variant="light"
@@ -85,6 +91,9 @@ export function Transcript() {
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  page: { paddingHorizontal: space.xl, paddingBottom: 2 * space.xxl },
+  fade: { position: 'absolute', width: '100%', pointerEvents: 'none' },
+  topFade: { top: 0, height: space.lg },
+  bottomFade: { bottom: 0, height: space.xxl, transform: [{ scaleY: -1 }] },
+  page: { paddingTop: space.xs, paddingHorizontal: space.xl, paddingBottom: 2 * space.xxl },
   back: { ...shadow, position: 'absolute', bottom: space.sm, alignSelf: 'center' },
 });

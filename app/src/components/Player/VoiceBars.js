@@ -1,31 +1,26 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  cancelAnimation,
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-const BEATS_MS = [380, 260, 460];
+const PULSE = { from: { transform: [{ scaleY: 0.3 }] }, to: { transform: [{ scaleY: 1 }] } };
 
-function Bar({ beatMs, color }) {
-  const scale = useSharedValue(0.3);
-  useEffect(() => {
-    scale.set(withRepeat(withTiming(1, { duration: beatMs }), -1, true));
-    return () => cancelAnimation(scale);
-  }, [beatMs, scale]);
-  const pulse = useAnimatedStyle(() => ({ transform: [{ scaleY: scale.get() }] }));
-  return <Animated.View style={[styles.bar, { backgroundColor: color }, pulse]} />;
-}
+// Declared animations run off the JavaScript thread, in the browser too.
+const BEATS = [380, 260, 460].map((animationDuration) => ({
+  animationName: PULSE,
+  animationDuration,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+}));
 
-/** The sign that someone is speaking. Reanimated holds it still under "reduce motion". */
+/** The sign that someone is speaking. */
 export function VoiceBars({ color }) {
+  const moving = !useReducedMotion();
   return (
     <View aria-hidden style={styles.bars}>
-      {BEATS_MS.map((beatMs) => (
-        <Bar key={beatMs} beatMs={beatMs} color={color} />
+      {BEATS.map((beat, index) => (
+        <Animated.View
+          key={index}
+          style={[styles.bar, { backgroundColor: color }, moving && beat]}
+        />
       ))}
     </View>
   );

@@ -19,7 +19,8 @@ import { AppText, Button, IconButton } from '../ui/index.js';
 
 function Played() {
   const { totalMs } = useSelector(selectTimeline);
-  return <ProgressLine label="Played" share={useElapsedMs() / totalMs} />;
+  const elapsedMs = useElapsedMs();
+  return <ProgressLine label="Played" share={totalMs && elapsedMs / totalMs} />;
 }
 
 const Side = (props) => <IconButton size={30} color="onBrand" style={styles.side} {...props} />;

@@ -1,3 +1,5 @@
+const WELL_AHEAD_SECONDS = 20;
+
 let library;
 
 /** hls.js is large, so it is its own bundle, fetched after start-up and before the first tap. */
@@ -16,21 +18,22 @@ export function loadHls() {
  * hls.js reloads a growing playlist once a target duration, which is too seldom at 2× while the
  * voices are only a few seconds ahead. It has no setting for that, so it is told a shorter one.
  */
-const eagerPlaylistLoader = (Hls) =>
+const eagerPlaylistLoader = (Hls, isHungry) =>
   class extends Hls.DefaultConfig.loader {
     load(context, config, callbacks) {
       const onSuccess = (response, ...rest) => {
         const data = response.data.replace(/(#EXT-X-TARGETDURATION:)\d+/, (_, tag) => `${tag}1`);
         callbacks.onSuccess({ ...response, data }, ...rest);
       };
-      super.load(context, config, { ...callbacks, onSuccess });
+      super.load(context, config, isHungry() ? { ...callbacks, onSuccess } : callbacks);
     }
   };
 
 /** Feeds a growing playlist to `audio`, which Chromium cannot follow by itself. Returns its undo. */
 export function attachStream(Hls, audio, { uri, startMs, onBroken }) {
+  const isHungry = () => (hls.mainForwardBufferInfo?.len ?? 0) < WELL_AHEAD_SECONDS;
   const hls = new Hls({
-    pLoader: eagerPlaylistLoader(Hls),
+    pLoader: eagerPlaylistLoader(Hls, isHungry),
     startPosition: startMs / 1000,
     // A briefing only looks live: never hurry or jump towards the end of its playlist.
     lowLatencyMode: false,

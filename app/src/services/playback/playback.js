@@ -10,7 +10,7 @@ import { store } from '../../store/store';
 import { openOutput } from './output';
 import { playhead } from './playhead';
 import { sleep, wakeSleepers } from './sleep';
-import { trackFor } from './tracks';
+import { prepareArtwork, trackFor } from './tracks';
 
 const SAVE_EVERY_MS = 5000;
 const RELOAD_AFTER_MS = 1000;
@@ -111,8 +111,8 @@ export function followBriefing() {
 }
 
 export function openPlayback() {
-  held = null;
   output = openOutput(onOutput);
+  prepareArtwork();
 }
 
 /** Makes a briefing the current one. With `bridge`, music plays until it is ready. */

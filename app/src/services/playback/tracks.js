@@ -12,6 +12,13 @@ async function bundledUri(module) {
   return asset.localUri ?? asset.uri;
 }
 
+let artworkUrl;
+
+/** Done at launch, so that the first sound never waits for a picture. */
+export async function prepareArtwork() {
+  artworkUrl = await bundledUri(ARTWORK).catch(() => undefined);
+}
+
 export const cohostNames = ({ cohostIds }) =>
   cohostIds.map((id) => cohostById(id).name).join(' and ');
 
@@ -22,12 +29,8 @@ export async function trackFor(kind, briefing, { streamUrl }) {
     stream: () => serverUrl(streamUrl),
     bridge: () => bundledUri(BRIDGE),
   };
-  const [uri, artworkUrl] = await Promise.all([
-    locate[kind](),
-    bundledUri(ARTWORK).catch(() => undefined),
-  ]);
   return {
-    uri,
+    uri: await locate[kind](),
     live: kind === 'stream',
     loop: kind === 'bridge',
     metadata: {

@@ -1,0 +1,27 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import test from 'node:test';
+import { prebuild } from './support/prebuild.js';
+
+test('check 10: the native projects may play while locked, and ask for no microphone', async () => {
+  const folder = await prebuild();
+  const read = (path) => readFileSync(join(folder, path), 'utf8');
+
+  const plist = read('ios/PortfolioPodcast/Info.plist');
+  const [, modes] = plist.match(/<key>UIBackgroundModes<\/key>\s*<array>(.*?)<\/array>/s);
+  assert.match(modes, /<string>audio<\/string>/);
+  assert.doesNotMatch(plist, /NSMicrophoneUsageDescription/);
+
+  const manifest = read('android/app/src/main/AndroidManifest.xml');
+  const granted = [
+    ...manifest.matchAll(/<uses-permission android:name="[\w.]+\.(\w+)"\s*\/>/g),
+  ].map(([, name]) => name);
+  assert.ok(granted.includes('FOREGROUND_SERVICE'));
+  assert.ok(granted.includes('FOREGROUND_SERVICE_MEDIA_PLAYBACK'));
+  assert.ok(!granted.includes('RECORD_AUDIO'));
+  assert.match(
+    manifest,
+    /<service[^>]*AudioControlsService[^>]*foregroundServiceType="mediaPlayback"/,
+  );
+});

@@ -1,0 +1,105 @@
+import assert from 'node:assert/strict';
+import test from 'node:test';
+import { expectTexts, restartAfterSaving, setUpApp } from './support/app-rig.js';
+import { auditScreen } from './support/audit.js';
+import { until } from './support/briefings.js';
+import {
+  audioEvents,
+  audioState,
+  briefingsKept,
+  playsPast,
+  statusShows,
+} from './support/listening.js';
+import { APPLE, setUpListener } from './support/player-steps.js';
+import { tap } from './support/steps.js';
+
+const app = setUpApp({ waitForVoices: true });
+
+/** Holds back the requests that match `url`, until the function that it gives is called. */
+async function hold(page, url) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route(url, (route) => released.then(() => route.fallback()).catch(() => {}));
+  return release;
+}
+
+test('a briefing survives what a drive does to it', async (t) => {
+  const page = await app.newDevice(t);
+  await setUpListener(page, { 'Retirement savings and the college fund': [APPLE] });
+  const audit = async (name) => assert.deepEqual(await auditScreen(page, name), []);
+  // However fast this machine voices, the app is left with only the start of the stream.
+  const releaseAudio = await hold(page, '**/audio.mp3');
+  const releasePieces = await hold(page, /\/([4-9]|\d\d+)\.ts$/);
+
+  await t.test('a failure shows its reason, and Retry plays', async () => {
+    const message = 'The AI model gave invalid JSON twice.';
+    const json = { error: { code: 'script_failed', message } };
+    await page.route('**/briefing', (route) => route.fulfill({ status: 502, json }), { times: 1 });
+    const answer = await hold(page, '**/briefing');
+    await tap(page, 'Generate briefing');
+    await statusShows(page, 'Generating');
+    await audit('Generating');
+    answer();
+    await statusShows(page, 'Failed');
+    await expectTexts(page.getByRole('alert'), message);
+    await audit('Failed');
+    await tap(page, 'Retry');
+    await playsPast(page, 1);
+  });
+
+  await t.test('a dropped connection resumes at the same place', async () => {
+    await page.context().setOffline(true);
+    await page.route('**/*.ts', (route) => route.abort());
+    await statusShows(page, 'Reconnecting');
+    await until(async () =>
+      (await audioEvents(page)).some((e) => e.type === 'waiting' && e.seconds > 1),
+    );
+    await audit('Reconnecting');
+    const before = await audioEvents(page);
+    const stoppedAt = before.findLast(
+      ({ type, seconds }) => type === 'waiting' && seconds > 1,
+    ).seconds;
+
+    await page.unroute('**/*.ts');
+    releasePieces();
+    await page.context().setOffline(false);
+    await playsPast(page, stoppedAt + 1);
+    const resumed = (await audioEvents(page))
+      .slice(before.length)
+      .find(({ type }) => type === 'playing');
+    assert.ok(
+      Math.abs(resumed.seconds - stoppedAt) < 0.5,
+      `${stoppedAt} s, then ${resumed.seconds} s`,
+    );
+  });
+
+  await t.test('a restart before the briefing is whole picks it up where it was', async () => {
+    await tap(page, 'Pause');
+    const { seconds } = await audioState(page);
+    await restartAfterSaving(page, '"kept":false');
+    await statusShows(page, 'Ready');
+    await tap(page, 'Play');
+    await playsPast(page, 0);
+    const resumed = (await audioEvents(page)).find(({ type }) => type === 'playing');
+    assert.ok(Math.abs(resumed.seconds - seconds) < 1, `${seconds} s, then ${resumed.seconds} s`);
+    releaseAudio();
+    await briefingsKept(page, 1);
+  });
+
+  await t.test(
+    'a restart before the server has answered fails, and offers the last one',
+    async () => {
+      await hold(page, '**/briefing');
+      await page
+        .getByRole('button', { name: /^Retirement/ })
+        .first()
+        .click();
+      await tap(page, 'Generate briefing');
+      await restartAfterSaving(page, '"status":"generating"');
+      await statusShows(page, 'Failed');
+      await tap(page, 'Open player');
+      await tap(page, 'Play the last briefing');
+      await playsPast(page, 1);
+    },
+  );
+});
