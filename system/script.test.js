@@ -3,7 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { before, test } from 'node:test';
 import { TALK_WORDS } from '#core/briefing/guard.js';
 import { faultOf } from '#core/briefing/headlines.js';
-import { seededRandom, sortedBy } from '#core/briefing/random.js';
+import { sortedBy } from '#core/briefing/order.js';
+import { seededRandom } from '#core/briefing/random.js';
 import { briefingRequestSchema, LENGTHS } from '#core/briefing/request.js';
 import {
   COHOST_PAIRS,

@@ -2,7 +2,7 @@ import { recentNews } from '../market/quotes.js';
 import { speakText } from '../speech/index.js';
 import { reportsAnEvent } from './events.js';
 import { wordCount } from './facts/phrases.js';
-import { sortedBy } from './random.js';
+import { sortedBy } from './order.js';
 import { anyOf, isHostile, isPlainLabel, tidy } from './untrusted.js';
 
 const MIN_WORDS = 3;

@@ -9,14 +9,3 @@ export function seededRandom(...parts) {
     return ((mixed ^ (mixed >>> 15)) >>> 0) / 2 ** 32;
   };
 }
-
-/** A copy of `items`, lowest score first. Each score is worked out once, so it may be random. */
-export const sortedBy = (items, score) =>
-  items
-    .map((item) => ({ item, score: score(item) }))
-    .sort((a, b) => a.score - b.score)
-    .map(({ item }) => item);
-
-export const leastBy = (items, score) => sortedBy(items, score)[0];
-
-export const mostBy = (items, score) => leastBy(items, (item) => -score(item));

@@ -7,7 +7,7 @@ import { newsTopics } from './facts/news.js';
 import { benchmarkTopic, listWayOf, recapTopic } from './facts/portfolio.js';
 import { positionTopics, standingsTopics } from './facts/positions.js';
 import { DETAIL } from './facts/roll-call.js';
-import { sortedBy } from './random.js';
+import { sortedBy } from './order.js';
 
 /** A topic's interest fades with its subject's rank, and with each earlier topic of its kind. */
 const RANK_FADE = 0.94;

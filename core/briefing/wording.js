@@ -1,6 +1,6 @@
 import { plain, wordCount } from './facts/phrases.js';
 import { linesFor, sentencesOf } from './phrasebook/index.js';
-import { sortedBy } from './random.js';
+import { sortedBy } from './order.js';
 import { fill } from './sentences.js';
 
 /** No sentence pattern comes three times in a briefing. */

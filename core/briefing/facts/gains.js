@@ -1,5 +1,5 @@
 import { sayMoney, sayPercent } from '../../speech/index.js';
-import { leastBy, mostBy } from '../random.js';
+import { leastBy, mostBy } from '../order.js';
 import { commonDay } from './days.js';
 import { countOf, join, listOf, plain, topic, wayOf, waySlots } from './phrases.js';
 import { isRanked } from './subjects.js';
@@ -31,28 +31,26 @@ export const heldIn = (subjects) => subjects.filter(({ position }) => position);
 
 /** Who pushed the day's total hardest in its own direction, and who pulled hardest against it. */
 function forceTopics(subjects, gains, way) {
-  const pushOf = ({ position }) => Number(position.dayChange ?? position.dayPoints ?? 0);
-  const held = heldIn(subjects).filter((subject) => subject.pct && pushOf(subject));
+  const { dayChange, dayPct } = gains.total;
+  const [field, total] = dayChange == null ? ['dayPoints', dayPct] : ['dayChange', dayChange];
+  const shareOf = ({ position }) => (position[field] ?? 0) / total;
+  const held = heldIn(subjects).filter(shareOf);
   if (held.length < 2 || way === 'flat') return [];
-  const push = (subject) => (way === 'up' ? 1 : -1) * pushOf(subject);
-  const [driver, drag] = [mostBy(held, push), leastBy(held, push)];
-  const net = held.reduce((sum, subject) => sum + push(subject), 0);
-  const share = push(driver) / net;
-  const force = (kind, subject, details) =>
-    personal(kind, {
-      slots: {
-        name: subject.name,
-        amount: money(subject.position.dayChange, gains),
-        ...waySlots(subject.way),
-      },
+  const [driver, drag] = [mostBy(held, shareOf), leastBy(held, shareOf)];
+  const force = (kind, subject, { share, interest }) => {
+    const amount = money(subject.position.dayChange, gains);
+    const ownWay = subject.position[field] > 0 ? 'up' : 'down';
+    return personal(kind, {
+      traits: [ownWay, amount && 'amount', share],
+      slots: { name: subject.name, amount, ...waySlots(ownWay) },
       about: [subject],
-      ...details,
-      traits: [subject.way, money(subject.position.dayChange, gains) && 'amount', details.share],
+      interest,
     });
+  };
+  const share = shareOf(driver) > 1.02 ? 'all' : shareOf(driver) > 0.5 ? 'most' : 'top';
   return [
-    net > 0 &&
-      force('driver', driver, { share: share > 1.02 ? 'all' : share > 0.5 ? 'most' : 'top' }),
-    push(drag) < 0 && force('drag', drag, { interest: 57 }),
+    shareOf(driver) > 0 && force('driver', driver, { share }),
+    shareOf(drag) < 0 && force('drag', drag, { interest: 57 }),
   ];
 }
 

@@ -43,6 +43,19 @@ test("the cohosts say the listener's day, their total and what drove the day", (
   }
 });
 
+test('a holding that outweighs the whole day is told apart from one that made most of it', () => {
+  assert.match(
+    dayOf(requestWith('percentages'), 1),
+    /without Alder Foods \(ALFO\), that would have been a loss/i,
+  );
+  const holdings = [HELD[0], holding('BIMO', '1', '45')];
+  const bothUp = [quotes[0], { ...quotes[1], price: 50 }];
+  assert.match(
+    dayOf(requestWith('percentages', { holdings, quotes: bothUp }), 1),
+    /most of that gain/i,
+  );
+});
+
 test('in percentages mode no amount held is said', () => {
   for (const text of wordingsOf(requestWith('percentages'))) {
     assert.match(text, /4\.2% today.*Alder Foods.*5\.3%/);

@@ -1,5 +1,5 @@
 import { sayMoment, speakText } from '../../speech/index.js';
-import { leastBy, mostBy } from '../random.js';
+import { leastBy, mostBy } from '../order.js';
 import { isPlainLabel } from '../untrusted.js';
 import { commonDay } from './days.js';
 import { benchmarksIn, comparable } from './moves.js';

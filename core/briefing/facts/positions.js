@@ -1,5 +1,5 @@
 import { sayPercent } from '../../speech/index.js';
-import { leastBy, mostBy } from '../random.js';
+import { leastBy, mostBy } from '../order.js';
 import { gainFacts, heldIn, money, personal } from './gains.js';
 import { countOf, wayOf, waySlots } from './phrases.js';
 import { extremeOf } from './subjects.js';
@@ -19,8 +19,8 @@ export function positionTopics(subject, subjects, gains) {
   return [
     amount &&
       personal('positionDay', {
-        traits: [way],
-        slots: { amount, when, ...waySlots(way) },
+        traits: [wayOf(position.dayChange)],
+        slots: { amount, when, ...waySlots(wayOf(position.dayChange)) },
         interest: 44,
       }),
     total &&

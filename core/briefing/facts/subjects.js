@@ -2,7 +2,7 @@ import { instrumentKey } from '../../instruments.js';
 import { changeOf, hasPrice, isStale, isTooOld } from '../../market/quotes.js';
 import { sayName, sayPercent, sayPrice, speakText } from '../../speech/index.js';
 import { readableHeadlines } from '../headlines.js';
-import { sortedBy } from '../random.js';
+import { sortedBy } from '../order.js';
 import { isPlainLabel } from '../untrusted.js';
 import { calendar } from './days.js';
 import { join, wayOf } from './phrases.js';
