@@ -1,5 +1,5 @@
 // The model takes 510 symbols, but hurries on long input, and its memory grows with the length.
-const LONGEST_BREATH = 300;
+const LONGEST_BREATH = 200;
 
 const BREAKS = [
   { pattern: /[.!?…]["”)]* /g, pauseSeconds: 0.3 },

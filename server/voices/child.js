@@ -1,18 +1,18 @@
+import { answerRequests } from '../models/model-process.js';
+import { writeParts } from './engine/parts.js';
 import { loadSynthesizer } from './synthesizer.js';
 
-// Ctrl-C reaches the whole process group, but the parent decides when its voices stop.
-process.on('SIGINT', () => {});
-process.on('disconnect', () => process.exit());
+// The first line is slow while the kernels compile, and no listener should wait for that.
+const WARM_UP = { voice: { id: 'af_heart' }, spoken: 'Hello.' };
 
 let synthesizer;
 
-async function answer({ load, line }) {
+answerRequests(async ({ cut, load, line }) => {
   if (line) return { samples: await synthesizer.speak(line) };
-  synthesizer = await loadSynthesizer(load);
+  if (cut) await writeParts(cut.modelPath, cut.folder);
+  if (load) {
+    synthesizer = await loadSynthesizer(load);
+    await synthesizer.speak(WARM_UP);
+  }
   return {};
-}
-
-process.on('message', async (request) => {
-  const reply = await answer(request).catch((error) => ({ error: error.message }));
-  process.send(reply, () => {});
 });

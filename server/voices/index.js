@@ -2,12 +2,13 @@ import { join } from 'node:path';
 import { defaultModelsDir } from '../models/folder.js';
 import { processesThatFit } from './host.js';
 import { openKeptLines } from './kept-lines.js';
-import { fetchKokoro, KOKORO } from './kokoro.js';
+import { KOKORO } from './kokoro.js';
 import { openLines } from './lines.js';
 import { openPool } from './pool.js';
+import { CHILD, prepareVoices } from './prepare.js';
 
 // Raise this with any change to how a line sounds, so that lines kept on disk are voiced again.
-const SOUND_VERSION = 1;
+const SOUND_VERSION = 2;
 
 /**
  * `speak({voice, spoken, personal, neededAt, signal})` gives trimmed 24 kHz mono samples; the line
@@ -19,8 +20,8 @@ export async function openVoices({
   onProgress,
   log,
 } = {}) {
-  const load = await fetchKokoro({ modelsDir, onProgress });
-  const pool = await openPool({ size: processes, load, log });
+  const load = await prepareVoices({ modelsDir, onProgress });
+  const pool = await openPool({ size: processes, script: CHILD, load, log });
   const { speak, keep } = openLines({
     run: pool.run,
     kept: openKeptLines(join(modelsDir, 'lines')),

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
+import { respell } from '#core/speech/pronunciation.js';
 import { shareJobs } from './shared-jobs.js';
 
 // About 45 minutes of speech.
@@ -23,7 +24,7 @@ export function openLines({ run, kept, edition, log, cacheBytes = CACHE_BYTES })
 
   const keyOf = ({ voice, spoken }) =>
     createHash('sha256')
-      .update(JSON.stringify([edition, voice.id, voice.speed ?? 1, spoken]))
+      .update(JSON.stringify([edition, voice.id, voice.speed ?? 1, respell(spoken)]))
       .digest('hex');
 
   async function speak({ voice, spoken, personal, neededAt = Infinity, signal }) {

@@ -1,18 +1,13 @@
 import { phonemize } from 'phonemizer';
+import { respell } from '#core/speech/pronunciation.js';
 
 // eSpeak drops punctuation, which the model needs for its phrasing, so it is carried around it.
 const PUNCTUATION = /((?:\s*[;:,.!?—…"()]+\s*)+)/;
-
-const TITLES = { Dr: 'Doctor', Mr: 'Mister', Mrs: 'Mrs', Ms: 'Miss' };
 
 const SPELLINGS = [
   [/[‘’]/g, "'"],
   [/[“”«»]/g, '"'],
   [/\s+/g, ' '],
-  [/\b(Dr|Mrs?|Ms)\.(?= [A-Z])/g, (_, title) => TITLES[title]],
-  // The points in "U.S. stocks" are no full stops.
-  [/\b(?:[A-Za-z]\.){2,}(?= [a-z])/g, (initials) => initials.replaceAll('.', '-')],
-  [/(?<=\b[A-Z])\.(?=[A-Z]\b)/g, '-'],
   // "E T Fs" ends in the letter's plural, not in the letter S.
   [/(?<=[B-DF-HJ-NP-TV-Z])s\b/g, "'s"],
   [/\b([Yy])eah\b/g, "$1e'a"],
@@ -38,7 +33,10 @@ const applyRules = (text, rules) =>
 export async function toPhonemes(text, voiceId) {
   const { language, sounds } = ACCENTS[voiceId[0]];
   let phonemes = '';
-  for (const [index, part] of applyRules(text, SPELLINGS).trim().split(PUNCTUATION).entries()) {
+  for (const [index, part] of applyRules(respell(text), SPELLINGS)
+    .trim()
+    .split(PUNCTUATION)
+    .entries()) {
     const isWords = index % 2 === 0 && part !== '';
     phonemes += isWords ? (await phonemize(part, language)).join(' ') : part;
   }

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '#core/refusal.js';
-import { ProcessLost, startVoiceProcess } from './voice-process.js';
+import { ProcessLost, startModelProcess } from '../models/model-process.js';
 
 const TRIES = 3;
 const LOAD_TIMEOUT_MS = 180_000;
@@ -28,7 +28,7 @@ export async function openPool({ size, load, log, script, patienceMs = defaultPa
   }
 
   async function start() {
-    const voice = startVoiceProcess(script);
+    const voice = startModelProcess(script);
     living.add(voice);
     voice.ended.then(() => living.delete(voice));
     await voice.ask({ load }, LOAD_TIMEOUT_MS).catch((error) => {

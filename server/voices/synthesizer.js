@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { InferenceSession, Tensor } from 'onnxruntime-node';
+import { Tensor } from 'onnxruntime-node';
 import { splitIntoBreaths } from './breaths.js';
+import { loadEngine } from './engine/index.js';
 import { SAMPLE_RATE } from './kokoro.js';
 import { toPhonemes } from './phonemes.js';
 import { readStyle } from './styles.js';
@@ -9,26 +10,19 @@ import { toSamples, trimSilence } from './waveform.js';
 const BOUNDARY_TOKEN = 0;
 
 /** Loads the model into this process. Its calls block the event loop. */
-export async function loadSynthesizer({ modelPath, tokenizerPath }) {
+export async function loadSynthesizer({ partsPath, tokenizerPath }) {
   const { vocab } = JSON.parse(await readFile(tokenizerPath, 'utf8')).model;
-  const session = await InferenceSession.create(modelPath, {
-    intraOpNumThreads: 1,
-    interOpNumThreads: 1,
-    // Patterns are kept for each length of input, so they would grow without end.
-    enableMemPattern: false,
-    logSeverityLevel: 3,
-  });
+  const run = await loadEngine(partsPath);
 
   async function render(phonemes, voice) {
     const tokens = [...phonemes].map((symbol) => vocab[symbol]).filter(Boolean);
     const ids = BigInt64Array.from([BOUNDARY_TOKEN, ...tokens, BOUNDARY_TOKEN], BigInt);
     const style = await readStyle(voice.id, tokens.length);
-    const { waveform } = await session.run({
+    return run({
       input_ids: new Tensor('int64', ids, [1, ids.length]),
       style: new Tensor('float32', style, [1, style.length]),
       speed: new Tensor('float32', [voice.speed ?? 1], [1]),
     });
-    return waveform.data;
   }
 
   async function speak({ voice, spoken }) {

@@ -1,21 +1,22 @@
 import { fork } from 'node:child_process';
 import { getPriority, setPriority } from 'node:os';
 
-const CHILD = new URL('./child.js', import.meta.url);
 const NICENESS = 2;
 const LOWEST_PRIORITY = 19;
 
-/** The process died or hung, as opposed to refusing a line. */
+/** The process died or hung, as opposed to refusing a request. */
 export class ProcessLost extends Error {}
 
 /** A child process that answers one request at a time. `ended` resolves once it is gone. */
-export function startVoiceProcess(script = CHILD) {
+export function startModelProcess(script) {
   const child = fork(script, {
     execArgv: [],
+    // With one heap for all threads, glibc reuses freed memory that it would otherwise strand.
+    env: { ...process.env, MALLOC_ARENA_MAX: '1' },
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
-  // Requests for quotes must not wait behind speech.
+  // Requests for quotes must not wait behind a model.
   if (child.pid) setPriority(child.pid, Math.min(LOWEST_PRIORITY, getPriority() + NICENESS));
 
   const stop = () => child.kill('SIGKILL');
@@ -23,7 +24,7 @@ export function startVoiceProcess(script = CHILD) {
   let waiting;
   const ended = new Promise((resolve) => {
     const lose = (cause) => {
-      loss ??= new ProcessLost(`A voice process stopped (${cause}).`);
+      loss ??= new ProcessLost(`A model's process stopped (${cause}).`);
       waiting?.reject(loss);
       resolve();
     };
@@ -40,7 +41,7 @@ export function startVoiceProcess(script = CHILD) {
   async function ask(request, timeoutMs) {
     if (loss) throw loss;
     const timer = setTimeout(() => {
-      loss = new ProcessLost('A voice process stopped answering.');
+      loss = new ProcessLost("A model's process stopped answering.");
       stop();
     }, timeoutMs);
     try {
@@ -54,4 +55,15 @@ export function startVoiceProcess(script = CHILD) {
   }
 
   return { pid: child.pid, ask, stop, ended };
+}
+
+/** The child's side: replies to each request with `await answer(request)`, or with its error. */
+export function answerRequests(answer) {
+  // Ctrl-C reaches the whole process group, but the parent decides when its children stop.
+  process.on('SIGINT', () => {});
+  process.on('disconnect', () => process.exit());
+  process.on('message', async (request) => {
+    const reply = await answer(request).catch((error) => ({ error: error.message }));
+    process.send(reply, () => {});
+  });
 }

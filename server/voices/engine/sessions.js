@@ -1,0 +1,40 @@
+import { InferenceSession, Tensor } from 'onnxruntime-node';
+import { encodeModel, valueOf } from './onnx.js';
+
+/** One thread a process: processes give more speech a core than threads do. */
+export const openSession = (model, options) =>
+  InferenceSession.create(model, {
+    intraOpNumThreads: 1,
+    interOpNumThreads: 1,
+    // Patterns are kept for each length of input, so they would grow without end.
+    enableMemPattern: false,
+    // Without an arena, working memory reuses the gaps that loading leaves behind.
+    enableCpuMemArena: false,
+    logSeverityLevel: 3,
+    ...options,
+  });
+
+const { port1: nowhere } = new MessageChannel();
+nowhere.close();
+
+/** Left to the collector, large arrays pile up and push the rest out of the processor's cache. */
+export const freeNow = (array) => nowhere.postMessage(null, [array.buffer]);
+
+/** Gives `multiply(a, b, product)`: matrix products of `{data, dims}`, written into `product`. */
+export async function openMultiplier() {
+  const graph = {
+    name: 'multiply',
+    nodes: [{ op: 'MatMul', inputs: ['a', 'b'], outputs: ['product'] }],
+    inputs: [valueOf('a'), valueOf('b')],
+    outputs: [valueOf('product')],
+  };
+  const session = await openSession(
+    encodeModel({ irVersion: 9, opsets: [{ version: 20 }], graph }),
+  );
+  const wrap = ({ data, dims }) => new Tensor('float32', data, dims);
+  return async (a, b, product) => {
+    const result = await session.run({ a: wrap(a), b: wrap(b) }, { product: wrap(product) });
+    // The runtime fills the given tensor and then returns a copy of it as well.
+    if (result.product.data.buffer !== product.data.buffer) freeNow(result.product.data);
+  };
+}

@@ -1,0 +1,55 @@
+import { CONSTANTS_BYTES, FLOAT_BYTES, openAssembler } from './assembler.js';
+
+const PAGE_BYTES = 1 << 16;
+const MB = 1 << 20;
+const MOST_CHANNELS = 768;
+const VECTORS = [
+  'scale',
+  'shift',
+  'frequency',
+  'depth',
+  'slope',
+  'bias',
+  'sums',
+  'squares',
+  'zeros',
+];
+// Pages that are never touched cost nothing, so these are generous.
+const SCRATCH_BYTES = { tile: MB, strip: 4 * MB, transformed: 64 * MB, products: 64 * MB };
+
+/**
+ * The memory that kernels work in: per-channel `vectors`, `scratch` areas, and then signals.
+ * A signal is `{at, rows, channels}`: floats with time as the leading axis, from byte `at`.
+ */
+export async function openWorkspace() {
+  const memory = new WebAssembly.Memory({ initial: 1 });
+  let end = CONSTANTS_BYTES;
+
+  function reserve(bytes) {
+    const at = end;
+    // Areas a whole number of pages apart would compete for the same cache lines.
+    end += Math.ceil(bytes / 4096) * 4096 + 576;
+    const lacking = Math.ceil((end - memory.buffer.byteLength) / PAGE_BYTES);
+    if (lacking > 0) memory.grow(lacking);
+    return at;
+  }
+
+  const reserveAll = (sizes) =>
+    Object.fromEntries(sizes.map(([name, bytes]) => [name, reserve(bytes)]));
+  const vectors = reserveAll(VECTORS.map((name) => [name, MOST_CHANNELS * FLOAT_BYTES]));
+  const scratch = reserveAll(Object.entries(SCRATCH_BYTES));
+  const firstSignal = end;
+
+  /** A view that is good until the next signal is made. */
+  const floats = (at, length) => new Float32Array(memory.buffer, at, length);
+
+  return {
+    assemble: await openAssembler(memory),
+    vectors,
+    scratch,
+    floats,
+    valuesOf: ({ at, rows, channels }) => floats(at, rows * channels),
+    newSignal: (rows, channels) => ({ at: reserve(rows * channels * FLOAT_BYTES), rows, channels }),
+    forgetSignals: () => void (end = firstSignal),
+  };
+}
