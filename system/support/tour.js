@@ -89,6 +89,7 @@ async function settings(page, look) {
   await openRow(page, 'Display currency');
   await look('Display currency');
   await tap(page, 'Close');
+  await page.getByRole('switch', { name: /^Sync/ }).click();
   await openRow(page, 'Link another device');
   await page.getByTestId('sync-code').waitFor();
   await look('Link another device');

@@ -38,7 +38,7 @@ const persistence = {
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,
     key: 'market',
-    throttleTime: 250,
+    throttleTime: 1000,
     serialize,
   }),
   dehydrateOptions: {

@@ -1,11 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 
-/** The time, renewed twice a minute, for what is worked out as it is shown. */
-export function useNow() {
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), 30_000);
-    return () => clearInterval(timer);
-  }, []);
-  return now;
+const STEP_MS = 30_000;
+
+const read = () => Math.floor(Date.now() / STEP_MS) * STEP_MS;
+
+function subscribe(listener) {
+  const timer = setInterval(listener, STEP_MS);
+  return () => clearInterval(timer);
 }
+
+/** The time in half-minute steps, for what is worked out as it is shown. */
+export const useNow = () => useSyncExternalStore(subscribe, read);

@@ -1,4 +1,5 @@
 import { loadAsync } from 'expo-font';
+import { Platform } from 'react-native';
 import { restoreMarketCache } from '../api/queryClient';
 import { restoreStore, store } from '../store/store';
 import { FONT_FILES } from '../theme/fontFiles';
@@ -8,8 +9,11 @@ import { startListening } from './listening';
 
 /** Everything the first screen needs. Without the fonts it is drawn in the system's own. */
 export async function launch() {
+  const fonts = loadAsync(FONT_FILES).catch(() => {});
   watchConnection();
-  await Promise.allSettled([loadAsync(FONT_FILES), restoreStore(), restoreMarketCache()]);
+  await Promise.all([restoreStore(), restoreMarketCache()]);
+  // A browser redraws its text when a font arrives; a phone does not.
+  if (Platform.OS !== 'web') await fonts;
   startListening(store);
   startBackground(store);
 }

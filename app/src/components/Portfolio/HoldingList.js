@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useDeferredValue, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -9,6 +9,7 @@ import { AppText, Icon } from '../ui';
 import { PositionLines } from './PositionLines';
 
 const ACTION_WIDTH = 112;
+const FIRST_ROWS = 6;
 const ACTIONS = [{ name: 'remove', label: 'Remove' }];
 
 function RemoveAction() {
@@ -56,9 +57,11 @@ function HoldingCard({ row, loading, pending, onOpen, onRemove }) {
 
 export function HoldingList({ rows, ...shared }) {
   const remove = useRemoveHolding();
+  // The screen opens with the rows that fit on it, and the rest follow.
+  const opened = useDeferredValue(true, false);
   return (
     <GestureHandlerRootView style={styles.list}>
-      {rows.map((row) => (
+      {(opened ? rows : rows.slice(0, FIRST_ROWS)).map((row) => (
         <HoldingCard key={row.holding.id} row={row} onRemove={remove} {...shared} />
       ))}
     </GestureHandlerRootView>
