@@ -15,6 +15,8 @@ export const NO_THEME = 'none';
 
 export const themeById = (id) => THEMES.find((theme) => theme.id === id);
 
+export const themeName = (id) => themeById(id)?.name ?? 'None';
+
 export const READINGS = ['bright', 'dark'];
 
 /** Which reading of a theme plays, given the portfolio's day: 'up', 'down' or 'flat'. */
@@ -24,8 +26,13 @@ export const readingFor = ({ followMarket }, mood) =>
 /** Silence before a sentence, by what it follows. */
 export const PAUSE_SECONDS = Object.freeze({ sentence: 0.28, turn: 0.4, chapter: 0.8 });
 
-/** How far the intro drops under the first words, as a gain. */
-export const DUCKED = 0.16;
+/** How the intro or a sting ducks: `[seconds from the first word, gain]`. */
+export const DUCK = [
+  [-0.35, 1],
+  [-0.15, 0.45],
+  [0, 0.2],
+  [3, 0.1],
+];
 
 /** The gain of each part's recording. The full bed lands 19 dB or more under speech. */
 export function gainsFor(music) {

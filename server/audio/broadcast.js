@@ -1,19 +1,19 @@
 import { setImmediate as yieldToLoop } from 'node:timers/promises';
-import { FRAME_SAMPLES, SAMPLE_RATE, toSamples } from './format.js';
+import { FRAME_SECONDS, toSamples } from './format.js';
 import { createLimiter } from './limiter.js';
 import { openMp3Encoder } from './mp3.js';
 import { TARGET_SECONDS } from './playlist.js';
 import { createSegmenter } from './transport.js';
 
 /** At this rate every frame has the same size, so a byte offset is an exact time. */
-const KILOBITS = 64;
-const FRAME_BYTES = (FRAME_SAMPLES * KILOBITS * 1000) / 8 / SAMPLE_RATE;
+const KILOBITS = 96;
+const FRAME_BYTES = Math.round((FRAME_SECONDS * KILOBITS * 1000) / 8);
 
 /** Audio encoded between two turns of the event loop. */
-const STEP = toSamples(0.5);
+const STEP = toSamples(0.4);
 
 /** HLS rounds a piece's length to the target. The margin is for what the encoder holds back. */
-const LONGEST_PIECE = toSamples(TARGET_SECONDS + 0.25);
+const LONGEST_PIECE = toSamples(TARGET_SECONDS + 0.2);
 const SHORTEST_PIECE = toSamples(0.4);
 
 /**
@@ -46,7 +46,7 @@ export async function startBroadcast({ render, onPiece, signal }) {
     const piece = {
       index: published.push(frames) - 1,
       bytes: await segment(frames),
-      seconds: (count * FRAME_SAMPLES) / SAMPLE_RATE,
+      seconds: Number((count * FRAME_SECONDS).toFixed(3)),
     };
     signal.throwIfAborted();
     await onPiece(piece);

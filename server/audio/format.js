@@ -1,10 +1,15 @@
-/** Everything is mono at the voices' own rate, so nothing is resampled. */
+/** The mix is mono, at the voices' own rate. */
 export const SAMPLE_RATE = 24_000;
 
-/** Samples in one MP3 frame at this rate. */
-export const FRAME_SAMPLES = 576;
+/**
+ * The rate of every MP3 that a player gets. At 24 kHz, ffmpeg (and so Chrome) and LAME read some
+ * frames differently, and a loud "s" comes back as a burst above full scale.
+ */
+export const FILE_RATE = 32_000;
 
-/** Decoded audio comes this many samples later than it went into the encoder. */
+export const FRAME_SECONDS = 1152 / FILE_RATE;
+
+/** Decoded audio comes this many of the file's samples later than it went into the encoder. */
 export const CODEC_DELAY = 1105;
 
 export const toSamples = (seconds) => Math.round(seconds * SAMPLE_RATE);

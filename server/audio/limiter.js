@@ -1,38 +1,29 @@
 import { fromDecibels, SAMPLE_RATE } from './format.js';
 
-/** MP3 coding overshoots, so the ceiling sits well under the -1 dB that the decoded file keeps. */
-export const CEILING = fromDecibels(-2);
+const CEILING = fromDecibels(-1.7);
 
 const BLOCK = 64;
 const RECOVERY = 1 - Math.exp(-BLOCK / (0.05 * SAMPLE_RATE));
 
-// Windowed-sinc taps that find the wave at three points between two samples.
-const REACH = 12;
-const BETWEEN = [0.25, 0.5, 0.75].map((offset) =>
-  Float64Array.from({ length: 2 * REACH }, (_, tap) => {
-    const angle = Math.PI * (tap - REACH + 1 - offset);
-    return (Math.sin(angle) / angle) * (0.5 + 0.5 * Math.cos(angle / REACH));
-  }),
-);
-
-/** The most gain that keeps the block at `from` under the ceiling, between samples too. */
+/**
+ * The most gain that keeps the block at `from` under the ceiling once it has been through MP3.
+ * Both the wave between samples and the codec's overshoot grow with treble, so a block counts as
+ * its peak plus its treble's peak. That costs less than oversampling, and tames a harsh "s" too.
+ */
 function allowedGain(samples, from) {
-  let peak = CEILING;
+  let peak = 0;
+  let bend = 0;
   for (let i = from; i < from + BLOCK; i++) {
-    const size = Math.max(Math.abs(samples[i]), Math.abs(samples[i + 1]));
-    if (size < CEILING / 2) continue;
+    const size = Math.abs(samples[i]);
+    const curve = Math.abs(samples[i - 1] - 2 * samples[i] + samples[i + 1]);
     if (size > peak) peak = size;
-    for (const taps of BETWEEN) {
-      let value = 0;
-      for (let tap = 0; tap < taps.length; tap++) value += taps[tap] * samples[i - REACH + 1 + tap];
-      peak = Math.max(peak, Math.abs(value));
-    }
+    if (curve > bend) bend = curve;
   }
-  return CEILING / peak;
+  return Math.min(1, CEILING / (peak + bend / 4));
 }
 
 /** Samples that a limiter may keep back until it has seen what follows them. */
-export const LOOKAHEAD = 2 * BLOCK + REACH;
+export const LOOKAHEAD = 2 * BLOCK + 1;
 
 /**
  * A true-peak limiter for a stream: each call takes the next samples and returns those that are
@@ -40,25 +31,27 @@ export const LOOKAHEAD = 2 * BLOCK + REACH;
  * before that block starts. The result does not depend on how the stream is cut up.
  */
 export function createLimiter() {
-  let held = new Float32Array(REACH);
+  let held = new Float32Array(1);
   let gain = null;
   return (samples) => {
     const input = new Float32Array(held.length + samples.length);
     input.set(held);
     input.set(samples, held.length);
-    const blocks = Math.max(0, Math.floor((input.length - 2 * REACH) / BLOCK) - 1);
-    const output = input.slice(REACH, REACH + blocks * BLOCK);
-    let allowed = blocks ? allowedGain(input, REACH) : 1;
+    const blocks = Math.max(0, Math.floor((input.length - 2) / BLOCK) - 1);
+    const output = input.slice(1, 1 + blocks * BLOCK);
+    let allowed = blocks ? allowedGain(input, 1) : 1;
     for (let from = 0; from < output.length; from += BLOCK) {
-      const allowedNext = allowedGain(input, REACH + from + BLOCK);
+      const allowedNext = allowedGain(input, 1 + from + BLOCK);
       gain ??= allowed;
       const recovered = gain > 0.9999 ? 1 : gain + (1 - gain) * RECOVERY;
       const target = Math.min(allowed, allowedNext, recovered);
-      const [start, slope] = [gain, (target - gain) / BLOCK];
+      const start = gain;
+      const slope = (target - start) / BLOCK;
       if (start < 1 || target < 1) {
         for (let i = 0; i < BLOCK; i++) output[from + i] *= start + slope * i;
       }
-      [gain, allowed] = [target, allowedNext];
+      gain = target;
+      allowed = allowedNext;
     }
     held = input.slice(output.length);
     return output;

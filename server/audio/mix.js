@@ -1,7 +1,7 @@
 import { DEFAULT_MUSIC, gapsFor } from '#core/themes.js';
 import { startBroadcast } from './broadcast.js';
 import { cueMusic } from './cues.js';
-import { CODEC_DELAY, SAMPLE_RATE, scaled, toSamples } from './format.js';
+import { CODEC_DELAY, FILE_RATE, SAMPLE_RATE, scaled, toSamples } from './format.js';
 import { levelled } from './level.js';
 import { createTimeline } from './timeline.js';
 
@@ -12,7 +12,7 @@ const SENTENCE_LUFS = -15.4;
 const EDGE = toSamples(0.004);
 
 /** Where a player finds a sample of the timeline. */
-const playedMs = (sample) => Math.round(((sample + CODEC_DELAY) * 1000) / SAMPLE_RATE);
+const playedMs = (sample) => Math.round(1000 * (sample / SAMPLE_RATE + CODEC_DELAY / FILE_RATE));
 
 /**
  * Mixes a show as its sentences arrive. Await each `add` before the next call.
@@ -42,11 +42,13 @@ export async function startMix({ music = DEFAULT_MUSIC, mood, onPiece = () => {}
       timeline.place({
         samples: await levelled(scaled(samples, 1 / 32768), SENTENCE_LUFS),
         start,
-        envelope: [
-          [start, 0],
-          [start + edge, 1],
-          [end - edge, 1],
-          [end, 0],
+        envelopes: [
+          [
+            [start, 0],
+            [start + edge, 1],
+            [end - edge, 1],
+            [end, 0],
+          ],
         ],
       });
       lastWord = end;
@@ -55,7 +57,7 @@ export async function startMix({ music = DEFAULT_MUSIC, mood, onPiece = () => {}
     },
     async finish() {
       const end = (lastWord ?? firstWord) + toSamples(gaps.end);
-      await cues.outro(settled(), end);
+      await cues.outro(settled());
       return broadcast.finish(end);
     },
     cancel: () => cancelled.abort(),

@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { setImmediate as yieldToLoop } from 'node:timers/promises';
 import { MPEGDecoder } from 'mpg123-decoder';
 import { createEncoder } from 'wasm-media-encoders';
-import { CODEC_DELAY, SAMPLE_RATE } from './format.js';
+import { CODEC_DELAY, FILE_RATE, SAMPLE_RATE } from './format.js';
 
 const DECODE_STEP_BYTES = 16_384;
 
@@ -13,12 +13,12 @@ const lame = await WebAssembly.compile(
 );
 
 /** A constant-bitrate encoder. Both calls return the next bytes of the file. */
-export async function openMp3Encoder(kilobits) {
+export async function openMp3Encoder(kilobits, outputSampleRate = FILE_RATE) {
   const encoder = await createEncoder('audio/mpeg', lame);
   encoder.configure({
     channels: 1,
     sampleRate: SAMPLE_RATE,
-    outputSampleRate: SAMPLE_RATE,
+    outputSampleRate,
     bitrate: kilobits,
   });
   return {
@@ -27,7 +27,7 @@ export async function openMp3Encoder(kilobits) {
   };
 }
 
-/** The samples of an MP3 from `openMp3Encoder`, back on the timeline that they were given on. */
+/** The samples of an MP3 from `openMp3Encoder`, at its own rate and without the codec's delay. */
 export async function decodeMp3(bytes) {
   const decoder = new MPEGDecoder();
   await decoder.ready;

@@ -7,9 +7,10 @@ function gainAt(points, at) {
 }
 
 /** Adds the clip to `output` from `from` to `to`, over which its gain is one straight line. */
-function addStretch(output, origin, { samples, start, gain, envelope }, from, to) {
-  const first = gain * gainAt(envelope, from);
-  const slope = (gain * gainAt(envelope, to) - first) / (to - from);
+function addStretch(output, origin, { samples, start, gain, envelopes }, from, to) {
+  const level = (at) => envelopes.reduce((product, points) => product * gainAt(points, at), gain);
+  const first = level(from);
+  const slope = (level(to) - first) / (to - from);
   let source = (from - start) % samples.length;
   for (let i = 0; i < to - from; i++) {
     output[from - origin + i] += samples[source] * (first + slope * i);
@@ -19,21 +20,24 @@ function addStretch(output, origin, { samples, start, gain, envelope }, from, to
 
 /**
  * Clips on one line of samples, rendered once and in order. A clip that ends after its samples do
- * loops. Its `envelope` is a list of `[sample, gain]`, which may grow ahead of what is rendered.
+ * loops. Its `envelopes` multiply, and more may be added ahead of what has been rendered.
  */
 export function createTimeline() {
   let clips = [];
   return {
-    place({ samples, start, end = start + samples.length, gain = 1, envelope = [[start, 1]] }) {
-      clips.push({ samples, start, end, gain, envelope });
+    place({ samples, start, end = start + samples.length, gain = 1, envelopes = [] }) {
+      clips.push({ samples, start, end, gain, envelopes });
     },
     render(from, to) {
       const output = new Float32Array(to - from);
       for (const clip of clips) {
         const [first, last] = [Math.max(from, clip.start), Math.min(to, clip.end)];
         if (first >= last) continue;
-        const bends = clip.envelope.map(([at]) => at).filter((at) => at > first && at < last);
-        const edges = [first, ...bends, last];
+        const bends = clip.envelopes
+          .flat()
+          .map(([at]) => at)
+          .filter((at) => at > first && at < last);
+        const edges = [...new Set([first, ...bends, last])].sort((a, b) => a - b);
         edges.slice(1).forEach((edge, i) => addStretch(output, from, clip, edges[i], edge));
       }
       clips = clips.filter((clip) => clip.end > to);

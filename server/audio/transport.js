@@ -5,14 +5,13 @@ import {
   MpegTsOutputFormat,
   Output,
 } from 'mediabunny';
-import { FRAME_SAMPLES, SAMPLE_RATE } from './format.js';
+import { FILE_RATE, FRAME_SECONDS } from './format.js';
 
 const TS_PACKET_BYTES = 188;
-const FRAME_SECONDS = FRAME_SAMPLES / SAMPLE_RATE;
-const TRACK = { decoderConfig: { codec: 'mp3', numberOfChannels: 1, sampleRate: SAMPLE_RATE } };
+const TRACK = { decoderConfig: { codec: 'mp3', numberOfChannels: 1, sampleRate: FILE_RATE } };
 
-/** Each packet is padded to whole transport packets, so one frame a packet would double the size. */
-const FRAMES_IN_PACKET = 14;
+/** Each packet is padded to whole transport packets, so one frame a packet would add a third. */
+const FRAMES_IN_PACKET = 8;
 
 /** Returns a function that wraps the next run of whole MP3 frames as an MPEG-TS segment. */
 export function createSegmenter(frameBytes) {

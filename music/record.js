@@ -1,0 +1,58 @@
+import { DEFAULT_MUSIC, gapsFor } from '#core/themes.js';
+import { fromDecibels, scaled, toSamples } from '../server/audio/format.js';
+import { levelled } from '../server/audio/level.js';
+import { limited } from '../server/audio/limiter.js';
+import { loudnessOf } from '../server/audio/loudness.js';
+import { arrange } from './arrange.js';
+import { faded } from './filters.js';
+import { perform } from './perform.js';
+
+const MUSIC_LUFS = -15;
+
+/** The level of a bed's loudest three seconds, which `gainsFor` then takes far under speech. */
+const BED_LUFS = -20;
+
+const GAPS = gapsFor(DEFAULT_MUSIC);
+export const OUTRO_SECONDS = GAPS.end - GAPS.sentence - 0.15;
+const STING_SECONDS = 2.4;
+
+/** The ear hardly counts bass, and a meter without weighting does, so take the higher reading. */
+function loudestStretch(loop) {
+  const window = toSamples(3);
+  const twice = Float32Array.from([...loop, ...loop]);
+  let loudest = -Infinity;
+  for (let from = 0; from < loop.length; from += toSamples(0.25)) {
+    const stretch = twice.subarray(from, from + window);
+    const power = stretch.reduce((sum, sample) => sum + sample * sample, 0) / window;
+    loudest = Math.max(loudest, loudnessOf(stretch), 10 * Math.log10(power));
+  }
+  return loudest;
+}
+
+/** What rings on after the last bar is laid over the first, so the loop has no seam. */
+function looped(samples, length) {
+  const loop = samples.slice(0, length);
+  samples.subarray(length).forEach((sample, i) => (loop[i] += sample));
+  // The limiter hears the loop on either side, so its gain has no seam either.
+  const thrice = Float32Array.from([...loop, ...loop, ...loop]);
+  const gain = fromDecibels(BED_LUFS - loudestStretch(loop));
+  return limited(scaled(thrice, gain)).subarray(length, 2 * length);
+}
+
+/** One part, mastered. `written` is the length of its bars in samples, without the ringing. */
+export async function record(soundFont, score, reading, part) {
+  const arrangement = arrange(score, reading, part);
+  const [seconds, fadeSeconds] = {
+    intro: [arrangement.seconds + 0.6, 1.2],
+    bed: [arrangement.seconds + 5, 1],
+    sting: [STING_SECONDS, 0.9],
+    outro: [OUTRO_SECONDS, 1.2],
+  }[part];
+  const played = await perform(soundFont, arrangement.tracks, { ...score, seconds });
+  const samples = faded(played, toSamples(0.002), toSamples(fadeSeconds));
+  const written = toSamples(arrangement.seconds);
+  return {
+    written,
+    samples: part === 'bed' ? looped(samples, written) : await levelled(samples, MUSIC_LUFS),
+  };
+}
