@@ -1,0 +1,2 @@
+/** On a phone, bundled sounds are part of the installed app. */
+export function keepSounds() {}
