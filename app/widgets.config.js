@@ -5,7 +5,7 @@ const widget = (name, tickers, cells, minWidth) => ({
   label: `${tickers} tickers`,
   description: `Price and day change of a portfolio's first ${tickers} items`,
   minWidth,
-  minHeight: '110dp',
+  minHeight: '160dp',
   targetCellWidth: cells,
   targetCellHeight: 2,
   resizeMode: 'horizontal|vertical',

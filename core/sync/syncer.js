@@ -63,7 +63,7 @@ export function createSyncer({ library, state, identity, ...io }) {
       await state.update({ problem: null, lastSyncedAt: io.now() });
     } catch (error) {
       if (!PROBLEMS[error.code]) throw error;
-      if (state.read().enabled) await state.update({ problem: error.code });
+      if (!session.signal.aborted) await state.update({ problem: error.code });
     }
   }
 
@@ -130,10 +130,9 @@ export function createSyncer({ library, state, identity, ...io }) {
 
   async function turnOff() {
     session.abort();
-    const saved = state.update({ enabled: false, problem: null });
-    await inTurn(async () => {
+    await inTurn(() => {
       session = new AbortController();
-      await saved;
+      return state.update({ enabled: false, problem: null });
     });
   }
 
@@ -154,8 +153,8 @@ export function createSyncer({ library, state, identity, ...io }) {
 
     /** Erases the identity, and leaves the next cycle to delete what is on the server. */
     async forget() {
-      const me = await readIdentity();
       await turnOff();
+      const me = await readIdentity();
       const { claims, pendingDeletes } = state.read();
       const own = me?.syncId ? [openRemote(me.syncSecret, io).claim] : [];
       const all = [...own, ...claims].reduce(withClaim, pendingDeletes);

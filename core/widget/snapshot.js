@@ -7,6 +7,7 @@ export const WIDGET_REFRESH_MS = 30 * 60_000;
 
 const VERSION = 1;
 const DIGITS = 2;
+const NEEDS_YEAR_MS = 300 * 24 * 3600_000;
 
 export const widgetPortfolio = (portfolios, chosenId) =>
   portfolios.find(({ id }) => id === chosenId) ?? portfolios[0];
@@ -32,14 +33,19 @@ function rowOf({ symbol }, quote, { now, locale }) {
  * new. It always has its date, since a widget may go days without being redrawn.
  */
 function timeOf(quotes, { now, locale, timeZone }) {
-  if (quotes.length === 0) return 'No prices yet';
   const times = (some) => some.map(({ asOf }) => Date.parse(asOf));
   const stale = quotes.filter((quote) => isStale(quote, { now }));
   const time = stale.length > 0 ? Math.min(...times(stale)) : Math.max(...times(quotes));
   const detail =
-    now - time > 300 * 24 * 3600_000 ? { year: 'numeric' } : { hour: 'numeric', minute: '2-digit' };
+    now - time > NEEDS_YEAR_MS ? { year: 'numeric' } : { hour: 'numeric', minute: '2-digit' };
   const options = { timeZone, month: 'short', day: 'numeric', ...detail };
-  return `As of ${new Intl.DateTimeFormat(locale, options).format(time)}`;
+  return new Intl.DateTimeFormat(locale, options).format(time);
+}
+
+function captionOf(quotes, context) {
+  if (quotes.length === 0) return 'No prices yet';
+  const lead = quotes.some(({ sample }) => sample) ? 'Sample prices ·' : 'As of';
+  return `${lead} ${timeOf(quotes, context)}`;
 }
 
 function faceOf(items, quoteOf, context) {
@@ -47,7 +53,7 @@ function faceOf(items, quoteOf, context) {
   const quotes = items.flatMap((item) => quoteOf(item) ?? []);
   return {
     rows: items.map((item) => rowOf(item, quoteOf(item), context)),
-    caption: quotes.some(({ sample }) => sample) ? 'Sample prices' : timeOf(quotes, context),
+    caption: captionOf(quotes, context),
   };
 }
 

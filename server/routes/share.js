@@ -8,6 +8,7 @@ import {
   shareSnapshotSchema,
 } from '#core/share/snapshot.js';
 import { repeat } from '../briefings/timing.js';
+import appLinkRoutes from '../share/app-links.js';
 import { createShareStore } from '../share/store.js';
 import { bearerHash } from '../sync/tokens.js';
 
@@ -23,6 +24,7 @@ export default async function shareRoutes(app, { db, now, config }) {
   const store = createShareStore(db, now);
   await store.sweep();
   app.addHook('onClose', repeat(store.sweep, SWEEP_MS, app.log));
+  await app.register(appLinkRoutes, { config });
 
   app.post(
     '/share',

@@ -52,10 +52,10 @@ export default function SyncScreen({ navigation }) {
   return (
     <Screen title="Link another device" onBack={navigation.goBack}>
       <Card style={styles.status}>
-        <SyncStatus />
+        <SyncStatus turnOnAtOnce />
       </Card>
       {!enabled && (
-        <AppText color="muted">Turn on sync to get the code that links your devices.</AppText>
+        <AppText color="muted">The code that links your devices shows while sync is on.</AppText>
       )}
       {enabled && !PROBLEMS[problem]?.needsNewCode && <SyncCode />}
     </Screen>

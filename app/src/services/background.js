@@ -1,4 +1,5 @@
 import { restoreMarketCache } from '../api/queryClient.js';
+import { restoreStore } from '../store/store.js';
 import { syncer } from './sync.js';
 import { scheduleSync } from './syncSchedule.js';
 import { hasWidgets } from './widgets/homeScreen';
@@ -7,7 +8,8 @@ import { startWidgets } from './widgets/widgets.js';
 
 /** Call once at launch, after the store is restored. Returns a function that stops it all. */
 export function startBackground(store) {
-  const stopSync = scheduleSync(store, syncer.cycle);
+  // Restoring again retries a read or a save that failed, and otherwise does nothing.
+  const stopSync = scheduleSync(store, () => restoreStore().then(syncer.cycle));
   const widgets = hasWidgets ? restoreMarketCache().then(() => startWidgets(store)) : undefined;
   scheduleWidgetRefresh();
   return () => {

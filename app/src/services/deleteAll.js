@@ -2,6 +2,7 @@ import { INITIAL_SYNC_STATE } from '#core/sync/state.js';
 import { eraseMarketCache } from '../api/queryClient.js';
 import { persistence, store } from '../store/store.js';
 import { eraseBriefings } from './briefings.js';
+import { eraseExports } from './csvFiles';
 import { syncer } from './sync.js';
 import { showSnapshot } from './widgets/homeScreen';
 import { snapshotOf } from './widgets/widgets.js';
@@ -13,6 +14,7 @@ import { snapshotOf } from './widgets/widgets.js';
 export async function deleteAllData() {
   await syncer.forget();
   await eraseBriefings();
+  eraseExports();
   const { pendingDeletes } = store.getState().sync;
   await persistence.erase({ sync: { ...INITIAL_SYNC_STATE, pendingDeletes } });
   syncer.cycle();

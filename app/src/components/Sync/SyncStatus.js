@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useSelector } from 'react-redux';
 import { PROBLEMS } from '#core/sync/problems.js';
 import { useNow } from '../../hooks/useNow.js';
@@ -16,11 +17,13 @@ function lastSynced(time, now) {
 }
 
 /** The switch, its status line, and what to do when sync is paused. */
-export function SyncStatus() {
+export function SyncStatus({ turnOnAtOnce = false }) {
   const { enabled, problem: code, lastSyncedAt } = useSelector(selectSync);
   const now = useNow();
   const online = useOnline();
   const { run, busy, error } = useTask();
+  const onShown = useEffectEvent(() => turnOnAtOnce && !enabled && run(syncer.turnOn));
+  useEffect(() => void onShown(), []);
   const problem = enabled ? PROBLEMS[code ?? (online ? null : 'offline')] : undefined;
   const status = [problem?.label, lastSynced(lastSyncedAt, now)].filter(Boolean).join(' · ');
   const offStatus = busy ? 'Turning on…' : 'Off';
