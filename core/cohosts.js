@@ -1,6 +1,7 @@
 /**
  * The cohosts. `persona` is what a writer model is told; their actual turns of phrase are in
- * briefing/phrasebook. `preview` is what the picker plays.
+ * briefing/phrasebook. `preview` is what the picker plays. `pace` is how long the voice takes over
+ * a sentence, against the average voice at the same speed.
  */
 export const COHOSTS = [
   {
@@ -11,6 +12,7 @@ export const COHOSTS = [
     accent: 'American',
     gender: 'woman',
     voice: { id: 'af_heart', speed: 1 },
+    pace: 0.94,
     preview:
       "Hi, I'm Nora. You keep your eyes on the road, and I'll tell you what moved, in plain words.",
   },
@@ -22,6 +24,7 @@ export const COHOSTS = [
     accent: 'American',
     gender: 'man',
     voice: { id: 'am_michael', speed: 1.05 },
+    pace: 1.07,
     preview:
       "Marcus here. I've been reading the tape a long time, folks. Pour a coffee, and we'll take it as it comes.",
   },
@@ -33,6 +36,7 @@ export const COHOSTS = [
     accent: 'American',
     gender: 'woman',
     voice: { id: 'af_bella', speed: 1.05 },
+    pace: 1.01,
     preview:
       "Hey, it's Bella! Okay, so, I ask the questions you were going to ask, and jargon is totally banned.",
   },
@@ -44,6 +48,7 @@ export const COHOSTS = [
     accent: 'American',
     gender: 'man',
     voice: { id: 'am_puck', speed: 1 },
+    pace: 0.95,
     preview:
       "Theo here, live from the booth! Your portfolio is the home team, and I've got the play by play.",
   },
@@ -55,6 +60,7 @@ export const COHOSTS = [
     accent: 'American',
     gender: 'woman',
     voice: { id: 'af_sarah', speed: 1 },
+    pace: 0.95,
     preview:
       "I'm Priya. I like my figures checked, my terms defined, and every move put in context.",
   },
@@ -66,6 +72,7 @@ export const COHOSTS = [
     accent: 'British',
     gender: 'woman',
     voice: { id: 'bf_emma', speed: 1 },
+    pace: 0.93,
     preview:
       "Hello, I'm Emma. The markets do like a fuss. I'll tell you what happened, and try not to encourage them.",
   },
@@ -77,6 +84,7 @@ export const COHOSTS = [
     accent: 'British',
     gender: 'man',
     voice: { id: 'bm_fable', speed: 1 },
+    pace: 1.12,
     preview:
       'Felix, at your service. Every portfolio is a cast of characters, dear listener, and I do love a plot.',
   },
@@ -88,6 +96,7 @@ export const COHOSTS = [
     accent: 'British',
     gender: 'man',
     voice: { id: 'bm_george', speed: 1.05 },
+    pace: 1.15,
     preview:
       'Good day, this is George. Fair weather or foul, I shall read you the figures, calmly and in good order.',
   },

@@ -24,8 +24,9 @@ const referenceOf = ({ parts }) =>
 /** A drafted chapter as beats with true wordings to choose from. The first is the code's own. */
 export function menuOf({ exchanges, reword }) {
   const beats = exchanges.slice(0, BEAT_IDS.length).map((exchange, at) => {
-    // The chapter's first line belongs to whoever did not end the last one.
-    const wordings = [exchange, reword(exchange, { swapped: at > 0 })].filter(Boolean);
+    // The first line belongs to whoever did not end the last chapter, and so does what it leads into.
+    const swapped = at > 0 && !exchanges[at - 1].topic.leadsIn;
+    const wordings = [exchange, reword(exchange, { swapped })].filter(Boolean);
     const id = BEAT_IDS[at];
     const options = wordings.map((wording, n) => ({ id: `${id}${n + 1}`, wording }));
     return { id, kind: exchange.topic.kind, options };

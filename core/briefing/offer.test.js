@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { planShow } from './show.js';
-import { NOW, portfolioOf, scriptOf } from './testing.js';
+import { NOW, portfolioOf, quoteOf, requestOf, scriptOf, wordingsOf } from './testing.js';
 
 const request = portfolioOf(12);
 const lastOptions = ({ beats, orders }) =>
@@ -44,6 +44,12 @@ test('a model that gives one cohost every line does not get a monologue', () => 
       assert.ok(FACTS.filter((fact) => fact.test(text)).length <= 2, text);
     }
   }
+});
+
+test('a term is explained whichever wording the model takes', () => {
+  const vix = quoteOf('^VIX', 'CBOE Volatility Index', 22, 20, { type: 'index' });
+  const choose = (offer) => ({ lines: lastOptions(offer) });
+  for (const text of wordingsOf(requestOf([vix]), { choose })) assert.match(text, /how jumpy/);
 });
 
 test('a useless choice gives way to the phrasebook', () => {

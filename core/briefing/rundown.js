@@ -28,9 +28,9 @@ function moverChapter({ subject, move, details, news }) {
 function featuredOf(stories, granted) {
   const refused = stories.findIndex(({ move }, rank) => !move || (rank > 0 && !granted.has(move)));
   const leading = refused === -1 ? stories : stories.slice(0, refused);
-  const last = leading.findLastIndex(
-    ({ details, news }, rank) => rank < ALWAYS_FEATURED || details.length + news.length > 0,
-  );
+  let last = leading.findLastIndex(({ details }, rank) => rank < ALWAYS_FEATURED || details.length);
+  // A headline alone is not worth a string of bare chapters to reach it: it has the news chapter.
+  while (leading[last + 1]?.news.length) last += 1;
   return leading.slice(0, last + 1);
 }
 
@@ -88,6 +88,7 @@ export function rundownOf(material, wishes, { request, now }) {
     }));
   const featured = featuredOf(stories, granted);
   const rest = stories.slice(featured.length);
+  const comparisons = said(material.comparisons).filter(addsTo(featured));
   const sample = request.quotes.some((quote) => quote.sample);
   const stale = named.filter((subject) => subject.stale);
 
@@ -117,7 +118,7 @@ export function rundownOf(material, wishes, { request, now }) {
     chapter(
       'compare',
       'Side by side',
-      leadIn('compare', said(material.comparisons).filter(addsTo(featured)), 2),
+      comparisons.length > 1 ? leadIn('compare', comparisons) : [],
       {
         arranged: true,
       },

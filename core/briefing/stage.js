@@ -71,6 +71,9 @@ export function openStage({ cohosts, gaps, seed, style }) {
         if (!keepsTheFloor(exchange)) pair = swap(pair);
       }
       const reword = ({ topic, form, parts }, { swapped }) => {
+        // Only one of the two wordings goes on air, so they may explain a term in the same words.
+        const definition = parts.filter(({ role }) => role === 'puzzle' || role === 'explain');
+        for (const key of definition.flatMap(({ keys }) => keys)) drafted.delete(key);
         const same = pairFrom(parts[0].speaker);
         const pair = swapped ? swap(same) : same;
         return exchangeOf(topic, form, { pair, uses: drafted, random, ...style });

@@ -63,10 +63,7 @@ export default {
   versus: 'Against a benchmark, {fact}.',
   'position.ask': 'And relative to the cost basis?',
   'earnings.ask': 'Do we have an earnings multiple?',
-  position: [
-    'Relative to your cost basis, here it is. {fact}.',
-    'In your case specifically, {fact}.',
-  ],
+  position: ['Now the personal column. {fact}.', 'In your case specifically, {fact}.'],
   'position.react moved': "That's unrealized, so it's on paper.",
   positionDay: 'Multiplied out, {fact}.',
   'news lead': ['Now the qualitative side. {fact}.', 'Citing my source, {fact}.'],

@@ -67,10 +67,7 @@ export default {
   versus: 'Against the league, {fact}.',
   'position.ask': "And how's it played since we signed it?",
   'earnings.ask': 'What do the advanced stats say?',
-  position: [
-    'On your own scorecard, {fact}.',
-    'Since you signed this one, here are the numbers. {fact}.',
-  ],
+  position: ['On your own scorecard, {fact}.', 'Now for your own stat line. {fact}.'],
   'position.react up': "That's been a good signing so far.",
   'position.react down': "It's been a tough stretch for that one.",
   positionDay: 'In the box score, {fact}.',
