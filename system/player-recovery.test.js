@@ -11,9 +11,10 @@ import {
   statusShows,
 } from './support/listening.js';
 import { APPLE, setUpListener } from './support/player-steps.js';
-import { tap } from './support/steps.js';
+import { openPortfolio, tap } from './support/steps.js';
 
 const app = setUpApp({ waitForVoices: true });
+const NAME = 'Retirement savings and the college fund';
 
 /** Holds back the requests that match `url`, until the function that it gives is called. */
 async function hold(page, url) {
@@ -25,7 +26,7 @@ async function hold(page, url) {
 
 test('a briefing survives what a drive does to it', async (t) => {
   const page = await app.newDevice(t);
-  await setUpListener(page, { 'Retirement savings and the college fund': [APPLE] });
+  await setUpListener(page, { [NAME]: [APPLE] });
   const audit = async (name) => assert.deepEqual(await auditScreen(page, name), []);
   // However fast this machine voices, the app is left with only the start of the stream.
   const releaseAudio = await hold(page, '**/audio.mp3');
@@ -77,7 +78,7 @@ test('a briefing survives what a drive does to it', async (t) => {
     await tap(page, 'Pause');
     const { seconds } = await audioState(page);
     await restartAfterSaving(page, '"kept":false');
-    await statusShows(page, 'Ready');
+    await statusShows(page, 'Paused');
     await tap(page, 'Play');
     await playsPast(page, 0);
     const resumed = (await audioEvents(page)).find(({ type }) => type === 'playing');
@@ -90,10 +91,7 @@ test('a briefing survives what a drive does to it', async (t) => {
     'a restart before the server has answered fails, and offers the last one',
     async () => {
       await hold(page, '**/briefing');
-      await page
-        .getByRole('button', { name: /^Retirement/ })
-        .first()
-        .click();
+      await openPortfolio(page, NAME);
       await tap(page, 'Generate briefing');
       await restartAfterSaving(page, '"status":"generating"');
       await statusShows(page, 'Failed');

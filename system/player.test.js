@@ -15,6 +15,7 @@ import {
   button,
   goToPortfolios,
   goToSettings,
+  holdingRow,
   openPortfolio,
   shown,
   tap,
@@ -74,7 +75,7 @@ test('a briefing, from Generate to offline replay', async (t) => {
 
   await t.test('the server forgets it once it is kept and the stream is left', async () => {
     await tap(page, 'Pause');
-    await statusShows(page, 'Ready');
+    await statusShows(page, 'Paused');
     await until(async () => (await fetch(address)).status === 404, 20);
   });
 
@@ -109,6 +110,9 @@ test('a briefing, from Generate to offline replay', async (t) => {
     await until(() => spokenLineInView(page), 20);
 
     await lines(page).nth(1).click();
+    await page.getByRole('button', { name: /^Speed, / }).click();
+    await audit('Speed');
+    await tap(page, 'Done');
     await tap(page, 'Play');
     await page.getByRole('img', { name: 'Marcus, speaking' }).waitFor();
     await page.getByRole('img', { name: 'Nora, speaking' }).waitFor();
@@ -130,6 +134,7 @@ test('a briefing, from Generate to offline replay', async (t) => {
     'check 6: offline, Generate is disabled, the cached briefing plays and prices are stale',
     async () => {
       await goToPortfolios(page);
+      await audit('Mini-player');
       await tap(page, 'Close player');
       await restartAfterSaving(page, '"lastCuedId":null');
       await shown(page, 'Tech').waitFor();
@@ -137,8 +142,10 @@ test('a briefing, from Generate to offline replay', async (t) => {
       await openPortfolio(page, 'Tech');
       await shown(page, /^Offline/).waitFor();
       assert.equal(await button(page, 'Generate briefing').isDisabled(), true);
-      assert.equal(await page.getByRole('img', { name: 'Stale price' }).count(), HOLDINGS.length);
+      for (const { symbol } of HOLDINGS)
+        await holdingRow(page, symbol).getByRole('img', { name: 'Stale price' }).waitFor();
 
+      await audit('Portfolio offline');
       await page.getByRole('button', { name: /^Resume last briefing/ }).click();
       await playsPast(page, 0);
       const { seconds, rate } = await audioState(page);

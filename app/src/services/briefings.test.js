@@ -116,7 +116,7 @@ describe('recovery', () => {
     await rig.hear(30);
     rig = await launchRig({ earlier: rig });
     await rig.act(made.finish);
-    expect([rig.status(), rig.position(), made.deleted]).toEqual(['Ready', 30_000, true]);
+    expect([rig.status(), rig.position(), made.deleted]).toEqual(['Paused', 30_000, true]);
     await rig.act(rig.playback.play);
     expect([source(), rig.native.currentTime]).toEqual(['mp3', 30]);
   });

@@ -15,6 +15,6 @@ export function selectPlayerStatus(state) {
   if (status === 'failed') return 'Failed';
   if (sound !== 'playing' && selectCurrentContent(state).reconnecting) return 'Reconnecting';
   if (status === 'generating') return 'Generating';
-  if (sound === 'waiting' && positionMs > 0) return 'Buffering';
-  return { playing: 'Playing', ended: 'Finished' }[sound] ?? 'Ready';
+  const begun = positionMs > 0 && { waiting: 'Buffering', paused: 'Paused' };
+  return { playing: 'Playing', ended: 'Finished', ...begun }[sound] ?? 'Ready';
 }

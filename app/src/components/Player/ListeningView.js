@@ -13,7 +13,7 @@ import { Transcript } from './Transcript';
 
 function selectTrouble(state) {
   const { reconnecting, unsaved } = selectCurrentContent(state);
-  if (reconnecting) return 'Connection lost. It will carry on from the same place.';
+  if (reconnecting) return 'Connection lost. Your place is kept.';
   return unsaved ? "This briefing couldn't be saved for offline listening." : null;
 }
 

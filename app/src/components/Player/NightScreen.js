@@ -22,7 +22,7 @@ export function NightScreen({
   return (
     <LinearGradient
       colors={[dawn, ground, ground, dusk]}
-      locations={[0, 0.28, 0.8, 1]}
+      locations={[0, 0.26, 0.88, 1]}
       style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}
     >
       {useIsFocused() && <StatusBar style="light" />}

@@ -6,8 +6,9 @@ import { selectDevice, setDevice } from '../../store/deviceSlice';
 import { colors, TARGET } from '../../theme/index.js';
 import { AppText, Dialog, Segments, Touchable } from '../ui/index.js';
 
-const PRESETS = [0.75, 1, 1.25, 1.5, 2].map((value) => ({ value, label: `${value}×` }));
-const [SLOWEST, FASTEST] = [PRESETS[0].value, PRESETS.at(-1).value];
+const PRESETS = [1, 1.25, 1.5, 2].map((value) => ({ value, label: `${value}×` }));
+const SLOWEST = 0.75;
+const FASTEST = 2;
 
 export function SpeedButton() {
   const dispatch = useDispatch();

@@ -17,7 +17,9 @@ const Words = (props) => (
 export function StatusLine({ detail }) {
   return (
     <View style={styles.line}>
-      <Words testID="player-status">{useSelector(selectPlayerStatus)}</Words>
+      <Words testID="player-status" style={styles.state}>
+        {useSelector(selectPlayerStatus)}
+      </Words>
       {detail ? <Words style={styles.detail}>· {detail}</Words> : null}
     </View>
   );
@@ -25,5 +27,6 @@ export function StatusLine({ detail }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: 4, maxWidth: '100%' },
+  state: { flexShrink: 0 },
   detail: { flexShrink: 1 },
 });

@@ -31,6 +31,7 @@ export function Transcript() {
   const share = usePlayhead((ms) => shareSpoken(segments[index], ms));
   const [following, setFollowing] = useState(true);
   const [viewHeight, setViewHeight] = useState(0);
+  const [pageHeight, setPageHeight] = useState(0);
   const animated = !useReducedMotion();
   const scroller = useRef(null);
   const page = useRef(null);
@@ -43,10 +44,10 @@ export function Transcript() {
     if (index < 0) scroller.current.scrollTo({ y: 0, animated });
     spokenLine.current?.measureLayout(page.current, (_x, top, _width, height) => {
       const spare = viewHeight - height;
-      const y = spare > 0 ? top - spare / 4 : top - spare * share;
+      const y = spare > 0 ? top - Math.max(space.md, spare / 4) : top - spare * share;
       scroller.current?.scrollTo({ y: Math.max(0, y), animated });
     });
-  }, [following, index, share, viewHeight, animated, hideAmounts]);
+  }, [following, index, share, viewHeight, pageHeight, animated]);
 
   return (
     <View style={styles.frame} onLayout={(event) => setViewHeight(event.nativeEvent.layout.height)}>
@@ -56,6 +57,7 @@ export function Transcript() {
         aria-label="Transcript"
         tabIndex={0}
         showsVerticalScrollIndicator={false}
+        onContentSizeChange={(_width, height) => setPageHeight(height)}
         onScrollBeginDrag={letGo}
         onTouchMove={letGo}
         onWheel={letGo}

@@ -17,7 +17,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
 
     await rig.act(phone.interrupt);
     await rig.hear(60);
-    expect([native.playing, rig.status(), rig.position()]).toEqual([false, 'Ready', 36_000]);
+    expect([native.playing, rig.status(), rig.position()]).toEqual([false, 'Paused', 36_000]);
 
     await rig.act(phone.endInterruption);
     expect([native.playing, rig.status(), native.rate]).toEqual([true, 'Playing', 1.5]);
@@ -41,7 +41,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
 
   test('a call pauses a briefing that was resumed from the lock screen', async () => {
     await rig.act(phone.pressLockScreenButton);
-    expect(rig.status()).toBe('Ready');
+    expect(rig.status()).toBe('Paused');
     await rig.act(phone.pressLockScreenButton);
     expect(rig.status()).toBe('Playing');
     await rig.act(phone.interrupt);
