@@ -6,6 +6,9 @@ import { ABBREVIATION_RULES, CAPITAL_RULES, tickerRules } from './rules/words.js
 
 const SPEAKABLE = /^[\p{Script=Latin} ,.?!:;'-]*$/u;
 const ADDRESS = /:\/\/|\bwww\.|\w@\w/;
+// "1 234" may be one figure or two, and "($0.45)" is a loss unless it restates the amount before it.
+const DOUBTFUL_FIGURE =
+  /(?<![\d.,])\d{1,3}\s\d{3}(?![\d%])|[$€£]\(\d|(?<!(?:\d[a-z]{0,3}|illion|euros|yen|yuan|pounds) )\([$€£][\d.,]+\s?[a-z]*\)/i;
 const MAX_LENGTH = 4000;
 
 // Order matters: each group reads what the ones before it have left.
@@ -20,7 +23,7 @@ const READING_RULES = [
 ];
 
 function read(text, rules) {
-  if (text.length > MAX_LENGTH || ADDRESS.test(text)) return null;
+  if (text.length > MAX_LENGTH || ADDRESS.test(text) || DOUBTFUL_FIGURE.test(text)) return null;
   const spoken = [...TIDY_RULES, ...rules].reduce(
     (sofar, [pattern, words]) => sofar.replace(pattern, words),
     text.normalize('NFC'),

@@ -9,15 +9,15 @@ export const valueOf = (figure) => figure.replaceAll(',', '');
 
 const SCALES = {
   thousand: /^(k|thousand)$/i,
-  million: /^(m|mm|mn|mln|mil|million)$/i,
-  billion: /^(b|bn|bln|bil|billion)$/i,
-  trillion: /^(t|tn|trn|trln|tril|trillion)$/i,
+  million: /^(m|mm|mn|mln|mil|millions?)$/i,
+  billion: /^(b|bn|bln|bil|billions?)$/i,
+  trillion: /^(t|tn|trn|tln|trln|tril|trillions?)$/i,
   lakh: /^lakh$/i,
   crore: /^(cr|crore)$/i,
 };
-const SCALE_WORD = String.raw`[Tt]housand|(?:[MmBb]|[Tt]r)il(?:lion)?|(?:M|B|TR)ILLION|[MmBb][Ll]?[Nn]|[Tt]r?l?n|[Ll]akh|[Cc]r(?:ore)?`;
-// A lone letter is a scale only when it touches the figure: "$5B", but "a $5 T-shirt".
-const SCALE = String.raw`(?:[ -]?(?:${SCALE_WORD})|MM|[KkMmBbTt]| [MB](?![-&'.]\w))\b`;
+const SCALE_WORD = String.raw`[Tt]housand|(?:[MmBb]|[Tt]r)il(?:lions?)?|(?:M|B|TR)IL(?:LION)?|[MmBb][Ll]?[Nn]|[Tt][Rr]?[Ll]?[Nn]|MM|[Ll]akh|[Cc]r(?:ore)?`;
+// A lone letter is a scale, as in "$5 B", unless it starts a word, as in "a $5 T-shirt".
+const SCALE = String.raw`(?:[ -]?(?:${SCALE_WORD})|mm|[KkMmBbTt]| [KMBTkmb](?![-&'.]\w))\b`;
 const scaleWord = (mark = '') =>
   Object.keys(SCALES).find((word) => SCALES[word].test(mark.replace(/^[ -]/, '')));
 
@@ -57,11 +57,11 @@ const PREFIX = [...Object.keys(SIGNS).map((sign) => sign.replace(/[$.]/g, '\\$&'
 );
 const SUFFIX = [...CODES, 'BTC', 'ETH', '€', '\\$', '£'].join('|');
 
-const DETERMINER = /(?:\b(?:an?|its|their|his|her)|'s) $/i;
+const DETERMINER = /(?:\b(?:an?|its|their|his|her)|(?<!\b(?:it|that|he|she|what|there))'s) $/i;
 const LINKING_WORD =
   /^ (?:worth|in|of|for|to|from|on|at|as|by|with|and|or|after|before|per|an?|the|is|was|this)\b/i;
 const PRICED_NOUN =
-  /^ (?:deal|loan|plan|investment|buyback|bid|offer|fine|settlement|contract|acquisition|stake|fund|bond|takeover|merger|valuation|price target|market cap|mark|level|bet|order|IPO)\b/i;
+  /^ (?:deal|loan|plan|investment|buyback|bid|offer|fine|settlement|contract|acquisition|stake|fund|bond|takeover|merger|valuation|price target|market cap|mark|level|bet|order|IPO|loss|profit|charge|payout|dividend|club|company|stock|package|project|plant|factory|lawsuit|penalty|sale|offering)\b/i;
 
 /** "A $1.4 billion loan" is a "billion dollar loan"; "$1.4 billion in loans" stays plural. */
 const describesNoun = (before, after) =>
@@ -95,11 +95,20 @@ const scaled = (_, figure, scale) => `${numberWords(valueOf(figure))} ${scaleWor
 
 /** Money, and counts with a scale. */
 export const AMOUNT_RULES = [
+  // In "$3 to $4 billion" the scale is both ends', so the first must not be heard as three dollars.
+  [
+    new RegExp(
+      `([$€£])(${FIGURE}) (to|and(?<=[Bb]etween \\S+ and)) \\1?(${FIGURE})(?=${SCALE})`,
+      'g',
+    ),
+    (all, sign, lower, link, upper) =>
+      Number(valueOf(lower)) < Number(valueOf(upper)) ? `${lower} ${link} ${sign}${upper}` : all,
+  ],
   [
     new RegExp(
       String.raw`(?<![A-Za-z/])(?<sign>${PREFIX}) ?(?<minus>-)?${AMOUNT}` +
         String.raw`(?:-(?:\k<sign>|\$)?(?<upper>${FIGURE})(?<upperScale>${SCALE})?(?!%|-[a-z]))?` +
-        String.raw`(?![A-Za-z%])(?<plus>\+)?(?: (?:[Dd]ollars?|\k<sign>)\b(?! [A-Z]))?`,
+        String.raw`(?![A-Za-z%])(?<plus>\+)?(?: (?:[Dd]ollars?|\k<sign>)(?![\w.]?\w| [A-Z]))?`,
       'g',
     ),
     sayAmount,
@@ -116,5 +125,6 @@ export const AMOUNT_RULES = [
     (_, n, k) => `${n} ${k.toUpperCase()}`,
   ],
   [/\b401 K\b/g, 'four oh one K'],
+  [new RegExp(`(?<=\\d[KkMB]?)-(?=${FIGURE}${SCALE})`, 'g'), ' to '],
   [new RegExp(`(?<![A-Za-z]-?)(${FIGURE})([ -]?(?:${SCALE_WORD})|[KkMB])\\b`, 'g'), scaled],
 ];

@@ -12,6 +12,8 @@ export const PREFIX_RULES = [
   before('[~≈] ?', 'about '),
   before('> ?', 'more than '),
   before('< ?', 'less than '),
+  // Without a pause, "S&P 500 2% higher" is heard as five hundred two percent.
+  [/(?<=\d) (?=[$€£¥]?\d)(?!(?:19|20)\d\d\b|\d\/)/g, ', '],
   [/(?:\bNo\. ?|#)(?=\d)/g, 'number '],
   [/(?<![\d.,])(\d{1,3}),(\d{1,2})(?= ?%)/g, '$1.$2'],
 ];

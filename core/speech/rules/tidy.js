@@ -1,8 +1,9 @@
 /** Typography and markup, reduced to the plain signs that the other rules read. */
 export const TIDY_RULES = [
   [/[\u200b-\u200f\u202a-\u202e\u2060\ufeff\u00ad™®©]/g, ''],
+  [/[\d#*]\ufe0f?\u20e3/gu, ' '],
   // An arrow or a chart carries a direction, but the words beside it say the same.
-  [/[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}]|\ufe0f|\u20e3/gu, ' '],
+  [/[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}]|\ufe0f/gu, ' '],
   [/<\/?[a-z]+\s*\/?>/gi, ' '],
   [/&amp;/g, '&'],
   [/[’‘ʼ`´]/g, "'"],
@@ -11,6 +12,7 @@ export const TIDY_RULES = [
   [/(?<=[\w%])–(?=[\w$€£])|(?<=^|\s|\()–(?=[\d$€£])/g, '-'],
   [/\*+|(?<![\p{L}\d])_+|_+(?![\p{L}\d])|^#+\s/gu, ''],
   [/\s+/g, ' '],
+  [/(?<=\d%?) [-–] (?=[$€£]?\d)/g, '-'],
   [/\s*(?:[—–|•·…]|\.{3,}|--+)\s*| - /g, ', '],
 ];
 

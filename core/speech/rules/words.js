@@ -76,6 +76,7 @@ export const ABBREVIATION_RULES = [
   phrase(String.raw`[Aa]pprox\.`, 'about'),
   phrase(String.raw`e\.g\.`, 'for example'),
   phrase('w/', 'with'),
+  phrase('AT&T', 'A T and T'),
   phrase('FTSE', 'Footsie'),
   phrase('SPDR', 'Spider'),
   phrase('NASDAQ', 'Nasdaq'),
@@ -90,6 +91,6 @@ export const ABBREVIATION_RULES = [
 /** Runs of capitals, alone or inside a name: ETFs, OpenAI, JPMorgan, GLOBAL. */
 export const CAPITAL_RULES = [
   [/(?<=[a-z])(?=[A-Z]{2,}(?![a-z]{2}))/g, ' '],
-  [/\b([A-Z]{2,})(?=[A-Z][a-z]{2})/g, (_, initials) => `${spell(initials)} `],
+  [/\b([A-Z]+)(?=[A-Z][a-z]{2})/g, (_, initials) => `${spell(initials)} `],
   [/(?<!\p{L})[A-Z]{2,}(?=s?(?!\p{L}))/gu, sayCapitals],
 ];
