@@ -114,6 +114,9 @@ test('a swipe or the Remove button deletes a holding, and Undo brings it back wh
     await page.mouse.up();
   };
 
+  await swipe(50);
+  await row.hover();
+  assert.equal(await rowCount(page), 2);
   await swipe(200);
   await row.waitFor({ state: 'detached' });
   await tap(page, 'Undo');
@@ -125,6 +128,20 @@ test('a swipe or the Remove button deletes a holding, and Undo brings it back wh
   assert.equal(await rowCount(page), 1);
   await tap(page, 'Undo');
   await expectTexts(row, '$1,200.00');
+});
+
+test('a link opens its portfolio above the list, or says that it has gone', async (t) => {
+  const page = await app.newDevice(t);
+  await createPortfolio(page, 'Tech');
+  await page.waitForURL('**/portfolio/*');
+  await restartAfterSaving(page, '"name":"Tech"');
+  await heading(page, 'Tech').waitFor();
+  await tap(page, 'Back');
+  await tile(page, 'Tech').waitFor();
+
+  await page.goto(`${app.server.url}/portfolio/unknown`);
+  await tap(page, 'Go to your portfolios');
+  await tile(page, 'Tech').waitFor();
 });
 
 test('offline, prices are marked stale and a portfolio is still editable', async (t) => {

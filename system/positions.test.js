@@ -75,10 +75,17 @@ test('the form refuses bad numbers, questions pence, and asks before losing text
   await tap(page, 'Back');
   await tap(page, 'Keep editing');
   await shown(page, 'Did you mean £30.00?').waitFor();
-  await tap(page, 'Yes, use that');
+  await tap(page, 'Save');
+  await tap(page, 'Use £30.00');
   await expectTexts(figure(page, 'Value in GBP'), '£330.00');
   await tap(page, 'Save');
   await expectTexts(holdingRow(page, 'SHEL.L'), '£33.00', '+£30.00 (+10.0%)');
+
+  await holdingRow(page, 'SHEL.L').click();
+  await fillIn(page, 'Add a purchase', { 'Quantity bought': '10', 'Price paid': '3200' });
+  await tap(page, 'Yes, use that');
+  await tap(page, 'Save');
+  await expectTexts(figure(page, 'Average cost'), '£31.00');
 });
 
 test('a German phone reads a decimal comma and starts in euros', async (t) => {

@@ -37,6 +37,7 @@ async function holdings(page, look) {
   await page.getByLabel('Quantity').fill('10');
   await page.getByLabel('Average cost (GBP)').fill('3000');
   await look('Add position');
+  await tap(page, 'Yes, use that');
   await tap(page, 'Save');
 
   await steps.createPortfolio(page, LONG_NAME);

@@ -25,7 +25,7 @@ function AddItemScreen({ portfolio, navigation }) {
   };
   const pick = (item) => {
     const { error } = attempt(() => assertCanAdd(store.getState(), portfolio.id, item));
-    setRefusal(error);
+    setRefusal(error && { symbol: item.symbol, message: error });
     if (!error) setPicked(item);
   };
   return (

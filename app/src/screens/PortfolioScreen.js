@@ -1,5 +1,5 @@
 import { RefreshControl } from 'react-native';
-import { themeById } from '#core/themes.js';
+import { themeName } from '#core/themes.js';
 import { BriefingActions } from '../components/Player/BriefingActions';
 import { HoldingList } from '../components/Portfolio/HoldingList';
 import { SummaryCard } from '../components/Portfolio/SummaryCard';
@@ -13,8 +13,6 @@ import { withPortfolio } from '../guards/PortfolioGuard';
 import { useBriefingPrefetch } from '../hooks/useBriefingPrefetch';
 import { useValuation } from '../hooks/useValuation';
 import { exportHoldings } from '../services/exportHoldings';
-
-const themeName = (id) => (id ? (themeById(id)?.name ?? 'None') : 'Default');
 
 function PortfolioScreen({ portfolio, navigation }) {
   const portfolioId = portfolio.id;
@@ -38,7 +36,7 @@ function PortfolioScreen({ portfolio, navigation }) {
     {
       icon: 'musical-notes-outline',
       label: 'Theme music',
-      value: themeName(portfolio.themeTrackId),
+      value: portfolio.themeTrackId ? themeName(portfolio.themeTrackId) : 'Usual theme',
       onPress: () => open('Theme'),
     },
     filled && { icon: 'refresh', label: 'Refresh prices', onPress: status.refresh },

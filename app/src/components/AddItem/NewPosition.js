@@ -7,7 +7,7 @@ import { useQuotes } from '../../hooks/useQuotes';
 import { addHolding } from '../../store/librarySlice';
 import { attempt } from '../../utils/attempt';
 import { nameOf } from '../../utils/words';
-import { discardQuestion } from '../Position/FormDialog';
+import { discardQuestion, useCheckedSave } from '../Position/questions';
 import { PositionFields } from '../Position/PositionFields';
 import { QuoteRow, SampleBadge } from '../Quote';
 import { AppText, Button, Dialog, Notice, Screen, Section } from '../ui';
@@ -33,7 +33,7 @@ export function NewPosition({ portfolioId, item, onCancel }) {
 
   const save = () => {
     if (saved.current) return;
-    if (!form.valid) return form.showErrors();
+
     const displayName = nameOf(item, quote);
     const holding = { ...item, displayName, quoteCurrency: quote?.currency, ...form.values };
     const { error } = attempt(() => dispatch(addHolding(portfolioId, holding)));
@@ -42,12 +42,13 @@ export function NewPosition({ portfolioId, item, onCancel }) {
     show({ message: `Added ${item.symbol}` });
     navigation.goBack();
   };
+  const { submit, question } = useCheckedSave({ form, costField: 'avgCost', quote, save });
 
   return (
     <Screen
       title={`Add ${item.symbol}`}
       onBack={navigation.goBack}
-      footer={<Button block label="Save" onPress={save} />}
+      footer={<Button block label="Save" onPress={submit} />}
     >
       <SampleBadge quotes={quotes} />
       <QuoteRow item={item} quote={quote} loading={loading} />
@@ -57,10 +58,11 @@ export function NewPosition({ portfolioId, item, onCancel }) {
       ) : (
         <Section bare title="Your position">
           <AppText color="muted">Optional. Leave it blank to follow the price only.</AppText>
-          <PositionFields form={form} item={item} quote={quote} onSubmit={save} />
+          <PositionFields form={form} item={item} quote={quote} onSubmit={submit} />
         </Section>
       )}
       <Dialog visible={asking} {...discardQuestion(() => setAsking(false), onCancel)} />
+      {question && <Dialog visible {...question} />}
     </Screen>
   );
 }

@@ -26,10 +26,11 @@ function AddAsTyped({ type, text, onPick }) {
   );
 }
 
-/** `query` is `{type, text}`; `refusal` says why the last pick could not be added. */
+/** `query` is `{type, text}`; `refusal` is `{symbol, message}` for a pick that cannot be added. */
 export function SymbolSearch({ query, onChange, refusal, onPick }) {
   const { type, text } = query;
   const { results, searching, error, retry } = useSymbolSearch(type, text);
+  const refused = refusal && <Notice tone="error" message={refusal.message} />;
   const unanswered = text.trim() !== '' && results.length === 0;
   return (
     <>
@@ -49,22 +50,24 @@ export function SymbolSearch({ query, onChange, refusal, onPick }) {
         returnKeyType="search"
         maxLength={60}
         value={text}
-        error={refusal}
+
         onChangeText={(next) => onChange({ type, text: next })}
       />
       {results.length > 0 && (
         <View>
           {results.map((result) => (
-            <Row
-              key={result.symbol}
-              testID={`result-${result.symbol}`}
-              label={result.symbol}
-              detail={result.displayName}
-              trailing={
-                result.exchange && <Chip label={result.exchange} style={{ maxWidth: '40%' }} />
-              }
-              onPress={() => onPick(result)}
-            />
+            <View key={result.symbol}>
+              <Row
+                testID={`result-${result.symbol}`}
+                label={result.symbol}
+                detail={result.displayName}
+                trailing={
+                  result.exchange && <Chip label={result.exchange} style={{ maxWidth: '40%' }} />
+                }
+                onPress={() => onPick(result)}
+              />
+              {refusal?.symbol === result.symbol && refused}
+            </View>
           ))}
         </View>
       )}
@@ -84,6 +87,7 @@ export function SymbolSearch({ query, onChange, refusal, onPick }) {
             </AppText>
           )}
           <AddAsTyped type={type} text={text} onPick={onPick} />
+          {refused}
         </>
       )}
     </>

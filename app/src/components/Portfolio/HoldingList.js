@@ -30,6 +30,8 @@ function HoldingCard({ row, loading, pending, onOpen, onRemove }) {
   return (
     <Swipeable
       overshootRight={false}
+      // A drag to the right is the navigator's way back.
+      dragOffsetFromLeftEdge={Number.MAX_SAFE_INTEGER}
       rightThreshold={ACTION_WIDTH * 0.75}
       renderRightActions={RemoveAction}
       onSwipeableOpenStartDrag={() => (dragged.current = true)}

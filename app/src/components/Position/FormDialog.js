@@ -1,33 +1,21 @@
 import { useState } from 'react';
 import { Dialog } from '../ui';
+import { discardQuestion } from './questions';
 
-/** The dialog around a `useAmountForm`. Back or Escape asks before it loses what was typed. */
-export function FormDialog({ form, title, message, onSave, onClose, children }) {
-  const [asking, setAsking] = useState(false);
+/**
+ * The dialog around a `useAmountForm`. A `question` takes the form's place until it is answered,
+ * and Back or Escape asks before it loses what was typed.
+ */
+export function FormDialog({ form, question, onSave, onClose, ...content }) {
+  const [leaving, setLeaving] = useState(false);
   const editing = {
-    title,
-    message,
-    children,
-    onClose: form.dirty ? () => setAsking(true) : onClose,
+    ...content,
+    onClose: form.dirty ? () => setLeaving(true) : onClose,
     actions: [
       { label: 'Cancel', variant: 'secondary', onPress: onClose },
       { label: 'Save', onPress: onSave },
     ],
   };
-  return (
-    <Dialog
-      visible
-      keepOpen
-      {...(asking ? discardQuestion(() => setAsking(false), onClose) : editing)}
-    />
-  );
+  const shown = leaving ? discardQuestion(() => setLeaving(false), onClose) : (question ?? editing);
+  return <Dialog visible keepOpen {...shown} />;
 }
-
-export const discardQuestion = (onKeep, onDiscard) => ({
-  title: 'Discard what you typed?',
-  onClose: onKeep,
-  actions: [
-    { label: 'Keep editing', variant: 'secondary', onPress: onKeep },
-    { label: 'Discard', variant: 'danger', onPress: onDiscard },
-  ],
-});

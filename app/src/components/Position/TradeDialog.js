@@ -5,6 +5,7 @@ import { Field, Notice } from '../ui';
 import { CostField } from './CostField';
 import { FormDialog } from './FormDialog';
 import { PositionPreview } from './PositionPreview';
+import { useCheckedSave } from './questions';
 
 export const TRADES = {
   purchase: {
@@ -38,12 +39,20 @@ export function TradeDialog({ kind, row: { holding, quote }, onSave, onClose }) 
   });
   const { value: after, error } = form.valid ? attempt(() => apply(holding, form.values)) : {};
   const priced = { quote, currency: holding.quoteCurrency ?? quote?.currency };
-  const save = () => (after ? onSave(after) : form.showErrors());
+  const save = () => after && onSave(after);
+  const { submit, question } = useCheckedSave({ form, costField: 'price', quote, save });
 
   return (
-    <FormDialog form={form} title={title} message={message} onSave={save} onClose={onClose}>
+    <FormDialog
+      form={form}
+      title={title}
+      message={message}
+      question={question}
+      onSave={submit}
+      onClose={onClose}
+    >
       {names.map((name, index) => {
-        const field = { label: fields[name], autoFocus: index === 0, onSubmitEditing: save };
+        const field = { label: fields[name], autoFocus: index === 0, onSubmitEditing: submit };
         return name === 'price' ? (
           <CostField key={name} form={form} name={name} {...priced} {...field} />
         ) : (

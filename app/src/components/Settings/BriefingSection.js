@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { cohostById } from '#core/cohosts.js';
-import { themeById } from '#core/themes.js';
+import { themeName } from '#core/themes.js';
 import { selectPreferences, setPreferences } from '../../store/librarySlice';
 import { space } from '../../theme';
 import { Row, Section, Segments } from '../ui';
@@ -31,7 +31,7 @@ export function BriefingSection() {
       <Row
         icon="musical-notes-outline"
         label="Theme music"
-        value={themeById(music.themeTrackId)?.name ?? 'None'}
+        value={themeName(music.themeTrackId)}
         onPress={() => navigation.navigate('Theme')}
       />
       <View style={styles.length}>

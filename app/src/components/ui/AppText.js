@@ -18,7 +18,7 @@ export function AppText({
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         face(variant, maxFontSizeMultiplier),
-        { color: colors[name] ?? name, textAlign: align },
+        { color: colors[name] ?? name, textAlign: align, minWidth: 0 },
         style,
       ]}
       {...text}
