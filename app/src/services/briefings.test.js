@@ -139,6 +139,8 @@ describe('recovery', () => {
     const made = await rig.generate(tech, 'finish');
     const { unsaved } = rig.store.getState().player.contents[rig.current().id];
     expect([rig.status(), unsaved, made.deleted]).toEqual(['Playing', true, false]);
+    await rig.act(rig.phone.breakTrack);
+    expect(rig.status()).toBe('Failed');
   });
 });
 

@@ -1,13 +1,20 @@
 import { onOnlineChange } from '../hooks/useOnline';
 import { selectBriefing, selectBriefings } from '../store/briefingsSlice';
 import { selectDevice } from '../store/deviceSlice';
-import { selectCurrentContent, selectWantsSound } from '../store/playerSlice';
+import { selectCurrentContent, selectSound, selectWantsSound } from '../store/playerSlice';
 import { selectRadio } from '../store/radioSlice';
 import { watch } from '../store/watch';
 import { removeStrayFiles, tidyBriefings } from './briefing/cache';
 import { resumeJob } from './briefing/jobs';
 import { restoreNotes } from './briefing/notes';
-import { applySpeed, cue, followBriefing, openPlayback, reloadIfStuck } from './playback/playback';
+import {
+  applySpeed,
+  cue,
+  followBriefing,
+  hideControls,
+  openPlayback,
+  reloadIfStuck,
+} from './playback/playback';
 import { wakeSleepers } from './playback/sleep';
 import { stopPreviews } from './preview';
 import { advanceRadio, watchRadio } from './radio';
@@ -28,11 +35,13 @@ export function startListening(store) {
   openPlayback();
   restore(store.getState());
 
+  const onRadio = () => selectRadio(store.getState()).phase === 'on';
+
   // Deleting a portfolio takes its briefing out of the player.
   function onCurrentGone(id) {
     if (id !== null) return;
     cue(null, { play: false });
-    if (selectRadio(store.getState()).phase === 'on') advanceRadio();
+    if (onRadio()) advanceRadio();
   }
 
   const undo = [
@@ -41,6 +50,7 @@ export function startListening(store) {
     ...watchRadio(),
     watch((state) => state.player.currentId, onCurrentGone),
     watch((state) => selectDevice(state).speed, applySpeed),
+    watch(selectSound, (sound) => sound === 'ended' && !onRadio() && hideControls()),
     watch(selectWantsSound, (wanted) => wanted && stopPreviews()),
     watch(
       (state) => selectCurrentContent(state).reconnecting,

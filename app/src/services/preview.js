@@ -1,4 +1,4 @@
-import { createAudioPlayer } from 'expo-audio';
+import { startClip } from './playback/clip';
 import { pause as pauseBriefing } from './playback/playback';
 
 const layers = new Map();
@@ -14,36 +14,20 @@ export function playPreview(asset, options = {}) {
   pauseBriefing();
   layers.get(layer)?.stop();
 
-  const player = createAudioPlayer(asset, { updateInterval: 100 });
+  const clip = startClip(asset, { volume, loop, onProgress, onOver: end });
   const isLive = () => layers.get(layer) === preview;
-  const subscription = player.addListener('playbackStatusUpdate', (status) => {
-    if (status.didJustFinish || status.error) end(!status.error);
-    else if (status.playing) onProgress?.(status.currentTime, status.duration);
-  });
 
   function end(finished) {
     if (!isLive()) return;
     layers.delete(layer);
-    subscription.remove();
-    player.pause();
-    player.release();
+    clip.release();
     onEnd?.(finished);
   }
 
   const preview = {
     stop: () => end(false),
-    setVolume(next) {
-      if (isLive()) player.volume = next;
-    },
+    setVolume: (next) => isLive() && clip.setVolume(next),
   };
   layers.set(layer, preview);
-  player.volume = volume;
-  player.loop = loop;
-  try {
-    player.play();
-  } catch {
-    // iOS refuses the audio session while a call is going on.
-    Promise.resolve().then(preview.stop);
-  }
   return preview;
 }

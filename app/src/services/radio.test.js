@@ -31,7 +31,7 @@ test('it plays each portfolio with items once, in order, with no timer firing', 
   expect(titles()).toEqual(['Tech', 'Coins']);
   await rig.act(made(1).finish);
   await rig.act(rig.phone.finishTrack);
-  expect(onAir()).toBe('Coins');
+  expect([onAir(), rig.native.activations]).toEqual(['Coins', 1]);
   await rig.act(rig.phone.finishTrack);
   expect([onAir(), radio().phase, titles().length]).toEqual([false, 'finished', 2]);
 });

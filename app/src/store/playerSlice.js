@@ -4,7 +4,7 @@ import { briefingCued, briefingsDropped } from './briefingsSlice';
 const NO_CONTENT = Object.freeze({
   segments: [],
   quotes: [],
-  progress: 0,
+
   streamUrl: null,
   queued: false,
   reconnecting: false,

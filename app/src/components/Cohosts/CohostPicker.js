@@ -1,14 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { COHOSTS } from '#core/cohosts.js';
+import { cohostById, COHOSTS } from '#core/cohosts.js';
 import { PREVIEWS } from '../../../assets/previews';
 import { playPreview } from '../../services/preview';
 import { space } from '../../theme/index.js';
 import { AppText } from '../ui/index.js';
 import { CohostRow } from './CohostRow';
 import { CohostSeats, SEAT_NAMES } from './CohostSeats';
-
-const PROMPTS = ['Choose who leads the show', 'Choose who joins them'];
 
 function useVoicePreview() {
   const [speakingId, setSpeakingId] = useState(null);
@@ -40,7 +38,7 @@ export function CohostPicker({ value, onChange }) {
     <View style={styles.picker}>
       <CohostSeats value={value} open={seat} onOpen={setSeat} onSwap={swap} />
       <AppText variant="label" aria-live="polite" style={styles.prompt}>
-        {PROMPTS[seat]}
+        {seat === 0 ? 'Choose who leads the show' : `Choose who joins ${cohostById(value[0]).name}`}
       </AppText>
       {COHOSTS.map((cohost) => (
         <CohostRow

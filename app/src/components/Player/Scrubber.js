@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { useElapsedMs } from '../../hooks/usePlayhead';
 import { seekTo } from '../../services/playback/playback';
 import { selectTimeline } from '../../store/nowPlaying';
-import { selectCurrentContent } from '../../store/playerSlice';
+
 import { colors, TARGET } from '../../theme/index.js';
 import { night } from '../../theme/night';
 import { chapterIndexAt, clockText } from '../../utils/timeline';
@@ -37,14 +37,13 @@ function ChapterBar({ chapter: { startMs, endMs }, playedMs, reachMs }) {
 /** A bar for each chapter, under a slider. What is voiced but not yet played shows paler. */
 export function Scrubber() {
   const { chapters, totalMs, reachMs } = useSelector(selectTimeline);
-  const recordedPct = useSelector((state) =>
-    Math.floor(100 * selectCurrentContent(state).progress),
-  );
+
   const elapsedMs = useElapsedMs();
   const [drag, setDrag] = useState(null);
   const dragging = useRef(false);
   const shownMs = drag?.toMs ?? elapsedMs;
-  const whole = totalMs > 0 && reachMs === totalMs;
+  const recordedPct = totalMs && Math.floor((100 * reachMs) / totalMs);
+  const whole = recordedPct === 100;
   const seek = (ms) => seekTo(Math.max(0, Math.min(ms, reachMs)));
   const dragged = drag && chapters[chapterIndexAt(chapters, drag.toMs)]?.title;
 

@@ -7,7 +7,8 @@ import { selectEntitlement } from '../../store/entitlementSlice';
 import { locale } from '../../utils/locale';
 import { Notice, Row, Section } from '../ui/index.js';
 
-const dayOf = (iso) => new Date(iso).toLocaleDateString(locale, { dateStyle: 'medium' });
+const dayOf = (iso) =>
+  new Date(iso).toLocaleDateString(locale, { year: 'numeric', month: 'short', day: 'numeric' });
 
 function statusOf({ expiresAt }, active, now) {
   if (active) return expiresAt ? `Active until ${dayOf(expiresAt)}` : 'Active';

@@ -55,9 +55,10 @@ async function recover() {
   const lost = held;
   if (lost.broken || lost.kind === 'bridge') return;
   lost.broken = true;
-  if (lost.kind === 'file') {
+  // With no file to come, nothing else would notice that the server has let the stream go.
+  if (lost.kind === 'file' || read(selectCurrentContent).unsaved) {
     const { id } = read(selectCurrentBriefing);
-    const error = 'The saved audio could not be played.';
+    const error = 'The audio could not be played.';
     store.dispatch(briefingChanged({ id, status: 'failed', kept: false, error }));
     return;
   }
@@ -110,6 +111,8 @@ export function followBriefing() {
   if (!undisturbed && (held || read(selectWantsSound))) load(kind);
 }
 
+export const hideControls = () => output?.hideControls();
+
 export function openPlayback() {
   output = openOutput(onOutput);
   prepareArtwork();
@@ -124,7 +127,7 @@ export function cue(id, { play, startMs = 0, bridge = false }) {
   playhead.set(startMs);
   store.dispatch(briefingCued(id));
   if (play) setSound('waiting');
-  if (id === null) output?.hideControls();
+  if (id === null) hideControls();
 }
 
 export function play() {
