@@ -9,19 +9,9 @@ import { selectTimeline } from '../../store/nowPlaying';
 import { colors, TARGET } from '../../theme/index.js';
 import { night } from '../../theme/night';
 import { chapterIndexAt, clockText } from '../../utils/timeline';
-import { AppText } from '../ui/index.js';
+import { OneLine } from './OneLine';
 
 const KEY_STEPS_MS = { ArrowLeft: -10_000, ArrowRight: 10_000 };
-
-const Small = (props) => (
-  <AppText
-    variant="caption"
-    color="onBrandMuted"
-    maxFontSizeMultiplier={1.3}
-    numberOfLines={1}
-    {...props}
-  />
-);
 
 function ChapterBar({ chapter: { startMs, endMs }, playedMs, reachMs }) {
   const lengthMs = Math.max(1, endMs - startMs);
@@ -95,11 +85,11 @@ export function Scrubber() {
         />
       </View>
       <View style={styles.times}>
-        <Small>{clockText(shownMs)}</Small>
-        <Small align="center" style={styles.middle}>
+        <OneLine>{clockText(shownMs)}</OneLine>
+        <OneLine align="center" style={styles.middle}>
           {dragged || (whole ? '' : `${recordedPct}% recorded`)}
-        </Small>
-        <Small>{whole ? `−${clockText(totalMs - shownMs)}` : `~${clockText(totalMs)}`}</Small>
+        </OneLine>
+        <OneLine>{whole ? `−${clockText(totalMs - shownMs)}` : `~${clockText(totalMs)}`}</OneLine>
       </View>
     </View>
   );

@@ -1,26 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectPlayerStatus } from '../../store/nowPlaying';
-import { AppText } from '../ui/index.js';
-
-const Words = (props) => (
-  <AppText
-    variant="caption"
-    color="onBrandMuted"
-    numberOfLines={1}
-    maxFontSizeMultiplier={1.3}
-    {...props}
-  />
-);
+import { OneLine } from './OneLine';
 
 /** The briefing's state, then a `detail`. */
 export function StatusLine({ detail }) {
   return (
     <View style={styles.line}>
-      <Words testID="player-status" style={styles.state}>
+      <OneLine testID="player-status" style={styles.state}>
         {useSelector(selectPlayerStatus)}
-      </Words>
-      {detail ? <Words style={styles.detail}>· {detail}</Words> : null}
+      </OneLine>
+      {detail ? <OneLine style={styles.detail}>· {detail}</OneLine> : null}
     </View>
   );
 }

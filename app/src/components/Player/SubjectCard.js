@@ -9,20 +9,18 @@ import { radius, space } from '../../theme/index.js';
 import { night } from '../../theme/night';
 import { locale } from '../../utils/locale';
 import { chapterIndexAt } from '../../utils/timeline';
-import { AppText } from '../ui/index.js';
-
-const Line = (props) => <AppText numberOfLines={1} maxFontSizeMultiplier={1.3} {...props} />;
+import { OneLine } from './OneLine';
 
 function Figures({ quote }) {
   const pct = changeOf(quote)?.pct ?? null;
   return (
     <View style={styles.figures}>
-      <Line variant="cardTitle" color="onBrand">
+      <OneLine variant="cardTitle" color="onBrand">
         {formatPrice(quote.price, quote, { locale })}
-      </Line>
-      <Line variant="label" color={night[toneOf(pct, 2)]}>
+      </OneLine>
+      <OneLine variant="label" color={night[toneOf(pct, 2)]}>
         {formatPercent(pct, { locale })}
-      </Line>
+      </OneLine>
     </View>
   );
 }
@@ -42,10 +40,10 @@ export function SubjectCard() {
   return (
     <View role="group" aria-label="Now discussing" style={styles.card}>
       <View style={styles.names}>
-        <Line variant="cardTitle" color="onBrand">
+        <OneLine variant="cardTitle" color="onBrand">
           {quote?.displayName ?? chapter.title}
-        </Line>
-        <Line color="onBrandMuted">{detail.join(' · ')}</Line>
+        </OneLine>
+        <OneLine variant="body">{detail.join(' · ')}</OneLine>
       </View>
       {quote && <Figures quote={quote} />}
     </View>
