@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useOnline } from '../../hooks/useOnline.js';
 import { useTask } from '../../hooks/useTask.js';
 import { deleteAllData } from '../../services/deleteAll.js';
-import { Dialog, Notice, Row, Section } from '../ui/index.js';
+import { AppText, Dialog, Notice, Row, Section } from '../ui/index.js';
 
 const WARNING =
   'This erases your portfolios, briefings and settings from this device, deletes the synced copy ' +
@@ -19,7 +19,6 @@ export function DeleteAllSection() {
       <Dialog
         visible={asking}
         title="Delete all data?"
-        message={WARNING}
         onClose={close}
         actions={[
           { label: 'Cancel', variant: 'secondary', disabled: busy, onPress: close },
@@ -35,6 +34,7 @@ export function DeleteAllSection() {
           <Notice message="You are offline. What is on the server goes when the app next connects, so keep it installed until then." />
         )}
         {error && <Notice tone="error" message={`Not everything was deleted. ${error}`} />}
+        <AppText color="muted">{WARNING}</AppText>
       </Dialog>
     </Section>
   );

@@ -30,7 +30,6 @@ export function ShareButton({ portfolioId }) {
       <Dialog
         visible={open}
         title="Share this portfolio"
-        message={`Anyone with the code sees its name and symbols as they are now, for ${SHARE_DAYS} days. Quantities and costs are never shared.`}
         actions={[{ label: 'Close', variant: 'secondary', onPress: close }]}
         onClose={close}
       >
@@ -39,7 +38,7 @@ export function ShareButton({ portfolioId }) {
         {share && (
           <>
             <View style={styles.well}>
-              <AppText testID="share-code" selectable variant="display" align="center">
+              <AppText testID="share-code" selectable variant="title" align="center">
                 {inGroups(share.code)}
               </AppText>
               <AppText
@@ -62,6 +61,10 @@ export function ShareButton({ portfolioId }) {
             <CopyButton label="Copy link" text={share.url} />
           </>
         )}
+        <AppText color="muted">
+          Anyone with the code sees its name and symbols as they are now, for {SHARE_DAYS} days.
+          Quantities and costs are never shared.
+        </AppText>
       </Dialog>
     </>
   );

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTask } from '../../hooks/useTask.js';
 import { syncer } from '../../services/sync.js';
 import { CodeField } from '../Share/CodeField.js';
-import { Dialog, Notice, Row } from '../ui/index.js';
+import { AppText, Dialog, Notice, Row } from '../ui/index.js';
 import { canScan, Scanner } from './Scanner';
 
 const WHAT_HAPPENS =
-  'On your other device, open Settings and choose "Link another device". Both devices will ' +
-  'have both sets of portfolios, and this one takes on the settings of the other.';
+  'The code is in the other device\'s Settings, under "Link another device". Both devices get ' +
+  'both sets of portfolios, and this one takes on the settings of the other.';
 
 export function EnterSyncCode() {
   const [mode, setMode] = useState(null);
@@ -36,7 +36,6 @@ export function EnterSyncCode() {
         keepOpen
         visible={mode !== null}
         title={linked ? 'Devices linked' : 'Link this device'}
-        message={linked ? 'Your portfolios and settings now stay in step.' : WHAT_HAPPENS}
         actions={linked ? [{ label: 'Done', onPress: close }] : [cancel, submit]}
         onClose={close}
       >
@@ -57,6 +56,9 @@ export function EnterSyncCode() {
             onSubmitEditing={submit.onPress}
           />
         )}
+        <AppText color="muted">
+          {linked ? 'Your portfolios and settings now stay in step.' : WHAT_HAPPENS}
+        </AppText>
       </Dialog>
     </>
   );
