@@ -13,8 +13,8 @@ const SLIDERS = [
 ];
 
 const DAYS = [
-  { clip: 'intro', label: 'An up day', icon: 'trending-up' },
-  { clip: 'darkIntro', label: 'A down day', icon: 'trending-down' },
+  { clip: 'intro', label: 'Up day', spoken: 'an up day' },
+  { clip: 'darkIntro', label: 'Down day', spoken: 'a down day' },
 ];
 
 export function MixControls({ music, note, previewVolume, sounds, onChange }) {
@@ -59,18 +59,18 @@ export function MixControls({ music, note, previewVolume, sounds, onChange }) {
         />
         {music.followMarket && (
           <View style={styles.days}>
-            {DAYS.map(({ clip, label, icon }) => (
+            {DAYS.map(({ clip, label, spoken }) => (
               <Button
                 key={clip}
                 variant="tonal"
                 label={label}
-                icon={sounds.playing === clip ? 'stop' : icon}
+                icon={sounds.playing === clip ? 'stop' : 'play'}
                 onPress={() =>
                   sounds.playing === clip
                     ? sounds.stop()
                     : sounds.play(clip, themeTrackId, clip, previewVolume)
                 }
-                aria-label={`${sounds.playing === clip ? 'Stop' : 'Hear'} ${label.toLowerCase()}`}
+                aria-label={`${sounds.playing === clip ? 'Stop' : 'Hear'} ${spoken}`}
                 style={styles.day}
               />
             ))}

@@ -1,0 +1,190 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import AxeBuilder from '@axe-core/playwright';
+import { DEFAULT_MUSIC, THEMES } from '#core/themes.js';
+import { gatherRequest, postBriefing } from './support/briefings.js';
+import { launchBrowser, openApp } from './support/browser.js';
+import { startServer } from './support/server.js';
+import {
+  addItem,
+  button,
+  chooseOption,
+  createPortfolio,
+  finishOnboarding,
+  goToSettings,
+  shown,
+  tap,
+} from './support/steps.js';
+
+let server;
+let browser;
+before(async () => {
+  [server, browser] = await Promise.all([startServer({ waitForVoices: false }), launchBrowser()]);
+});
+after(() => Promise.all([browser.close(), server.stop()]));
+
+/** Runs in the page: keeps each audio element that is played, with the name of its file. */
+function watchSounds() {
+  const files = new Map();
+  const { blob } = Response.prototype;
+  Response.prototype.blob = async function () {
+    return Object.assign(await blob.call(this), { file: this.url });
+  };
+  const { createObjectURL } = URL;
+  URL.createObjectURL = (source) => {
+    const url = createObjectURL(source);
+    files.set(url, source.file);
+    return url;
+  };
+  window.sounds = [];
+  const { play } = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.play = function () {
+    const name = /([\w-]+)\.(\w+\.)?mp3/.exec(files.get(this.src) ?? this.src)?.[1];
+    window.sounds.push({ name, audio: this });
+    return play.call(this);
+  };
+}
+
+async function newListener(t) {
+  const { context, page } = await openApp(browser, server.url);
+  t.after(() => context.close());
+  await finishOnboarding(page);
+  await page.evaluate(watchSounds);
+  return { context, page };
+}
+
+async function openThemes(page) {
+  await goToSettings(page);
+  await page.getByRole('button', { name: /^Theme music/ }).click();
+  await shown(page, 'Changes apply from the next briefing.').waitFor();
+}
+
+const card = (page, name) => page.getByRole('radio', { name: new RegExp(`^${name}\\.`) });
+const slider = (page, name) => page.getByRole('slider', { name });
+
+/** Waits until exactly these files are sounding, at these volumes. */
+const hears = (page, expected) =>
+  page.waitForFunction((volumes) => {
+    const live = window.sounds.filter(({ audio }) => !audio.paused && audio.currentTime > 0);
+    return (
+      live.length === Object.keys(volumes).length &&
+      live.every(({ name, audio }) => Math.abs(audio.volume - volumes[name]) < 0.002)
+    );
+  }, expected);
+
+/** Drags a slider's thumb, and keeps hold of it. */
+async function dragTo(page, name, share) {
+  await slider(page, name).hover();
+  const { x, y, width, height } = await slider(page, name).boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + 10 + (width - 20) * share, y + height / 2, { steps: 4 });
+}
+
+test('every theme previews offline without being chosen, and stops on leaving', async (t) => {
+  const { context, page } = await newListener(t);
+  await openThemes(page);
+  await page.waitForFunction(
+    (count) =>
+      performance.getEntriesByType('resource').filter(({ name }) => name.endsWith('.mp3')).length >=
+      count,
+    5 * THEMES.length,
+  );
+  await context.setOffline(true);
+  for (const { id, name } of THEMES) {
+    await tap(page, `Preview ${name}`);
+    await hears(page, { [`${id}-intro`]: 0.8 });
+  }
+  assert.equal(await card(page, 'Newsroom').isChecked(), true);
+  await tap(page, 'Hear a down day');
+  await hears(page, { 'newsroom-darkIntro': 0.8 });
+  assert.deepEqual(
+    (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations,
+    [],
+  );
+  await tap(page, 'Back');
+  await hears(page, {});
+});
+
+test('each volume is heard while it moves, and choices outlast a restart', async (t) => {
+  const { page } = await newListener(t);
+  await openThemes(page);
+  await card(page, 'Jazz club').click();
+  const moves = [
+    ['Intro volume', 0.75, { 'jazz-intro': 0.6 }],
+    ['Outro volume', 0.25, { 'jazz-outro': 0.2 }],
+    ['Bed volume', 1, { 'jazz-bed': 0.136 }],
+    ['All music', 0.4, { 'jazz-intro': 0.4 }],
+  ];
+  for (const [name, share, heard] of moves) {
+    await dragTo(page, name, share);
+    await hears(page, heard);
+    await page.mouse.up();
+  }
+  await slider(page, 'All music').press('ArrowRight');
+  await hears(page, { 'jazz-intro': 0.45 });
+  await page.getByRole('switch', { name: /^Stings/ }).click();
+  await page.waitForFunction(() => /"stings\\*":false/.test(Object.values(localStorage).join()));
+
+  await page.goto(server.url);
+  await openThemes(page);
+  assert.equal(await card(page, 'Jazz club').isChecked(), true);
+  assert.equal(await page.getByRole('switch', { name: /^Stings/ }).isChecked(), false);
+  const values = moves.map(([name]) => slider(page, name).getAttribute('aria-valuenow'));
+  assert.deepEqual(await Promise.all(values), ['75', '25', '100', '45']);
+});
+
+test('"Hear it with my cohosts" plays a small show, ducking under their voices', async (t) => {
+  const { page } = await newListener(t);
+  await openThemes(page);
+  await tap(page, 'Hear it with my cohosts');
+  await hears(page, { 'newsroom-intro': 0.8 });
+  await hears(page, { 'newsroom-intro': 0.16, nora: 1 });
+  await button(page, 'Hear it with my cohosts').waitFor({ timeout: 90_000 });
+  assert.deepEqual(await page.evaluate(() => window.sounds.map(({ name }) => name)), [
+    'newsroom-intro',
+    'nora',
+    'newsroom-sting',
+    'marcus',
+    'newsroom-outro',
+  ]);
+
+  await card(page, 'None').click();
+  assert.equal(await page.getByRole('slider').count(), 0);
+  await tap(page, 'Hear it with my cohosts');
+  await hears(page, { nora: 1 });
+  await tap(page, 'Stop');
+  await hears(page, {});
+});
+
+test("a portfolio's own theme goes into its next briefing, and no other changes", async (t) => {
+  const { page } = await newListener(t);
+  await createPortfolio(page, 'Tech');
+  await addItem(page, { symbol: 'AAPL' });
+  await chooseOption(page, 'Theme music');
+  assert.equal(await card(page, 'My usual theme').isChecked(), true);
+  await card(page, 'Funk').click();
+  await tap(page, 'Back');
+
+  await page.route('**/briefing', (route) => route.abort());
+  const asked = page.waitForRequest('**/briefing');
+  await tap(page, 'Generate briefing');
+  assert.deepEqual((await asked).postDataJSON().music, { ...DEFAULT_MUSIC, themeTrackId: 'funk' });
+
+  await page.goto(server.url);
+  await openThemes(page);
+  assert.equal(await card(page, 'Newsroom').isChecked(), true);
+  await page.getByRole('button', { name: /^Tech\s*Funk/ }).waitFor();
+});
+
+test('an unknown theme or a volume out of range gets a 400 that names it', async () => {
+  const cases = [
+    [{ themeTrackId: 'polka' }, /unknown theme "polka"/],
+    [{ outroVolume: 1.5 }, /outroVolume must be a number from 0 to 1, not 1\.5/],
+  ];
+  for (const [music, message] of cases) {
+    const request = await gatherRequest(server.url, [{ type: 'stock', symbol: 'AAPL' }], { music });
+    const reply = await postBriefing(server.url, request);
+    assert.equal(reply.status, 400);
+    assert.match((await reply.json()).error.message, message);
+  }
+});
