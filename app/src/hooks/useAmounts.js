@@ -9,10 +9,19 @@ const SHOWN = {
   unitCost: (cost, currency) =>
     currency ? formatPrice(cost, { currency }, { locale }) : formatQuantity(cost, { locale }),
   quantity: (quantity) => formatQuantity(quantity, { locale }),
+  twinNotice: (holding) => holding.twinNotice,
 };
 
 const mask = () => '••••';
-const HIDDEN = { hidden: true, money: mask, unitCost: mask, quantity: mask };
+const HIDDEN = {
+  hidden: true,
+  money: mask,
+  unitCost: mask,
+  quantity: mask,
+  // The full notice names the other device's quantity and cost.
+  twinNotice: (holding) =>
+    holding.twinNotice && 'Another device has a different position for this item.',
+};
 
 /** Writers for what the listener holds. A form passes `reveal`, since it is opened on purpose. */
 export function useAmounts({ reveal = false } = {}) {

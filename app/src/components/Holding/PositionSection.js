@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useSnackbar } from '../../context/SnackbarContext';
+import { useAmounts } from '../../hooks/useAmounts';
 import { setPosition } from '../../store/librarySlice';
 import { colors, space } from '../../theme';
 import { attempt } from '../../utils/attempt';
@@ -19,6 +20,7 @@ export function PositionSection({ row, pending }) {
   const { holding, quote, leftOut } = row;
   const dispatch = useDispatch();
   const show = useSnackbar();
+  const twinNotice = useAmounts().twinNotice(holding);
   const [open, setOpen] = useState(null);
   const held = Boolean(holding.quantity ?? holding.avgCost);
   if (!held && holding.type === 'index') return null;
@@ -44,7 +46,7 @@ export function PositionSection({ row, pending }) {
       title="Your position"
       action={<Button variant="tonal" {...edit} onPress={() => setOpen('edit')} />}
     >
-      {holding.twinNotice && <Notice tone="warning" message={holding.twinNotice} />}
+      {twinNotice && <Notice tone="warning" message={twinNotice} />}
       {leftOut && !pending && (
         <Notice tone="warning" message={`Left out of the total. ${leftOut.message}.`} />
       )}

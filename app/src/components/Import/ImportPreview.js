@@ -7,7 +7,7 @@ const MOST_SKIPPED = 200;
 const EXCERPT_LENGTH = 90;
 
 function HoldingLine({ row }) {
-  const { quantity, unitCost } = useAmounts();
+  const { quantity, unitCost } = useAmounts({ reveal: true });
   const describe = (position) => {
     if (!position.quantity) return 'no position';
     const cost = position.avgCost && ` at ${unitCost(position.avgCost, row.quoteCurrency)}`;
@@ -30,7 +30,6 @@ function HoldingLine({ row }) {
 }
 
 export function ImportPreview({ plan: { added, changed, skipped }, replacing, onReplacing }) {
-  const { hidden } = useAmounts();
   const unlisted = skipped.length - MOST_SKIPPED;
   const lines = (rows) => rows.map((row) => <HoldingLine key={row.line} row={row} />);
   return (
@@ -53,7 +52,7 @@ export function ImportPreview({ plan: { added, changed, skipped }, replacing, on
             <Row
               key={line}
               label={`Line ${line}: ${reason}`}
-              detail={!hidden && text.slice(0, EXCERPT_LENGTH)}
+              detail={text.slice(0, EXCERPT_LENGTH)}
             />
           ))}
         </Section>

@@ -10,9 +10,9 @@ export function PositionLines({
   row: { holding, own, shown, gainPct, weight, leftOut, dayLabel },
   pending,
 }) {
-  const { money } = useAmounts();
+  const { money, twinNotice } = useAmounts();
   const amounts = shown ?? own;
-  const warning = holding.twinNotice ?? (!pending && leftOut?.message);
+  const warning = twinNotice(holding) ?? (!pending && leftOut?.message);
   return (
     <>
       {amounts && (
