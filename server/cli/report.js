@@ -1,5 +1,4 @@
 import { asText } from '#core/money/decimal.js';
-import Big from 'big.js';
 
 /** What `brief --json` prints. A position's amounts are in its own currency. */
 export function jsonReport({ rows, total }, segments) {
@@ -7,7 +6,7 @@ export function jsonReport({ rows, total }, segments) {
     positions: rows.map(({ holding, quote, changePct, own, gainPct }) => ({
       symbol: holding.symbol,
       currency: quote?.currency ?? null,
-      price: quote && asText(new Big(quote.price)),
+      price: quote && asText(quote.price),
       changePct,
       value: own?.value ?? null,
       gain: own?.gain ?? null,
