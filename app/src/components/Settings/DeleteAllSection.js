@@ -30,11 +30,11 @@ export function DeleteAllSection() {
           },
         ]}
       >
+        {error && <Notice tone="error" message={`Not everything was deleted. ${error}`} />}
+        <AppText color="muted">{WARNING}</AppText>
         {!online && (
           <Notice message="You are offline. What is on the server goes when the app next connects, so keep it installed until then." />
         )}
-        {error && <Notice tone="error" message={`Not everything was deleted. ${error}`} />}
-        <AppText color="muted">{WARNING}</AppText>
       </Dialog>
     </Section>
   );
