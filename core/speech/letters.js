@@ -8,7 +8,7 @@ export const spell = (code) =>
 
 const ONSET = '(?:S?[CP][LR]|S?TR|[BFG][LR]|DR|[CPSTW]H|THR|S[CKLMNPTW]|TW|QU|[^AEIOU])';
 const VOWEL = '(?:E[AEUI]|O[AOUI]|A[IU]|I[AEO]|U[AE]|[AEIOUY])';
-const CODA = '(?:[LNRS][DKT]|[CGST]H|[CFPX]T|CK|LL|SS|FF|MP|NG|R[LMN]|WN|[^AEIOUJQ])S?';
+const CODA = '(?:[LNRS][DKT]|[CGST]H|[CFPX]T|CK|LL|SS|FF|XX|ZZ|MP|NG|R[LMN]|WN|[^AEIOUJQ])S?';
 const PRONOUNCEABLE = new RegExp(`^(?:${ONSET}?${VOWEL}(?:${CODA})?){1,3}$`);
 
 const SHORT_WORDS = new Set(
@@ -22,7 +22,7 @@ const ALWAYS_SPELLED = new Set(['USDA', 'USDT', 'USDC', 'OECD', 'IAEA', 'NYSE', 
 function isWord(capitals) {
   if (SHORT_WORDS.has(capitals)) return true;
   if (capitals.length < 4 || ALWAYS_SPELLED.has(capitals)) return false;
-  return capitals.length < 6 ? PRONOUNCEABLE.test(capitals) : /[AEIOUY].*[AEIOUY]/.test(capitals);
+  return PRONOUNCEABLE.test(capitals) || /^(?=.{6}).*[AEIOUY].*[AEIOUY]/.test(capitals);
 }
 
 /** A run of capitals as a person would read it. */

@@ -30,6 +30,7 @@ const NAMES = `
   forex | XAUUSD | | gold against the dollar
   index | ^GSPC | ^GSPC | the S and P five hundred
   index | ^FTSE | FTSE 100 | the Footsie one hundred
+  index | ^JN0U.JO | Top 40 USD Index | the Top forty U S D Index
   index | ^NZ50 | NZX 50 Index | the N Z X fifty Index`;
 
 for (const row of NAMES.trim().split('\n')) {

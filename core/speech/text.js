@@ -22,6 +22,8 @@ const READING_RULES = [
   ...SIGN_RULES,
 ];
 
+const NAME_RULES = READING_RULES.filter((rule) => !AMOUNT_RULES.includes(rule));
+
 function read(text, rules) {
   if (text.length > MAX_LENGTH || ADDRESS.test(text) || DOUBTFUL_FIGURE.test(text)) return null;
   const spoken = [...TIDY_RULES, ...rules].reduce(
@@ -38,5 +40,5 @@ function read(text, rules) {
 export const speakText = (text, { instruments = [] } = {}) =>
   read(text, [...tickerRules(instruments), ...READING_RULES]);
 
-/** A name is read like any text, except that it holds no ticker to look up and ends no sentence. */
-export const speakName = (name) => read(name, READING_RULES)?.replace(/[.?!:;]/g, '') ?? null;
+/** A name holds no ticker to look up and no money ("Top 40 USD"), and it ends no sentence. */
+export const speakName = (name) => read(name, NAME_RULES)?.replace(/[.?!:;]/g, '') ?? null;

@@ -31,6 +31,8 @@ export const EVERYDAY_NAMES = new Map([
   ['Verizon Communications', 'Verizon'],
   ['Taiwan Semiconductor Manufacturing', 'TSMC'],
   ['Türk Hava Yollari', 'Turkish Airlines'],
+  ['Bayerische Motoren Werke', 'BMW'],
+  ['LVMH Moët Hennessy - Louis Vuitton', 'LVMH'],
   ['NVIDIA', 'Nvidia'],
   ['NIKE', 'Nike'],
 ]);

@@ -61,12 +61,13 @@ const DETERMINER = /(?:\b(?:an?|its|their|his|her)|(?<!\b(?:it|that|he|she|what|
 const LINKING_WORD =
   /^ (?:worth|in|of|for|to|from|on|at|as|by|with|and|or|after|before|per|an?|the|is|was|this)\b/i;
 const PRICED_NOUN =
-  /^ (?:deal|loan|plan|investment|buyback|bid|offer|fine|settlement|contract|acquisition|stake|fund|bond|takeover|merger|valuation|price target|market cap|mark|level|bet|order|IPO|loss|profit|charge|payout|dividend|club|company|stock|package|project|plant|factory|lawsuit|penalty|sale|offering)\b/i;
+  /^(?: [\p{L}-]+){0,2}? (?:deal|loan|plan|investment|buyback|bid|offer|fine|settlement|contract|acquisition|stake|fund|bond|takeover|merger|valuation|price target|market cap|mark|level|bet|order|IPO|loss|profit|charge|payout|dividend|club|company|stock|package|project|plant|factory|lawsuit|penalty|sale|offering)\b/iu;
 
 /** "A $1.4 billion loan" is a "billion dollar loan"; "$1.4 billion in loans" stays plural. */
 const describesNoun = (before, after) =>
-  PRICED_NOUN.test(after) ||
-  (DETERMINER.test(before) && /^ \p{L}/u.test(after) && !LINKING_WORD.test(after));
+  /^ \p{L}/u.test(after) &&
+  !LINKING_WORD.test(after) &&
+  (DETERMINER.test(before) || PRICED_NOUN.test(after));
 
 function amountWords(figure, scale, currency, singular) {
   const value = valueOf(figure);

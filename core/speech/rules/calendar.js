@@ -53,7 +53,7 @@ export const CALENDAR_RULES = [
   ],
   [/\b([1-4])(Q|(?<=[12])H)'?(20\d\d|\d\d)?\b/g, (_, n, kind, year) => period(n, kind, year)],
   [/\bFY ?'?(20\d\d|\d\d)\b/g, (_, year) => `fiscal ${shortYear(year)}`],
-  [/\b((?:19|20)\d0)'?s\b/g, (_, year) => decade(yearWords(year))],
+  [/\b((?:1[89]|20)\d0)'?s\b/g, (_, year) => decade(yearWords(year))],
   [/(?<=\bthe )'?([2-9]0)s\b/g, (_, tens) => decade(numberWords(tens))],
   [
     /\b((?:19|20)\d\d)[-/]((?:19|20)?\d\d)\b(?![-/.,]\d|%)/g,

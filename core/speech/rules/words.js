@@ -77,6 +77,7 @@ export const ABBREVIATION_RULES = [
   phrase(String.raw`e\.g\.`, 'for example'),
   phrase('w/', 'with'),
   phrase('AT&T', 'A T and T'),
+  phrase('Bo[EJC]', spell),
   phrase('FTSE', 'Footsie'),
   phrase('SPDR', 'Spider'),
   phrase('NASDAQ', 'Nasdaq'),
