@@ -31,8 +31,8 @@ test('any two greetings last at least 7 s, and with no theme the first fact star
   assert.deepEqual(misfits, []);
 });
 
-test('a short briefing of 25 symbols, voiced and mixed, lasts two minutes within 15%', async (t) => {
-  const request = portfolioOf(25, { length: 'short', cohostIds: ['emma', 'marcus'] });
+test('a short briefing of 25 symbols, in the two slowest voices, lasts two minutes within 15%', async (t) => {
+  const request = portfolioOf(25, { length: 'short', cohostIds: ['george', 'felix'] });
   const { show, segments } = scriptOf(request);
   const plan = { music: DEFAULT_MUSIC, mood: show.mood };
   const { durationMs } = await recordShow({ chapters: [segments], plan, voices, onLine() {} });

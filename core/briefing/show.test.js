@@ -13,7 +13,8 @@ function secondsOf(segments, music = DEFAULT_MUSIC) {
   const gaps = gapsFor(music);
   return segments.reduce((sum, { speaker, sentences, chapter }, at) => {
     const before = at === 0 ? 'start' : chapter === segments[at - 1].chapter ? 'turn' : 'chapter';
-    const speech = sentences.map(({ spoken }) => estimateSeconds(spoken, cohostById(speaker)));
+    const cohost = cohostById(speaker);
+    const speech = sentences.map(({ spoken }) => estimateSeconds(spoken, cohost) * cohost.pace);
     return sum + gaps[before] + speech.reduce((a, b) => a + b + gaps.sentence);
   }, gaps.end);
 }
