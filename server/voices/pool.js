@@ -50,7 +50,7 @@ export async function openPool({ size, load, log, script, patienceMs = defaultPa
         return await start();
       } catch (error) {
         if (ready.size === 0) failWaiting(error);
-        await sleep(RESTART_DELAY_MS, null, { ref: false });
+        await sleep(RESTART_DELAY_MS);
       }
     }
   }

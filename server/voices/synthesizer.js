@@ -37,5 +37,5 @@ export async function loadSynthesizer({ partsPath, tokenizerPath }) {
     return toSamples(waves);
   }
 
-  return { render, speak };
+  return { speak };
 }

@@ -19,6 +19,7 @@ function framePowers(wave) {
 export function trimSilence(wave) {
   const powers = framePowers(wave);
   const loudest = Math.max(...powers);
+  if (!Number.isFinite(loudest)) throw new Error('The voice model gave an invalid waveform.');
   if (loudest < SILENT_POWER) return new Float32Array(0);
   const above = (decibels) => (power) => power > loudest * 10 ** (decibels / 10);
   const start = Math.max(0, powers.findIndex(above(ONSET_DB)) * FRAME - LEAD_IN);
@@ -34,7 +35,6 @@ export function trimSilence(wave) {
 export function toSamples(waves) {
   let peak = CEILING;
   for (const wave of waves) for (const value of wave) peak = Math.max(peak, Math.abs(value));
-  if (!Number.isFinite(peak)) throw new Error('The voice model gave an invalid waveform.');
   const gain = (32767 * CEILING) / peak;
   const samples = new Int16Array(waves.reduce((length, wave) => length + wave.length, 0));
   let at = 0;

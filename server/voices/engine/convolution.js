@@ -66,7 +66,7 @@ export async function prepareConvolution(engine, { filter, bias, dilation, activ
     fromStride: tileStride,
     toStride: dilation * outputStride,
   });
-  const beginOutput = signalWriter(engine, outputs);
+  const { begin: beginOutput } = signalWriter(engine, outputs);
 
   /** Fills the strip with the activated input that its outputs depend on: zeros past either end. */
   function fillStrip(input, strip) {

@@ -1,6 +1,7 @@
 import { FLOAT_BYTES } from './assembler.js';
 import { paddedWidth } from './filters.js';
 import { layerBuilder } from './layers.js';
+import { channelsFirst, timeFirst } from './layout.js';
 import { SEAMS } from './parts.js';
 import { openMultiplier } from './sessions.js';
 import { signalWriter } from './signal-writer.js';
@@ -19,7 +20,6 @@ const SPECTRUM_CHANNELS = 22;
  */
 export async function loadGenerator(graph) {
   const engine = { ...(await openWorkspace()), multiply: await openMultiplier() };
-  const { valuesOf } = engine;
   const { plainLayer, residualBlock } = layerBuilder(engine, graph);
 
   async function loadStage(index, channels) {
@@ -27,13 +27,7 @@ export async function loadGenerator(graph) {
     const blocks = [];
     for (let i = 0; i < BLOCKS; i++)
       blocks.push(await residualBlock(`resblocks.${BLOCKS * index + i}`));
-    const beginSum = signalWriter(engine, channels);
-
-    function addTo(signal, residual) {
-      const writer = beginSum(signal, { residual });
-      writer.write(signal.at, channels * FLOAT_BYTES, signal.rows);
-      return writer.end();
-    }
+    const { addTo } = signalWriter(engine, channels);
 
     /** Leaves the sum of the blocks in `excitation`'s place, and overwrites the other signals. */
     return async ({ features, excitation, spares: [spare, output], styles }) => {
@@ -52,25 +46,6 @@ export async function loadGenerator(graph) {
   const spreadHarmonics = await plainLayer('noise_convs.1/Conv');
   const toSpectrum = await plainLayer('conv_post/Conv', { gain: 1 / BLOCKS, slope: 0.01 });
 
-  function timeFirst({ data, dims: [, channels, rows] }, { at }) {
-    const signal = { at, rows, channels: paddedWidth(channels) };
-    const values = valuesOf(signal).fill(0);
-    for (let row = 0; row < rows; row++) {
-      for (let c = 0; c < channels; c++) values[row * signal.channels + c] = data[c * rows + row];
-    }
-    return signal;
-  }
-
-  function channelsFirst(signal, channels) {
-    const { rows } = signal;
-    const values = valuesOf(signal);
-    const data = new Float32Array(channels * rows);
-    for (let row = 0; row < rows; row++) {
-      for (let c = 0; c < channels; c++) data[c * rows + row] = values[row * signal.channels + c];
-    }
-    return { data, dims: [1, channels, rows] };
-  }
-
   return async function generate(front) {
     const frames = front[SEAMS.features].dims[2];
     const rows = UPSAMPLING * frames + 1;
@@ -79,8 +54,8 @@ export async function loadGenerator(graph) {
     const coarse = ({ at }) => ({ at, rows: frames, channels: WIDE });
 
     const first = await stages[0]({
-      features: timeFirst(front[SEAMS.features], b),
-      excitation: timeFirst(front[SEAMS.excitation], a),
+      features: timeFirst(engine, front[SEAMS.features], b),
+      excitation: timeFirst(engine, front[SEAMS.excitation], a),
       spares: [c, d].map(coarse),
       styles: front,
     });
@@ -90,10 +65,10 @@ export async function loadGenerator(graph) {
       rows: frames,
       channels: UPSAMPLING * NARROW,
     });
-    valuesOf(b).copyWithin(0, 2 * NARROW, 3 * NARROW);
-    const excitation = await spreadHarmonics(timeFirst(front[SEAMS.harmonics], c), a);
+    engine.valuesOf(b).copyWithin(0, 2 * NARROW, 3 * NARROW);
+    const excitation = await spreadHarmonics(timeFirst(engine, front[SEAMS.harmonics], c), a);
     const second = await stages[1]({ features: b, excitation, spares: [c, d], styles: front });
     const spectrum = await toSpectrum(second, { ...b, channels: paddedWidth(SPECTRUM_CHANNELS) });
-    return channelsFirst(spectrum, SPECTRUM_CHANNELS);
+    return channelsFirst(engine, spectrum, SPECTRUM_CHANNELS);
   };
 }

@@ -28,31 +28,16 @@ const SCHEMA = `
 `;
 const Model = protobuf.parse(SCHEMA).root.lookupType('Model');
 
-export const FLOAT = 1;
-export const INT64 = 7;
+const FLOAT = 1;
 
 export const decodeModel = (bytes) => Model.decode(bytes);
 export const encodeModel = (model) => Model.encode(model).finish();
 
-export const valueOf = (name, dataType = FLOAT) => ({ name, type: { tensor: { dataType } } });
-
-export function tensorOf(name, data, dims) {
-  const raw = new Uint8Array(data.buffer, data.byteOffset, data.byteLength);
-  return { name, dims, dataType: data instanceof Float32Array ? FLOAT : INT64, raw };
-}
+export const modelOf = (graph) => ({ irVersion: 9, opsets: [{ version: 20 }], graph });
+export const valueOf = (name) => ({ name, type: { tensor: { dataType: FLOAT } } });
 
 /** A float tensor's `{data, dims}`. The bytes are copied, since the file does not align them. */
 export const readFloats = (tensor) => ({
   data: new Float32Array(new Uint8Array(tensor.raw).buffer),
   dims: tensor.dims.map(Number),
 });
-
-const FLOAT_ATTRIBUTES = new Set(['alpha', 'beta', 'epsilon']);
-
-export function attributeOf([name, value]) {
-  if (FLOAT_ATTRIBUTES.has(name)) return { name, type: 1, f: value };
-  if (typeof value === 'number') return { name, type: 2, i: value };
-  if (typeof value === 'string') return { name, type: 3, s: value };
-  if (Array.isArray(value)) return { name, type: 7, ints: value };
-  return { name, type: 5, g: value };
-}

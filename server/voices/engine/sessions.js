@@ -1,8 +1,8 @@
 import { InferenceSession, Tensor } from 'onnxruntime-node';
-import { encodeModel, valueOf } from './onnx.js';
+import { encodeModel, modelOf, valueOf } from './onnx.js';
 
 /** One thread a process: processes give more speech a core than threads do. */
-export const openSession = (model, options) =>
+export const openSession = (model) =>
   InferenceSession.create(model, {
     intraOpNumThreads: 1,
     interOpNumThreads: 1,
@@ -11,7 +11,6 @@ export const openSession = (model, options) =>
     // Without an arena, working memory reuses the gaps that loading leaves behind.
     enableCpuMemArena: false,
     logSeverityLevel: 3,
-    ...options,
   });
 
 const { port1: nowhere } = new MessageChannel();
@@ -28,9 +27,7 @@ export async function openMultiplier() {
     inputs: [valueOf('a'), valueOf('b')],
     outputs: [valueOf('product')],
   };
-  const session = await openSession(
-    encodeModel({ irVersion: 9, opsets: [{ version: 20 }], graph }),
-  );
+  const session = await openSession(encodeModel(modelOf(graph)));
   const wrap = ({ data, dims }) => new Tensor('float32', data, dims);
   return async (a, b, product) => {
     const result = await session.run({ a: wrap(a), b: wrap(b) }, { product: wrap(product) });

@@ -5,7 +5,7 @@ import { finishKernel } from './kernels.js';
 const ROWS_PER_SUM = 1024;
 
 /**
- * Gives `begin(output, {bias, residual})`, which writes a signal in order, a run of rows at a time,
+ * `begin(output, {bias, residual})` writes a signal in order, a run of rows at a time,
  * and notes each channel's mean and variance on the way, so that no second pass is needed.
  */
 export function signalWriter(workspace, channels) {
@@ -13,7 +13,7 @@ export function signalWriter(workspace, channels) {
   const finish = finishKernel(workspace.assemble, { channels, vectors });
   const rowBytes = channels * FLOAT_BYTES;
 
-  return function begin(output, { bias, residual }) {
+  function begin(output, { bias, residual }) {
     const [sums, squares] = [vectors.sums, vectors.squares].map((at) =>
       floats(at, channels).fill(0),
     );
@@ -53,5 +53,14 @@ export function signalWriter(workspace, channels) {
     }
 
     return { write, end };
-  };
+  }
+
+  /** Adds `residual`, if any, to a signal in place, and gives the signal with its statistics. */
+  function addTo(signal, residual) {
+    const writer = begin(signal, { residual });
+    writer.write(signal.at, rowBytes, signal.rows);
+    return writer.end();
+  }
+
+  return { begin, addTo };
 }

@@ -1,0 +1,76 @@
+import assert from 'node:assert/strict';
+import test from 'node:test';
+import { paddedWidth } from './filters.js';
+import { layerBuilder } from './layers.js';
+import { channelsFirst, timeFirst } from './layout.js';
+import { openMultiplier } from './sessions.js';
+import { signalWriter } from './signal-writer.js';
+import { assertClose, plainGraph, randomTensor } from './testing.js';
+import { openWorkspace } from './workspace.js';
+
+const engine = { ...(await openWorkspace()), multiply: await openMultiplier() };
+
+const load = (tensor) =>
+  timeFirst(engine, tensor, engine.newSignal(tensor.dims[2], paddedWidth(tensor.dims[1])));
+
+// From less than one tile to several blocks of tiles.
+const LENGTHS = [1, 7, 163, 11_003];
+
+for (const [inputs, outputs, taps, dilation] of [
+  [22, 32, 1, 1],
+  [16, 16, 3, 1],
+  [16, 16, 3, 5],
+  [32, 22, 7, 1],
+  [16, 16, 7, 3],
+  [16, 16, 11, 1],
+  [16, 16, 11, 5],
+  [256, 256, 7, 5],
+  [256, 256, 11, 3],
+]) {
+  test(`${taps} taps ${dilation} apart, ${inputs} to ${outputs} channels, match ONNX's Conv`, async () => {
+    const plain = plainGraph();
+    const activated = plain.op('LeakyRelu', ['x'], { alpha: 0.1 });
+    const result = plain.convolution('layer', activated, [outputs, inputs, taps], { dilation });
+    const layer = await layerBuilder(engine, plain.graph).plainLayer('layer', { slope: 0.1 });
+    for (const rows of inputs > 32 ? [163] : LENGTHS) {
+      const x = randomTensor([1, inputs, rows]);
+      const output = await layer(load(x), engine.newSignal(rows, paddedWidth(outputs)));
+      assertClose(channelsFirst(engine, output, outputs).data, (await plain.run(x, result)).data);
+    }
+  });
+}
+
+test("upsampling matches ONNX's ConvTranspose", async () => {
+  const plain = plainGraph();
+  const result = plain.convolution('up', 'x', [256, 128, 12], { stride: 6 });
+  const layer = await layerBuilder(engine, plain.graph).plainLayer('up');
+  const x = randomTensor([1, 256, 50]);
+  const { at } = await layer(load(x), engine.newSignal(50, 6 * 128));
+  const output = channelsFirst(engine, { at, rows: 300, channels: 128 }, 128);
+  assertClose(output.data, (await plain.run(x, result)).data);
+});
+
+for (const taps of [3, 7, 11]) {
+  test(`a residual block of ${taps} taps matches its plain form, even in place`, async () => {
+    const [channels, rows] = [16, 6000];
+    const plain = plainGraph();
+    const result = plain.residualBlock('block', 'x', { channels, taps });
+    const block = await layerBuilder(engine, plain.graph).residualBlock('block');
+    const x = randomTensor([1, channels, rows]);
+    const [signal, spare] = [load(x), engine.newSignal(rows, channels)];
+    const input = signalWriter(engine, channels).addTo(signal);
+    const output = await block(input, { output: signal, spare, styles: plain.styles });
+    assertClose(
+      channelsFirst(engine, output, channels).data,
+      (await plain.run(x, result)).data,
+      80,
+    );
+  });
+}
+
+test('a small variance about a large mean survives a long signal', () => {
+  const signal = load(randomTensor([1, 4, 80_000], { centre: 500, spread: 0.03 }));
+  const { mean, variance } = signalWriter(engine, 4).addTo(signal);
+  assert.ok(mean.every((value) => Math.abs(value - 500) < 0.001));
+  assert.ok(variance.every((value) => Math.abs(value / 0.0003 - 1) < 0.02));
+});
