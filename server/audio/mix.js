@@ -6,7 +6,7 @@ import { levelled } from './level.js';
 import { createTimeline } from './timeline.js';
 
 /** With the pauses counted and after encoding, a show then measures -16 LUFS. */
-const SENTENCE_LUFS = -15.4;
+const SENTENCE_LUFS = -15.1;
 
 /** Fades a sentence's ends, so that a cut in the middle of a wave cannot click. */
 const EDGE = toSamples(0.004);

@@ -7,7 +7,7 @@ import { CODEC_DELAY, FILE_RATE, SAMPLE_RATE } from './format.js';
 
 const DECODE_STEP_BYTES = 16_384;
 
-// Compiled once: a new encoder is then ready in a millisecond, with code that is already hot.
+// Compiled once: a new encoder is then ready in a few milliseconds, with code that is already hot.
 const lame = await WebAssembly.compile(
   await readFile(createRequire(import.meta.url).resolve('wasm-media-encoders/wasm/mp3')),
 );
