@@ -8,7 +8,7 @@ import { openPool } from './pool.js';
 import { CHILD, prepareVoices } from './prepare.js';
 
 // Raise this with any change to how a line sounds, so that lines kept on disk are voiced again.
-const SOUND_VERSION = 2;
+const SOUND_VERSION = 3;
 
 /**
  * `speak({voice, spoken, personal, neededAt, signal})` gives trimmed 24 kHz mono samples; the line

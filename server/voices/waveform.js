@@ -9,6 +9,15 @@ const ENDING_DB = -40;
 const SILENT_POWER = 1e-8;
 const CEILING = 0.98;
 
+// Some voices trail off into a rumble, which must not be taken for speech.
+const RUMBLE_HZ = 150;
+
+function highPassed(wave) {
+  const pull = (2 * Math.PI * RUMBLE_HZ) / SAMPLE_RATE;
+  let low = 0;
+  return wave.map((value) => value - (low += pull * (value - low)));
+}
+
 function framePowers(wave) {
   const powers = new Float64Array(Math.ceil(wave.length / FRAME));
   for (let i = 0; i < wave.length; i++) powers[Math.floor(i / FRAME)] += wave[i] ** 2 / FRAME;
@@ -17,18 +26,14 @@ function framePowers(wave) {
 
 /** Cuts the silence and hiss around speech, and fades both ends so that neither clicks. */
 export function trimSilence(wave) {
-  const powers = framePowers(wave);
+  const powers = framePowers(highPassed(highPassed(wave)));
   const loudest = Math.max(...powers);
   if (!Number.isFinite(loudest)) throw new Error('The voice model gave an invalid waveform.');
   if (loudest < SILENT_POWER) return new Float32Array(0);
   const above = (decibels) => (power) => power > loudest * 10 ** (decibels / 10);
   const start = Math.max(0, powers.findIndex(above(ONSET_DB)) * FRAME - LEAD_IN);
   const speech = wave.slice(start, (powers.findLastIndex(above(ENDING_DB)) + 1) * FRAME + TAIL);
-  for (let i = 0; i < Math.min(FRAME, speech.length); i++) {
-    speech[i] *= i / FRAME;
-    speech[speech.length - 1 - i] *= i / FRAME;
-  }
-  return speech;
+  return speech.map((value, i) => value * Math.min(1, i / FRAME, (speech.length - 1 - i) / TAIL));
 }
 
 /** Joins waves as 16-bit samples. The model can exceed full scale: such a line is turned down. */

@@ -12,6 +12,12 @@ test('silence and trailing hiss go, a soft first sound stays, and the ends are f
   assert.deepEqual([speech[0], speech.at(-1)].map(Math.abs), [0, 0]);
 });
 
+test('a trailing rumble goes, though it is louder than a soft last sound', () => {
+  const rumble = Array.from({ length: 12_000 }, (_, i) => 0.03 * Math.sin(i / 150));
+  const speech = trimSilence(Float32Array.from([tone(1, 0.5), tone(0.1, 0.01), rumble].flat()));
+  assert.equal(speech.length / 24, 1000 + 100 + 40);
+});
+
 test('a pause within a line is kept', () => {
   const wave = Float32Array.from([tone(0.5, 0.5), tone(0.5, 0), tone(0.5, 0.5)].flat());
   assert.equal(trimSilence(wave).length, wave.length);
