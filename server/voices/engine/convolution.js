@@ -23,8 +23,9 @@ async function transformWeights(multiply, { weights, planes }, { data, dims: [ta
 
 /**
  * Prepares activation → convolution → sum as one step, with the output as long as the input.
- * `filter` is `{data, dims: [taps, inputs, outputs]}`, its channels powers of two or multiples of 128. The step is
- * `convolve(input, output, {vectors, residual})`, where `vectors` are the activation's, by channel.
+ * `filter` is `{data, dims: [taps, inputs, outputs]}`, each width a power of two or a multiple of
+ * 128. The step is `convolve(input, output, {vectors, residual})`, where `vectors` are the
+ * activation's, by channel.
  */
 export async function prepareConvolution(engine, { filter, bias, dilation, activation, method }) {
   const { assemble, scratch, vectors, floats, multiply } = engine;

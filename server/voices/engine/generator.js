@@ -50,6 +50,7 @@ export async function loadGenerator(graph) {
     const frames = front[SEAMS.features].dims[2];
     const rows = UPSAMPLING * frames + 1;
     engine.forgetSignals();
+    // Memory grows with the sentence, so four areas serve every layer in turn.
     const [a, b, c, d] = Array.from({ length: 4 }, () => engine.newSignal(rows, NARROW));
     const coarse = ({ at }) => ({ at, rows: frames, channels: WIDE });
 
