@@ -87,12 +87,12 @@ test('a briefing, from Generate to offline replay', async (t) => {
     await tap(page, 'Previous segment');
     await landsOn(page, segments[3]);
 
-    const apple = segments.find(({ chapter }) => chapter.symbol === 'AAPL');
+    const mover = segments.find(({ chapter }) => chapter.symbol === 'MSFT');
     await tap(page, 'Chapters');
     await audit('Chapters');
-    await page.getByRole('dialog').getByRole('button', { name: apple.chapter.title }).click();
-    await landsOn(page, apple);
-    await expectTexts(page.getByRole('group', { name: 'Now discussing' }), '$120.00', '+1.69%');
+    await page.getByRole('dialog').getByRole('button', { name: mover.chapter.title }).click();
+    await landsOn(page, mover);
+    await expectTexts(page.getByRole('group', { name: 'Now discussing' }), '$400.00', '−2.44%');
     await audit('Player');
 
     await page.getByRole('slider', { name: 'Position' }).click();

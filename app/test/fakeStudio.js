@@ -30,7 +30,7 @@ export function fakeStudio() {
     if (studio.refusals.length > 0) throw refusal(...studio.refusals.shift());
     briefingRequestSchema.parse(request);
     const id = String(studio.briefings.length);
-    const reply = { version: 1, status: 'generating', error: null, segments: [], progress: 0 };
+    const reply = { version: 1, status: 'generating', error: null, segments: [], scriptDone: true };
     Object.assign(reply, { durationMs: null, streamUrl: null, audioUrl: null });
     function change(fields) {
       Object.assign(reply, fields, { version: reply.version + 1 });
@@ -47,7 +47,7 @@ export function fakeStudio() {
       reply,
       deleted: false,
       stream: () => change(streaming),
-      finish: () => change({ ...streaming, audioUrl, durationMs: BRIEFING_MS, progress: 1 }),
+      finish: () => change({ ...streaming, audioUrl, durationMs: BRIEFING_MS }),
       fail: (error) => change({ status: 'failed', error, streamUrl: null }),
     });
     return { id };

@@ -3,8 +3,10 @@ import { timelineOf } from '../utils/timeline';
 import { selectCurrentBriefing } from './briefingsSlice';
 import { selectCurrentContent, selectSegments, selectSound } from './playerSlice';
 
+export const selectScriptDone = (state) => selectCurrentContent(state).scriptDone;
+
 export const selectTimeline = createSelector(
-  [selectSegments, (state) => selectCurrentBriefing(state)?.durationMs ?? null],
+  [selectSegments, (state) => selectCurrentBriefing(state)?.durationMs ?? null, selectScriptDone],
   timelineOf,
 );
 

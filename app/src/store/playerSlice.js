@@ -6,6 +6,7 @@ const NO_CONTENT = Object.freeze({
   quotes: [],
 
   streamUrl: null,
+  scriptDone: true,
   queued: false,
   reconnecting: false,
   unsaved: false,

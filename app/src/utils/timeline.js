@@ -1,6 +1,8 @@
 const RESTART_AFTER_MS = 2500;
 // Players land a little short of where they were sent.
 const SLACK_MS = 60;
+// Room left on the scrubber for the part of a script that is still being written.
+const UNWRITTEN_MS = 90_000;
 
 const isVoiced = (segment) => segment.startMs != null;
 
@@ -29,7 +31,7 @@ export function previousStartMs(segments, ms) {
  * Lays a briefing out in time. Segments that are not yet voiced are estimated from the pace of
  * those that are, so the scrubber has its shape early. `reachMs` is as far as one can seek.
  */
-export function timelineOf(segments, durationMs) {
+export function timelineOf(segments, durationMs, scriptDone = true) {
   const voiced = segments.filter((segment) => segment.endMs != null);
   const letters = voiced.reduce((sum, { spoken }) => sum + spoken.length, 0);
   const msPerLetter = letters ? (voiced.at(-1).endMs - voiced[0].startMs) / letters : 0;
@@ -42,7 +44,7 @@ export function timelineOf(segments, durationMs) {
     }
     cursorMs = endMs ?? fromMs + spoken.length * msPerLetter;
   }
-  const totalMs = durationMs ?? cursorMs;
+  const totalMs = durationMs ?? cursorMs + (scriptDone ? 0 : UNWRITTEN_MS);
   return {
     totalMs,
     reachMs: durationMs ?? segments.findLast(isVoiced)?.startMs ?? 0,

@@ -50,6 +50,10 @@ test('chapters that are not yet voiced are laid out at the pace so far, and cann
   expect([0, 15_000].map((ms) => chapterIndexAt(chapters, ms))).toEqual([0, 1]);
 });
 
+test('a script that is still being written does not look nearly over', () => {
+  expect(timelineOf(growing, null, false).totalMs).toBe(114_000);
+});
+
 test('a whole briefing runs to the end of its music', () => {
   expect(timelineOf(growing.slice(0, 2), 21_000)).toMatchObject({
     totalMs: 21_000,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useElapsedMs } from '../../hooks/usePlayhead';
 import { seekTo } from '../../services/playback/playback';
-import { selectTimeline } from '../../store/nowPlaying';
+import { selectScriptDone, selectTimeline } from '../../store/nowPlaying';
 
 import { colors, TARGET } from '../../theme/index.js';
 import { night } from '../../theme/night';
@@ -24,16 +24,23 @@ function ChapterBar({ chapter: { startMs, endMs }, playedMs, reachMs }) {
   );
 }
 
+/** The words under the middle and the end of the bars. No length is given before it is known. */
+function captionsOf({ totalMs, reachMs, shownMs, scriptDone }) {
+  if (!scriptDone) return ['Still recording', '–:––'];
+  if (reachMs === totalMs) return ['', `−${clockText(totalMs - shownMs)}`];
+  return [`${Math.floor((100 * reachMs) / totalMs)}% recorded`, `~${clockText(totalMs)}`];
+}
+
 /** A bar for each chapter, under a slider. What is voiced but not yet played shows paler. */
 export function Scrubber() {
   const { chapters, totalMs, reachMs } = useSelector(selectTimeline);
 
+  const scriptDone = useSelector(selectScriptDone);
   const elapsedMs = useElapsedMs();
   const [drag, setDrag] = useState(null);
   const dragging = useRef(false);
   const shownMs = drag?.toMs ?? elapsedMs;
-  const recordedPct = totalMs && Math.floor((100 * reachMs) / totalMs);
-  const whole = recordedPct === 100;
+  const [note, end] = captionsOf({ totalMs, reachMs, shownMs, scriptDone });
   const seek = (ms) => seekTo(Math.max(0, Math.min(ms, reachMs)));
   const dragged = drag && chapters[chapterIndexAt(chapters, drag.toMs)]?.title;
 
@@ -87,9 +94,9 @@ export function Scrubber() {
       <View style={styles.times}>
         <OneLine>{clockText(shownMs)}</OneLine>
         <OneLine align="center" style={styles.middle}>
-          {dragged || (whole ? '' : `${recordedPct}% recorded`)}
+          {dragged || note}
         </OneLine>
-        <OneLine>{whole ? `−${clockText(totalMs - shownMs)}` : `~${clockText(totalMs)}`}</OneLine>
+        <OneLine>{end}</OneLine>
       </View>
     </View>
   );

@@ -42,9 +42,9 @@ export async function followUntilKept(id, serverId, signal) {
   let attempts = 0;
   while (attempts < SAVE_ATTEMPTS) {
     reply = await pollThroughOutage(id, serverId, reply, signal);
-    const { status, error, segments, streamUrl, audioUrl, durationMs } = reply;
+    const { status, error, segments, scriptDone, streamUrl, audioUrl, durationMs } = reply;
     if (status === 'failed') throw new Refusal('failed', error);
-    store.dispatch(contentChanged({ id, segments, streamUrl, reconnecting: false }));
+    store.dispatch(contentChanged({ id, segments, scriptDone, streamUrl, reconnecting: false }));
     store.dispatch(briefingChanged({ id, status, durationMs }));
     if (!audioUrl) continue;
     try {
