@@ -16,7 +16,17 @@ export function createRecorder({ store, leases, voices, log, patienceMs = PATIEN
   const jobs = new Map();
   let lastVoicedAt = 0;
 
-  async function* followScript(id, signal) {
+  // Sentences finish out of order, and any one of them shows that the voices are at work.
+  const watchedVoices = {
+    async speak(line) {
+      const samples = await voices.speak(line);
+      lastVoicedAt = Date.now();
+      return samples;
+    },
+  };
+
+  async function* followScript(id, job) {
+    const { signal } = job.control;
     for (let known = 0; ;) {
       const briefing = await store.waitFor(
         id,
@@ -24,6 +34,7 @@ export function createRecorder({ store, leases, voices, log, patienceMs = PATIEN
         signal,
       );
       if (signal.aborted || briefing?.phase !== 'working') throw WITHDRAWN;
+      job.askedAt = Date.now();
       yield briefing.script.slice(known);
       if (briefing.scriptDone) return;
       known = briefing.script.length;
@@ -39,7 +50,6 @@ export function createRecorder({ store, leases, voices, log, patienceMs = PATIEN
     let savedPieces = earlier.pieces.length;
 
     async function save({ lines, pieces, mp3, durationMs = null }) {
-      lastVoicedAt = Date.now();
       // A listener may have heard the earlier attempt, so what it saved is never taken back.
       if (lines.length < earlier.lines.length || pieces.length < savedPieces) return;
       const files = pieces
@@ -56,9 +66,18 @@ export function createRecorder({ store, leases, voices, log, patienceMs = PATIEN
       if (!(await store.saveRecording(id, owner, recording, files))) throw WITHDRAWN;
     }
 
-    const chapters = followScript(id, signal);
+    const chapters = followScript(id, job);
     const earlierLines = earlier.lines;
-    await save(await recordShow({ chapters, plan, voices, earlierLines, signal, onLine: save }));
+    await save(
+      await recordShow({
+        chapters,
+        plan,
+        voices: watchedVoices,
+        earlierLines,
+        signal,
+        onLine: save,
+      }),
+    );
   }
 
   async function report(id, err) {
@@ -71,11 +90,11 @@ export function createRecorder({ store, leases, voices, log, patienceMs = PATIEN
     const claimed = [...jobs].filter(([, job]) => job.claimed);
     if (claimed.length === 0) return;
     const stillOwned = await leases.renew(owner);
-    for (const [id, { startedAt, control }] of claimed) {
+    for (const [id, { askedAt, control }] of claimed) {
       if (!stillOwned.includes(id)) control.abort(WITHDRAWN);
       // A briefing that is far ahead of its listener rightly waits while others are voiced, so it
       // is the voices as a whole that must make progress.
-      else if (Date.now() - Math.max(startedAt, lastVoicedAt) > patienceMs) control.abort(STALLED);
+      else if (Date.now() - Math.max(askedAt, lastVoicedAt) > patienceMs) control.abort(STALLED);
     }
   }
   const stopHeartbeat = repeat(heartbeat, Math.min(HEARTBEAT_MS, patienceMs), log);
@@ -87,7 +106,7 @@ export function createRecorder({ store, leases, voices, log, patienceMs = PATIEN
 
     start(id) {
       jobs.get(id)?.control.abort(WITHDRAWN);
-      const job = { startedAt: Date.now(), control: new AbortController() };
+      const job = { askedAt: Date.now(), control: new AbortController() };
       job.ended = record(id, job)
         .catch((error) => report(id, error))
         .catch((err) => log.error({ err }, 'could not save a failure'))

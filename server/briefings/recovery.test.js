@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sweepBriefings } from './sweep.js';
-import { isOver, openTestStudio, standInVoices } from './testing.js';
+import { hum, isOver, openTestStudio, standInVoices } from './testing.js';
 import { LIFETIME_MS, PATIENCE_MS } from './timing.js';
 
 const hasLines = (count) => (briefing) =>
@@ -75,3 +76,16 @@ for (const [name, row, writer, outcome] of [
     assert.equal((await app.inject(`/briefing/${id}/stream.m3u8`)).statusCode, outcome);
   });
 }
+
+test('a slow sentence does not fail the briefing while later ones are being voiced', async (t) => {
+  const patienceMs = 1000;
+  let asked = 0;
+  const speak = () => {
+    // The first sentence takes twice the patience, while the others finish one by one.
+    const turn = asked++;
+    return sleep(turn === 0 ? 2 * patienceMs : Math.min(turn * 200, 2 * patienceMs), hum(6000));
+  };
+  const voices = { processes: 1, speak };
+  const { start, statusWhen } = await openTestStudio(t, { voices, patienceMs });
+  assert.equal((await statusWhen(await start(), isOver)).error, null);
+});
