@@ -2,7 +2,6 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cohostById, COHOSTS } from '#core/cohosts.js';
 import { PREVIEWS } from '../../../assets/previews';
-import { keepSounds } from '../../services/keepSounds';
 import { playPreview } from '../../services/preview';
 import { space } from '../../theme/index.js';
 import { AppText } from '../ui/index.js';
@@ -12,10 +11,7 @@ import { CohostSeats, SEAT_NAMES } from './CohostSeats';
 function useVoicePreview() {
   const [speakingId, setSpeakingId] = useState(null);
   const preview = useRef(null);
-  useEffect(() => {
-    keepSounds(Object.values(PREVIEWS));
-    return () => preview.current?.stop();
-  }, []);
+  useEffect(() => () => preview.current?.stop(), []);
 
   function toggle(id) {
     preview.current?.stop();
