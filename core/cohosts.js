@@ -48,7 +48,7 @@ export const COHOSTS = [
     accent: 'American',
     gender: 'man',
     voice: { id: 'am_puck', speed: 1 },
-    pace: 0.95,
+    pace: 0.92,
     preview:
       "Theo here, live from the booth! Your portfolio is the home team, and I've got the play by play.",
   },
@@ -84,7 +84,7 @@ export const COHOSTS = [
     accent: 'British',
     gender: 'man',
     voice: { id: 'bm_fable', speed: 1 },
-    pace: 1.12,
+    pace: 0.94,
     preview:
       'Felix, at your service. Every portfolio is a cast of characters, dear listener, and I do love a plot.',
   },

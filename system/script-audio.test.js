@@ -32,7 +32,7 @@ test('any two greetings last at least 7 s, and with no theme the first fact star
 });
 
 test('a short briefing of 25 symbols, in the two slowest voices, lasts two minutes within 15%', async (t) => {
-  const request = portfolioOf(25, { length: 'short', cohostIds: ['george', 'felix'] });
+  const request = portfolioOf(25, { length: 'short', cohostIds: ['george', 'marcus'] });
   const { show, segments } = scriptOf(request);
   const plan = { music: DEFAULT_MUSIC, mood: show.mood };
   const { durationMs } = await recordShow({ chapters: [segments], plan, voices, onLine() {} });

@@ -123,5 +123,6 @@ export function word(role, context) {
     if (words <= SENTENCE_WORDS) return part;
     if (!shortest || words < shortest.words) shortest = part;
   }
-  return shortest;
+  // A detail that cannot be said briefly is left out; a price or a caveat cannot be.
+  return topic.interest ? null : shortest;
 }

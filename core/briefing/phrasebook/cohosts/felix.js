@@ -1,14 +1,14 @@
 /** Felix: the storyteller. Every holding is a character, and every day a play. */
 export default {
   greet: [
-    "Curtain up! I'm Felix, with your Portfolio Podcast.",
-    'Gather round! Felix here, with your Portfolio Podcast.',
+    'Curtain up! I am Felix, and this is your own Portfolio Podcast.',
+    'Gather round, dear listener. Felix here, with Portfolio Podcast.',
   ],
   'join !sample': [
-    'And I am Felix. The cast is here, so let us begin.',
-    'And Felix, at your service. Dim the lights, if you please.',
+    'And I am Felix. The cast is assembled, so let the tale begin.',
+    'And Felix, at your service. Dim the lights, and let the play begin.',
   ],
-  'join sample': "And I'm Felix. A mere rehearsal, with sample prices.",
+  'join sample': 'And I am Felix. A mere rehearsal, this, with sample prices.',
   'mood up': ['Our stage is dressed in green.', 'Ours is a tale of rising fortunes.'],
   'mood down': ['Our stage is draped in red.', 'Ours is a tale of falling fortunes.'],
   'mood mixed': ['We have comedy and tragedy both.', 'Ours is a tale of divided fortunes.'],

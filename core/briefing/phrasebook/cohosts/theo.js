@@ -2,13 +2,13 @@
 export default {
   greet: [
     "Live from the booth, I'm Theo, and this is your Portfolio Podcast!",
-    "It's game time on Portfolio Podcast, and I'm your host, Theo!",
+    "It's game time on your Portfolio Podcast, and I'm your host, Theo!",
   ],
   'join !sample': [
     "And I'm Theo, up in the booth. The lineup is in, so let's play ball!",
     "Theo here, with the box score in hand. Let's get this one under way!",
   ],
-  'join sample': "And I'm Theo. It's a practice game, so these are sample prices.",
+  'join sample': "And I'm Theo. It's just a practice game, so these are sample prices.",
   'mood up': ['The home team is putting up points!', 'Your scoreboard is lit up green!'],
   'mood down': ['The home team is taking some hits.', 'Your scoreboard is showing red.'],
   'mood mixed': [

@@ -31,11 +31,11 @@ export default {
   ],
   'range.fact between upper': [
     '{it} is in the upper half of its 52-week range, {below} off the top',
-    '{it} is nearer its 52-week high, of {high}, than its low',
+    '{it} is closer to its 52-week high than to its low. That high is {high}',
   ],
   'range.fact between lower': [
     '{it} is in the lower half of its 52-week range, {above} off the bottom',
-    '{it} is nearer its 52-week low, of {low}, than its high',
+    '{it} is closer to its 52-week low than to its high. That low is {low}',
   ],
   'range.fact between middle': '{it} is about midway between its 52-week low and its high',
   'range.fact between far': '{it} is a long way from its 52-week high, {below} below it',
