@@ -12,7 +12,7 @@ export const COHOSTS = [
     accent: 'American',
     gender: 'woman',
     voice: { id: 'af_heart', speed: 1 },
-    pace: 0.94,
+    pace: 0.95,
     preview:
       "Hi, I'm Nora. You keep your eyes on the road, and I'll tell you what moved, in plain words.",
   },
@@ -24,7 +24,7 @@ export const COHOSTS = [
     accent: 'American',
     gender: 'man',
     voice: { id: 'am_michael', speed: 1.05 },
-    pace: 1.07,
+    pace: 1.12,
     preview:
       "Marcus here. I've been reading the tape a long time, folks. Pour a coffee, and we'll take it as it comes.",
   },
@@ -36,7 +36,7 @@ export const COHOSTS = [
     accent: 'American',
     gender: 'woman',
     voice: { id: 'af_bella', speed: 1.05 },
-    pace: 1.01,
+    pace: 1.05,
     preview:
       "Hey, it's Bella! Okay, so, I ask the questions you were going to ask, and jargon is totally banned.",
   },
@@ -48,7 +48,7 @@ export const COHOSTS = [
     accent: 'American',
     gender: 'man',
     voice: { id: 'am_puck', speed: 1 },
-    pace: 0.92,
+    pace: 0.89,
     preview:
       "Theo here, live from the booth! Your portfolio is the home team, and I've got the play by play.",
   },
@@ -72,7 +72,7 @@ export const COHOSTS = [
     accent: 'British',
     gender: 'woman',
     voice: { id: 'bf_emma', speed: 1 },
-    pace: 0.93,
+    pace: 0.95,
     preview:
       "Hello, I'm Emma. The markets do like a fuss. I'll tell you what happened, and try not to encourage them.",
   },
@@ -84,7 +84,7 @@ export const COHOSTS = [
     accent: 'British',
     gender: 'man',
     voice: { id: 'bm_fable', speed: 1 },
-    pace: 0.94,
+    pace: 0.92,
     preview:
       'Felix, at your service. Every portfolio is a cast of characters, dear listener, and I do love a plot.',
   },

@@ -14,7 +14,7 @@ function secondsOf(segments, music = DEFAULT_MUSIC) {
   return segments.reduce((sum, { speaker, sentences, chapter }, at) => {
     const before = at === 0 ? 'start' : chapter === segments[at - 1].chapter ? 'turn' : 'chapter';
     const cohost = cohostById(speaker);
-    const speech = sentences.map(({ spoken }) => estimateSeconds(spoken, cohost) * cohost.pace);
+    const speech = sentences.map(({ spoken }) => estimateSeconds(spoken, cohost));
     return sum + gaps[before] + speech.reduce((a, b) => a + b + gaps.sentence);
   }, gaps.end);
 }

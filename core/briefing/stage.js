@@ -46,7 +46,7 @@ export function openStage({ cohosts, gaps, seed, style }) {
   const secondsOf = ({ speaker, sentences }) => {
     const cohost = cohosts.find(({ id }) => id === speaker);
     const speech = sentences.reduce((sum, { spoken }) => sum + estimateSeconds(spoken, cohost), 0);
-    return speech * cohost.pace + (sentences.length - 1) * gaps.sentence + gaps.turn;
+    return speech + (sentences.length - 1) * gaps.sentence + gaps.turn;
   };
 
   return {

@@ -1,5 +1,15 @@
-const SECONDS_A_LETTER = 0.072;
+// Seconds that each adds at speed 1, fitted to voiced briefings. `bench:speech` shows the fit.
+const COSTS = [
+  [/\p{L}/gu, 0.0717],
+  [/[,:;]/g, 0.135],
+  [/\b[A-Z]\b/g, 0.165],
+];
 
 /** How long a cohost takes over one sentence, without the pause after it. */
-export const estimateSeconds = (spoken, cohost) =>
-  (0.2 + spoken.replace(/[^\p{L},]/gu, '').length * SECONDS_A_LETTER) / cohost.voice.speed;
+export function estimateSeconds(spoken, { pace, voice }) {
+  const seconds = COSTS.reduce(
+    (sum, [each, cost]) => sum + cost * (spoken.match(each)?.length ?? 0),
+    0,
+  );
+  return (seconds * pace) / voice.speed;
+}

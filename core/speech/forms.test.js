@@ -121,3 +121,16 @@ describe('moments', () => {
     test(text, () => assert.deepEqual(sayMoment(iso, { now, timeZone }), { text, spoken }));
   }
 });
+
+test('a length grows with words, pauses and spelled letters, and follows the voice', () => {
+  const seconds = (spoken, pace = 1, speed = 1) =>
+    speech.estimateSeconds(spoken, { pace, voice: { speed } });
+  const plain = seconds('Now amd rose');
+  assert.ok(
+    ['Now amd rose again', 'Now, amd rose', 'Now A M D rose'].every(
+      (line) => seconds(line) > plain,
+    ),
+  );
+  assert.equal(seconds('Now amd rose', 2), plain * 2);
+  assert.equal(seconds('Now amd rose', 1, 2), plain / 2);
+});

@@ -78,6 +78,7 @@ describe('dates and times', () =>
     3 March 2005 => March third, two thousand five
     In May 5% closed => In May five percent closed
     4pm, 14:30 GMT => four P M, fourteen thirty G M T
+    at 640 a.m. or 1030pm => at six forty A M or ten thirty P M
     Q3'24 and FY25 => third quarter twenty-four and fiscal twenty-five
     the 1990s => the nineteen nineties
   `));

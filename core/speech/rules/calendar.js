@@ -36,7 +36,7 @@ export const CALENDAR_RULES = [
   ),
   rule(String.raw`\b${MONTH}(?= ${YEAR}\b)`, (_, month) => monthNamed(month)),
   [
-    /(?<![\w.,$€£])(0?\d|1[0-2])(?:[:.]([0-5]\d))? ?([ap])(?:m\b|\.m\b(?:\.(?= \S))?)/gi,
+    /(?<![\w.,$€£])(0?\d|1[0-2])(?:[:.]?([0-5]\d))? ?([ap])(?:m\b|\.m\b(?:\.(?= \S))?)/gi,
     (_, hour, minute, half) => `${clockWords(hour, minute)} ${spell(`${half}m`)}`,
   ],
   [
