@@ -1,6 +1,6 @@
-import Big from 'big.js';
 import { instrumentKey, symbolSchema, typeSchema } from '../instruments.js';
 import { LIMITS } from '../limits.js';
+import { checkAmount } from '../money/parse.js';
 import { Refusal } from '../refusal.js';
 import { findPortfolio } from './portfolios.js';
 import { nextStamp, revised, withRecords } from './records.js';
@@ -8,17 +8,17 @@ import { groupHoldings } from './views.js';
 
 const DECIMAL = /^(\d+\.?\d*|\.\d+)(e[+-]?\d{1,2})?$/i;
 
-function checkAmount(amount, label) {
+function checkField(amount, label) {
   if (amount == null || amount === '') return null;
-  if (!DECIMAL.test(amount) || new Big(amount).eq(0)) {
+  if (!DECIMAL.test(amount) || Number(amount) === 0) {
     throw new Refusal('bad_position', `${label} must be a number greater than 0.`);
   }
-  return new Big(amount).toFixed();
+  return checkAmount(amount);
 }
 
 const checkPosition = ({ quantity, avgCost }) => ({
-  quantity: checkAmount(quantity, 'Quantity'),
-  avgCost: checkAmount(avgCost, 'Average cost'),
+  quantity: checkField(quantity, 'Quantity'),
+  avgCost: checkField(avgCost, 'Average cost'),
 });
 
 function checkInstrument({ type, symbol }) {
