@@ -92,6 +92,7 @@ describe('names, tickers and abbreviations', () => {
     U.S. GDP vs. plan => U S G D P versus plan
     AT&T, M&A, OpenAI => A T and T, M and A, Open A I
     JPMorgan Chase & Co. said => J P Morgan Chase said
+    profit & loss => profit and loss
     GLOBAL MARKETS — HSBC up => Global Markets, H S B C up
   `);
 

@@ -5,7 +5,7 @@ import { grammarFor } from './grammar.js';
 import { byModel, chaptersOf, sampleShow } from './testing.js';
 import { TIMING, writeShow } from './write.js';
 
-const script = new URL('./stand-in-child.js', import.meta.url);
+const script = new URL('./testing/child.js', import.meta.url);
 
 async function openStandIn(t, path, timing) {
   const model = await openEmbeddedModel({ path, script, canTalk: false, tokenBudget: 300 });

@@ -52,8 +52,7 @@ const phrase = (source, words) => [new RegExp(String.raw`\b(?:${source})(?!\w)`,
 export const ABBREVIATION_RULES = [
   // A capital A that is left after this is the letter, which the voices are told to stress.
   [/(?<!\b(?:Class|Series|Plan|Grade|[A-Z]) )(?<![\w&./-])A(?= (?![A-Z]\b)[\w$€£'])/g, 'a'],
-  [/,? (?:Inc|Corp|Ltd|Co|N\.V|S\.A|S\.p\.A|L\.P)\b\.?(?![-\w])| (?:plc|PLC|LLC)\b/g, ''],
-  [/ (?:&|and)(?=$|[,.:']| [a-z])(?<=& ?)/g, ''],
+  [/,? (?:& )?(?:Inc|Corp|Ltd|Co|N\.V|S\.A|S\.p\.A|L\.P)\b\.?(?![-\w])| (?:plc|PLC|LLC)\b/g, ''],
   phrase(String.raw`Amazon\.com`, 'Amazon'),
   [/(?<=\w)\.(com|net|org)\b/g, ' dot $1'],
   [/(?<=\w)\.(ai|io)\b/g, (_, ending) => ` dot ${spell(ending)}`],
