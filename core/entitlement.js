@@ -1,6 +1,6 @@
 const HOUR_MS = 60 * 60 * 1000;
 
-export const CACHE_TRUST_MS = 72 * HOUR_MS;
+const CACHE_TRUST_MS = 72 * HOUR_MS;
 export const SANDBOX_DAYS = 30;
 
 export const NO_ENTITLEMENT = Object.freeze({ radioMode: false, expiresAt: null, checkedAt: null });

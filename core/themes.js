@@ -13,7 +13,7 @@ export const THEMES = [
 
 export const NO_THEME = 'none';
 
-export const themeById = (id) => THEMES.find((theme) => theme.id === id);
+const themeById = (id) => THEMES.find((theme) => theme.id === id);
 
 export const themeName = (id) => themeById(id)?.name ?? 'None';
 
@@ -24,7 +24,7 @@ export const readingFor = ({ followMarket }, mood) =>
   followMarket && mood === 'down' ? 'dark' : 'bright';
 
 /** Silence before a sentence, by what it follows. */
-export const PAUSE_SECONDS = Object.freeze({ sentence: 0.28, turn: 0.4, chapter: 0.8 });
+const PAUSE_SECONDS = Object.freeze({ sentence: 0.28, turn: 0.4, chapter: 0.8 });
 
 /** How the intro or a sting ducks: `[seconds from the first word, gain]`. */
 export const DUCK = [
@@ -59,12 +59,6 @@ export function gapsFor(music) {
   };
 }
 
-/** Seconds that a show lasts beyond its sentences and their plain pauses. */
-export function musicSeconds(music, chapterCount) {
-  const { start, chapter, end } = gapsFor(music);
-  return start + end + (chapter - PAUSE_SECONDS.chapter) * Math.max(0, chapterCount - 1);
-}
-
 export const DEFAULT_MUSIC = Object.freeze({
   themeTrackId: THEMES[0].id,
   musicVolume: 0.8,
@@ -77,7 +71,7 @@ export const DEFAULT_MUSIC = Object.freeze({
 
 const themeIds = [...THEMES.map(({ id }) => id), NO_THEME];
 
-export const themeIdSchema = z.enum(themeIds, {
+const themeIdSchema = z.enum(themeIds, {
   error: ({ input }) => `unknown theme "${input}"; choose from ${themeIds.join(', ')}`,
 });
 

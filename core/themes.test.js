@@ -1,14 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import {
-  DEFAULT_MUSIC,
-  gainsFor,
-  gapsFor,
-  musicFor,
-  musicSchema,
-  musicSeconds,
-  readingFor,
-} from './themes.js';
+import { DEFAULT_MUSIC, gainsFor, gapsFor, musicFor, musicSchema, readingFor } from './themes.js';
 
 const refusalOf = (music) => musicSchema.safeParse(music).error.issues[0].message;
 
@@ -52,11 +44,6 @@ test('music that cannot be heard leaves no dead air', () => {
     ...gapsFor(DEFAULT_MUSIC),
     start: bare.start,
   });
-});
-
-test("the rundown is told the intro, the outro and each sting's extra pause", () => {
-  assert.equal(musicSeconds(DEFAULT_MUSIC, 6), 4 + 7 + 5 * 0.8);
-  assert.equal(musicSeconds({ ...DEFAULT_MUSIC, stings: false }, 6), 4 + 7);
 });
 
 test("a portfolio's own theme, None included, replaces the theme and nothing else", () => {

@@ -1,6 +1,6 @@
 import { briefingRequestSchema } from '#core/briefing/request.js';
 
-export const BRIEFING_MS = 120_000;
+const BRIEFING_MS = 120_000;
 
 const segment = (speaker, index) => ({
   speaker,

@@ -6,7 +6,7 @@ import { fill } from './sentences.js';
 /** No sentence pattern comes three times in a briefing. */
 const PATTERN_USES = 2;
 /** Longer sentences are hard to follow at the wheel, and slow to voice. */
-export const SENTENCE_WORDS = 22;
+const SENTENCE_WORDS = 22;
 /**
  * What counts against a line, beside a random draw from 0 to 1. Every other line rests on
  * alternate days, so that tomorrow's show is worded from the other half of the phrasebook.

@@ -12,7 +12,7 @@ export const IMPLAUSIBLE_RATIO = 20;
 
 export const hasPrice = (quote) => isPositive(quote?.price);
 
-export function arePlausible(price, other) {
+function arePlausible(price, other) {
   const ratio = Number(price) / Number(other);
   return ratio < IMPLAUSIBLE_RATIO && ratio > 1 / IMPLAUSIBLE_RATIO;
 }

@@ -1,7 +1,5 @@
 import { asText, cutTo, percentOf } from './decimal.js';
 
-export const GAINS_MODES = ['amounts', 'percentages', 'off'];
-
 // Enough for the ear. With every digit, whole-number quantities could be solved for.
 const SPOKEN_PLACES = 4;
 

@@ -23,7 +23,7 @@ function allowedGain(samples, from) {
 }
 
 /** Samples that a limiter may keep back until it has seen what follows them. */
-export const LOOKAHEAD = 2 * BLOCK + 1;
+const LOOKAHEAD = 2 * BLOCK + 1;
 
 /**
  * A true-peak limiter for a stream: each call takes the next samples and returns those that are

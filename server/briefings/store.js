@@ -5,7 +5,7 @@ import { LEASE_MS } from './timing.js';
 
 const RECHECK_MS = 1000;
 
-export const EMPTY_RECORDING = { lines: [], pieces: [], durationMs: null, audioBytes: null };
+const EMPTY_RECORDING = { lines: [], pieces: [], durationMs: null, audioBytes: null };
 
 const fromRow = (row) => ({
   id: row.id,

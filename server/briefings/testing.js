@@ -39,7 +39,7 @@ export function standInVoices({ free = Infinity, extraSamples = 0 } = {}) {
   return { processes: 1, speak, asked, resume };
 }
 
-export const codeWriter = {
+const codeWriter = {
   async *write(show) {
     for (const { index } of show.chapters) yield show.perform(index);
   },

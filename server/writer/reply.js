@@ -6,8 +6,7 @@ const TALK_CHARACTERS = 100;
 /** The model answered, or failed to, in a way that a second try might mend. */
 export class ModelFault extends Error {}
 
-export const optionIds = (offer) =>
-  offer.beats.flatMap(({ options }) => options.map(({ id }) => id));
+const optionIds = (offer) => offer.beats.flatMap(({ options }) => options.map(({ id }) => id));
 
 /**
  * A segment is the id of an offered line or, where `speakers` are given, talk of the model's own.

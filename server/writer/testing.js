@@ -33,7 +33,7 @@ export async function chaptersOf(writer, show, options) {
 export const byModel = (segments) => segments.some(({ author }) => author !== 'code');
 
 /** The last wording of every beat in a prompt. */
-export const lastIds = (prompt) => [
+const lastIds = (prompt) => [
   ...new Map(prompt.match(/^[a-z]\d(?= )/gm).map((id) => [id[0], id])).values(),
 ];
 

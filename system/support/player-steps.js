@@ -4,7 +4,7 @@ import { addItem, createPortfolio, goToSettings, tap } from './steps.js';
 export const APPLE = { type: 'stock', symbol: 'AAPL' };
 export const BITCOIN = { type: 'crypto', symbol: 'BTCUSDT' };
 
-export async function chooseShortBriefings(page) {
+async function chooseShortBriefings(page) {
   await goToSettings(page);
   await page.getByRole('radio', { name: /^Short/ }).click();
 }

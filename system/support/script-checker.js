@@ -21,7 +21,7 @@ const TIMES = /\b52[- ]weeks?|\d+(?::\d+)? [AP]M\b|\b[A-Z][a-z]+ \d+, \d{4}/g;
 const FIVE_DAYS = 5 * 86_400_000;
 
 /** The day's change in percent, or NaN when the quote has none that may be said. */
-export function changeIn({ price, prevClose, asOf }, now) {
+function changeIn({ price, prevClose, asOf }, now) {
   const usable = price / prevClose < 20 && price / prevClose > 1 / 20;
   return usable && now - Date.parse(asOf) <= FIVE_DAYS ? (price / prevClose - 1) * 100 : NaN;
 }

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-export const isOnline = () => onlineManager.isOnline();
+const isOnline = () => onlineManager.isOnline();
 
 export const onOnlineChange = (listener) => onlineManager.subscribe(listener);
 

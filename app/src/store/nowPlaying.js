@@ -10,7 +10,7 @@ export const selectTimeline = createSelector(
   timelineOf,
 );
 
-/** The spec's four states, and those that the listener meets between them. */
+/** A briefing's four states, and those that the listener meets between them. */
 export function selectPlayerStatus(state) {
   const { status, positionMs } = selectCurrentBriefing(state) ?? {};
   const sound = selectSound(state);

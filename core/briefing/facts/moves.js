@@ -12,7 +12,7 @@ const SCALES = {
 };
 const VOLATILITY = /vix|volatility|^\^V[XI]/i;
 
-export const isVolatilityIndex = ({ type, symbol, name }) =>
+const isVolatilityIndex = ({ type, symbol, name }) =>
   type === 'index' && (VOLATILITY.test(symbol) || VOLATILITY.test(name.text));
 
 function sizeTraits(subject) {
