@@ -8,6 +8,13 @@ const RETRY_AFTER_SECONDS = 10;
 const notYet = (status, code, message) =>
   new Refusal(code, message, { status, retryAfterSeconds: RETRY_AFTER_SECONDS });
 
+const queueFull = (slots) =>
+  notYet(
+    429,
+    'voicing_queue_full',
+    `The server is voicing its limit of ${slots} briefings. Try again shortly.`,
+  );
+
 /**
  * Accepts briefings, writes their scripts and hands them to a studio for voicing.
  * It answers 503 until `open` gives it a writer and a studio, which take a while to load.
@@ -58,12 +65,11 @@ export function createProducer({ store, now, log, patienceMs = PATIENCE_MS }) {
 
     async start(request) {
       const slots = await capacity();
+      // Planning is the costly part, so a server that is plainly full refuses before it.
+      if (!(await store.hasRoom(slots))) throw queueFull(slots);
       const { show, plan } = planBriefing(request, now());
       const id = await store.admit(plan, slots);
-      if (!id) {
-        const reason = `The server is voicing its limit of ${slots} briefings. Try again shortly.`;
-        throw notYet(429, 'voicing_queue_full', reason);
-      }
+      if (!id) throw queueFull(slots);
       const written = writeScript(id, show)
         .catch((err) => log.error({ err }, 'could not save a script'))
         .finally(() => writing.delete(written));

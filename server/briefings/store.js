@@ -43,18 +43,23 @@ export function createBriefingStore({ db, events, announce, exclusively }) {
     return row && fromRow(row);
   }
 
+  async function hasRoom(capacity, connection = db) {
+    const { working } = await connection
+      .selectFrom('briefings')
+      .select(sql`count(*)`.as('working'))
+      .where('phase', '=', 'working')
+      .executeTakeFirst();
+    return Number(working) < capacity;
+  }
+
   return {
     read,
+    hasRoom,
 
     /** The new briefing's id, or null when `capacity` briefings are being made already. */
     admit: (plan, capacity) =>
       exclusively(async (trx) => {
-        const { working } = await trx
-          .selectFrom('briefings')
-          .select(sql`count(*)`.as('working'))
-          .where('phase', '=', 'working')
-          .executeTakeFirst();
-        if (Number(working) >= capacity) return null;
+        if (!(await hasRoom(capacity, trx))) return null;
         const id = randomBytes(16).toString('hex');
         await trx
           .insertInto('briefings')

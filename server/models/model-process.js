@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { getPriority, setPriority } from 'node:os';
 
-const NICENESS = 2;
+const NICENESS = 10;
 const LOWEST_PRIORITY = 19;
 
 /** The process died or hung, as opposed to refusing a request. */
