@@ -44,7 +44,7 @@ export async function serve({ config, env, now, log, onListening, onProgress, on
     openStudio({ config, storage, store, leases, onProgress, log }).then(own),
     openWriterFor(config, { onProgress, log }).then(own),
   ]);
-  warmPlanner(now());
+  await warmPlanner(now());
 
   producer.open({ writer, studio });
   own(producer);

@@ -7,7 +7,7 @@ import { cohostById } from '#core/cohosts.js';
 import { gainsToSpeak } from '#core/money/gains.js';
 import { Refusal } from '#core/refusal.js';
 import { parseOrRefuse } from '#core/validate.js';
-import { openWriterFor, planBriefing } from '../briefings/plan.js';
+import { openWriterFor, planBriefing, sourceOver } from '../briefings/plan.js';
 import { recordShow } from '../briefings/record.js';
 import { progressOf, timedSegments } from '../briefings/status.js';
 import { openMarket } from '../market/index.js';
@@ -31,10 +31,7 @@ async function briefingRequest({ holdings, quotes, valuation }, market, options)
   const request = await requestFor({
     items: holdings,
     quotes,
-    source: {
-      news: ({ symbol, type }) => market.news(symbol, type),
-      fundamentals: ({ symbol, type }) => market.fundamentals(symbol, type),
-    },
+    source: sourceOver(market),
     now: options.now(),
     cohostIds: options.cohosts,
     length: options.length,

@@ -7,6 +7,7 @@ import { canStream } from '../briefings/status.js';
 import { briefingParams, found, unlessFailed } from './briefing-schemas.js';
 
 const UNSATISFIABLE = -1;
+const LONGEST_WAIT_MS = 3000;
 
 const described = (summary, params = briefingParams) => ({ schema: { summary, params } });
 
@@ -25,8 +26,14 @@ async function sendBytes(request, reply, { type, size, read }) {
 
 export default async function audioRoutes(app, { store }) {
   const playlist = described('The HLS playlist, which grows while the briefing is voiced');
-  app.get(`/briefing/:id/${PLAYLIST_FILE}`, playlist, async (request, reply) => {
-    const briefing = unlessFailed(await store.read(request.params.id));
+  playlist.schema.querystring = z.object({
+    after: z.coerce.number().default(-1).describe('Waits briefly for more pieces than this'),
+  });
+  app.get(`/briefing/:id/${PLAYLIST_FILE}`, playlist, async ({ params, query }, reply) => {
+    const hasMore = ({ recording }) => recording.pieces.length > query.after;
+    const briefing = unlessFailed(
+      await store.waitFor(params.id, hasMore, AbortSignal.timeout(LONGEST_WAIT_MS)),
+    );
     found(canStream(briefing));
     const pieces = briefing.recording.pieces.map((seconds, index) => ({ index, seconds }));
     reply.type('application/vnd.apple.mpegurl');

@@ -33,7 +33,13 @@ test('the stream is offered while voicing goes on, and the MP3 when it is whole'
   assert.equal((await app.inject(`/briefing/${id}/audio.mp3`)).statusCode, 404);
 
   const later = app.inject(`/briefing/${id}?after=${early.version}`);
+  const countPieces = ({ body }) => body.match(/^\d+\.ts$/gm).length;
+  await statusWhen(id, ({ recording }) => recording.lines.length === 6);
+  const known = countPieces(await app.inject(early.streamUrl));
+  const grown = app.inject(`${early.streamUrl}?after=${known}`).then(countPieces);
+  await app.inject('/health');
   voices.resume();
+  assert.ok((await grown) > known);
   assert.ok((await later).json().version > early.version);
 
   const whole = await statusWhen(id, isOver);

@@ -16,18 +16,24 @@ export function loadHls() {
 
 /**
  * hls.js reloads a growing playlist once a target duration, which is too seldom at 2× while the
- * voices are only a few seconds ahead. It has no setting for that, so it is told a shorter one.
+ * voices are only a few seconds ahead. It has no setting for that, so it is told a shorter one,
+ * and the server is asked to answer the moment that there is a new piece.
  */
-const eagerPlaylistLoader = (Hls, isHungry) =>
-  class extends Hls.DefaultConfig.loader {
+function eagerPlaylistLoader(Hls, isHungry) {
+  let piecesSeen = 0;
+  return class extends Hls.DefaultConfig.loader {
     load(context, config, callbacks) {
-      const onSuccess = (response, ...rest) => {
+      if (!isHungry()) return super.load(context, config, callbacks);
+      const onSuccess = (response, stats, _context, ...rest) => {
+        piecesSeen = response.data.split('#EXTINF').length - 1;
         const data = response.data.replace(/(#EXT-X-TARGETDURATION:)\d+/, (_, tag) => `${tag}1`);
-        callbacks.onSuccess({ ...response, data }, ...rest);
+        callbacks.onSuccess({ ...response, url: context.url, data }, stats, context, ...rest);
       };
-      super.load(context, config, isHungry() ? { ...callbacks, onSuccess } : callbacks);
+      const url = `${context.url}?after=${piecesSeen}`;
+      super.load({ ...context, url }, config, { ...callbacks, onSuccess });
     }
   };
+}
 
 /** Feeds a growing playlist to `audio`, which Chromium cannot follow by itself. Returns its undo. */
 export function attachStream(Hls, audio, { uri, startMs, onBroken }) {
