@@ -1,7 +1,7 @@
 import { sayNumber } from '../speech/index.js';
 import { caveatTopics } from './facts/gains.js';
 import { topic } from './facts/phrases.js';
-import { asOfTopic, moodTopic, tallyTopic } from './facts/portfolio.js';
+import { asOfTopic, moodTopic, onlyTopic, tallyTopic } from './facts/portfolio.js';
 import { DETAIL, rollTopics } from './facts/roll-call.js';
 import { going } from './facts/subjects.js';
 
@@ -99,6 +99,7 @@ export function rundownOf(material, wishes, { request, now }) {
       moodTopic(subjects),
     ]),
     chapter('day', 'Your day', [
+      onlyTopic(subjects),
       tallyTopic(subjects, request.title),
       ...day,
       ...caveatTopics(named, request.gains),

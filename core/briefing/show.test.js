@@ -4,7 +4,16 @@ import { cohostById } from '../cohosts.js';
 import { estimateSeconds } from '../speech/index.js';
 import { DEFAULT_MUSIC, gapsFor } from '../themes.js';
 import { standingLines } from './standing.js';
-import { COHOST_PAIRS, NOW, patternsIn, portfolioOf, scriptOf, thriceOver } from './testing.js';
+import {
+  COHOST_PAIRS,
+  NOW,
+  patternsIn,
+  portfolioOf,
+  quoteOf,
+  requestOf,
+  scriptOf,
+  thriceOver,
+} from './testing.js';
 
 const LENGTHS = { short: 120, standard: 300, long: 600 };
 const namesIn = ({ quotes }) => quotes.flatMap(({ symbol, displayName }) => [symbol, displayName]);
@@ -28,6 +37,18 @@ test('every pair of cohosts alternates, names each symbol and ends with the disc
     assert.match(segments.at(-1).text, /^[^.]* not investment advice\.$/);
     for (const { spoken } of segments) assert.match(spoken, /^[A-Za-z ,.:?!'-]+$/);
   });
+});
+
+test('a list of one names it straight after the opening, with its direction if it has one', () => {
+  const firstAfterOpening = (price, prevClose, seed) =>
+    scriptOf(requestOf([quoteOf('ACME', 'Acme', price, prevClose)]), { seed }).segments.find(
+      ({ chapter }) => chapter.index === 1,
+    ).text;
+  for (let seed = 0; seed < 6; seed += 1) {
+    assert.match(firstAfterOpening(11, 10, seed), /^That\D* \(ACME\), \D*(higher|rose) today\.$/);
+    assert.match(firstAfterOpening(9, 10, seed), /^That\D* \(ACME\), \D*(lower|fell) today\.$/);
+    assert.match(firstAfterOpening(10, null, seed), /^That\D* \(ACME\)\.$/);
+  }
 });
 
 for (const [length, target] of Object.entries(LENGTHS)) {

@@ -35,6 +35,13 @@ export function moodTopic(subjects) {
   });
 }
 
+/** Names the one instrument of a list. Being short, it is voiced in time where its move is not. */
+export function onlyTopic([subject, another]) {
+  if (!subject || another) return null;
+  const { name, pct, when, way } = subject;
+  return topic('only', { traits: [pct && 'moved'], slots: { name, when, ...waySlots(way) } });
+}
+
 export function tallyTopic(subjects, title) {
   const [rose, fell] = [going(subjects, 'up').length, going(subjects, 'down').length];
   if (subjects.length < 2 || rose + fell === 0) return null;

@@ -2,6 +2,11 @@
 export default {
   'lineup one': ['Just one name on your list.', 'Your list has a single name on it.'],
   'lineup many': ['There are {total} names on your list.', 'Your list has {total} names on it.'],
+  'only.fact moved': [
+    "that's {name}, which went {higher} {when}",
+    'that name is {name}, and it {rose} {when}',
+  ],
+  'only.fact !moved': ["that's {name}", 'that name is {name}'],
 
   'tally.fact split': [
     '{inList}, {ups} rose {when}, and {downs} fell',

@@ -16,7 +16,7 @@ export default {
   'move.fact moved': [
     '{name} {moved} {pct} {when}, to {price}',
     '{name} {moved} {pct} {when}, which took it to {price}',
-    'a {gain} of {pct} {when} put {name} at {price}',
+    'on a {gain} of {pct} {when}, {name} went to {price}',
     '{name} went {pct} {higher} {when}, to {price}',
     '{name} {rose} to {price} {when}, a move of {pct}',
     'for {name}, it was a {gain} of {pct} {when}, to {price}',
