@@ -23,7 +23,7 @@ let takes;
 
 before(async () => {
   const voices = await openVoices({ modelsDir: process.env.MODELS_DIR, processes: 1 });
-  const speak = ({ voice }) => voices.speak({ voice, spoken: LINE, neededAt: 0 });
+  const speak = ({ voice }) => voices.speak({ voice, spoken: LINE, startBy: 0 });
   takes = await Promise.all(COHOSTS.map(speak)).finally(voices.close);
 });
 

@@ -25,7 +25,7 @@ test('any two greetings last at least 7 s, and with no theme the first fact star
   const longest = (9 - start - 2 * turn) / 2;
   const misfits = [];
   for (const line of greetings) {
-    const seconds = (await voices.speak({ ...line, neededAt: 0 })).length / SAMPLE_RATE;
+    const seconds = (await voices.speak({ ...line, startBy: 0 })).length / SAMPLE_RATE;
     if (seconds < 7 / 2 || seconds > longest) misfits.push(`${seconds} s: ${line.spoken}`);
   }
   assert.deepEqual(misfits, []);

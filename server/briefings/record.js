@@ -1,36 +1,7 @@
 import { setMaxListeners } from 'node:events';
 import { PassThrough } from 'node:stream';
-import { cohostById } from '#core/cohosts.js';
-import { estimateSeconds } from '#core/speech/index.js';
 import { startMix } from '../audio/mix.js';
-
-const FASTEST_PLAYBACK = 2;
-
-function boundaryBefore(segment, previous) {
-  if (!previous) return 'start';
-  return segment.chapter.index === previous.chapter.index ? 'turn' : 'chapter';
-}
-
-/** Asks for every sentence as soon as it is written, each with the time that it is needed by. */
-async function requestLines(chapters, voices, signal, lines) {
-  const script = [];
-  let neededAt = Date.now();
-  for await (const segments of chapters) {
-    for (const segment of segments) {
-      const cohost = cohostById(segment.speaker);
-      for (const [place, { spoken, personal }] of segment.sentences.entries()) {
-        const voiced = voices.speak({ voice: cohost.voice, spoken, personal, neededAt, signal });
-        // Its failure is met when its turn comes, or never, if an earlier line fails.
-        voiced.catch(() => {});
-        const after = place > 0 ? 'sentence' : boundaryBefore(segment, script.at(-1));
-        lines.write({ segment: script.length, after, voiced });
-        neededAt += (estimateSeconds(spoken, cohost) * 1000) / FASTEST_PLAYBACK;
-      }
-      script.push(segment);
-    }
-  }
-  lines.end();
-}
+import { requestLines } from './schedule.js';
 
 function withLength(samples, length = samples.length) {
   if (length === samples.length) return samples;
@@ -49,13 +20,15 @@ export async function recordShow({ chapters, plan, voices, earlierLines = [], si
   const stop = signal ? AbortSignal.any([signal, over.signal]) : over.signal;
   setMaxListeners(0, stop);
   const requested = new PassThrough({ objectMode: true, signal: stop }).on('error', () => {});
-  requestLines(chapters, voices, stop, requested).catch((error) => over.abort(error));
+  const { music, mood } = plan;
+  requestLines({ chapters, music, voices, signal: stop }, requested).catch((error) =>
+    over.abort(error),
+  );
 
   const lines = [];
   const pieces = [];
   let mix;
   try {
-    const { music, mood } = plan;
     mix = await startMix({ music, mood, onPiece: (piece) => void pieces.push(piece) });
     for await (const { segment, after, voiced } of requested) {
       const samples = withLength(await voiced, earlierLines[lines.length]?.length);

@@ -6,11 +6,11 @@ import { splitIntoBreaths } from './breaths.js';
 const words = (count) => Array(count).fill('wˈɜːd').join(' ');
 
 test('a sentence of ordinary length is one breath', () => {
-  assert.deepEqual(splitIntoBreaths(words(30)), [{ phonemes: words(30), pauseSeconds: 0 }]);
+  assert.deepEqual(splitIntoBreaths(words(30)), [{ text: words(30), pauseSeconds: 0 }]);
 });
 
 test('a full stop is preferred to a comma, and a comma to a space', () => {
-  const firstOf = (phonemes) => splitIntoBreaths(phonemes)[0].phonemes;
+  const firstOf = (phonemes) => splitIntoBreaths(phonemes)[0].text;
   assert.equal(firstOf(`${words(10)}. ${words(10)}, ${words(20)}.`), `${words(10)}.`);
   assert.equal(firstOf(`${words(10)}, ${words(30)}.`), `${words(10)},`);
   assert.equal(firstOf(words(40)), words(20));
@@ -21,7 +21,7 @@ test('no sound is lost and no breath is too long, whatever the text', () => {
   const solid = (text) => text.replaceAll(' ', '');
   fc.assert(
     fc.property(fc.string({ unit, maxLength: 400, size: 'max' }), (phonemes) => {
-      const breaths = splitIntoBreaths(phonemes).map((breath) => breath.phonemes);
+      const breaths = splitIntoBreaths(phonemes).map((breath) => breath.text);
       assert.equal(solid(breaths.join('')), solid(phonemes));
       assert.ok(breaths.every(({ length }) => length <= 200));
     }),

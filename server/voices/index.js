@@ -11,8 +11,8 @@ import { CHILD, prepareVoices } from './prepare.js';
 const SOUND_VERSION = 3;
 
 /**
- * `speak({voice, spoken, personal, neededAt, signal})` gives trimmed 24 kHz mono samples; the line
- * needed soonest goes first. `keep(lines)` voices lines ahead and keeps them on disk.
+ * `speak({voice, spoken, personal, startBy, signal})` gives trimmed 24 kHz mono samples; the line
+ * that must start soonest goes first. `keep(lines)` voices lines ahead and keeps them on disk.
  */
 export async function openVoices({
   modelsDir = defaultModelsDir(),

@@ -27,12 +27,12 @@ export function openLines({ run, kept, edition, log, cacheBytes = CACHE_BYTES })
       .update(JSON.stringify([edition, voice.id, voice.speed ?? 1, respell(spoken)]))
       .digest('hex');
 
-  async function speak({ voice, spoken, personal, neededAt = Infinity, signal }) {
+  async function speak({ voice, spoken, personal, startBy = Infinity, signal }) {
     const line = { voice, spoken };
-    if (personal) return voiceOnce(Symbol('personal'), { line, neededAt, signal });
+    if (personal) return voiceOnce(Symbol('personal'), { line, startBy, signal });
     const key = keyOf(line);
     const known = pinned.get(key) ?? recent.get(key);
-    return (known ?? (await voiceOnce(key, { line, neededAt, signal }))).slice();
+    return (known ?? (await voiceOnce(key, { line, startBy, signal }))).slice();
   }
 
   async function keepOne({ voice, spoken }) {

@@ -72,12 +72,12 @@ test('a failure is not remembered', async () => {
 test('a shared line is as urgent as its most urgent asker, and outlives one who leaves', async () => {
   const { speak, jobs } = setUp();
   const leaver = new AbortController();
-  const left = speak(line('Hi', { neededAt: 500, signal: leaver.signal }));
-  const stayed = speak(line('Hi', { neededAt: 20 }));
+  const left = speak(line('Hi', { startBy: 500, signal: leaver.signal }));
+  const stayed = speak(line('Hi', { startBy: 20 }));
   leaver.abort(new Error('left'));
   await assert.rejects(left, /left/);
   assert.equal((await stayed).length, 2);
-  assert.deepEqual([jobs.length, jobs[0].neededAt, jobs[0].signal.aborted], [1, 20, false]);
+  assert.deepEqual([jobs.length, jobs[0].startBy, jobs[0].signal.aborted], [1, 20, false]);
 });
 
 test('a line is cancelled when its last asker leaves, and can be asked for again', async () => {

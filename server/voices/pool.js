@@ -12,8 +12,8 @@ const voicingFailed = (message) => new Refusal('voicing_failed', message, { stat
 const defaultPatienceMs = (job) => (15_000 + 100 * job.line.spoken.length) * job.tries;
 
 /**
- * Keeps `size` voice processes running. A job is `{line, neededAt, signal}`, and whichever waiting
- * job is needed soonest goes next; its `neededAt` may change while it waits.
+ * Keeps `size` voice processes running. A job is `{line, startBy, signal}`, and whichever waiting
+ * job must start soonest goes next; its `startBy` may change while it waits.
  */
 export async function openPool({ size, load, log, script, patienceMs = defaultPatienceMs }) {
   const living = new Set();
@@ -73,7 +73,7 @@ export async function openPool({ size, load, log, script, patienceMs = defaultPa
   function dispatch() {
     for (const voice of idle) {
       if (waiting.size === 0) return;
-      const next = [...waiting].reduce((a, b) => (b.job.neededAt < a.job.neededAt ? b : a));
+      const next = [...waiting].reduce((a, b) => (b.job.startBy < a.job.startBy ? b : a));
       waiting.delete(next);
       idle.delete(voice);
       work(voice, next);

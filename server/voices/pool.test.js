@@ -15,7 +15,7 @@ async function setUp(t, options) {
   const pool = await openPool({ size: 1, script, load: { brokenIf }, ...options });
   t.after(() => pool.close().then(() => rm(folder, { recursive: true })));
   const say = (spoken, { onlyOnce, ...job } = {}) =>
-    pool.run({ line: { spoken, onlyOnce }, neededAt: 0, ...job });
+    pool.run({ line: { spoken, onlyOnce }, startBy: 0, ...job });
   return { pool, say, brokenIf, onlyOnce: join(folder, 'once') };
 }
 
@@ -24,7 +24,7 @@ test('the line needed soonest goes first, and equals go in the order asked', asy
   const order = [];
   const needs = Object.entries({ ahead: Infinity, late: 30, soon: 10, next: 20, also: 20 });
   await Promise.all(
-    needs.map(([word, neededAt]) => say(word, { neededAt }).then(() => order.push(word))),
+    needs.map(([word, startBy]) => say(word, { startBy }).then(() => order.push(word))),
   );
   assert.deepEqual(order, ['soon', 'next', 'also', 'late', 'ahead']);
 });
@@ -53,7 +53,7 @@ for (const fault of ['die', 'hang']) {
 
 test('a line that kills every process fails alone', async (t) => {
   const { say } = await setUp(t);
-  const [deadly, other] = await Promise.allSettled([say('die'), say('other', { neededAt: 1 })]);
+  const [deadly, other] = await Promise.allSettled([say('die'), say('other', { startBy: 1 })]);
   assert.equal(deadly.reason.code, 'voicing_failed');
   assert.deepEqual(other.value, Int16Array.of(5));
 });

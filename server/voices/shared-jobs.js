@@ -7,9 +7,9 @@ import { setMaxListeners } from 'node:events';
 export function shareJobs(run) {
   const jobs = new Map();
 
-  function begin(key, line, neededAt) {
+  function begin(key, line, startBy) {
     const controller = new AbortController();
-    const job = { line, neededAt, signal: controller.signal };
+    const job = { line, startBy, signal: controller.signal };
     const forget = () => jobs.get(key) === shared && jobs.delete(key);
     const cancel = () => {
       forget();
@@ -20,11 +20,11 @@ export function shareJobs(run) {
     return shared;
   }
 
-  return (key, { line, neededAt, signal }) =>
+  return (key, { line, startBy, signal }) =>
     new Promise((resolve, reject) => {
       signal?.throwIfAborted();
-      const shared = jobs.get(key) ?? begin(key, line, neededAt);
-      shared.job.neededAt = Math.min(shared.job.neededAt, neededAt);
+      const shared = jobs.get(key) ?? begin(key, line, startBy);
+      shared.job.startBy = Math.min(shared.job.startBy, startBy);
       shared.askers += 1;
       const leave = () => {
         reject(signal.reason);

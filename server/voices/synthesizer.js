@@ -31,7 +31,7 @@ export async function loadSynthesizer({ partsPath, tokenizerPath }) {
     if (!/\p{L}/u.test(phonemes)) return new Int16Array(0);
     const waves = [];
     for (const breath of splitIntoBreaths(phonemes)) {
-      waves.push(trimSilence(await render(breath.phonemes, voice)));
+      waves.push(trimSilence(await render(breath.text, voice)));
       waves.push(new Float32Array(Math.round(breath.pauseSeconds * SAMPLE_RATE)));
     }
     return toSamples(waves);

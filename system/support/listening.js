@@ -11,6 +11,14 @@ function recordAudio() {
   for (const type of ['click', 'playing', 'waiting', 'ended', 'emptied']) {
     document.addEventListener(type, record, true);
   }
+
+  window.marginSeconds = Infinity;
+  setInterval(() => {
+    const { buffered, currentTime, playbackRate } = document.getElementById('briefing-audio') ?? {};
+    if (!(currentTime > 2 && buffered.length)) return;
+    const margin = (buffered.end(buffered.length - 1) - currentTime) / playbackRate;
+    window.marginSeconds = Math.min(window.marginSeconds, margin);
+  }, 50);
 }
 
 /** Call once on a page, before the tap that is to be measured. It lasts through reloads. */
@@ -20,6 +28,9 @@ export async function watchAudio(page) {
 }
 
 export const audioEvents = (page) => page.evaluate(() => window.heard);
+
+/** The nearest that the player has come to running dry, in seconds on the clock. */
+export const leastMarginSeconds = (page) => page.evaluate(() => window.marginSeconds);
 
 export const audioState = (page) =>
   page.locator('#briefing-audio').evaluate((audio) => ({
