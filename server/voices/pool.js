@@ -5,6 +5,10 @@ import { ProcessLost, startModelProcess } from '../models/model-process.js';
 const TRIES = 3;
 const LOAD_TIMEOUT_MS = 180_000;
 const RESTART_DELAY_MS = 1000;
+/** A job is urgent from this long before its `startBy`. */
+const URGENT_MS = 2000;
+
+const msUntilUrgent = ({ job }) => job.startBy - URGENT_MS - Date.now();
 
 const voicingFailed = (message) => new Refusal('voicing_failed', message, { status: 502 });
 
@@ -20,6 +24,8 @@ export async function openPool({ size, load, log, script, patienceMs = defaultPa
   const ready = new Set();
   const idle = new Set();
   const waiting = new Set();
+  const hurrying = new Set();
+  let lookAgain;
   let closed = false;
 
   function failWaiting(error) {
@@ -57,8 +63,10 @@ export async function openPool({ size, load, log, script, patienceMs = defaultPa
 
   async function work(voice, entry) {
     entry.tries += 1;
+    if (msUntilUrgent(entry) <= 0) hurrying.add(entry);
     try {
-      entry.resolve((await voice.ask({ line: entry.line }, patienceMs(entry))).samples);
+      const reply = voice.ask({ line: entry.line }, patienceMs(entry));
+      entry.resolve((await reply.finally(() => hurrying.delete(entry))).samples);
     } catch (error) {
       const lost = error instanceof ProcessLost;
       const retry = lost && entry.tries < TRIES && !closed && !entry.job.signal?.aborted;
@@ -71,9 +79,15 @@ export async function openPool({ size, load, log, script, patienceMs = defaultPa
   }
 
   function dispatch() {
+    clearTimeout(lookAgain);
     for (const voice of idle) {
       if (waiting.size === 0) return;
       const next = [...waiting].reduce((a, b) => (b.job.startBy < a.job.startBy ? b : a));
+      // The writer and the mixer need a core too, and would take it from the urgent jobs.
+      if (idle.size === 1 && hurrying.size > 0 && msUntilUrgent(next) > 0) {
+        lookAgain = setTimeout(dispatch, Math.min(msUntilUrgent(next), URGENT_MS)).unref();
+        return;
+      }
       waiting.delete(next);
       idle.delete(voice);
       work(voice, next);

@@ -19,7 +19,7 @@ async function setUp(t, options) {
   return { pool, say, brokenIf, onlyOnce: join(folder, 'once') };
 }
 
-test('the line needed soonest goes first, and equals go in the order asked', async (t) => {
+test('the line that must start soonest goes first, and equals go in the order asked', async (t) => {
   const { say } = await setUp(t);
   const order = [];
   const needs = Object.entries({ ahead: Infinity, late: 30, soon: 10, next: 20, also: 20 });
@@ -28,6 +28,24 @@ test('the line needed soonest goes first, and equals go in the order asked', asy
   );
   assert.deepEqual(order, ['soon', 'next', 'also', 'late', 'ahead']);
 });
+
+for (const [inMs, expected] of [
+  [0, ['nearly due', 'due']],
+  [50_000, ['nearly due', 'later', 'due']],
+]) {
+  test(`beside a line to start in ${inMs} ms, the last process voices: ${expected}`, async (t) => {
+    const { say } = await setUp(t, { size: 2 });
+    const voiced = [];
+    const sayBy = (words, ms) =>
+      say(words, { startBy: Date.now() + ms }).then(() => voiced.push(words));
+    sayBy('hang', inMs).catch(() => {});
+    await null;
+    sayBy('later', 60_000).catch(() => {});
+    await sayBy('nearly due', 2100);
+    await sayBy('due', 0);
+    assert.deepEqual(voiced, expected);
+  });
+}
 
 test('a cancelled line is never voiced', async (t) => {
   const { pool, say } = await setUp(t);
