@@ -4,6 +4,8 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
+const HUNG_AFTER_MS = 20 * 60_000;
+
 const { values, positionals } = parseArgs({
   options: { serial: { type: 'boolean' } },
   allowPositionals: true,
@@ -16,6 +18,7 @@ const files = positionals.flatMap((folder) =>
 const flags = [
   '--test',
   '--test-reporter=spec',
+  `--test-timeout=${HUNG_AFTER_MS}`,
   ...(values.serial ? ['--test-concurrency=1'] : []),
 ];
 process.exitCode =

@@ -3,11 +3,8 @@ import { once } from 'node:events';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sweepBriefings } from './sweep.js';
-import { hum, isOver, openTestStudio, standInVoices } from './testing.js';
+import { OPENING_LINES, hasLines, hum, isOver, openTestStudio, standInVoices } from './testing.js';
 import { LIFETIME_MS, PATIENCE_MS } from './timing.js';
-
-const hasLines = (count) => (briefing) =>
-  briefing.scriptDone && briefing.recording.lines.length === count;
 
 const neverEnds = {
   async *write(show, { signal }) {
@@ -19,18 +16,18 @@ const neverEnds = {
 
 test('another recorder finishes an interrupted briefing and changes nothing that was heard', async (t) => {
   const { app, studio, addRecorder, start, statusWhen } = await openTestStudio(t, {
-    voices: standInVoices({ free: 6 }),
+    voices: standInVoices({ free: OPENING_LINES }),
   });
   const { store } = app.briefings;
   const id = await start();
-  const { recording: before } = await store.waitFor(id, hasLines(6));
+  const { recording: before } = await store.waitFor(id, hasLines(OPENING_LINES));
   await studio.close();
 
   const successor = addRecorder(standInVoices({ extraSamples: 700 }));
   await sweepBriefings({ ...app.briefings, studio: successor });
   assert.ok((await statusWhen(id, isOver)).audioUrl);
   const { recording: after } = await store.read(id);
-  assert.deepEqual(after.lines.slice(0, 6), before.lines);
+  assert.deepEqual(after.lines.slice(0, OPENING_LINES), before.lines);
   assert.deepEqual(after.pieces.slice(0, before.pieces.length), before.pieces);
   const files = await app.db.selectFrom('briefing_files').select('name').execute();
   assert.equal(files.length, after.pieces.length + 1);

@@ -2,7 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { Refusal } from '#core/refusal.js';
 import { canStream } from '../briefings/status.js';
-import { REQUEST, isOver, openTestStudio, standInVoices } from '../briefings/testing.js';
+import {
+  OPENING_LINES,
+  REQUEST,
+  hasLines,
+  isOver,
+  openTestStudio,
+  standInVoices,
+} from '../briefings/testing.js';
 import { buildTestApp } from '../testing.js';
 
 test('a plain POST answers with the whole script, before the voicing is done', async (t) => {
@@ -20,7 +27,7 @@ test('a plain POST answers with the whole script, before the voicing is done', a
 });
 
 test('the stream is offered while voicing goes on, and the MP3 when it is whole', async (t) => {
-  const voices = standInVoices({ free: 6 });
+  const voices = standInVoices({ free: OPENING_LINES });
   const { app, start, statusWhen } = await openTestStudio(t, { voices });
   const id = await start();
 
@@ -34,7 +41,7 @@ test('the stream is offered while voicing goes on, and the MP3 when it is whole'
 
   const later = app.inject(`/briefing/${id}?after=${early.version}`);
   const countPieces = ({ body }) => body.match(/^\d+\.ts$/gm).length;
-  await statusWhen(id, ({ recording }) => recording.lines.length === 6);
+  await statusWhen(id, hasLines(OPENING_LINES));
   const known = countPieces(await app.inject(early.streamUrl));
   const grown = app.inject(`${early.streamUrl}?after=${known}`).then(countPieces);
   await app.inject('/health');
@@ -73,10 +80,10 @@ test('the MP3 honours Range', async (t) => {
 });
 
 test('DELETE stops the voicing and leaves nothing behind', async (t) => {
-  const voices = standInVoices({ free: 6 });
+  const voices = standInVoices({ free: OPENING_LINES });
   const { app, start, statusWhen } = await openTestStudio(t, { voices });
   const id = await start();
-  await statusWhen(id, (briefing) => briefing.scriptDone && briefing.recording.lines.length === 6);
+  await statusWhen(id, hasLines(OPENING_LINES));
 
   const { signal } = voices.asked[0];
   const stopped = new Promise((resolve) => signal.addEventListener('abort', resolve));
