@@ -4,6 +4,7 @@ import { currencySchema, instrumentKey, symbolSchema, typeSchema } from '../inst
 import { LIMITS } from '../limits.js';
 import { recentNews } from '../market/quotes.js';
 import { fundamentalsSchema, newsItemSchema, quoteSchema } from '../market/schemas.js';
+import { SPOKEN_REASONS } from '../money/gains.js';
 import { musicSchema } from '../themes.js';
 
 export const LENGTHS = ['short', 'standard', 'long'];
@@ -34,6 +35,7 @@ const gainsSchema = z.object({
       ...figures,
       dayPct: amount,
       leftOut: symbols.describe('Positions that the total does not cover'),
+      leftOutReason: z.enum(SPOKEN_REASONS).nullish().describe('Given if they all share it'),
       dayLeftOut: symbols.describe('Positions in the total whose day is unknown'),
     })
     .optional(),

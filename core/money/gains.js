@@ -5,6 +5,12 @@ const SPOKEN_PLACES = 4;
 
 const cutOff = (pct) => pct && asText(cutTo(pct, SPOKEN_PLACES));
 
+/** Why a total leaves positions out, as far as the cohosts can put it into words. */
+export const SPOKEN_REASONS = ['no-rate', 'no-price', 'no-cost', 'no-quantity'];
+
+const sharedReason = (leftOut) =>
+  SPOKEN_REASONS.find((reason) => leftOut.length && leftOut.every(({ code }) => code === reason));
+
 /**
  * What the cohosts may know of a valuation: the `gains` of a briefing request. In percentages
  * mode it holds no amount, and until the listener has chosen a mode there is nothing.
@@ -26,6 +32,7 @@ export function gainsToSpeak({ rows, total }, mode) {
       gainPct: cutOff(total.gainPct),
       dayPct: cutOff(total.dayPct),
       leftOut: symbols(total.leftOut),
+      leftOutReason: sharedReason(total.leftOut) ?? null,
       dayLeftOut: symbols(total.dayLeftOut),
     },
     positions: held.map(({ holding: { symbol, type }, shown, gainPct }) => ({

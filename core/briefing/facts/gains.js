@@ -82,23 +82,23 @@ export function totalTopics(subjects, gains, listWay) {
 }
 
 /** Holdings that a figure leaves out. They are named only if the briefing covers them. */
-function omissionTopic(kind, symbols = [], named) {
+function omissionTopic(kind, symbols = [], named, reason) {
   if (!symbols.length) return null;
   const missing = symbols.map((symbol) => named.find((subject) => subject.symbol === symbol));
   const names =
     missing.length <= MOST_NAMES && missing.every(Boolean)
       ? listOf(missing.map(({ name }) => name))
       : join([countOf(symbols.length), plain('of your holdings')], ' ');
-  return personal(kind, { slots: { names } });
+  return personal(kind, { traits: [reason ?? 'unexplained'], slots: { names } });
 }
 
 /** What the listener's figures leave out. */
 export function caveatTopics(named, gains) {
   if (!gains) return [];
-  const { leftOut, dayLeftOut, gain, gainPct } = gains.total ?? {};
+  const { leftOut, leftOutReason, dayLeftOut, gain, gainPct } = gains.total ?? {};
   const totalled = dayWayOf(gains) || gainFacts(gain, gainPct, gains);
   return [
-    omissionTopic(totalled ? 'leftOut' : 'noTotal', leftOut, named),
+    omissionTopic(totalled ? 'leftOut' : 'noTotal', leftOut, named, leftOutReason),
     totalled && omissionTopic(dayWayOf(gains) ? 'dayLeftOut' : 'noDay', dayLeftOut, named),
     gains.converted && topic('converted'),
   ];

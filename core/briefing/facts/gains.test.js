@@ -81,12 +81,23 @@ test("every sentence with a listener's amount or their portfolio's name is marke
   }
 });
 
-test('the total says which holdings it leaves out', () => {
-  const holdings = [...HELD, holding('CEEN', '100', '1000')];
-  assert.match(dayOf(requestWith('amounts', { holdings }), 1), /couldn't value/);
-  assert.match(dayOf(requestWith('amounts', { holdings }), 1), /Cedar Energy \(CEEN\)/);
-  assert.doesNotMatch(dayOf(requestWith('amounts'), 1), /couldn't value/);
-});
+for (const [reason, left, words] of [
+  ['no rate', [holding('CEEN', '100', '1000')], /exchange rate/],
+  ['no price', [holding('GONE', '1', '1')], /(no|without a) price/],
+  ['no cost', [holding('CEEN', '100', null)], /until you enter what you paid/],
+  ['no quantity', [holding('CEEN', null, '1000')], /until you enter a quantity/],
+  ['mixed reasons', [holding('CEEN', '100', '1000'), holding('GONE', '1', '1')], /couldn't value/],
+]) {
+  test(`the total says what it leaves out for ${reason}`, () => {
+    const name = left.at(-1).symbol === 'CEEN' ? /Cedar Energy \(CEEN\)/ : /of your holdings/;
+    for (const holdings of [[...HELD, ...left], left]) {
+      const day = dayOf(requestWith('amounts', { holdings }), 1);
+      assert.match(day, words);
+      assert.match(day, name);
+    }
+    assert.doesNotMatch(dayOf(requestWith('amounts'), 1), words);
+  });
+}
 
 test("the day's figure says which holdings it leaves out", () => {
   const request = requestWith('amounts', {

@@ -5,7 +5,7 @@ export default {
   'herd.fact': [
     '{all} of your {kinds} {rose}',
     'your {kinds} moved as a pack, {all} of them {higher}',
-    'among your {kinds}, {all} went {way}',
+    '{all} of your {kinds} went {way} together',
   ],
   'herd.ask': 'Did anything move together?',
 

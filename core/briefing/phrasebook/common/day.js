@@ -11,7 +11,7 @@ export default {
   'tally.fact split': [
     '{inList}, {ups} rose {when}, and {downs} fell',
     '{inList}, we have {ups} up and {downs} down {when}',
-    "it's {ups} higher and {downs} lower {inList} {when}",
+    '{ups} went up {inList} {when}, and {downs} went down',
     '{downs} fell {inList} {when}, and {ups} rose',
   ],
   'tally.fact sweep': [

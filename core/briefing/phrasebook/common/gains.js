@@ -49,11 +49,22 @@ export default {
   'worth.fact': ['all together, your holdings are worth {value}', 'the whole lot comes to {value}'],
   'worth.ask': "So what's it all worth?",
 
-  'leftOut.fact': [
+  'leftOut.fact no-rate': [
+    'your totals leave out {names}, where we have no exchange rate',
+    'we have no exchange rate for {names}, so your totals leave that out',
+  ],
+  'leftOut.fact no-price': 'your totals leave out {names}, where we have no price',
+  'leftOut.fact no-cost': 'your totals leave out {names}, until you enter what you paid',
+  'leftOut.fact no-quantity': 'your totals leave out {names}, until you enter a quantity',
+  'leftOut.fact unexplained': [
     "your totals leave out {names}, which we couldn't value",
     "we couldn't value {names}, so your totals leave that out",
   ],
-  'noTotal.fact': "we have no total for you, since we couldn't value {names}",
+  'noTotal.fact no-rate': "we can't give you a total without an exchange rate for {names}",
+  'noTotal.fact no-price': "we can't give you a total without a price for {names}",
+  'noTotal.fact no-cost': "we can't give you a total until you enter what you paid for {names}",
+  'noTotal.fact no-quantity': "we can't give you a total until you enter a quantity for {names}",
+  'noTotal.fact unexplained': "we have no total for you, since we couldn't value {names}",
   'dayLeftOut.fact': "the day's figure leaves out {names}, where we have no recent change",
   'noDay.fact': "we can't total your day, since we have no recent change for {names}",
   'converted.fact': [

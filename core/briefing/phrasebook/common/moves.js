@@ -95,8 +95,8 @@ export default {
     'nothing else on your list went {way}',
   ],
   'standout.fact runaway': [
-    'the move in {short} is more than twice the size of any other we have',
-    'no other move we have is even half that size',
+    '{it} moved more than twice as far as anything else we have',
+    'nothing else we have moved even half as far as {it} did',
   ],
 
   'buys.fact': [
