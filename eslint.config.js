@@ -40,7 +40,7 @@ export default [
     },
   },
   {
-    files: ['app/**/*.test.js', 'app/jest*.js', 'app/test/**'],
+    files: ['app/**/*.test.js', 'app/jest*.js', 'app/testing/**'],
     languageOptions: { globals: globals.jest },
   },
 ];

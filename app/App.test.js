@@ -4,7 +4,7 @@ import { client } from './src/api/client';
 
 jest.mock('expo-font', () => ({ loadAsync: async () => {} }));
 jest.mock('expo-linking', () => ({ createURL: () => 'portfoliopodcast://' }));
-jest.mock('expo-audio', () => require('./test/fakeExpoAudio'));
+jest.mock('expo-audio', () => require('./testing/fakeExpoAudio'));
 jest.mock('./src/services/background', () => ({ startBackground: () => {} }));
 jest.mock('./src/services/listening', () => ({ startListening: () => {} }));
 

@@ -1,6 +1,6 @@
 const { version } = require('./package.json');
-const { scheme } = require('./widgets.json');
-const widgets = require('./widgets.config');
+const { scheme } = require('./config/widgets.json');
+const widgets = require('./config/widgets.config');
 
 const BRAND = '#210F47';
 const APP_ID = 'app.portfoliopodcast';
@@ -46,7 +46,7 @@ module.exports = {
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-font',
     'expo-localization',
-    require('./share-links.config'),
+    require('./config/share-links.config'),
     ...widgets.plugins,
   ],
 };

@@ -12,6 +12,8 @@ const transformed = [
   'react-redux',
   'immer',
   'n2words',
+  'p-limit',
+  'yocto-queue',
 ];
 
 module.exports = {

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 /**
  * The cohosts. `persona` is what a writer model is told; their actual turns of phrase are in
  * briefing/phrasebook. `preview` is what the picker plays. `pace` is how long the voice takes over
@@ -105,3 +107,13 @@ export const COHOSTS = [
 export const DEFAULT_COHOST_IDS = ['nora', 'marcus'];
 
 export const cohostById = (id) => COHOSTS.find((cohost) => cohost.id === id);
+
+const cohostIds = COHOSTS.map(({ id }) => id);
+const cohostIdSchema = z.enum(cohostIds, {
+  error: ({ input }) => `unknown cohost "${input}"; choose from ${cohostIds.join(', ')}`,
+});
+
+export const cohostIdsSchema = z
+  .array(cohostIdSchema)
+  .length(2, 'choose two cohosts')
+  .refine(([lead, second]) => lead !== second, 'choose two different cohosts');

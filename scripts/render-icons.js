@@ -1,7 +1,7 @@
 // Renders the app's icon, splash mark and favicon from app/assets/mark.svg.
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { launchBrowser } from '../system/support/browser.js';
+import { launchBrowser } from '../system/testing/browser.js';
 
 const assets = join(import.meta.dirname, '../app/assets');
 const mark = readFileSync(join(assets, 'mark.svg'), 'utf8');

@@ -4,7 +4,7 @@ import { COHOSTS } from '#core/cohosts.js';
 import { levelled } from '../server/audio/level.js';
 import { openMp3Encoder } from '../server/audio/mp3.js';
 import { openVoices } from '../server/voices/index.js';
-import { SAMPLE_RATE } from '../server/voices/kokoro.js';
+import { SAMPLE_RATE } from '../server/voices/model/kokoro.js';
 
 const FOLDER = new URL('../app/assets/previews/', import.meta.url);
 // Encoding takes a little away, which leaves a briefing's -16.

@@ -39,7 +39,7 @@ function withErrorReplies({ schema, ...route }) {
   return jsonSchemaTransform({ ...route, schema: { ...schema, response } });
 }
 
-/** Builds the HTTP app from `{config, log, now, db, market, store, producer}`. It does not listen. */
+/** Builds the HTTP app from `{config, log, now, db, market, store, admission}`. It does not listen. */
 export async function buildApp(services) {
   const { config, log } = services;
   const app = Fastify({

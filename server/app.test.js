@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { LIMITS } from '#core/limits.js';
-import { openTestStudio } from './briefings/testing.js';
+import { openTestServer } from './testing/briefings.js';
 import { isLoopback, readConfig } from './config.js';
 import { createLog } from './log.js';
 
 test('a request over 1 MB, or one that is not JSON, is refused by name', async (t) => {
-  const { app, post } = await openTestStudio(t);
+  const { app, post } = await openTestServer(t);
   const large = await post({ title: 'x'.repeat(LIMITS.requestBytes) });
   assert.equal(large.statusCode, 413);
   assert.match(large.json().error.message, /limit of 1 MB/);
@@ -18,7 +18,7 @@ test('a request over 1 MB, or one that is not JSON, is refused by name', async (
 });
 
 test('each client address has its own rate', async (t) => {
-  const { app } = await openTestStudio(t, { env: { REQUESTS_PER_MINUTE: '2' } });
+  const { app } = await openTestServer(t, { env: { REQUESTS_PER_MINUTE: '2' } });
   const from = (remoteAddress) => app.inject({ url: '/themes', remoteAddress });
   await from('127.0.0.2');
   await from('127.0.0.2');
@@ -34,7 +34,7 @@ test('the log names routes and never what was asked, even on a crash', async (t)
   const log = createLog('info', { write: (line) => (written += line) });
   const crash = async (symbol) => Promise.reject(new Error(`no ${symbol}\n at 987.65`));
   const market = { quotes: crash, news: crash };
-  const { app, post } = await openTestStudio(t, { log, market });
+  const { app, post } = await openTestServer(t, { log, market });
 
   assert.equal((await app.inject('/quotes?symbols=SECRET')).statusCode, 500);
   for (const url of ['/share/SECRET23', '/sync/SECRET', '/SECRET', '/%SECRET'])
@@ -46,7 +46,7 @@ test('the log names routes and never what was asked, even on a crash', async (t)
 });
 
 test('the OpenAPI description covers every route of the API', async (t) => {
-  const { app } = await openTestStudio(t);
+  const { app } = await openTestServer(t);
   const { paths } = (await app.inject('/openapi.json')).json();
   const expected =
     '/quotes /news /fundamentals /search /rates /briefing /briefing/{id} /cohosts /themes /health /sync/{syncId} /share /share/{code}';

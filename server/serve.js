@@ -1,12 +1,12 @@
 import { Refusal } from '#core/refusal.js';
 import { buildApp } from './app.js';
-import { createLeases } from './briefings/leases.js';
-import { openWriterFor, warmPlanner } from './briefings/plan.js';
-import { createProducer } from './briefings/producer.js';
-import { openRemoteStudio } from './briefings/queue.js';
+import { createLeases } from './briefings/jobs/leases.js';
+import { openWriterFor, warmPlanner } from './briefings/script/plan.js';
+import { createAdmission } from './briefings/script/admission.js';
+import { openPostgresQueue } from './briefings/jobs/postgres-queue.js';
 import { createBriefingStore } from './briefings/store.js';
-import { openLocalStudio } from './briefings/studio.js';
-import { sweepBriefings } from './briefings/sweep.js';
+import { openLocalQueue } from './briefings/jobs/local-queue.js';
+import { sweepBriefings } from './briefings/jobs/sweep.js';
 import { HEARTBEAT_MS, repeat } from './briefings/timing.js';
 import { isLoopback } from './config.js';
 import { openMarket } from './market/index.js';
@@ -32,21 +32,21 @@ export async function serve({ config, env, now, log, onListening, onProgress, on
   const { db } = storage;
   const store = createBriefingStore(storage);
   const leases = createLeases(storage);
-  const producer = createProducer({ store, now, log });
+  const admission = createAdmission({ store, now, log });
 
-  const app = await buildApp({ config, log, now, db, market, store, producer });
+  const app = await buildApp({ config, log, now, db, market, store, admission });
   await app.listen({ host: config.host, port: config.port });
   own(app);
   onListening({ port: app.server.address().port, sample: market.sample });
 
-  const openStudio = config.databaseUrl ? openRemoteStudio : openLocalStudio;
-  const [studio, writer] = await Promise.all([
-    openStudio({ config, storage, store, leases, onProgress, log }).then(own),
+  const openVoicingQueue = config.databaseUrl ? openPostgresQueue : openLocalQueue;
+  const [queue, writer] = await Promise.all([
+    openVoicingQueue({ config, storage, store, leases, onProgress, log }).then(own),
     openWriterFor(config, { onProgress, log }).then(own),
   ]);
   await warmPlanner(now());
 
-  producer.open({ writer, studio });
-  own(producer);
-  onExit(repeat(() => sweepBriefings({ db, store, leases, studio }), HEARTBEAT_MS, log));
+  admission.open({ writer, queue });
+  own(admission);
+  onExit(repeat(() => sweepBriefings({ db, store, leases, queue }), HEARTBEAT_MS, log));
 }

@@ -1,8 +1,8 @@
 import { Refusal } from '#core/refusal.js';
-import { createLeases } from './briefings/leases.js';
-import { workQueue } from './briefings/queue.js';
+import { createLeases } from './briefings/jobs/leases.js';
+import { workQueue } from './briefings/jobs/postgres-queue.js';
 import { createBriefingStore } from './briefings/store.js';
-import { openLocalStudio } from './briefings/studio.js';
+import { openLocalQueue } from './briefings/jobs/local-queue.js';
 import { openStorage } from './storage/index.js';
 
 /** Voices briefings for the servers that share the database. */
@@ -13,7 +13,7 @@ export async function work({ config, log, onProgress, onExit, own }) {
   const storage = own(await openStorage({ ...config, log }));
   const store = createBriefingStore(storage);
   const leases = createLeases(storage);
-  const { recorder } = own(await openLocalStudio({ config, store, leases, onProgress, log }));
-  onExit(await workQueue({ storage, recorder, config, log }));
-  return recorder;
+  const { runner } = own(await openLocalQueue({ config, store, leases, onProgress, log }));
+  onExit(await workQueue({ storage, runner, config, log }));
+  return runner;
 }

@@ -1,9 +1,9 @@
 // The player, Radio Mode and the paywall need sound, so player.test.js audits those.
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import { setUpApp } from './support/app-rig.js';
-import { auditScreen } from './support/audit.js';
-import { tourScreens } from './support/tour.js';
+import { setUpApp } from './testing/app-rig.js';
+import { auditScreen } from './testing/audit.js';
+import { tourScreens } from './testing/tour.js';
 
 const app = setUpApp();
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import test from 'node:test';
-import { prebuild } from './support/prebuild.js';
+import { prebuild } from './testing/prebuild.js';
 
 test('check 10: the native projects may play while locked, and ask for no microphone', async () => {
   const folder = await prebuild();

@@ -3,9 +3,9 @@ import { spawnSync } from 'node:child_process';
 import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { DECODED_RATE, decode, levelDuring } from './support/briefings.js';
-import { marketFile } from './support/market.js';
-import { CLI, scratchFolder } from './support/server.js';
+import { DECODED_RATE, decode, levelDuring } from './testing/briefings.js';
+import { marketFile } from './testing/market.js';
+import { CLI, scratchFolder } from './testing/server.js';
 
 const folder = scratchFolder();
 const RECORDED = ['--feed', marketFile('feb-2025.json'), '--now', '2025-02-25T12:00:00Z'];

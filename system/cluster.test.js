@@ -10,9 +10,9 @@ import {
   startBriefing,
   statusWhen,
   until,
-} from './support/briefings.js';
-import { startPostgres } from './support/postgres.js';
-import { startServer, startWorker } from './support/server.js';
+} from './testing/briefings.js';
+import { startPostgres } from './testing/postgres.js';
+import { startServer, startWorker } from './testing/server.js';
 
 const ITEMS = ['AAPL', 'MSFT', 'NVDA'].map((symbol) => ({ type: 'stock', symbol }));
 

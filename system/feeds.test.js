@@ -4,9 +4,9 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { checkFeed } from '../server/cli/check-feed.js';
 import { openMarket } from '../server/market/index.js';
-import { shippedFeed, startUpstream } from '../server/market/testing.js';
-import { marketFile } from './support/market.js';
-import { startServer } from './support/server.js';
+import { shippedFeed, startUpstream } from '../server/market/testing/feeds.js';
+import { marketFile } from './testing/market.js';
+import { startServer } from './testing/server.js';
 
 const bytesOf = (file) => readFileSync(marketFile(`replies/${file}`));
 const jsonOf = (file) => JSON.parse(bytesOf(file));

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import test from 'node:test';
-import { expectTexts, setUpApp } from './support/app-rig.js';
-import * as steps from './support/steps.js';
+import { expectTexts, setUpApp } from './testing/app-rig.js';
+import * as steps from './testing/steps.js';
 
 const { createPortfolio, heading, holdingRow, pickCsv, shown, tap } = steps;
 const app = setUpApp();

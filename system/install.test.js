@@ -3,10 +3,10 @@ import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { launchBrowser, openApp } from './support/browser.js';
-import { DECODED_RATE, decode } from './support/briefings.js';
-import { scratchFolder, startServer } from './support/server.js';
-import { finishOnboarding } from './support/steps.js';
+import { launchBrowser, openApp } from './testing/browser.js';
+import { DECODED_RATE, decode } from './testing/briefings.js';
+import { scratchFolder, startServer } from './testing/server.js';
+import { finishOnboarding } from './testing/steps.js';
 
 const ROOT = join(import.meta.dirname, '..');
 

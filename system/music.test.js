@@ -8,11 +8,11 @@ import { NO_THEME, THEMES } from '#core/themes.js';
 import { CODEC_DELAY, SAMPLE_RATE } from '../server/audio/format.js';
 import { decodeMp3 } from '../server/audio/mp3.js';
 import { playlistText } from '../server/audio/playlist.js';
-import { mixShow, sentencesFrom } from '../server/audio/testing.js';
+import { mixShow, sentencesFrom } from '../server/audio/testing/shows.js';
 import { openVoices } from '../server/voices/index.js';
-import { decode, levelDuring } from './support/briefings.js';
-import { ffmpegLog, measure } from './support/ffmpeg.js';
-import { scratchFolder } from './support/server.js';
+import { decode, levelDuring } from './testing/briefings.js';
+import { ffmpegLog, measure } from './testing/ffmpeg.js';
+import { scratchFolder } from './testing/server.js';
 
 const LINE = 'Cisco slipped six percent, to sixty-two dollars.';
 const FULL = { musicVolume: 1, bedVolume: 1 };

@@ -1,17 +1,17 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import { expectTexts, restartAfterSaving, setUpApp } from './support/app-rig.js';
-import { auditScreen } from './support/audit.js';
-import { until } from './support/briefings.js';
+import { expectTexts, restartAfterSaving, setUpApp } from './testing/app-rig.js';
+import { auditScreen } from './testing/audit.js';
+import { until } from './testing/briefings.js';
 import {
   audioEvents,
   audioState,
   briefingsKept,
   playsPast,
   statusShows,
-} from './support/listening.js';
-import { APPLE, setUpListener } from './support/player-steps.js';
-import { openPortfolio, tap } from './support/steps.js';
+} from './testing/listening.js';
+import { APPLE, setUpListener } from './testing/player-steps.js';
+import { openPortfolio, tap } from './testing/steps.js';
 
 const app = setUpApp({ waitForVoices: true });
 const NAME = 'Retirement savings and the college fund';

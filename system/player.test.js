@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import { expectTexts, restartAfterSaving, setUpApp } from './support/app-rig.js';
-import { auditScreen } from './support/audit.js';
-import { getJson, until } from './support/briefings.js';
+import { expectTexts, restartAfterSaving, setUpApp } from './testing/app-rig.js';
+import { auditScreen } from './testing/audit.js';
+import { getJson, until } from './testing/briefings.js';
 import {
   audioState,
   briefingsKept,
   playsPast,
   statusShows,
   transcriptOf,
-} from './support/listening.js';
-import { APPLE, BITCOIN, chooseSpeed, setUpListener } from './support/player-steps.js';
+} from './testing/listening.js';
+import { APPLE, BITCOIN, chooseSpeed, setUpListener } from './testing/player-steps.js';
 import {
   button,
   goToPortfolios,
@@ -19,7 +19,7 @@ import {
   openPortfolio,
   shown,
   tap,
-} from './support/steps.js';
+} from './testing/steps.js';
 
 const app = setUpApp({ waitForVoices: true });
 const HOLDINGS = [{ ...APPLE, quantity: 10, avgCost: 100 }, BITCOIN, { symbol: 'MSFT' }];

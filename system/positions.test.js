@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import { expectTexts, restartAfterSaving, setUpApp } from './support/app-rig.js';
-import * as steps from './support/steps.js';
+import { expectTexts, restartAfterSaving, setUpApp } from './testing/app-rig.js';
+import * as steps from './testing/steps.js';
 
 const { addItem, createPortfolio, heading, holdingRow, shown, tap } = steps;
 const app = setUpApp();

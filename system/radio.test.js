@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import { expectTexts, setUpApp } from './support/app-rig.js';
-import { auditScreen } from './support/audit.js';
-import { audioEvents, gapsBetweenBriefingsMs, playsPast } from './support/listening.js';
-import { APPLE, BITCOIN, chooseSpeed, setUpListener } from './support/player-steps.js';
-import { goToPortfolios, goToSettings, heading, shown, tap } from './support/steps.js';
+import { expectTexts, setUpApp } from './testing/app-rig.js';
+import { auditScreen } from './testing/audit.js';
+import { audioEvents, gapsBetweenBriefingsMs, playsPast } from './testing/listening.js';
+import { APPLE, BITCOIN, chooseSpeed, setUpListener } from './testing/player-steps.js';
+import { goToPortfolios, goToSettings, heading, shown, tap } from './testing/steps.js';
 
 const app = setUpApp({ waitForVoices: true });
 const A_BRIEFING = { timeout: 300_000 };

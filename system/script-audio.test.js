@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { standingLines } from '#core/briefing/standing.js';
-import { portfolioOf, scriptOf } from '#core/briefing/testing.js';
+import { fixedLines } from '#core/briefing/wording/fixed-lines.js';
+import { portfolioOf, scriptOf } from '#core/briefing/testing/requests.js';
 import { cohostById } from '#core/cohosts.js';
 import { DEFAULT_MUSIC, gapsFor, NO_THEME } from '#core/themes.js';
-import { recordShow } from '../server/briefings/record.js';
+import { voiceScript } from '../server/briefings/voicing/voice-script.js';
 import { defaultModelsDir } from '../server/models/folder.js';
 import { openVoices } from '../server/voices/index.js';
 
@@ -17,7 +17,7 @@ before(async () => {
 after(() => voices?.close());
 
 test('any two greetings last at least 7 s, and with no theme the first fact starts within 9 s', async () => {
-  const greetings = standingLines()
+  const greetings = fixedLines()
     .filter(({ greeting }) => greeting)
     .map(({ cohostId, spoken }) => ({ voice: cohostById(cohostId).voice, spoken }));
   await voices.keep(greetings);
@@ -35,7 +35,7 @@ test('a short briefing of 25 symbols, in the two slowest voices, lasts two minut
   const request = portfolioOf(25, { length: 'short', cohostIds: ['george', 'marcus'] });
   const { show, segments } = scriptOf(request);
   const plan = { music: DEFAULT_MUSIC, mood: show.mood };
-  const { durationMs } = await recordShow({ chapters: [segments], plan, voices, onLine() {} });
+  const { durationMs } = await voiceScript({ chapters: [segments], plan, voices, onLine() {} });
   t.diagnostic(`planned ${show.seconds.toFixed(1)} s, recorded ${durationMs / 1000} s`);
   assert.ok(Math.abs(durationMs / 120_000 - 1) < 0.15, `${durationMs} ms`);
 });

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { before, test } from 'node:test';
-import { TALK_WORDS } from '#core/briefing/guard.js';
-import { faultOf } from '#core/briefing/headlines.js';
-import { sortedBy } from '#core/briefing/order.js';
-import { seededRandom } from '#core/briefing/random.js';
+import { TALK_WORDS } from '#core/briefing/dialogue/guard.js';
+import { faultOf } from '#core/briefing/news/headlines.js';
+import { sortedBy } from '#core/sorting.js';
+import { seededRandom } from '#core/random.js';
 import { briefingRequestSchema, LENGTHS } from '#core/briefing/request.js';
 import {
   COHOST_PAIRS,
@@ -13,13 +13,13 @@ import {
   patternsIn,
   scriptOf,
   thriceOver,
-} from '#core/briefing/testing.js';
-import { gainsToSpeak } from '#core/money/gains.js';
-import { valuePortfolio } from '#core/money/portfolio.js';
+} from '#core/briefing/testing/requests.js';
+import { gainsToSpeak } from '#core/valuation/gains.js';
+import { valuePortfolio } from '#core/valuation/portfolio.js';
 import { sayName } from '#core/speech/index.js';
 import { openMarket } from '../server/market/index.js';
-import { marketFile } from './support/market.js';
-import { faultsIn } from './support/script-checker.js';
+import { marketFile } from './testing/market.js';
+import { faultsIn } from './testing/script-checker.js';
 
 const BRIEFINGS = Number(process.env.SCRIPT_BRIEFINGS ?? 1000);
 const LIES = [

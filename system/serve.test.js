@@ -11,9 +11,9 @@ import {
   startBriefing,
   statusWhen,
   until,
-} from './support/briefings.js';
-import { marketFile } from './support/market.js';
-import { startServer } from './support/server.js';
+} from './testing/briefings.js';
+import { marketFile } from './testing/market.js';
+import { startServer } from './testing/server.js';
 
 const NOW = '2025-02-25T12:00:00Z';
 const start = (env) =>

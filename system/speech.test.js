@@ -3,8 +3,8 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { sayName, speakText } from '#core/speech/index.js';
 import { RESPELLINGS } from '#core/speech/pronunciation.js';
-import { toPhonemes } from '../server/voices/phonemes.js';
-import { marketFile } from './support/market.js';
+import { toPhonemes } from '../server/voices/model/phonemes.js';
+import { marketFile } from './testing/market.js';
 
 const { instruments, news } = JSON.parse(readFileSync(marketFile('wide.json'), 'utf8'));
 const UNSAID = /[^\p{L} ,.?!:;'-]|\b[A-Z]{2,}\b/u;

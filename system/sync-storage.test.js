@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, before, describe, test } from 'node:test';
-import { createDevice, cycleEach } from '../server/sync/testing.js';
-import { startPostgres } from './support/postgres.js';
-import { scratchFolder, startServer } from './support/server.js';
+import { createDevice, cycleEach } from '../server/sync/testing/devices.js';
+import { startPostgres } from './testing/postgres.js';
+import { scratchFolder, startServer } from './testing/server.js';
 
 const KILLS_AFTER = [15, 40, 70];
 const HEADERS = { authorization: 'Bearer token' };

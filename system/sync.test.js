@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
-import { expectTexts, restartAfterSaving, setUpApp } from './support/app-rig.js';
-import { auditScreen } from './support/audit.js';
-import * as steps from './support/steps.js';
+import { expectTexts, restartAfterSaving, setUpApp } from './testing/app-rig.js';
+import { auditScreen } from './testing/audit.js';
+import * as steps from './testing/steps.js';
 
 const { button, heading, holdingRow, shown, tap } = steps;
 const GONE = 'This shared portfolio is no longer available.';

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import AxeBuilder from '@axe-core/playwright';
 import { DEFAULT_MUSIC, THEMES } from '#core/themes.js';
-import { gatherRequest, postBriefing } from './support/briefings.js';
-import { launchBrowser, openApp } from './support/browser.js';
-import { startServer } from './support/server.js';
+import { gatherRequest, postBriefing } from './testing/briefings.js';
+import { launchBrowser, openApp } from './testing/browser.js';
+import { startServer } from './testing/server.js';
 import {
   addItem,
   button,
@@ -14,7 +14,7 @@ import {
   goToSettings,
   shown,
   tap,
-} from './support/steps.js';
+} from './testing/steps.js';
 
 let server;
 let browser;

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage } from '@ast-grep/napi';
 import { widgetSnapshot } from '#core/widget/snapshot.js';
-import { prebuild } from './support/prebuild.js';
+import { prebuild } from './testing/prebuild.js';
 
 registerDynamicLanguage({ swift });
 

@@ -8,9 +8,9 @@ import { describe, test } from 'node:test';
 import { defaultModelsDir } from '../server/models/folder.js';
 import { openWriter } from '../server/writer/index.js';
 import { ensureSmolLm } from '../server/writer/smollm.js';
-import { byModel, chaptersOf, sampleShow } from '../server/writer/testing.js';
-import { until } from './support/briefings.js';
-import { scratchFolder } from './support/server.js';
+import { byModel, chaptersOf, sampleShow } from '../server/writer/testing/shows.js';
+import { until } from './testing/briefings.js';
+import { scratchFolder } from './testing/server.js';
 
 const modelsDir = process.env.MODELS_DIR ?? defaultModelsDir();
 const gguf = await ensureSmolLm({ modelsDir });

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { INSTRUMENT_TYPES } from '../instruments.js';
 import { briefingRequestSchema, LENGTHS } from './request.js';
-import { COHOST_PAIRS, minutesAgo, scriptOf } from './testing.js';
+import { COHOST_PAIRS, minutesAgo, scriptOf } from './testing/requests.js';
 
 const maybe = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq: 3 });
 const from = (...values) => fc.constantFrom(...values);

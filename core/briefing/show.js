@@ -3,11 +3,11 @@ import { DEFAULT_MUSIC, gapsFor } from '../themes.js';
 import { dayWayOf } from './facts/gains.js';
 import { listWayOf } from './facts/portfolio.js';
 import { subjectsOf } from './facts/subjects.js';
-import { menuOf, offerOf, resolveChoice } from './offer.js';
-import { seededRandom } from './random.js';
-import { openStage } from './stage.js';
-import { fitToLength, TARGET_SECONDS } from './timing.js';
-import { materialOf, wishesFor } from './wishes.js';
+import { menuOf, offerOf, resolveChoice } from './dialogue/wording-choices.js';
+import { seededRandom } from '../random.js';
+import { createScriptBuilder } from './wording/script-builder.js';
+import { fitToLength, TARGET_SECONDS } from './planning/fit-length.js';
+import { materialOf, optionalItemsFor } from './planning/optional-items.js';
 
 /** As a share of the length: a show this late gets no more talk, and then loses a detail. */
 const LATE_FOR_TALK = 0.04;
@@ -33,7 +33,7 @@ export function planShow(request, { now, seed = now }) {
   const random = seededRandom(seed);
   const subjects = subjectsOf(request, now);
   const material = materialOf(subjects, request, random);
-  const plan = fitToLength(material, wishesFor(material, random), setting);
+  const plan = fitToLength(material, optionalItemsFor(material, random), setting);
   const chapters = plan.chapters.map(({ kind, title, symbol, type }, index) => ({
     index,
     kind,
@@ -41,15 +41,15 @@ export function planShow(request, { now, seed = now }) {
     ...(symbol && { symbol, type }),
   }));
 
-  const stage = openStage(setting);
+  const builder = createScriptBuilder(setting);
   const talked = new Set();
   let due = 0;
-  const lateness = () => (stage.seconds() - plan.starts[due]) / TARGET_SECONDS[request.length];
+  const lateness = () => (builder.seconds() - plan.starts[due]) / TARGET_SECONDS[request.length];
   const draft = (index) => {
     if (index !== due) throw new Error(`Chapter ${due} is next, not chapter ${index}`);
     const { topics, ...chapter } = plan.chapters[index];
     const cut = lateness() > LATE_FOR_DETAIL && topics.length > 2 && topics.at(-1).interest;
-    return stage.draft({ ...chapter, topics: cut ? topics.slice(0, -1) : topics });
+    return builder.draft({ ...chapter, topics: cut ? topics.slice(0, -1) : topics });
   };
 
   return {
@@ -73,7 +73,7 @@ export function planShow(request, { now, seed = now }) {
           ? resolveChoice(menuOf(drafted), choice, { cohosts, talked, allowTalk })
           : drafted.exchanges;
       due += 1;
-      return stage.perform(said, chapters[index]);
+      return builder.perform(said, chapters[index]);
     },
   };
 }

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { cohostById } from '../cohosts.js';
 import { estimateSeconds } from '../speech/index.js';
 import { DEFAULT_MUSIC, gapsFor } from '../themes.js';
-import { standingLines } from './standing.js';
+import { fixedLines } from './wording/fixed-lines.js';
 import {
   COHOST_PAIRS,
   NOW,
@@ -13,7 +13,7 @@ import {
   requestOf,
   scriptOf,
   thriceOver,
-} from './testing.js';
+} from './testing/requests.js';
 
 const LENGTHS = { short: 120, standard: 300, long: 600 };
 const namesIn = ({ quotes }) => quotes.flatMap(({ symbol, displayName }) => [symbol, displayName]);
@@ -128,13 +128,13 @@ test('even a short briefing has a price, a headline and a fundamental', () => {
 });
 
 test('a show opens with three lines that were voiced ahead', () => {
-  const standing = standingLines();
+  const fixed = fixedLines();
   COHOST_PAIRS.forEach((cohostIds, seed) => {
     const request = portfolioOf(4, { cohostIds, length: 'short' });
     request.quotes[0].sample = seed % 2 === 0;
     const opening = scriptOf(request, { seed }).segments.slice(0, 3);
     const found = opening.map(({ speaker, sentences: [{ spoken }] }) =>
-      standing.find((line) => line.cohostId === speaker && line.spoken === spoken),
+      fixed.find((line) => line.cohostId === speaker && line.spoken === spoken),
     );
     assert.deepEqual(
       found.map((line) => line?.greeting),

@@ -1,5 +1,5 @@
 import { asText, decimal } from '../money/decimal.js';
-import { addPurchase, recordSale } from '../money/trades.js';
+import { addPurchase, recordSale } from '../valuation/trades.js';
 import { Refusal } from '../refusal.js';
 
 /** By trade date. Without dates the file's order could be either way, so purchases go first. */

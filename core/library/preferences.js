@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { cohostIdsSchema, LENGTHS } from '../briefing/request.js';
-import { DEFAULT_COHOST_IDS } from '../cohosts.js';
+import { LENGTHS } from '../briefing/request.js';
+import { cohostIdsSchema, DEFAULT_COHOST_IDS } from '../cohosts.js';
 import { currencySchema } from '../instruments.js';
 import { Refusal } from '../refusal.js';
 import { DEFAULT_MUSIC, musicSchema } from '../themes.js';

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { currencyOfRegion } from './currencies.js';
 import { formatCompact, formatMoney, formatPercent, formatPrice } from './format.js';
 import { parseAmount } from './parse.js';
-import { addPurchase, recordSale } from './trades.js';
+import { addPurchase, recordSale } from '../valuation/trades.js';
 
 const us = { locale: 'en-US' };
 const spaced = (text) => text.replace(/\s/g, ' ');

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import Big from 'big.js';
 import fc from 'fast-check';
-import { SPOKEN_CURRENCIES } from './currencies.js';
+import { SPOKEN_CURRENCIES } from './forms/currencies.js';
 import * as speech from './index.js';
-import { figuresIn } from './testing.js';
+import { figuresIn } from './testing/read-figures.js';
 
 const { sayLargeMoney, sayMoment, sayMoney, sayNumber, sayPercent, sayPrice, speakText } = speech;
 const stock = (currency) => ({ type: 'stock', currency });

@@ -1,6 +1,6 @@
-import { spell } from './letters.js';
+import { spell } from './forms/letters.js';
 import { speakName } from './text.js';
-import { titleOf } from './titles.js';
+import { titleOf } from './forms/titles.js';
 
 function sayTicker(symbol) {
   const code = symbol.replace(/(?<=\w)\.[A-Z]{1,2}$/, '');

@@ -24,3 +24,5 @@ export const splitSentences = (spoken) =>
     .map((sentence) => sentence.trim())
     .filter((sentence) => /\p{L}/u.test(sentence))
     .flatMap(halve);
+
+export const wordCount = (words) => words.split(' ').length;

@@ -22,13 +22,16 @@ function bodyOf({ status, body }, schema) {
  */
 export function openRemote(syncSecret, { send, randomBytes, now }) {
   const keys = deriveKeys(syncSecret);
-  const claim = { path: `/sync/${keys.syncId}`, token: keys.token };
+  const serverItem = { path: `/sync/${keys.syncId}`, token: keys.token };
   let known;
 
   const call = (method, headers, body) =>
-    send({ method, path: claim.path, headers: { ...bearer(keys.token), ...headers }, body }).catch(
-      () => Promise.reject(problem('offline')),
-    );
+    send({
+      method,
+      path: serverItem.path,
+      headers: { ...bearer(keys.token), ...headers },
+      body,
+    }).catch(() => Promise.reject(problem('offline')));
 
   /** Resolves to `{etag, library}`. A copy that has not changed is not fetched again. */
   async function download() {
@@ -55,5 +58,5 @@ export function openRemote(syncSecret, { send, randomBytes, now }) {
     return true;
   }
 
-  return { syncSecret, syncId: keys.syncId, claim, download, upload };
+  return { syncSecret, syncId: keys.syncId, serverItem, download, upload };
 }

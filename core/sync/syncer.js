@@ -1,12 +1,12 @@
+import pLimit from 'p-limit';
 import { Unreadable } from '../library/formats.js';
 import { shrinkTombstones } from '../library/records.js';
 import { Refusal } from '../refusal.js';
-import { withClaim, withdraw, withoutClaim } from './claims.js';
+import { withItem, withdraw, withoutItem } from './server-items.js';
 import { readSyncCode, writeSyncCode } from './code.js';
 import { mergeLibraries } from './merge.js';
 import { problem, PROBLEMS } from './problems.js';
 import { openRemote } from './remote.js';
-import { takingTurns } from './turns.js';
 
 const UPLOAD_ATTEMPTS = 6;
 
@@ -19,7 +19,7 @@ const unknownCode = () =>
  * `openRemote`.
  */
 export function createSyncer({ library, state, identity, ...io }) {
-  const inTurn = takingTurns();
+  const serially = pLimit(1);
   let session = new AbortController();
   let current;
   let waitingCycle;
@@ -68,28 +68,31 @@ export function createSyncer({ library, state, identity, ...io }) {
   }
 
   async function withdrawPending() {
-    for (const claim of state.read().pendingDeletes) {
-      const done = await withdraw(claim, send).catch(() => null);
+    for (const serverItem of state.read().pendingDeletes) {
+      const done = await withdraw(serverItem, send).catch(() => null);
       if (done === null) return;
       if (done) {
-        await state.update({ pendingDeletes: withoutClaim(state.read().pendingDeletes, claim) });
+        await state.update({
+          pendingDeletes: withoutItem(state.read().pendingDeletes, serverItem),
+        });
       }
     }
   }
 
-  const remember = (claim) => state.update({ claims: withClaim(state.read().claims, claim) });
+  const remember = (serverItem) =>
+    state.update({ claims: withItem(state.read().claims, serverItem) });
 
   /** Makes `remote` this device's. The blob it leaves is remembered for "Delete all data". */
   async function adopt(remote, me) {
-    if (me.syncId) await remember(openRemote(me.syncSecret, io).claim);
-    const { syncId, syncSecret, claim } = remote;
+    if (me.syncId) await remember(openRemote(me.syncSecret, io).serverItem);
+    const { syncId, syncSecret, serverItem } = remote;
     await unlessStopped(identity.write({ ...me, syncId, syncSecret }));
     const { claims, pendingDeletes } = state.read();
     await state.update({
       enabled: true,
       problem: null,
-      claims: withoutClaim(claims, claim),
-      pendingDeletes: withoutClaim(pendingDeletes, claim),
+      claims: withoutItem(claims, serverItem),
+      pendingDeletes: withoutItem(pendingDeletes, serverItem),
     });
   }
 
@@ -97,7 +100,7 @@ export function createSyncer({ library, state, identity, ...io }) {
     const me = await identity.ensure();
     const remote = remoteFor(me.syncId ? await identity.newSecret() : me.syncSecret);
     // The upload may land even if its answer never comes.
-    await remember(remote.claim);
+    await remember(remote.serverItem);
     await remote.upload(library.read());
     await adopt(remote, me);
     await runCycle();
@@ -130,7 +133,7 @@ export function createSyncer({ library, state, identity, ...io }) {
 
   async function turnOff() {
     session.abort();
-    await inTurn(() => {
+    await serially(() => {
       session = new AbortController();
       return state.update({ enabled: false, problem: null });
     });
@@ -139,16 +142,16 @@ export function createSyncer({ library, state, identity, ...io }) {
   return {
     /** Never rejects for the server's sake: what went wrong is in the state's `problem`. */
     cycle: () =>
-      (waitingCycle ??= inTurn(async () => {
+      (waitingCycle ??= serially(async () => {
         waitingCycle = undefined;
         await withdrawPending();
         await runCycle();
       })),
 
-    turnOn: () => inTurn(resumeOrCreate),
+    turnOn: () => serially(resumeOrCreate),
     turnOff,
-    startAgain: () => inTurn(createBlob),
-    link: (typedCode) => inTurn(() => link(typedCode)),
+    startAgain: () => serially(createBlob),
+    link: (typedCode) => serially(() => link(typedCode)),
     syncCode: async () => writeSyncCode((await ownRemote()).syncSecret),
 
     /** Erases the identity, and leaves the next cycle to delete what is on the server. */
@@ -156,8 +159,8 @@ export function createSyncer({ library, state, identity, ...io }) {
       await turnOff();
       const me = await readIdentity();
       const { claims, pendingDeletes } = state.read();
-      const own = me?.syncId ? [openRemote(me.syncSecret, io).claim] : [];
-      const all = [...own, ...claims].reduce(withClaim, pendingDeletes);
+      const own = me?.syncId ? [openRemote(me.syncSecret, io).serverItem] : [];
+      const all = [...own, ...claims].reduce(withItem, pendingDeletes);
       await state.update({ lastSyncedAt: null, claims: [], pendingDeletes: all });
       await identity.erase();
       current = undefined;

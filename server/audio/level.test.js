@@ -5,7 +5,7 @@ import { fromDecibels, SAMPLE_RATE, scaled, toSamples } from './format.js';
 import { levelled } from './level.js';
 import { createLimiter, limited } from './limiter.js';
 import { loudnessOf } from './loudness.js';
-import { babble } from './testing.js';
+import { babble } from './testing/shows.js';
 
 const tone = (hertz, seconds, peak, phase = 0) =>
   Float32Array.from(

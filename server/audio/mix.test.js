@@ -6,7 +6,7 @@ import { CODEC_DELAY, FILE_RATE } from './format.js';
 import { startMix } from './mix.js';
 import { decodeMp3 } from './mp3.js';
 import { playlistText, TARGET_SECONDS } from './playlist.js';
-import { babble, mixShow, sentencesFrom } from './testing.js';
+import { babble, mixShow, sentencesFrom } from './testing/shows.js';
 
 const FRAME_BYTES = 432;
 const greetings = sentencesFrom([babble(3.5)], 2);

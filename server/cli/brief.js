@@ -4,11 +4,11 @@ import { dirname, resolve } from 'node:path';
 import { Readable } from 'node:stream';
 import { briefingRequestSchema, requestFor } from '#core/briefing/request.js';
 import { cohostById } from '#core/cohosts.js';
-import { gainsToSpeak } from '#core/money/gains.js';
+import { gainsToSpeak } from '#core/valuation/gains.js';
 import { Refusal } from '#core/refusal.js';
 import { parseOrRefuse } from '#core/validate.js';
-import { openWriterFor, planBriefing, sourceOver } from '../briefings/plan.js';
-import { recordShow } from '../briefings/record.js';
+import { openWriterFor, planBriefing, sourceOver } from '../briefings/script/plan.js';
+import { voiceScript } from '../briefings/voicing/voice-script.js';
 import { progressOf, timedSegments } from '../briefings/status.js';
 import { openMarket } from '../market/index.js';
 import { openVoices } from '../voices/index.js';
@@ -66,7 +66,7 @@ async function perform(request, { now, scriptOnly }, { config, log, onProgress, 
     const done = progressOf(timedSegments(script, lines), plan.chapterCount);
     onProgress({ label: 'Voicing', done: Math.round(done * 100), total: 100 });
   };
-  const { lines, ...audio } = await recordShow({ chapters: chapters(), plan, voices, onLine });
+  const { lines, ...audio } = await voiceScript({ chapters: chapters(), plan, voices, onLine });
   return { segments: timedSegments(script, lines), ...audio };
 }
 

@@ -1,11 +1,11 @@
 import { isIsoCurrency } from '#core/money/currencies.js';
 import { roundToDigits } from '#core/money/decimal.js';
 import { formatPercent, formatPrice } from '#core/money/format.js';
-import { findRate } from '#core/money/rates.js';
+import { findRate } from '#core/valuation/rates.js';
 import { isTooOld } from '#core/market/quotes.js';
-import { FeedFailure } from '../market/failure.js';
+import { FeedFailure } from '../market/validation/failure.js';
 import { openFeed } from '../market/feed.js';
-import { askEndpoint } from '../market/lane.js';
+import { askEndpoint } from '../market/cached-endpoint.js';
 
 const MOST_PROBLEMS = 5;
 const OPTIONAL = ['marketCap', 'peRatio', 'week52High', 'week52Low'];

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { startUpstream, writeFeed } from '../market/testing.js';
+import { startUpstream, writeFeed } from '../market/testing/feeds.js';
 import { checkFeed } from './check-feed.js';
 
 const asOf = '2025-02-25T12:00:00Z';

@@ -4,7 +4,7 @@ import { matchHoldings, symbolsToQuote } from '#core/holdings-file/match.js';
 import { readHoldingsFile } from '#core/holdings-file/read.js';
 import { currencySchema, instrumentKey } from '#core/instruments.js';
 import { LIMITS } from '#core/limits.js';
-import { valuePortfolio } from '#core/money/portfolio.js';
+import { valuePortfolio } from '#core/valuation/portfolio.js';
 import { Refusal } from '#core/refusal.js';
 import { parseOrRefuse } from '#core/validate.js';
 

@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { FeedFailure } from './failure.js';
+import { FeedFailure } from './validation/failure.js';
 
 const MOST_KEYS = 5000;
 

@@ -2,9 +2,9 @@
 import assert from 'node:assert/strict';
 import { writeFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { valuePortfolio } from '#core/money/portfolio.js';
+import { valuePortfolio } from '#core/valuation/portfolio.js';
 import { openMarket } from './index.js';
-import { writeFeed } from './testing.js';
+import { writeFeed } from './testing/feeds.js';
 
 const asOf = '2025-02-25T12:00:00Z';
 const now = () => Date.parse(asOf);

@@ -1,5 +1,5 @@
 import { describedEndpoints } from './described/endpoints.js';
-import { readFeedFile } from './feed-file.js';
+import { readFeedFile } from './validation/feed-file.js';
 import { followRecordsFile } from './records-file.js';
 import { recordsEndpoints } from './records.js';
 import { sampleRecords } from './sample/index.js';

@@ -1,10 +1,10 @@
 import { instrumentKey } from '#core/instruments.js';
 import { isStale, isTooOld, recentNews } from '#core/market/quotes.js';
 import { isIsoCurrency } from '#core/money/currencies.js';
-import { findRate } from '#core/money/rates.js';
-import { KINDS } from './clean.js';
+import { findRate } from '#core/valuation/rates.js';
+import { KINDS } from './validation/clean.js';
 import { openFeed } from './feed.js';
-import { openLane } from './lane.js';
+import { cacheEndpoint } from './cached-endpoint.js';
 import { rankMatches } from './search.js';
 
 const NO_FUNDAMENTALS = { marketCap: null, peRatio: null, week52High: null, week52Low: null };
@@ -25,13 +25,19 @@ function unlessFailed(results, answers) {
  */
 export async function openMarket({ feed, now, env = {}, log, clock = () => performance.now() }) {
   const { sample, endpoints } = await openFeed(feed, { now, env, log, clock });
-  const lanes = Object.fromEntries(
-    KINDS.map((kind) => [kind, endpoints[kind].map((at) => openLane(kind, at, { clock, log }))]),
+  const cached = Object.fromEntries(
+    KINDS.map((kind) => [
+      kind,
+      endpoints[kind].map((at) => cacheEndpoint(kind, at, { clock, log })),
+    ]),
   );
-  const lanesFor = (kind, type) => lanes[kind].filter(({ types }) => !type || types.includes(type));
+  const endpointsFor = (kind, type) =>
+    cached[kind].filter(({ types }) => !type || types.includes(type));
 
   async function askAll(kind, type, key) {
-    const answers = (await Promise.all(lanesFor(kind, type).map(({ get }) => get([key])))).flat();
+    const answers = (
+      await Promise.all(endpointsFor(kind, type).map(({ get }) => get([key])))
+    ).flat();
     const records = answers.flatMap((answer) => answer.records).filter(isOfType(type));
     return unlessFailed(records, answers);
   }
@@ -50,9 +56,9 @@ export async function openMarket({ feed, now, env = {}, log, clock = () => perfo
     const keys = [...new Set(symbols.map(keyOf))];
     const found = new Map();
     const answers = [];
-    for (const lane of lanesFor('quotes', type)) {
+    for (const endpoint of endpointsFor('quotes', type)) {
       const wanted = keys.filter((key) => !found.has(key));
-      const replies = await lane.get(wanted);
+      const replies = await endpoint.get(wanted);
       const time = now();
       replies.forEach(({ records, stale }, index) => {
         const byInstrument = new Map(
@@ -90,7 +96,7 @@ export async function openMarket({ feed, now, env = {}, log, clock = () => perfo
     const sources = [...new Set(from)].filter((currency) => currency !== to);
     if (sources.length === 0) return [];
     const asks = [...sources, to].flatMap((currency) =>
-      lanesFor('rates', isIsoCurrency(currency) ? 'forex' : 'crypto')
+      endpointsFor('rates', isIsoCurrency(currency) ? 'forex' : 'crypto')
         .filter(({ base }) => base !== currency)
         .map(({ get }) => get([currency])),
     );

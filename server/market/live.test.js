@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createCache } from './cache.js';
 import { openMarket } from './index.js';
-import { shippedFeed, startUpstream, writeFeed } from './testing.js';
+import { shippedFeed, startUpstream, writeFeed } from './testing/feeds.js';
 
 const asOf = '2025-02-25T12:00:00Z';
 const now = () => Date.parse(asOf);

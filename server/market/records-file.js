@@ -1,7 +1,7 @@
 import { stat } from 'node:fs/promises';
-import { cleanRecords } from './clean.js';
-import { FeedFailure } from './failure.js';
-import { badFeed, readFeedFile } from './feed-file.js';
+import { cleanRecords } from './validation/clean.js';
+import { FeedFailure } from './validation/failure.js';
+import { badFeed, readFeedFile } from './validation/feed-file.js';
 
 const MOST_WARNINGS = 5;
 

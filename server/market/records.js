@@ -2,7 +2,7 @@ import { INSTRUMENT_TYPES } from '#core/instruments.js';
 import { LIMITS } from '#core/limits.js';
 import { baseCurrencyOf } from '#core/market/pairs.js';
 import { isIsoCurrency } from '#core/money/currencies.js';
-import { cleanRecords } from './clean.js';
+import { cleanRecords } from './validation/clean.js';
 import { distanceTo } from './search.js';
 
 const hasSymbol = (record) => typeof record?.symbol === 'string';

@@ -8,7 +8,7 @@ import { listHoldings } from '#core/library/views.js';
 import { shareRequestFor } from '#core/share/snapshot.js';
 import { NONCE_BYTES, openLibrary, sealLibrary } from '#core/sync/envelope.js';
 import { mergeLibraries } from '#core/sync/merge.js';
-import { buildTestApp } from '../testing.js';
+import { buildTestApp } from '../testing/app.js';
 
 const SIGNED = ['^GSPC', 'EURUSD=X', 'BRK-B', '7203.T', 'M&M.NS'];
 const symbolsOf = (list) => list.map(({ symbol }) => symbol);

@@ -16,7 +16,7 @@ const LONGEST_WAIT_MS = 10_000;
 const PIECES_WELL_AHEAD = 15;
 const REPLY_SPACING_MS = 750;
 
-export default async function briefingRoutes(app, { producer, store, config }) {
+export default async function briefingRoutes(app, { admission, store, config }) {
   const waits = new Set();
   app.addHook('preClose', async () => waits.forEach((wait) => wait.abort()));
 
@@ -46,7 +46,7 @@ export default async function briefingRoutes(app, { producer, store, config }) {
     },
   };
   app.post('/briefing', create, async (request, reply) => {
-    const id = await producer.start(request.body);
+    const id = await admission.start(request.body);
     reply.header('location', `/briefing/${id}`);
     if (/\brespond-async\b/i.test(request.headers.prefer ?? '')) {
       return reply.code(202).header('preference-applied', 'respond-async').send({ id });

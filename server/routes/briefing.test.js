@@ -7,13 +7,13 @@ import {
   REQUEST,
   hasLines,
   isOver,
-  openTestStudio,
+  openTestServer,
   standInVoices,
-} from '../briefings/testing.js';
-import { buildTestApp } from '../testing.js';
+} from '../testing/briefings.js';
+import { buildTestApp } from '../testing/app.js';
 
 test('a plain POST answers with the whole script, before the voicing is done', async (t) => {
-  const { post } = await openTestStudio(t, { voices: standInVoices({ free: 0 }) });
+  const { post } = await openTestServer(t, { voices: standInVoices({ free: 0 }) });
   const reply = await post();
   assert.equal(reply.statusCode, 200);
   assert.equal(reply.headers['cache-control'], 'no-store');
@@ -28,7 +28,7 @@ test('a plain POST answers with the whole script, before the voicing is done', a
 
 test('the stream is offered while voicing goes on, and the MP3 when it is whole', async (t) => {
   const voices = standInVoices({ free: OPENING_LINES });
-  const { app, start, statusWhen } = await openTestStudio(t, { voices });
+  const { app, start, statusWhen } = await openTestServer(t, { voices });
   const id = await start();
 
   const early = await statusWhen(id, (briefing) => canStream(briefing) && briefing.scriptDone);
@@ -65,7 +65,7 @@ test('the stream is offered while voicing goes on, and the MP3 when it is whole'
 });
 
 test('the MP3 honours Range', async (t) => {
-  const { app, start, statusWhen } = await openTestStudio(t);
+  const { app, start, statusWhen } = await openTestServer(t);
   const { audioUrl: url } = await statusWhen(await start(), isOver);
   const whole = (await app.inject(url)).rawPayload;
   const ask = (range) => app.inject({ url, headers: { range } });
@@ -81,7 +81,7 @@ test('the MP3 honours Range', async (t) => {
 
 test('DELETE stops the voicing and leaves nothing behind', async (t) => {
   const voices = standInVoices({ free: OPENING_LINES });
-  const { app, start, statusWhen } = await openTestStudio(t, { voices });
+  const { app, start, statusWhen } = await openTestServer(t, { voices });
   const id = await start();
   await statusWhen(id, hasLines(OPENING_LINES));
 
@@ -106,7 +106,7 @@ for (const [changes, cause] of [
   [{ gains: { total: { gain: '1e9' } } }, /^gains\.total\.gain/],
 ]) {
   test(`a bad request gets a 400 that says ${cause}`, async (t) => {
-    const reply = await (await openTestStudio(t)).post(changes);
+    const reply = await (await openTestServer(t)).post(changes);
     assert.equal(reply.statusCode, 400);
     assert.match(reply.json().error.message, cause);
   });
@@ -119,14 +119,14 @@ test("a writer's failure is a 502 with its reason", async (t) => {
       throw new Refusal('bad_script', 'The model gave invalid JSON twice.', { status: 502 });
     },
   };
-  const reply = await (await openTestStudio(t, { writer })).post();
+  const reply = await (await openTestServer(t, { writer })).post();
   assert.equal(reply.statusCode, 502);
   assert.match(reply.json().error.message, /invalid JSON twice/);
 });
 
 test('a full voicing queue answers 429, and takes work again once it has room', async (t) => {
   const voices = standInVoices({ free: 0 });
-  const { post, statusWhen } = await openTestStudio(t, { voices });
+  const { post, statusWhen } = await openTestServer(t, { voices });
   const replies = await Promise.all(Array.from({ length: 6 }, () => post()));
   const accepted = replies.filter(({ statusCode }) => statusCode === 200);
   const refused = replies.filter(({ statusCode }) => statusCode === 429);

@@ -7,7 +7,7 @@ const listOf = (summary, ...fields) => {
   return { schema: { summary, response: { 200: z.array(entry) } } };
 };
 
-export default async function catalogRoutes(app, { producer }) {
+export default async function catalogRoutes(app, { admission }) {
   const cohosts = listOf('The cohosts', 'id', 'name', 'tagline', 'accent', 'gender');
   app.get('/cohosts', cohosts, async () => COHOSTS);
 
@@ -18,7 +18,7 @@ export default async function catalogRoutes(app, { producer }) {
     response: { 200: z.object({ status: z.literal('ok') }) },
   };
   app.get('/health', { schema: health, config: { rateLimit: false } }, async () => {
-    await producer.capacity();
+    await admission.capacity();
     return { status: 'ok' };
   });
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { DISPLAY_CURRENCIES } from '#core/money/currencies.js';
 import { sampleRecords } from '../market/sample/index.js';
-import { buildTestApp } from '../testing.js';
+import { buildTestApp } from '../testing/app.js';
 
 const now = () => Date.parse('2025-02-25T12:00:30Z');
 const app = await buildTestApp({ now });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { SHARE_MS } from '#core/share/snapshot.js';
-import { buildTestApp } from '../testing.js';
+import { buildTestApp } from '../testing/app.js';
 
 const APPLE = { type: 'stock', symbol: 'AAPL', displayName: 'Apple' };
 const TECH = { name: 'Tech', items: [APPLE] };

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { LIMITS } from '#core/limits.js';
-import { buildTestApp } from '../testing.js';
+import { buildTestApp } from '../testing/app.js';
 
 const app = await buildTestApp({ market: {} });
 after(() => app.close());

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { writeSyncCode } from '#core/sync/code.js';
 import { PROBLEMS } from '#core/sync/problems.js';
-import { linkedPair } from './linked-pair.js';
-import { cycleEach } from './testing.js';
+import { linkedPair } from './testing/linked-pair.js';
+import { cycleEach } from './testing/devices.js';
 
 const TECH = { Tech: ['AAPL', 'MSFT'] };
 const everythingOn = ({ library, state, vaultText }) => ({ library, state, vaultText });

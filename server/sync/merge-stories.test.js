@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { movePortfolio, renamePortfolio } from '#core/library/portfolios.js';
-import { linkedPair } from './linked-pair.js';
-import { cycleEach, DAY } from './testing.js';
+import { linkedPair } from './testing/linked-pair.js';
+import { cycleEach, DAY } from './testing/devices.js';
 
 function assertBothSee({ a, b }, expected) {
   assert.deepEqual(a.sees(), expected);

@@ -3,8 +3,8 @@ import { test } from 'node:test';
 import { deriveKeys } from '#core/sync/keys.js';
 import { PROBLEMS } from '#core/sync/problems.js';
 import { createLog } from '../log.js';
-import { linkedPair } from './linked-pair.js';
-import { cycleEach } from './testing.js';
+import { linkedPair } from './testing/linked-pair.js';
+import { cycleEach } from './testing/devices.js';
 
 test('the server returns an older blob: nothing is lost or revived, and the blob is healed', async (t) => {
   const { a, b, blobs, replaceBlob } = await linkedPair(t);

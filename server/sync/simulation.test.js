@@ -6,8 +6,8 @@ import * as holdings from '#core/library/holdings.js';
 import * as portfolios from '#core/library/portfolios.js';
 import { liveHoldings } from '#core/library/records.js';
 import { listHoldings, listPortfolios } from '#core/library/views.js';
-import { buildTestApp } from '../testing.js';
-import { createDevice, cycleEach, DAY, sendTo, START } from './testing.js';
+import { buildTestApp } from '../testing/app.js';
+import { createDevice, cycleEach, DAY, sendTo, START } from './testing/devices.js';
 
 const RUNS = Number(process.env.SIMULATION_RUNS ?? 12);
 const SYMBOLS = ['AAPL', 'MSFT', 'NVDA', 'AMD', 'JPM', 'XOM'];

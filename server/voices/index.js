@@ -1,11 +1,11 @@
 import { join } from 'node:path';
 import { defaultModelsDir } from '../models/folder.js';
-import { processesThatFit } from './host.js';
-import { openKeptLines } from './kept-lines.js';
-import { KOKORO } from './kokoro.js';
-import { openLines } from './lines.js';
-import { openPool } from './pool.js';
-import { CHILD, prepareVoices } from './prepare.js';
+import { processesThatFit } from './pool/host.js';
+import { openKeptLines } from './cache/kept-lines.js';
+import { KOKORO } from './model/kokoro.js';
+import { openLines } from './cache/lines.js';
+import { openPool } from './pool/pool.js';
+import { CHILD, prepareVoices } from './model/prepare.js';
 
 // Raise this with any change to how a line sounds, so that lines kept on disk are voiced again.
 const SOUND_VERSION = 3;

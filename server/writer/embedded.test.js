@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openEmbeddedModel } from './embedded.js';
 import { grammarFor } from './grammar.js';
-import { byModel, chaptersOf, sampleShow } from './testing.js';
+import { byModel, chaptersOf, sampleShow } from './testing/shows.js';
 import { TIMING, writeShow } from './write.js';
 
 const script = new URL('./testing/child.js', import.meta.url);

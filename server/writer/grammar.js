@@ -1,4 +1,4 @@
-import { TALK_MAX_WORDS, TALK_WORDS } from '#core/briefing/guard.js';
+import { TALK_MAX_WORDS, TALK_WORDS } from '#core/briefing/dialogue/guard.js';
 
 const literal = (text) => JSON.stringify(text);
 const anyOf = (texts) => texts.map(literal).join(' | ');

@@ -1,4 +1,4 @@
-import { TALK_MAX_WORDS, TALK_WORDS } from '#core/briefing/guard.js';
+import { TALK_MAX_WORDS, TALK_WORDS } from '#core/briefing/dialogue/guard.js';
 
 const ARRANGE = 'Script a radio market show. Pick one line of each letter, in the best order.';
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openWriter } from './index.js';
 import { endpointOf } from './remote.js';
-import { byModel, chaptersOf, sampleShow, startChatServer } from './testing.js';
+import { byModel, chaptersOf, sampleShow, startChatServer } from './testing/shows.js';
 import { TIMING } from './write.js';
 
 const reply = (segments) => JSON.stringify({ segments });

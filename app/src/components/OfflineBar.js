@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { onOnlineChange, useOnline } from '../hooks/useOnline';
+import { onOnlineChange } from '../api/online';
+import { useOnline } from '../hooks/useOnline';
 import { colors, radius, space } from '../theme';
 import { AppText, Icon } from './ui';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
-import { checkRadioMode } from '../services/subscription';
+import { checkRadioMode } from '../services/radio/subscription';
 import { selectRadio } from '../store/radioSlice';
 
 /** Shows `children` to subscribers and the paywall to others. A briefing on air may finish. */

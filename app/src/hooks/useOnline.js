@@ -1,9 +1,5 @@
-import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-
-const isOnline = () => onlineManager.isOnline();
-
-export const onOnlineChange = (listener) => onlineManager.subscribe(listener);
+import { isOnline, onOnlineChange } from '../api/online';
 
 export function useOnline() {
   return useSyncExternalStore(onOnlineChange, isOnline);

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 import { useSnackbar } from '../context/SnackbarContext';
-import { deleteHolding, restoreHolding } from '../store/librarySlice';
+import { deleteHolding, restoreHolding } from '../services/library/edits';
 import { attempt } from '../utils/attempt';
 
 /** Removes a holding at once, and offers to undo it. */

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { restoreRadioMode } from '../services/subscription';
+import { restoreRadioMode } from '../services/radio/subscription';
 
 /** `restore()` resolves to whether Radio Mode is now open; `outcome` is Notice props. */
 export function useRestorePurchase() {

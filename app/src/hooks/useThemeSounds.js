@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { THEME_CLIPS } from '../../assets/themes';
-import { playAudition } from '../services/audition';
-import { playPreview } from '../services/preview';
+import { playAudition } from '../services/previews/audition';
+import { playPreview } from '../services/previews/preview';
 
 /**
  * What the theme screen is playing, one thing at a time, each known by a `key`.

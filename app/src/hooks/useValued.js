@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { valuePortfolio } from '#core/money/portfolio.js';
+import { valuePortfolio } from '#core/valuation/portfolio.js';
 import { selectHoldings } from '../store/librarySlice';
 import { dayLabelOf } from '../utils/dayLabel';
 

@@ -5,13 +5,13 @@ import { colors } from '../theme';
 import { Docked } from './Docked';
 import { Home } from './Home';
 import { linking } from './linking';
-import { navigationRef } from './ref';
+import { navigationRef } from '../services/platform/navigation';
 
 const Stack = createNativeStackNavigator();
 
 // Each is loaded when it is first opened.
 const SCREENS = {
-  Portfolio: () => require('../screens/PortfolioScreen'),
+  Portfolio: () => require('../screens/PortfolioDetailScreen'),
   AddItem: () => require('../screens/AddItemScreen'),
   Holding: () => require('../screens/HoldingScreen'),
   Import: () => require('../screens/ImportScreen'),

@@ -1,5 +1,5 @@
 import { createURL } from 'expo-linking';
-import { scheme } from '../../widgets.json';
+import { scheme } from '../../config/widgets.json';
 import { serverUrl } from '../api/client';
 
 const PATHS = {

@@ -3,8 +3,9 @@ import { useDispatch, useSelector } from 'react-redux';
 import { PREVIEWS } from '../../assets/previews';
 import { CohostPicker } from '../components/Cohosts/CohostPicker';
 import { Screen } from '../components/ui/index.js';
-import { keepSounds } from '../services/keepSounds';
-import { selectPreferences, setPreferences } from '../store/librarySlice';
+import { keepSounds } from '../services/platform/keepSounds';
+import { setPreferences } from '../services/library/edits';
+import { selectPreferences } from '../store/librarySlice';
 
 export default function CohostsScreen({ navigation }) {
   const dispatch = useDispatch();

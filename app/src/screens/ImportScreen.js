@@ -5,9 +5,10 @@ import { AppText, Button, EmptyState, Notice, Row, Screen } from '../components/
 import { useSnackbar } from '../context/SnackbarContext';
 import { withPortfolio } from '../guards/PortfolioGuard';
 import { useTask } from '../hooks/useTask';
-import { pickFile } from '../services/csvFiles';
-import { planImport, readImport } from '../services/importHoldings';
-import { addHoldings, selectHoldings } from '../store/librarySlice';
+import { pickFile } from '../services/platform/csvFiles';
+import { planImport, readImport } from '../services/holdings/importHoldings';
+import { addHoldings } from '../services/library/edits';
+import { selectHoldings } from '../store/librarySlice';
 import { attempt } from '../utils/attempt';
 import { countOf } from '../utils/words';
 

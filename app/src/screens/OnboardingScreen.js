@@ -4,7 +4,7 @@ import { DEFAULT_COHOST_IDS } from '#core/cohosts.js';
 import { CohostPicker } from '../components/Cohosts/CohostPicker';
 import { IntroCards } from '../components/Onboarding/IntroCards';
 import { Button, Screen } from '../components/ui';
-import { completeOnboarding } from '../store/deviceSlice';
+import { completeOnboarding } from '../services/onboarding';
 
 export default function OnboardingScreen() {
   const dispatch = useDispatch();

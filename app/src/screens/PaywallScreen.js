@@ -8,7 +8,7 @@ import { Interlude } from '../components/Player/Interlude';
 import { NightScreen } from '../components/Player/NightScreen';
 import { AppText, Button, Icon, Notice } from '../components/ui/index.js';
 import { useRestorePurchase } from '../hooks/useRestorePurchase';
-import { buyRadioMode } from '../services/subscription';
+import { buyRadioMode } from '../services/radio/subscription';
 import { selectPreferences } from '../store/librarySlice';
 import { selectRadio } from '../store/radioSlice';
 import { space } from '../theme/index.js';

@@ -7,7 +7,7 @@ import { NightScreen } from '../components/Player/NightScreen';
 import { StatusLine } from '../components/Player/StatusLine';
 import { Button, Icon } from '../components/ui/index.js';
 import { useNow } from '../hooks/useNow';
-import { cancelBriefing } from '../services/briefings';
+import { cancelBriefing } from '../services/playback/commands';
 import { selectCurrentBriefing } from '../store/briefingsSlice';
 import { describeMoment } from '../utils/words';
 

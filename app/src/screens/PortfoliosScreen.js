@@ -12,7 +12,8 @@ import { MarketNotices } from '../components/Quote';
 import { EnterShareCode } from '../components/Share/EnterShareCode';
 import { Button, EmptyState, IconButton, Screen } from '../components/ui';
 import { useMarket } from '../hooks/useMarket';
-import { createPortfolio, selectPortfolios } from '../store/librarySlice';
+import { createPortfolio } from '../services/library/edits';
+import { selectPortfolios } from '../store/librarySlice';
 
 const selectEveryHolding = createSelector([(state) => state.library.holdings], liveHoldings);
 

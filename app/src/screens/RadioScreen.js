@@ -5,13 +5,13 @@ import { NightScreen } from '../components/Player/NightScreen';
 import { OnAir } from '../components/Radio/OnAir';
 import { SignOff } from '../components/Radio/SignOff';
 import { RadioGuard } from '../guards/RadioGuard';
-import { closeBriefing } from '../services/briefings';
-import { startRadio } from '../services/radio';
+import { closeBriefing } from '../services/playback/commands';
+import { startRadio } from '../services/radio/radio';
 import { selectCurrentBriefing } from '../store/briefingsSlice';
 import { selectRadio } from '../store/radioSlice';
 
 function Station({ onLeave }) {
-  const { phase, turns } = useSelector(selectRadio);
+  const { phase, reached } = useSelector(selectRadio);
   const briefing = useSelector(selectCurrentBriefing);
   const store = useStore();
   useEffect(startRadio, []);
@@ -28,7 +28,7 @@ function Station({ onLeave }) {
   }
 
   if (phase === 'finished') return <SignOff onDone={stop} />;
-  const onAir = phase === 'on' && turns.length > 0 && briefing;
+  const onAir = phase === 'on' && reached.length > 0 && briefing;
   return onAir ? <OnAir briefing={briefing} onStop={stop} /> : null;
 }
 

@@ -9,9 +9,9 @@ import { useOnline } from '../hooks/useOnline.js';
 import { useQuotes } from '../hooks/useQuotes.js';
 import { useShare } from '../hooks/useShare.js';
 import { useTask } from '../hooks/useTask.js';
-import { listenToShared } from '../services/briefings.js';
+import { listenToShared } from '../services/playback/commands.js';
 import { selectDevice } from '../store/deviceSlice.js';
-import { createPortfolio } from '../store/librarySlice.js';
+import { createPortfolio } from '../services/library/edits';
 import { colors, space } from '../theme/index.js';
 
 const TITLE = 'Shared portfolio';

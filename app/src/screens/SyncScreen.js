@@ -6,7 +6,7 @@ import { PROBLEMS } from '#core/sync/problems.js';
 import { CopyButton } from '../components/Share/CopyButton.js';
 import { SyncStatus } from '../components/Sync/SyncStatus.js';
 import { AppText, Card, Notice, Screen } from '../components/ui/index.js';
-import { syncer } from '../services/sync.js';
+import { syncer } from '../services/sync/syncer.js';
 import { selectSync } from '../store/syncSlice.js';
 import { colors, space } from '../theme/index.js';
 

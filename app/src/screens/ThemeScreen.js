@@ -7,13 +7,9 @@ import { MixControls } from '../components/Theme/MixControls';
 import { ThemeList } from '../components/Theme/ThemeList';
 import { AppText, Button, Row, Screen, Section } from '../components/ui';
 import { useThemeSounds } from '../hooks/useThemeSounds';
-import { keepSounds } from '../services/keepSounds';
-import {
-  selectPortfolios,
-  selectPreferences,
-  setPortfolioTheme,
-  setPreferences,
-} from '../store/librarySlice';
+import { keepSounds } from '../services/platform/keepSounds';
+import { setPortfolioTheme, setPreferences } from '../services/library/edits';
+import { selectPortfolios, selectPreferences } from '../store/librarySlice';
 
 const CLIPS = ['intro', 'outro', 'sting', 'darkIntro', 'bed'].flatMap((clip) =>
   Object.values(THEME_CLIPS).map((clips) => clips[clip]),

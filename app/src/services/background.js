@@ -1,7 +1,7 @@
 import { restoreMarketCache } from '../api/queryClient.js';
 import { restoreStore } from '../store/store.js';
-import { syncer } from './sync.js';
-import { scheduleSync } from './syncSchedule.js';
+import { syncer } from './sync/syncer.js';
+import { scheduleSync } from './sync/syncSchedule.js';
 import { hasWidgets } from './widgets/homeScreen';
 import { scheduleWidgetRefresh } from './widgets/register';
 import { startWidgets } from './widgets/widgets.js';

@@ -1,9 +1,9 @@
 import { INITIAL_SYNC_STATE } from '#core/sync/state.js';
 import { eraseMarketCache } from '../api/queryClient.js';
 import { persistence, store } from '../store/store.js';
-import { eraseBriefings } from './briefings.js';
-import { eraseExports } from './csvFiles';
-import { syncer } from './sync.js';
+import { eraseBriefings } from './playback/commands.js';
+import { eraseExports } from './platform/csvFiles';
+import { syncer } from './sync/syncer.js';
 import { showSnapshot } from './widgets/homeScreen';
 import { snapshotOf } from './widgets/widgets.js';
 

@@ -1,20 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
-import { disk } from '../../test/fakeBriefingFiles.js';
+import { disk } from '../../testing/fakeBriefingFiles.js';
 import { client } from '../api/client.js';
-import { completeOnboarding } from '../store/deviceSlice.js';
-import { createPortfolio } from '../store/librarySlice.js';
+import { completeOnboarding } from './onboarding';
+import { createPortfolio } from './library/edits';
 import { createAppStore, persistence, restoreStore, store } from '../store/store.js';
-import { eraseExports } from './csvFiles';
+import { eraseExports } from './platform/csvFiles';
 import { deleteAllData } from './deleteAll.js';
-import { identity } from './identity.js';
-import { sharePortfolio } from './shares.js';
-import { syncer } from './sync.js';
+import { identity } from './sync/identity.js';
+import { sharePortfolio } from './sync/shares.js';
+import { syncer } from './sync/syncer.js';
 import { showSnapshot } from './widgets/homeScreen';
 
-jest.mock('expo-audio', () => require('../../test/fakeExpoAudio.js'));
-jest.mock('./briefing/files', () => require('../../test/fakeBriefingFiles.js'));
-jest.mock('./csvFiles', () => ({ eraseExports: jest.fn() }));
+jest.mock('expo-audio', () => require('../../testing/fakeExpoAudio.js'));
+jest.mock('./briefing/files', () => require('../../testing/fakeBriefingFiles.js'));
+jest.mock('./platform/csvFiles', () => ({ eraseExports: jest.fn() }));
 jest.mock('./widgets/homeScreen', () => ({ showSnapshot: jest.fn() }));
 
 const time = '2025-03-03T12:00:00.000Z';

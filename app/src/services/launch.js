@@ -4,7 +4,7 @@ import { restoreMarketCache } from '../api/queryClient';
 import { restoreStore, store } from '../store/store';
 import { FONT_FILES } from '../theme/fontFiles';
 import { startBackground } from './background';
-import { watchConnection } from './connection';
+import { watchConnection } from './platform/connection';
 import { startListening } from './listening';
 
 /** Everything the first screen needs. Without the fonts it is drawn in the system's own. */

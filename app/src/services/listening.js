@@ -1,4 +1,4 @@
-import { onOnlineChange } from '../hooks/useOnline';
+import { onOnlineChange } from '../api/online';
 import { selectBriefing, selectBriefings } from '../store/briefingsSlice';
 import { selectDevice } from '../store/deviceSlice';
 import { selectCurrentContent, selectSound, selectWantsSound } from '../store/playerSlice';
@@ -6,7 +6,7 @@ import { selectRadio } from '../store/radioSlice';
 import { watch } from '../store/watch';
 import { removeStrayFiles, tidyBriefings } from './briefing/cache';
 import { resumeJob } from './briefing/jobs';
-import { restoreNotes } from './briefing/notes';
+import { restoreTranscript } from './briefing/transcripts';
 import {
   applySpeed,
   cue,
@@ -15,10 +15,10 @@ import {
   openPlayback,
   reloadIfStuck,
 } from './playback/playback';
-import { wakeSleepers } from './playback/sleep';
-import { stopPreviews } from './preview';
-import { advanceRadio, watchRadio } from './radio';
-import { checkRadioMode } from './subscription';
+import { wakeSleepers } from './platform/sleep';
+import { stopPreviews } from './previews/preview';
+import { advanceRadio, watchRadio } from './radio/radio';
+import { checkRadioMode } from './radio/subscription';
 
 function restore(state) {
   for (const { id, kept, status } of selectBriefings(state)) {
@@ -27,7 +27,7 @@ function restore(state) {
   const current = selectBriefing(state, state.briefings.lastCuedId);
   if (!current) return;
   cue(current.id, { play: false, startMs: current.positionMs });
-  restoreNotes(current.id);
+  restoreTranscript(current.id);
 }
 
 /** Starts playback, Radio Mode and the briefing cache, once the store is restored. */

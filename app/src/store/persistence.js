@@ -1,8 +1,8 @@
 import { createAction } from '@reduxjs/toolkit';
+import pLimit from 'p-limit';
 import { readVersioned, Unreadable, writeVersioned } from '#core/library/formats.js';
-import { takingTurns } from '#core/sync/turns.js';
 import { onSavedElsewhere } from './otherTabs';
-import { readText, removeAllBut, writeText } from './rows.js';
+import { readText, removeAllBut, writeText } from './chunkedStorage.js';
 import { saveProblemChanged } from './savesSlice.js';
 
 const slicesReplaced = createAction('persistence/slicesReplaced');
@@ -21,7 +21,7 @@ export function persist(store, formats) {
   const names = Object.keys(formats);
   /** For each slice that may be written: the state that storage holds. */
   const stored = new Map();
-  const inTurn = takingTurns();
+  const serially = pLimit(1);
 
   const report = (name, problem) => {
     if (store.getState().saves[name] === problem) return;
@@ -57,9 +57,11 @@ export function persist(store, formats) {
     }
   }
 
-  const flush = () => inTurn(() => Promise.all(names.map(save)));
+  const flush = () => serially(() => Promise.all(names.map(save)));
   const loadMissing = () =>
-    inTurn(() => Promise.all(names.filter((name) => !stored.has(name)).map((name) => load(name))));
+    serially(() =>
+      Promise.all(names.filter((name) => !stored.has(name)).map((name) => load(name))),
+    );
 
   const initial = store.getState();
   let seen = initial;
@@ -70,7 +72,7 @@ export function persist(store, formats) {
   });
   onSavedElsewhere((key) => {
     const name = names.find((candidate) => keyOf(candidate) === key);
-    if (name) inTurn(() => load(name, { fromOtherTab: true }));
+    if (name) serially(() => load(name, { fromOtherTab: true }));
   });
 
   return {
@@ -81,7 +83,7 @@ export function persist(store, formats) {
 
     /** Copies damaged text to a key of its own, so that saving can go on without losing it. */
     setAsideDamaged: () =>
-      inTurn(async () => {
+      serially(async () => {
         for (const name of names.filter((it) => store.getState().saves[it] === 'damaged')) {
           await writeText(`damaged/${name}/${Date.now()}`, await readText(keyOf(name)));
           stored.set(name, undefined);
@@ -91,7 +93,7 @@ export function persist(store, formats) {
 
     /** Empties the store and all of storage, but for `kept`: the slices' states to go on with. */
     erase: (kept) =>
-      inTurn(async () => {
+      serially(async () => {
         for (const [name, state] of Object.entries(kept)) {
           await writeText(keyOf(name), writeVersioned(formats[name], state));
         }

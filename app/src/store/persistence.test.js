@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import versionOne from '../../test/samples/storage-version-1.json';
-import { createPortfolio, selectHoldings, selectPortfolios } from './librarySlice.js';
+import versionOne from '../../testing/samples/storage-version-1.json';
+import { createPortfolio } from '../services/library/edits';
+import { selectHoldings, selectPortfolios } from './librarySlice.js';
 import { persist } from './persistence.js';
-import { readText, writeText } from './rows.js';
+import { readText, writeText } from './chunkedStorage.js';
 import { selectSaveProblem } from './savesSlice.js';
 import { createAppStore, FORMATS } from './store.js';
 

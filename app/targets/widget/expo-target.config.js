@@ -1,4 +1,4 @@
-const { entitlements } = require('../../widgets.config.js');
+const { entitlements } = require('../../config/widgets.config.js');
 
 module.exports = {
   type: 'widget',

@@ -1,4 +1,4 @@
-import { leastBy, mostBy } from '../order.js';
+import { leastBy, mostBy } from '../../sorting.js';
 import { marketCapOf, priceToEarningsOf, rangeOf, sayRatio } from './fundamentals.js';
 import { allOf, countOf, listOf, plain, topic, waySlots } from './phrases.js';
 import { going } from './subjects.js';

@@ -1,5 +1,5 @@
 import { sayMoney, sayPercent } from '../../speech/index.js';
-import { leastBy, mostBy } from '../order.js';
+import { leastBy, mostBy } from '../../sorting.js';
 import { commonDay } from './days.js';
 import { countOf, join, listOf, plain, topic, wayOf, waySlots } from './phrases.js';
 import { isRanked } from './subjects.js';

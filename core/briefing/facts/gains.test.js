@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { gainsToSpeak } from '../../money/gains.js';
-import { valuePortfolio } from '../../money/portfolio.js';
+import { gainsToSpeak } from '../../valuation/gains.js';
+import { valuePortfolio } from '../../valuation/portfolio.js';
 import {
   minutesAgo,
   NOW,
@@ -10,7 +10,7 @@ import {
   requestOf,
   scriptOf,
   wordingsOf,
-} from '../testing.js';
+} from '../testing/requests.js';
 
 const quotes = [
   quoteOf('ALFO', 'Alder Foods', 120, 110),

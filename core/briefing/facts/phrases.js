@@ -18,8 +18,6 @@ export const countOf = (count) => plain(sayNumber(count).spoken);
 
 export const allOf = (count) => plain(count === 2 ? 'both' : `all ${countOf(count).spoken}`);
 
-export const wordCount = (words) => words.split(' ').length;
-
 const WAYS = { gain: 'up', loss: 'down', flat: 'flat' };
 
 /** 'up', 'down' or 'flat', by the rule that colours the screens; null when there is no figure. */

@@ -1,6 +1,6 @@
 import { sayMoment, speakText } from '../../speech/index.js';
-import { leastBy, mostBy } from '../order.js';
-import { isPlainLabel } from '../untrusted.js';
+import { leastBy, mostBy } from '../../sorting.js';
+import { isPlainLabel } from '../../untrusted-text.js';
 import { commonDay } from './days.js';
 import { benchmarksIn, comparable } from './moves.js';
 import { allOf, countOf, listOf, plain, topic, waySlots } from './phrases.js';

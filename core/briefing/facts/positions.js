@@ -1,5 +1,5 @@
 import { sayPercent } from '../../speech/index.js';
-import { leastBy, mostBy } from '../order.js';
+import { leastBy, mostBy } from '../../sorting.js';
 import { gainFacts, heldIn, money, personal } from './gains.js';
 import { countOf, wayOf, waySlots } from './phrases.js';
 import { extremeOf } from './subjects.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { minutesAgo, quoteOf, requestOf, scriptOf, wordingsOf } from '../testing.js';
+import { minutesAgo, quoteOf, requestOf, scriptOf, wordingsOf } from '../testing/requests.js';
 
 const alder = (more) => quoteOf('ALFO', 'Alder Foods', 102, 100, more);
 const birch = (more) => quoteOf('BIMO', 'Birch Motors', 48.5, 50, more);

@@ -1,5 +1,6 @@
+import { wordCount } from '../../speech/index.js';
 import { moveFacts, sequenceTrait } from './moves.js';
-import { listOf, plain, topic, wordCount } from './phrases.js';
+import { listOf, plain, topic } from './phrases.js';
 import { going } from './subjects.js';
 
 /**

@@ -1,15 +1,15 @@
 import { instrumentKey } from '../../instruments.js';
 import { changeOf, hasPrice, isStale, isTooOld } from '../../market/quotes.js';
 import { sayName, sayPercent, sayPrice, speakText } from '../../speech/index.js';
-import { readableHeadlines } from '../headlines.js';
-import { sortedBy } from '../order.js';
-import { isPlainLabel } from '../untrusted.js';
+import { readableHeadlines } from '../news/headlines.js';
+import { sortedBy } from '../../sorting.js';
+import { isPlainLabel } from '../../untrusted-text.js';
 import { calendar } from './days.js';
 import { join, wayOf } from './phrases.js';
 
-const STANDING = { up: 0, down: 0, flat: 0, unknown: 1, old: 2, unpriced: 3 };
+const RANK_GROUP = { up: 0, down: 0, flat: 0, unknown: 1, old: 2, unpriced: 3 };
 
-export const isRanked = ({ way }) => STANDING[way] === 0;
+export const isRanked = ({ way }) => RANK_GROUP[way] === 0;
 
 export const going = (subjects, way) => subjects.filter((subject) => subject.way === way);
 
@@ -79,7 +79,7 @@ export function subjectsOf(request, now) {
     };
   });
   const bySize = sortedBy(subjects, ({ change = 0 }) => -Math.abs(change));
-  const ranked = sortedBy(bySize, ({ way }) => STANDING[way]);
+  const ranked = sortedBy(bySize, ({ way }) => RANK_GROUP[way]);
   // A story that is tagged with several symbols is read once, with the first of them.
   const read = new Set();
   const isUnread = ({ headline }) => read.size < read.add(headline.text).size;

@@ -1,6 +1,6 @@
-import { SPOKEN_CURRENCIES, unitOf } from '../currencies.js';
-import { moneyWords } from '../money.js';
-import { numberWords } from '../numbers.js';
+import { SPOKEN_CURRENCIES, unitOf } from '../forms/currencies.js';
+import { moneyWords } from '../forms/money.js';
+import { numberWords } from '../forms/numbers.js';
 
 /** Western or Indian grouping. Any other comma or second point leaves digits, and so a refusal. */
 export const FIGURE = String.raw`(?<!\d[.,]?)(?:(?:\d{1,3}(?:,\d{3}){1,5}|\d{1,2}(?:,\d\d){1,4},\d{3}|\d{1,18})(?:\.\d{1,24})?|(?<![\w.])\.\d{1,24})(?![.,]?\d)`;

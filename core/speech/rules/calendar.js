@@ -1,6 +1,6 @@
-import { spell } from '../letters.js';
-import { clockWords, dateWords } from '../moments.js';
-import { numberWords, ordinalWords, pairWords, yearWords } from '../numbers.js';
+import { spell } from '../forms/letters.js';
+import { clockWords, dateWords } from '../forms/moments.js';
+import { numberWords, ordinalWords, pairWords, yearWords } from '../forms/numbers.js';
 
 const MONTHS = `January February March April May June July August September October November
   December`.split(/\s+/);

@@ -1,4 +1,4 @@
-import { digitWords, numberWords, ordinalWords, yearWords } from '../numbers.js';
+import { digitWords, numberWords, ordinalWords, yearWords } from '../forms/numbers.js';
 import { FIGURE, valueOf } from './amounts.js';
 
 const STARTS_FIGURE = String.raw`(?=(?:[A-Z]{0,2}[$€£¥₹])?\.?\d)`;

@@ -1,7 +1,7 @@
-import { SPOKEN_CURRENCIES } from '../currencies.js';
-import { sayCapitals, spell } from '../letters.js';
-import { pairTitle, titleOf } from '../titles.js';
-import { COINS, COMPANIES, INDEXES, METALS } from '../well-known.js';
+import { SPOKEN_CURRENCIES } from '../forms/currencies.js';
+import { sayCapitals, spell } from '../forms/letters.js';
+import { pairTitle, titleOf } from '../forms/titles.js';
+import { COINS, COMPANIES, INDEXES, METALS } from '../forms/well-known.js';
 
 const EXCHANGE = String.raw`(?:NYSE\w*|N(?:ASDAQ|asdaq)\w*|AMEX|OTC\w*|TSXV?|LSE|LON|ASX|ETR|EPA|AMS|HKG|SEHK|TSE|CRYPTO)`;
 const TICKER = String.raw`[A-Z0-9]{1,6}(?:[.-][A-Z]{1,4})?`;

@@ -3,8 +3,8 @@ import jsonata from 'jsonata';
 import { z } from 'zod';
 import { INSTRUMENT_TYPES, currencySchema, typeSchema } from '#core/instruments.js';
 import { LIMITS } from '#core/limits.js';
-import { KINDS } from '../clean.js';
-import { badFeed, readFeedFile } from '../feed-file.js';
+import { KINDS } from '../validation/clean.js';
+import { badFeed, readFeedFile } from '../validation/feed-file.js';
 
 const text = z.string({ error: ({ input }) => (input == null ? 'is missing' : 'should be text') });
 

@@ -1,6 +1,6 @@
-import { KINDS } from '../clean.js';
-import { FeedFailure } from '../failure.js';
-import { badFeed } from '../feed-file.js';
+import { KINDS } from '../validation/clean.js';
+import { FeedFailure } from '../validation/failure.js';
+import { badFeed } from '../validation/feed-file.js';
 import { readDescription } from './description.js';
 import { prepareRequest, variablesFor } from './template.js';
 import { createUpstream } from './upstream.js';

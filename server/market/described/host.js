@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { LIMITS } from '#core/limits.js';
-import { FeedFailure } from '../failure.js';
+import { FeedFailure } from '../validation/failure.js';
 
 const AT_ONCE = 8;
 const FIRST_PAUSE_MS = 5000;

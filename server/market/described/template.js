@@ -1,4 +1,4 @@
-import { badFeed } from '../feed-file.js';
+import { badFeed } from '../validation/feed-file.js';
 
 const SETTING = /\$\{(\w+)\}/g;
 const PLACEHOLDER = /\{(\w+)\}/g;

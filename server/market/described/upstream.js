@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { LIMITS } from '#core/limits.js';
-import { FeedFailure } from '../failure.js';
+import { FeedFailure } from '../validation/failure.js';
 import { PARSERS } from './formats.js';
 import { createHost } from './host.js';
 

@@ -5,7 +5,7 @@ import { layerBuilder } from './layers.js';
 import { channelsFirst, timeFirst } from './layout.js';
 import { openMultiplier } from './sessions.js';
 import { signalWriter } from './signal-writer.js';
-import { assertClose, plainGraph, randomTensor } from './testing.js';
+import { assertClose, plainGraph, randomTensor } from './testing/reference-graph.js';
 import { openWorkspace } from './workspace.js';
 
 const engine = { ...(await openWorkspace()), multiply: await openMultiplier() };

@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { useAmountForm } from '../../hooks/useAmountForm';
 import { useQuotes } from '../../hooks/useQuotes';
-import { addHolding } from '../../store/librarySlice';
+import { addHolding } from '../../services/library/edits';
 import { attempt } from '../../utils/attempt';
 import { nameOf } from '../../utils/words';
 import { discardQuestion, useCheckedSave } from '../Position/questions';

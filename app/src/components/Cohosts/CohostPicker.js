@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cohostById, COHOSTS } from '#core/cohosts.js';
 import { PREVIEWS } from '../../../assets/previews';
-import { playPreview } from '../../services/preview';
+import { playPreview } from '../../services/previews/preview';
 import { space } from '../../theme/index.js';
 import { AppText } from '../ui/index.js';
 import { CohostRow } from './CohostRow';

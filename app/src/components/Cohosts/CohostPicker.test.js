@@ -2,11 +2,11 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { COHOSTS } from '#core/cohosts.js';
 import { PREVIEWS } from '../../../assets/previews';
-import { phone } from '../../../test/fakeExpoAudio';
+import { phone } from '../../../testing/fakeExpoAudio';
 import { CohostPicker } from './CohostPicker';
 import { PORTRAITS } from './portraits';
 
-jest.mock('expo-audio', () => require('../../../test/fakeExpoAudio'));
+jest.mock('expo-audio', () => require('../../../testing/fakeExpoAudio'));
 
 let chosen;
 function Picker() {

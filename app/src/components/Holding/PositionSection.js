@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { useAmounts } from '../../hooks/useAmounts';
-import { setPosition } from '../../store/librarySlice';
+import { setPosition } from '../../services/library/edits';
 import { colors, space } from '../../theme';
 import { attempt } from '../../utils/attempt';
 import { EditDialog } from '../Position/EditDialog';

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, column, radius, space } from '../../theme';
 import { DriveArt } from '../Art/DriveArt';
 import { FollowArt } from '../Art/FollowArt';
-import { StudioArt } from '../Art/StudioArt';
+import { CohostsArt } from '../Art/CohostsArt';
 import { AppText, Button } from '../ui';
 
 const CARDS = [
@@ -14,7 +14,7 @@ const CARDS = [
     text: 'Stocks, crypto, forex and indexes in one place. Add your positions to see your gain and loss.',
   },
   {
-    Art: StudioArt,
+    Art: CohostsArt,
     title: 'Hear it as a podcast',
     text: 'Two AI cohosts talk through your prices, news and performance, over music that you choose.',
   },

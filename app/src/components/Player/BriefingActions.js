@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useOnline } from '../../hooks/useOnline';
 import { useNow } from '../../hooks/useNow';
-import { generateBriefing, openPlayer, resumeBriefing } from '../../services/briefings';
+import { generateBriefing, openPlayer, resumeBriefing } from '../../services/playback/commands';
 import { selectPlayableBriefing } from '../../store/briefingsSlice';
 import { selectHoldings } from '../../store/librarySlice';
 import { space } from '../../theme/index.js';

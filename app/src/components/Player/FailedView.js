@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { resumeBriefing, retryBriefing } from '../../services/briefings';
+import { resumeBriefing, retryBriefing } from '../../services/playback/commands';
 import { selectKeptBriefing } from '../../store/briefingsSlice';
 import { night } from '../../theme/night';
 import { Button, Icon } from '../ui/index.js';

@@ -4,7 +4,7 @@ import { selectCurrentContent } from '../../store/playerSlice';
 import { GhostButton } from './GhostButton';
 import { Interlude } from './Interlude';
 import { ProgressLine } from './ProgressLine';
-import { Stage } from './Stage';
+import { SpeakingCohosts } from './SpeakingCohosts';
 
 function stepOf(briefing, { queued, reconnecting, segments }) {
   if (reconnecting) return [0.5, 'The connection dropped. Trying again…'];
@@ -18,7 +18,7 @@ export function GeneratingView({ briefing, onCancel }) {
   const [share, message] = stepOf(briefing, useSelector(selectCurrentContent));
   return (
     <Interlude
-      art={<Stage cohostIds={briefing.cohostIds} size={104} />}
+      art={<SpeakingCohosts cohostIds={briefing.cohostIds} size={104} />}
       title="Making your briefing"
       message={message}
     >

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { useStageSize } from '../../hooks/useStageSize';
+import { usePortraitSize } from '../../hooks/usePortraitSize';
 import { selectCurrentContent } from '../../store/playerSlice';
 import { space } from '../../theme/index.js';
 import { night } from '../../theme/night';
 import { AppText } from '../ui/index.js';
 import { Controls } from './Controls';
 import { Scrubber } from './Scrubber';
-import { Stage } from './Stage';
+import { SpeakingCohosts } from './SpeakingCohosts';
 import { SubjectCard } from './SubjectCard';
 import { Transcript } from './Transcript';
 
@@ -18,13 +18,13 @@ function selectTrouble(state) {
 }
 
 export function ListeningView({ cohostIds }) {
-  const size = useStageSize();
+  const size = usePortraitSize();
   const trouble = useSelector(selectTrouble);
   const roomy = size >= 60;
   return (
     <>
       <View style={[styles.top, roomy && styles.roomy]}>
-        <Stage cohostIds={cohostIds} size={size} />
+        <SpeakingCohosts cohostIds={cohostIds} size={size} />
         <SubjectCard />
       </View>
       <Transcript />

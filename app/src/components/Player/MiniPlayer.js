@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useElapsedMs, useSpokenSegment } from '../../hooks/usePlayhead';
-import { navigationRef } from '../../navigation/ref';
-import { closeBriefing } from '../../services/briefings';
+import { navigationRef } from '../../services/platform/navigation';
+import { closeBriefing } from '../../services/playback/commands';
 import { selectCurrentBriefing } from '../../store/briefingsSlice';
 import { selectTimeline } from '../../store/nowPlaying';
 import { selectRadio } from '../../store/radioSlice';

@@ -8,7 +8,7 @@ import { store } from '../../store/store';
 import { maskAmounts } from '../../utils/maskAmounts';
 import { Transcript } from './Transcript';
 
-jest.mock('expo-audio', () => require('../../../test/fakeExpoAudio'));
+jest.mock('expo-audio', () => require('../../../testing/fakeExpoAudio'));
 // With amounts hidden each line passes through this as it is drawn, which shows what is drawn.
 jest.mock('../../utils/maskAmounts', () => ({ maskAmounts: jest.fn((text) => text) }));
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { formatPercent } from '#core/money/format.js';
-import { allocationOf } from '#core/money/portfolio.js';
+import { allocationOf } from '#core/valuation/portfolio.js';
 import { colors, radius, space } from '../../theme';
 import { locale } from '../../utils/locale';
 import { AppText } from '../ui';

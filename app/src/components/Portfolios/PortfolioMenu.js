@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { deletePortfolio, renamePortfolio } from '../../store/librarySlice';
+import { deletePortfolio, renamePortfolio } from '../../services/library/edits';
 import { Dialog, IconButton, Menu } from '../ui';
 import { NameDialog } from './NameDialog';
 

@@ -1,5 +1,5 @@
 import { useDispatch } from 'react-redux';
-import { movePortfolio } from '../../store/librarySlice';
+import { movePortfolio } from '../../services/library/edits';
 import { IconButton, Row, Section } from '../ui';
 
 export function ReorderList({ portfolios }) {

@@ -1,5 +1,5 @@
 import { DISPLAY_CURRENCIES } from '#core/money/currencies.js';
-import { majorUnitCost, minorUnitHint } from '#core/money/trades.js';
+import { majorUnitCost, minorUnitHint } from '#core/valuation/trades.js';
 import { locale } from '../../utils/locale';
 import { Field, Notice } from '../ui';
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { valuePortfolio } from '#core/money/portfolio.js';
+import { valuePortfolio } from '#core/valuation/portfolio.js';
 import { useAmounts } from '../../hooks/useAmounts';
 import { useNow } from '../../hooks/useNow';
 import { colors, radius, space } from '../../theme';

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { selectPreferences, setPreferences } from '../../store/librarySlice';
+import { setPreferences } from '../../services/library/edits';
+import { selectPreferences } from '../../store/librarySlice';
 import { AppText, Card, ChoiceRow } from '../ui';
 
 const CHOICES = [

@@ -1,4 +1,4 @@
-import { addPurchase, recordSale, recordSplit } from '#core/money/trades.js';
+import { addPurchase, recordSale, recordSplit } from '#core/valuation/trades.js';
 import { useAmountForm } from '../../hooks/useAmountForm';
 import { attempt } from '../../utils/attempt';
 import { Field, Notice } from '../ui';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { formatPrice } from '#core/money/format.js';
-import { majorUnitCost, minorUnitHint } from '#core/money/trades.js';
+import { majorUnitCost, minorUnitHint } from '#core/valuation/trades.js';
 import { locale } from '../../utils/locale';
 
 // Each question is the props of a Dialog.

@@ -2,9 +2,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
 import { useElapsedMs } from '../../hooks/usePlayhead';
-import { useStageSize } from '../../hooks/useStageSize';
-import { openPlayer } from '../../services/briefings';
-import { advanceRadio } from '../../services/radio';
+import { usePortraitSize } from '../../hooks/usePortraitSize';
+import { openPlayer } from '../../services/playback/commands';
+import { advanceRadio } from '../../services/radio/radio';
 import { selectTimeline } from '../../store/nowPlaying';
 import { selectRadio, selectUpNext } from '../../store/radioSlice';
 import { radius, space } from '../../theme/index.js';
@@ -12,7 +12,7 @@ import { night } from '../../theme/night';
 import { describeMoment } from '../../utils/words';
 import { PlayButton } from '../Player/PlayButton';
 import { ProgressLine } from '../Player/ProgressLine';
-import { Stage } from '../Player/Stage';
+import { SpeakingCohosts } from '../Player/SpeakingCohosts';
 import { StatusLine } from '../Player/StatusLine';
 import { SubjectCard } from '../Player/SubjectCard';
 import { AppText, Button, IconButton } from '../ui/index.js';
@@ -27,13 +27,13 @@ const Side = (props) => <IconButton size={30} color="onBrand" style={styles.side
 
 export function OnAir({ briefing, onStop }) {
   const [next] = useSelector(selectUpNext);
-  const cached = useSelector((state) => selectRadio(state).turns.at(-1)?.outcome === 'cached');
+  const cached = useSelector((state) => selectRadio(state).reached.at(-1)?.outcome === 'cached');
   const now = useNow();
-  const size = useStageSize();
+  const size = usePortraitSize();
   return (
     <>
       <ScrollView tabIndex={0} contentContainerStyle={[styles.page, size < 60 && styles.tight]}>
-        <Stage cohostIds={briefing.cohostIds} size={size} />
+        <SpeakingCohosts cohostIds={briefing.cohostIds} size={size} />
         <View role="group" aria-label="Now playing" style={styles.now}>
           <AppText
             variant="display"

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { cohostById } from '#core/cohosts.js';
 import { themeName } from '#core/themes.js';
-import { selectPreferences, setPreferences } from '../../store/librarySlice';
+import { setPreferences } from '../../services/library/edits';
+import { selectPreferences } from '../../store/librarySlice';
 import { space } from '../../theme';
 import { Row, Section, Segments } from '../ui';
 

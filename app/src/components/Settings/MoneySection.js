@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { DISPLAY_CURRENCIES } from '#core/money/currencies.js';
 import { selectDevice, setDevice } from '../../store/deviceSlice';
-import { selectPreferences, setPreferences } from '../../store/librarySlice';
+import { setPreferences } from '../../services/library/edits';
+import { selectPreferences } from '../../store/librarySlice';
 import { SpeakGainsChoices } from '../Position/SpeakGains';
 import { ChoiceRow, Dialog, Row, Section, SwitchRow } from '../ui';
 

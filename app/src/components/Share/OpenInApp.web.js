@@ -1,4 +1,4 @@
-import { scheme } from '../../../widgets.json';
+import { scheme } from '../../../config/widgets.json';
 import { Button } from '../ui/index.js';
 
 const isPhone = /Android|iPhone|iPad/.test(navigator.userAgent);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTask } from '../../hooks/useTask.js';
-import { syncer } from '../../services/sync.js';
+import { syncer } from '../../services/sync/syncer.js';
 import { CodeField } from '../Share/CodeField.js';
 import { AppText, Dialog, Notice, Row } from '../ui/index.js';
 import { canScan, Scanner } from './Scanner';

@@ -4,7 +4,7 @@ import { PROBLEMS } from '#core/sync/problems.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useOnline } from '../../hooks/useOnline.js';
 import { useTask } from '../../hooks/useTask.js';
-import { syncer } from '../../services/sync.js';
+import { syncer } from '../../services/sync/syncer.js';
 import { selectSync } from '../../store/syncSlice.js';
 import { locale } from '../../utils/locale.js';
 import { Notice, SwitchRow } from '../ui/index.js';

@@ -2,14 +2,14 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import { Provider } from 'react-redux';
-import { syncer } from '../../services/sync.js';
-import { createPortfolio } from '../../store/librarySlice.js';
+import { syncer } from '../../services/sync/syncer.js';
+import { createPortfolio } from '../../services/library/edits';
 import { store } from '../../store/store.js';
 import { WidgetSection } from '../Settings/WidgetSection.js';
 import { EnterSyncCode } from './EnterSyncCode.js';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));
-jest.mock('../../services/sync.js', () => ({ syncer: { link: jest.fn() } }));
+jest.mock('../../services/sync/syncer.js', () => ({ syncer: { link: jest.fn() } }));
 
 const show = (part) => render(<Provider store={store}>{part}</Provider>);
 

@@ -8,7 +8,7 @@ function folder() {
 }
 
 const audioFile = (id) => new File(folder(), `${id}.mp3`);
-const notesFile = (id) => new File(folder(), `${id}.json`);
+const transcriptFile = (id) => new File(folder(), `${id}.json`);
 
 export async function keepAudio(id, url) {
   await File.downloadFileAsync(url, audioFile(id), { idempotent: true });
@@ -16,9 +16,10 @@ export async function keepAudio(id, url) {
 
 export const audioUri = async (id) => audioFile(id).uri;
 
-export const writeNotes = async (id, notes) => notesFile(id).write(JSON.stringify(notes));
+export const writeTranscript = async (id, transcript) =>
+  transcriptFile(id).write(JSON.stringify(transcript));
 
-export const readNotes = async (id) => JSON.parse(await notesFile(id).text());
+export const readTranscript = async (id) => JSON.parse(await transcriptFile(id).text());
 
 /** Removes every file that belongs to none of `ids`. */
 export async function keepOnly(ids) {

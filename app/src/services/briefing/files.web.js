@@ -17,9 +17,9 @@ export async function audioUri(id) {
   return uri;
 }
 
-export const writeNotes = (id, notes) => set(`${id}.json`, notes, files);
+export const writeTranscript = (id, transcript) => set(`${id}.json`, transcript, files);
 
-export const readNotes = (id) => get(`${id}.json`, files);
+export const readTranscript = (id) => get(`${id}.json`, files);
 
 export async function keepOnly(ids) {
   const strays = (await keys(files)).filter((name) => !ids.includes(name.split('.')[0]));

@@ -4,9 +4,9 @@ import { serverUrl } from '../../api/client';
 import { briefingChanged } from '../../store/briefingsSlice';
 import { contentChanged } from '../../store/playerSlice';
 import { store } from '../../store/store';
-import { sleep } from '../playback/sleep';
+import { sleep } from '../platform/sleep';
 import { keepAudio } from './files';
-import { saveNotes } from './notes';
+import { saveTranscript } from './transcripts';
 
 const RETRY_MS = 1000;
 const SAVE_ATTEMPTS = 3;
@@ -48,7 +48,7 @@ export async function followUntilKept(id, serverId, signal) {
     store.dispatch(briefingChanged({ id, status, durationMs }));
     if (!audioUrl) continue;
     try {
-      await Promise.all([keepAudio(id, serverUrl(audioUrl)), saveNotes(id)]);
+      await Promise.all([keepAudio(id, serverUrl(audioUrl)), saveTranscript(id)]);
       store.dispatch(briefingChanged({ id, kept: true }));
       return;
     } catch {

@@ -5,9 +5,9 @@ import { briefingAdded, briefingChanged, selectBriefing } from '../../store/brie
 import { selectPortfolio, selectPreferences } from '../../store/librarySlice';
 import { contentChanged } from '../../store/playerSlice';
 import { store } from '../../store/store';
-import { sleep } from '../playback/sleep';
+import { sleep } from '../platform/sleep';
 import { followUntilKept } from './follow';
-import { restoreNotes, saveNotes } from './notes';
+import { restoreTranscript, saveTranscript } from './transcripts';
 import { buildRequest } from './request';
 
 /** How long news and fundamentals may take while the listener waits for sound. */
@@ -56,7 +56,7 @@ async function generate(briefing, patienceMs, signal) {
   store.dispatch(briefingChanged({ id, serverId, quotesAsOf: quotesAsOf.toISOString() }));
   store.dispatch(contentChanged({ id, quotes, queued: false }));
   // Saved early for a restart part-way; a full disk is reported when the audio is kept.
-  saveNotes(id).catch(() => {});
+  saveTranscript(id).catch(() => {});
   await followUntilKept(id, serverId, signal);
 }
 
@@ -94,7 +94,7 @@ export function resumeJob(id) {
   }
   store.dispatch(briefingChanged({ id, status: 'generating' }));
   run(id, async (signal) => {
-    await restoreNotes(id);
+    await restoreTranscript(id);
     await followUntilKept(id, serverId, signal);
   });
 }

@@ -1,13 +1,13 @@
 import { requestFor } from '#core/briefing/request.js';
-import { gainsToSpeak } from '#core/money/gains.js';
-import { valuePortfolio } from '#core/money/portfolio.js';
+import { gainsToSpeak } from '#core/valuation/gains.js';
+import { valuePortfolio } from '#core/valuation/portfolio.js';
 import { Refusal } from '#core/refusal.js';
 import { musicFor } from '#core/themes.js';
 import { detailQuery, loadFundamentals, loadNews, loadQuotes, loadRates } from '../../api/market';
 import { queryClient } from '../../api/queryClient';
 import { selectHoldings, selectPortfolio, selectPreferences } from '../../store/librarySlice';
 import { timeZone } from '../../utils/locale';
-import { sleep } from '../playback/sleep';
+import { sleep } from '../platform/sleep';
 
 const STILL_TRUE_MS = 6 * 60 * 60 * 1000;
 

@@ -1,4 +1,4 @@
-import { launchRig } from '../../../test/listeningRig';
+import { launchRig } from '../../../testing/listeningRig';
 
 describe.each(['ios', 'android'])('on %s', (os) => {
   let rig, phone, native;
@@ -77,7 +77,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
   });
 
   test('a preview pauses the briefing, has two layers, and gives way to the briefing', async () => {
-    const { playPreview } = require('../preview');
+    const { playPreview } = require('../previews/preview');
     const ends = [];
     const preview = (name, layer) => playPreview(name, { layer, onEnd: () => ends.push(name) });
     const heard = () => phone.players.filter((p) => p.playing).map((p) => p.source);

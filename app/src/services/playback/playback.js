@@ -9,7 +9,7 @@ import {
 import { store } from '../../store/store';
 import { openOutput } from './output';
 import { playhead } from './playhead';
-import { sleep, wakeSleepers } from './sleep';
+import { sleep, wakeSleepers } from '../platform/sleep';
 import { prepareArtwork, trackFor } from './tracks';
 
 const SAVE_EVERY_MS = 5000;

@@ -1,5 +1,5 @@
 import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
-import { androidWidgets } from '../../../widgets.json';
+import { androidWidgets } from '../../../config/widgets.json';
 import { TickersWidget } from '../../components/Widget/TickersWidget.js';
 
 export const hasWidgets = true;

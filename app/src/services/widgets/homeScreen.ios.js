@@ -1,5 +1,5 @@
 import { ExtensionStorage } from '@bacons/apple-targets';
-import { appGroup, snapshotKey } from '../../../widgets.json';
+import { appGroup, snapshotKey } from '../../../config/widgets.json';
 
 export const hasWidgets = true;
 

@@ -4,7 +4,7 @@ import {
   widgetPortfolio,
   widgetSnapshot,
 } from '#core/widget/snapshot.js';
-import { scheme } from '../../../widgets.json';
+import { scheme } from '../../../config/widgets.json';
 import { cachedQuotes, loadQuotes, onQuotesRefreshed } from '../../api/market.js';
 import { setDevice } from '../../store/deviceSlice.js';
 import { selectHoldings, selectPortfolios } from '../../store/librarySlice.js';

@@ -6,7 +6,7 @@ import { AndroidWidget } from 'react-native-android-widget/lib/commonjs/AndroidW
 import { client } from '../../api/client.js';
 import { refreshQuotes } from '../../api/market.js';
 import { setDevice } from '../../store/deviceSlice.js';
-import { createPortfolio } from '../../store/librarySlice.js';
+import { createPortfolio } from '../library/edits';
 import { store } from '../../store/store.js';
 import { startWidgets } from './widgets.js';
 

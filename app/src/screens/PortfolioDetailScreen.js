@@ -1,0 +1,88 @@
+import { RefreshControl } from 'react-native';
+import { themeName } from '#core/themes.js';
+import { BriefingActions } from '../components/Player/BriefingActions';
+import { HoldingList } from '../components/Portfolio/HoldingList';
+import { SummaryCard } from '../components/Portfolio/SummaryCard';
+import { PortfolioMenu } from '../components/Portfolios/PortfolioMenu';
+import { SpeakGainsQuestion } from '../components/Position/SpeakGains';
+import { MarketNotices } from '../components/Quote';
+import { ShareButton } from '../components/Share/ShareButton';
+import { Button, EmptyState, Screen, Section } from '../components/ui';
+import { useSnackbar } from '../context/SnackbarContext';
+import { withPortfolio } from '../guards/PortfolioGuard';
+import { useBriefingPrefetch } from '../hooks/useBriefingPrefetch';
+import { useValuation } from '../hooks/useValuation';
+import { exportHoldings } from '../services/holdings/exportHoldings';
+
+function PortfolioDetailScreen({ portfolio, navigation }) {
+  const portfolioId = portfolio.id;
+  const { holdings, rows, total, loading, pending, ...status } = useValuation(portfolioId);
+  const show = useSnackbar();
+  useBriefingPrefetch(status.quotes);
+
+  const open = (screen, params) => navigation.navigate(screen, { portfolioId, ...params });
+  const addItem = { label: 'Add item', icon: 'add', onPress: () => open('AddItem') };
+  const importFile = {
+    label: 'Import from CSV',
+    icon: 'download-outline',
+    onPress: () => open('Import'),
+  };
+  const exportFile = () =>
+    exportHoldings(portfolio, holdings).catch(() =>
+      show({ message: 'The file could not be exported.' }),
+    );
+  const filled = rows.length > 0;
+  const menu = [
+    {
+      icon: 'musical-notes-outline',
+      label: 'Theme music',
+      value: portfolio.themeTrackId ? themeName(portfolio.themeTrackId) : 'Usual theme',
+      onPress: () => open('Theme'),
+    },
+    filled && { icon: 'refresh', label: 'Refresh prices', onPress: status.refresh },
+    importFile,
+    filled && { icon: 'document-text-outline', label: 'Export as CSV', onPress: exportFile },
+  ];
+
+  return (
+    <Screen
+      title={portfolio.name}
+      onBack={navigation.goBack}
+      refreshControl={<RefreshControl refreshing={status.refreshing} onRefresh={status.refresh} />}
+      footer={<BriefingActions portfolioId={portfolioId} />}
+      actions={
+        <>
+          <ShareButton portfolioId={portfolioId} />
+          <PortfolioMenu portfolio={portfolio} items={menu} onDeleted={navigation.goBack} />
+        </>
+      }
+    >
+      {filled ? (
+        <>
+          <MarketNotices {...status} />
+          <SpeakGainsQuestion holdings={holdings} />
+          <SummaryCard rows={rows} total={total} loading={loading} pending={pending} />
+          <Section bare title="Holdings" action={<Button variant="tonal" {...addItem} />}>
+            <HoldingList
+              rows={rows}
+              loading={loading}
+              pending={pending}
+              onOpen={({ id }) => open('Holding', { holdingId: id })}
+            />
+          </Section>
+        </>
+      ) : (
+        <EmptyState
+          icon="trending-up"
+          title="Nothing here yet"
+          message="Add a stock, a coin, a currency pair or an index. Positions are optional."
+          action={addItem}
+        >
+          <Button variant="secondary" {...importFile} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
+
+export default withPortfolio(PortfolioDetailScreen);

@@ -1,0 +1,150 @@
+// Holds the decimal arithmetic against fractions of whole numbers, which cannot round.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import Big from 'big.js';
+import fc from 'fast-check';
+import { asText, cutTo, decimal, divide, roundTo, roundToDigits } from '../money/decimal.js';
+import { formatForEditing, formatMoney, formatPercent, formatQuantity } from '../money/format.js';
+import { parseAmount } from '../money/parse.js';
+import { valuePortfolio } from './portfolio.js';
+import { addPurchase, recordSale, recordSplit } from './trades.js';
+
+function exact(text) {
+  assert.match(text, /^-?\d+(\.\d+)?$/);
+  const [whole, fraction = ''] = text.split('.');
+  return [BigInt(whole + fraction), 10n ** BigInt(fraction.length)];
+}
+const plus = ([a, b], [c, d]) => [a * d + c * b, b * d];
+const minus = (x, [c, d]) => plus(x, [-c, d]);
+const times = ([a, b], [c, d]) => [a * c, b * d];
+const over = ([a, b], [c, d]) => [a * d, b * c];
+const size = ([a, b]) => [a < 0n ? -a : a, b];
+const total = (values) => values.reduce(plus, [0n, 1n]);
+const percent = (part, whole) => times(over(part, whole), [100n, 1n]);
+
+const assertEqual = (text, expected) => assert.equal(minus(exact(text), expected)[0], 0n, text);
+const assertWithin = (text, expected, slack) =>
+  assert.ok(minus(slack, size(minus(exact(text), expected)))[0] >= 0n, text);
+const lastDigitOf = (value) => times(size(value), [1n, 10n ** 14n]);
+
+/** Hundredths, with halves rounded away from zero, and as read back from what is shown. */
+const hundredths = ([a, b]) => (a < 0n ? -hundredths([-a, b]) : (200n * a + b) / (2n * b));
+const shownHundredths = (text) => BigInt(text.replace('−', '-').replace(/[^\d-]/g, ''));
+
+const amount = (digits, places) =>
+  fc.tuple(fc.integer({ min: 1, max: 10 ** digits }), fc.nat(places)).map(([units, shift]) => {
+    const padded = String(units).padStart(shift + 1, '0');
+    return shift === 0 ? padded : `${padded.slice(0, -shift)}.${padded.slice(-shift)}`;
+  });
+
+const check = (...parts) => fc.assert(fc.property(...parts), { seed: 20250225, numRuns: 300 });
+
+const asOf = '2025-02-25T12:00:00Z';
+const position = fc.record({
+  quantity: amount(6, 8),
+  avgCost: amount(6, 4),
+  price: amount(6, 10),
+  prevClose: amount(6, 10),
+  currency: fc.constantFrom('EUR', 'USD', 'GBP', 'JPY'),
+});
+
+function value(positions, currency, rates) {
+  const rows = positions.map((at, index) => ({ ...at, symbol: `S${index}`, type: 'stock', asOf }));
+  return valuePortfolio({ holdings: rows, quotes: rows, rates, currency, now: Date.parse(asOf) });
+}
+
+test('value, cost, gain and day are exact, and are shown as the exact figure would be', () => {
+  check(position, (at) => {
+    const [quantity, cost, price] = [at.quantity, at.avgCost, at.price].map(exact);
+    const [{ own, gainPct }] = value([at], at.currency).rows;
+    const gain = times(quantity, minus(price, cost));
+    assertEqual(own.value, times(quantity, price));
+    assertEqual(own.cost, times(quantity, cost));
+    assertEqual(own.gain, gain);
+    if (own.dayChange)
+      assertEqual(own.dayChange, times(quantity, minus(price, exact(at.prevClose))));
+    const locale = 'en-US';
+    assert.equal(shownHundredths(formatMoney(own.gain, 'USD', { locale })), hundredths(gain));
+    const exactPct = percent(minus(price, cost), cost);
+    assert.equal(shownHundredths(formatPercent(gainPct, { locale })), hundredths(exactPct));
+  });
+});
+
+test('totals by direct, inverse and cross rates are right to fifteen digits', () => {
+  const positions = fc.array(position, { minLength: 1, maxLength: 12 });
+  check(positions, amount(6, 6), amount(6, 6), amount(6, 6), (list, usd, gbp, jpy) => {
+    const rates = [
+      { from: 'USD', to: 'EUR', rate: usd, asOf },
+      { from: 'EUR', to: 'GBP', rate: gbp, asOf },
+      { from: 'USD', to: 'JPY', rate: jpy, asOf },
+    ];
+    const inEuros = {
+      EUR: [1n, 1n],
+      USD: exact(usd),
+      GBP: over([1n, 1n], exact(gbp)),
+      JPY: over(exact(usd), exact(jpy)),
+    };
+    const each = (perUnit) =>
+      list.map((at) => times(times(exact(at.quantity), perUnit(at)), inEuros[at.currency]));
+    const values = each((at) => exact(at.price));
+    const gains = each((at) => minus(exact(at.price), exact(at.avgCost)));
+
+    const result = value(list, 'EUR', rates);
+    assertWithin(result.total.value, total(values), lastDigitOf(total(values)));
+    assertWithin(result.total.gain, total(gains), lastDigitOf(total(gains.map(size))));
+    result.rows.forEach(({ weight }, index) =>
+      assertWithin(weight, percent(values[index], total(values)), exact('0.00000002')),
+    );
+  });
+});
+
+test('a purchase adds its cost, a sale keeps the average, and a split keeps the cost', () => {
+  const shares = fc.integer({ min: 1, max: 50 });
+  check(position, position, shares, shares, (held, trade, newShares, oldShares) => {
+    const cost = times(exact(held.quantity), exact(held.avgCost));
+    const quantity = plus(exact(held.quantity), exact(trade.quantity));
+    const average = over(plus(cost, times(exact(trade.quantity), exact(trade.price))), quantity);
+    const bought = addPurchase(held, trade);
+    assertEqual(bought.quantity, quantity);
+    assertWithin(bought.avgCost, average, lastDigitOf(average));
+
+    const sold = recordSale(bought, trade);
+    assertEqual(sold.quantity, exact(held.quantity));
+    assert.equal(sold.avgCost, bought.avgCost);
+
+    const split = recordSplit(held, { newShares, oldShares });
+    const ratio = [BigInt(newShares), BigInt(oldShares)];
+    const [after, each] = [times(exact(held.quantity), ratio), over(exact(held.avgCost), ratio)];
+    assertWithin(split.quantity, after, lastDigitOf(after));
+    assertWithin(split.avgCost, each, lastDigitOf(each));
+  });
+});
+
+test('an amount as any locale shows or edits it is read back unchanged', () => {
+  const locales = fc.constantFrom('en-US', 'de-DE', 'fr-FR', 'de-CH', 'en-IN', 'pt-BR', 'ar-EG');
+  check(amount(9, 12), locales, (text, locale) => {
+    for (const format of [formatQuantity, formatForEditing]) {
+      assertEqual(parseAmount(format(text, { locale }), locale), exact(text));
+    }
+  });
+});
+
+test('every decimal operation agrees with big.js, for numbers of any sign and size', () => {
+  const Reference = Object.assign(Big(), { DP: 120, RM: Big.roundDown });
+  const number = fc
+    .tuple(fc.bigInt(-(10n ** 18n), 10n ** 18n), fc.integer({ min: -25, max: 10 }), fc.boolean())
+    .map(([units, power, asFloat]) => (asFloat ? Number : String)(`${units}e${power}`));
+  check(number, number, fc.integer({ min: -3, max: 20 }), (a, b, places) => {
+    const same = (ours, theirs) => assert.equal(asText(ours), theirs.plus(0).toFixed());
+    const [ours, theirs] = [decimal(a), Reference(a)];
+    for (const name of ['plus', 'minus', 'times', 'abs']) same(ours[name](b), theirs[name](b));
+    assert.deepEqual([ours.compare(b), ours.magnitude()], [theirs.cmp(b), theirs.e]);
+    same(roundTo(a, places), theirs.round(places, Big.roundHalfUp));
+    same(cutTo(a, places), theirs.round(places, Big.roundDown));
+    same(roundToDigits(a), theirs.prec(15, Big.roundHalfUp));
+    if (Number(b) !== 0) same(divide(a, b), theirs.div(b).prec(15, Big.roundHalfUp));
+  });
+  for (const bad of ['', '-', '.', 'e5', '1,5', NaN, null, undefined]) {
+    assert.throws(() => decimal(bad), TypeError);
+  }
+});

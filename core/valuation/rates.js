@@ -1,0 +1,46 @@
+import { TOO_OLD_MS } from '../market/quotes.js';
+import { PRECISION, decimal, divide, isPositive } from '../money/decimal.js';
+
+const MOST_LEGS = 3;
+const ONE = decimal(1);
+
+function legsFrom(rates, currency) {
+  return rates.flatMap(({ from, to, rate, asOf, oneWay }) => {
+    if (from === currency) return [{ to, rate, asOf, inverse: false }];
+    return to === currency && !oneWay ? [{ to: from, rate, asOf, inverse: true }] : [];
+  });
+}
+
+function routesBetween(rates, visited, target) {
+  return legsFrom(rates, visited.at(-1)).flatMap((leg) => {
+    if (leg.to === target) return [[leg]];
+    if (visited.length === MOST_LEGS || visited.includes(leg.to)) return [];
+    return routesBetween(rates, [...visited, leg.to], target).map((rest) => [leg, ...rest]);
+  });
+}
+
+const product = (legs) => legs.reduce((total, { rate }) => total.times(rate), ONE);
+
+/**
+ * How many `to` one `from` buys, by a direct, inverse or cross rate: `{rate, time}`, or null when
+ * the rates do not connect the two. A rate marked `oneWay` is never inverted.
+ * The shortest route wins, unless it rests on a rate days older than another route's.
+ */
+export function findRate(rates, from, to) {
+  const usable = rates.filter(({ rate }) => isPositive(rate));
+  const routes = routesBetween(usable, [from], to).map((legs) => ({
+    legs,
+    time: Math.min(...legs.map(({ asOf }) => Date.parse(asOf) || 0)),
+  }));
+  if (routes.length === 0) return null;
+  const newest = routes.reduce((latest, { time }) => Math.max(latest, time), 0);
+  const [{ legs, time }] = routes
+    .filter((route) => newest - route.time <= TOO_OLD_MS)
+    .sort((a, b) => a.legs.length - b.legs.length || b.time - a.time);
+  const rate = divide(
+    product(legs.filter(({ inverse }) => !inverse)),
+    product(legs.filter(({ inverse }) => inverse)),
+    PRECISION + 3,
+  );
+  return { rate, time };
+}

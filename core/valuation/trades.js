@@ -1,0 +1,57 @@
+import { IMPLAUSIBLE_RATIO, hasPrice } from '../market/quotes.js';
+import { Refusal } from '../refusal.js';
+import { asText, decimal, divide } from '../money/decimal.js';
+import { formatPrice } from '../money/format.js';
+import { checkAmount } from '../money/parse.js';
+
+const NO_POSITION = Object.freeze({ quantity: null, avgCost: null });
+
+const positive = (amount) => decimal(checkAmount(amount));
+
+function heldIn(position) {
+  if (position?.quantity == null) throw new Refusal('no_position', 'Enter a quantity first');
+  return decimal(position.quantity);
+}
+
+/** The new average is weighted by quantity. An unknown cost stays unknown. */
+export function addPurchase(position, { quantity, price }) {
+  const [bought, paid] = [positive(quantity), positive(price)];
+  if (position?.quantity == null) return { quantity: asText(bought), avgCost: asText(paid) };
+  const held = heldIn(position);
+  const total = checkAmount(held.plus(bought));
+  if (position.avgCost == null) return { quantity: total, avgCost: null };
+  const cost = held.times(position.avgCost).plus(bought.times(paid));
+  return { quantity: total, avgCost: asText(divide(cost, total)) };
+}
+
+/** The average cost stays as it was. Selling everything clears the position. */
+export function recordSale(position, { quantity }) {
+  const left = heldIn(position).minus(positive(quantity));
+  if (left.compare(0) < 0) throw new Refusal('sale_too_large', 'That is more than you hold');
+  return left.compare(0) === 0
+    ? NO_POSITION
+    : { quantity: asText(left), avgCost: asText(position.avgCost) };
+}
+
+/** A 10-for-1 split is `{newShares: 10, oldShares: 1}`. The total cost stays as it was. */
+export function recordSplit(position, { newShares, oldShares }) {
+  const [after, before] = [positive(newShares), positive(oldShares)];
+  const quantity = checkAmount(divide(heldIn(position).times(after), before));
+  if (position.avgCost == null) return { quantity, avgCost: null };
+  return { quantity, avgCost: checkAmount(divide(before.times(position.avgCost), after)) };
+}
+
+const QUOTED_IN_HUNDREDTHS = ['GBP', 'ZAR', 'ILS'];
+
+/** The cost in pounds, rand or shekels, if it looks typed in pence, cents or agorot. */
+export function majorUnitCost(cost, quote) {
+  if (cost == null || !hasPrice(quote) || quote.type !== 'stock') return null;
+  if (!QUOTED_IN_HUNDREDTHS.includes(quote.currency)) return null;
+  const likely = decimal(cost).compare(decimal(quote.price).times(IMPLAUSIBLE_RATIO)) >= 0;
+  return likely ? asText(decimal(cost).times('0.01')) : null;
+}
+
+export function minorUnitHint(cost, quote, { locale } = {}) {
+  const major = majorUnitCost(cost, quote);
+  return major && `Did you mean ${formatPrice(major, quote, { locale })}?`;
+}
