@@ -18,12 +18,10 @@ const transformed = [
 
 module.exports = {
   preset: 'jest-expo',
+  resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/jest.setup.js'],
   moduleNameMapper: {
     '^#core/(.*)$': '<rootDir>/../core/$1',
-    // As Metro does: only in its source does Babel recognise the gestures' worklets.
-    '^react-native-gesture-handler/(ReanimatedSwipeable)$':
-      '<rootDir>/../node_modules/react-native-gesture-handler/src/components/$1',
   },
   transform: { '\\.m?js$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }] },
   transformIgnorePatterns: [
