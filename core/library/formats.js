@@ -11,13 +11,23 @@ export class Unreadable extends Error {
   }
 }
 
-/** A format is `{version, schema}`. Everything that a device stores or syncs is written this way. */
+/**
+ * Everything that a device stores or syncs is written this way. A format is
+ * `{version, schema, migrations?}`, where `migrations[n]` turns version n's data into version
+ * n + 1's. A step throws if its data is not what that version wrote.
+ */
 export const writeVersioned = ({ version }, data) => JSON.stringify({ version, data });
 
-export function readVersioned({ version, schema }, text) {
+function migrate({ version, migrations }, stored) {
+  let { data } = stored;
+  for (let from = stored.version; from < version; from += 1) data = migrations[from](data);
+  return data;
+}
+
+export function readVersioned(format, text) {
   try {
-    const wrapper = wrapperSchema.parse(JSON.parse(text));
-    if (wrapper.version <= version) return schema.parse(wrapper.data);
+    const stored = wrapperSchema.parse(JSON.parse(text));
+    if (stored.version <= format.version) return format.schema.parse(migrate(format, stored));
   } catch {
     throw new Unreadable('damaged');
   }

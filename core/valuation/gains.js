@@ -1,12 +1,10 @@
 import { asText, cutTo, percentOf } from '../money/decimal.js';
+import { SPOKEN_REASONS } from './gains-schema.js';
 
 // Enough for the ear. With every digit, whole-number quantities could be solved for.
 const SPOKEN_PLACES = 4;
 
 const cutOff = (pct) => pct && asText(cutTo(pct, SPOKEN_PLACES));
-
-/** Why a total leaves positions out, as far as the cohosts can put it into words. */
-export const SPOKEN_REASONS = ['no-rate', 'no-price', 'no-cost', 'no-quantity'];
 
 const sharedReason = (leftOut) =>
   SPOKEN_REASONS.find((reason) => leftOut.length && leftOut.every(({ code }) => code === reason));
