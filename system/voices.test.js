@@ -39,7 +39,7 @@ test('the fast generator gives what the published graph gives', async () => {
     await openSession(partPath(partsPath, 'front'))
   ).run({
     input_ids: new Tensor(hello, [1, hello.length]),
-    style: new Tensor(await readStyle(nora.id, hello.length - 2), [1, 256]),
+    style: new Tensor(await readStyle(nora, hello.length - 2), [1, 256]),
     speed: new Tensor(Float32Array.of(1)),
   });
   const graph = await readFile(partPath(partsPath, 'generator'));

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import { respell } from '#core/speech/pronunciation.js';
-import { shareJobs } from './shared-jobs.js';
+import { createSharedWork } from '../../concurrency/shared-work.js';
 
 // About 45 minutes of speech.
 const CACHE_BYTES = 128 * 1024 * 1024;
@@ -16,23 +16,36 @@ export function openLines({ run, kept, edition, log, cacheBytes = CACHE_BYTES })
     maxSize: cacheBytes,
     sizeCalculation: (samples) => samples.byteLength + 1,
   });
-  const voiceOnce = shareJobs(async (job, key) => {
-    const samples = await run(job);
-    if (typeof key === 'string') recent.set(key, samples);
-    return samples;
-  });
+  const inFlight = createSharedWork();
 
-  const keyOf = ({ voice, spoken }) =>
-    createHash('sha256')
-      .update(JSON.stringify([edition, voice.id, voice.speed ?? 1, respell(spoken)]))
+  function keyOf({ voice: { id, speed = 1, blend }, spoken }) {
+    const second = blend ? [blend.id, blend.weight] : [];
+    return createHash('sha256')
+      .update(JSON.stringify([edition, id, speed, respell(spoken), ...second]))
       .digest('hex');
+  }
+
+  async function voiceForAll(key, line, { signal, callers }) {
+    const samples = await run({
+      line,
+      signal,
+      get startBy() {
+        return Math.min(...[...callers].map(({ startBy }) => startBy));
+      },
+    });
+    recent.set(key, samples);
+    return samples;
+  }
 
   async function speak({ voice, spoken, personal, startBy = Infinity, signal }) {
     const line = { voice, spoken };
-    if (personal) return voiceOnce(Symbol('personal'), { line, startBy, signal });
+    if (personal) return run({ line, startBy, signal });
     const key = keyOf(line);
-    const known = pinned.get(key) ?? recent.get(key);
-    return (known ?? (await voiceOnce(key, { line, startBy, signal }))).slice();
+    const samples =
+      pinned.get(key) ??
+      recent.get(key) ??
+      (await inFlight.run(key, (work) => voiceForAll(key, line, work), { startBy, signal }));
+    return samples.slice();
   }
 
   async function keepOne({ voice, spoken }) {

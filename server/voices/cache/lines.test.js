@@ -36,12 +36,18 @@ test('a line is voiced once for everyone, and each gets a copy of their own', as
   assert.equal(jobs.length, 1);
 });
 
-test('another voice or speed is another line', async () => {
+test('another voice, speed or blend is another line', async () => {
   const { speak, jobs } = setUp();
-  for (const other of [voice, { ...voice, id: 'bf_emma' }, { ...voice, speed: 1.1 }]) {
-    await speak(line('Hi', { voice: other }));
-  }
-  assert.equal(jobs.length, 3);
+  const changes = [
+    {},
+    { id: 'bf_emma' },
+    { speed: 1.1 },
+    { blend: { id: 'bf_emma', weight: 0.3 } },
+    { blend: { id: 'bf_emma', weight: 0.4 } },
+    { blend: { id: 'am_puck', weight: 0.4 } },
+  ];
+  for (const change of changes) await speak(line('Hi', { voice: { ...voice, ...change } }));
+  assert.equal(jobs.length, changes.length);
 });
 
 test('a personal line is never shared or cached', async () => {

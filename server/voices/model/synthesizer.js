@@ -17,7 +17,7 @@ export async function loadSynthesizer({ partsPath, tokenizerPath }) {
   async function render(phonemes, voice) {
     const tokens = [...phonemes].map((symbol) => vocab[symbol]).filter(Boolean);
     const ids = BigInt64Array.from([BOUNDARY_TOKEN, ...tokens, BOUNDARY_TOKEN], BigInt);
-    const style = await readStyle(voice.id, tokens.length);
+    const style = await readStyle(voice, tokens.length);
     return run({
       input_ids: new Tensor('int64', ids, [1, ids.length]),
       style: new Tensor('float32', style, [1, style.length]),
