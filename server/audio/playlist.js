@@ -1,5 +1,12 @@
 export const TARGET_SECONDS = 2;
 
+/** AVPlayer does not start on a growing playlist of less than three target durations. */
+export const START_SECONDS = 3 * TARGET_SECONDS;
+
+export const secondsIn = (pieceSeconds) => pieceSeconds.reduce((sum, seconds) => sum + seconds, 0);
+
+export const holdsEnoughToStart = (pieceSeconds) => secondsIn(pieceSeconds) >= START_SECONDS;
+
 /** An HLS playlist that only grows, and that players start from its beginning. */
 export function playlistText(pieces, { ended }) {
   return [
