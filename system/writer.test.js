@@ -1,16 +1,13 @@
 import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
-import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import { defaultModelsDir } from '../server/models/folder.js';
 import { openWriter } from '../server/writer/index.js';
-import { ensureSmolLm } from '../server/writer/smollm.js';
+import { ensureSmolLm } from './testing/chat-model/smollm.js';
 import { byModel, chaptersOf, sampleShow } from '../server/writer/testing/shows.js';
 import { until } from './testing/briefings.js';
-import { scratchFolder } from './testing/server.js';
 
 const modelsDir = process.env.MODELS_DIR ?? defaultModelsDir();
 const gguf = await ensureSmolLm({ modelsDir });
@@ -33,9 +30,6 @@ function watched(show) {
   };
   return { choices, show: { ...show, perform } };
 }
-
-const isOfferedOrder = ({ offer, lines }) =>
-  offer.orders.some((order) => order.join('') === lines.map(({ id }) => id?.[0] ?? '').join(''));
 
 function assertWhole(chapters) {
   const segments = chapters.flat();
@@ -63,45 +57,7 @@ async function startLlamaServer(t) {
   return url;
 }
 
-describe('the default model', () => {
-  test('arranges the five leading chapters of the longest show within its budget', async (t) => {
-    const { show, choices } = watched(sampleShow({ length: 'long' }));
-    const chapters = await chaptersOf(await open(t), show);
-    const movers = chapters.filter(([{ chapter }]) => chapter.kind === 'mover');
-    assert.ok(movers.slice(0, 5).every(byModel));
-    assert.ok(!movers.every(byModel), 'the budget ends its work');
-    assert.ok(choices.every(isOfferedOrder));
-    const wordings = new Set(choices.flatMap(({ lines }) => lines.map(({ id }) => id[1])));
-    assert.ok(wordings.size > 1, 'it does not always take the same option');
-    assert.ok(chapters.flat().every(({ author }) => author !== 'model'));
-    assertWhole(chapters);
-  });
-
-  test('is replaced when it is killed, and serves two shows at once', async (t) => {
-    const writer = await open(t);
-    process.kill(writer.pid(), 'SIGKILL');
-    const shows = [1, 2].map((seed) => sampleShow({ length: 'short', seed }));
-    for (const chapters of await Promise.all(shows.map((show) => chaptersOf(writer, show)))) {
-      assert.ok(chapters.some(byModel));
-      assertWhole(chapters);
-    }
-  });
-});
-
 describe("an operator's model", () => {
-  test('as a GGUF file arranges lines and writes talk under the grammar', async (t) => {
-    const { show, choices } = watched(sampleShow({ length: 'short' }));
-    assertWhole(await chaptersOf(await open(t, { model: gguf }), show));
-    assert.ok(choices.length > 0 && choices.every(isOfferedOrder));
-    assert.ok(choices.some(({ lines }) => lines.some(({ talk }) => talk)));
-  });
-
-  test('that is not a GGUF file is refused at the start', async (t) => {
-    const model = join(scratchFolder(), 'notes.gguf');
-    await writeFile(model, 'not a model');
-    await assert.rejects(open(t, { model }), { name: 'Refusal', message: /notes\.gguf/ });
-  });
-
   test("behind llama.cpp's server keeps to the schema", async (t) => {
     const writer = await open(t, { url: await startLlamaServer(t), model: 'smollm' });
     const { show, choices } = watched(sampleShow({ length: 'short' }));

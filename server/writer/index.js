@@ -1,43 +1,29 @@
-import { availableParallelism } from 'node:os';
-import { resolve } from 'node:path';
-import { defaultModelsDir } from '../models/folder.js';
-import { openEmbeddedModel } from './embedded.js';
+import { Refusal } from '#core/refusal.js';
 import { openRemoteModel } from './remote.js';
-import { ensureSmolLm } from './smollm.js';
 import { TIMING, writeShow } from './write.js';
 
-// Tokens read and written for one briefing. Each costs time that the voices could have had.
-const DEFAULT_TOKEN_BUDGET = 1200;
-
-async function openModel({ modelsDir = defaultModelsDir(), model, url, onProgress, log }) {
-  if (url) return openRemoteModel({ url, name: model });
-  if (model) {
-    const threads = Math.ceil(availableParallelism() / 2);
-    const path = resolve(model);
-    return openEmbeddedModel({ path, threads, canTalk: true, tokenBudget: Infinity, log });
-  }
-  return openEmbeddedModel({
-    path: await ensureSmolLm({ modelsDir, onProgress }),
-    threads: 1,
-    chatFormat: 'chatML',
-    // Whatever the lines say, it favours an id that ends in 1 by about this many logits.
-    firstLineBias: -4,
-    // A model this small cannot be given words of its own: it answers a fall with "a small boost".
-    canTalk: false,
-    tokenBudget: DEFAULT_TOKEN_BUDGET,
-    log,
-  });
+async function* phrasebookShow(show) {
+  for (const { index } of show.chapters) yield show.perform(index);
 }
 
 /**
  * `write(show, {signal})` yields a chapter's segments at a time, and throws a 502 Refusal when the
- * model fails. `model` is a GGUF file, or with `url` the name of a model on that server.
+ * chat model fails. With no `writerUrl` the phrasebook words every chapter.
  */
-export async function openWriter({ timing = TIMING, ...settings } = {}) {
-  const model = await openModel(settings);
-  return {
-    write: (show, { signal } = {}) => writeShow(show, { model, signal, timing }),
-    pid: model.pid,
-    close: model.close,
-  };
+export function createWriter({ writerUrl, writerModel }, { timing = TIMING } = {}) {
+  if (writerModel && !writerUrl) {
+    throw new Refusal(
+      'invalid_setting',
+      'WRITER_MODEL is set without WRITER_URL. To use a model file, serve it ' +
+        '(llama-server -m FILE --port 8081) and set WRITER_URL=http://127.0.0.1:8081.',
+    );
+  }
+  if (!writerUrl) return { write: phrasebookShow };
+  const model = openRemoteModel({ url: writerUrl, name: writerModel });
+  return { write: (show, { signal } = {}) => writeShow(show, { model, signal, timing }) };
 }
+
+export const openWriter = async ({ url, model, timing }) => ({
+  ...createWriter({ writerUrl: url, writerModel: model }, { timing }),
+  close() {},
+});

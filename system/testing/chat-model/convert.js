@@ -57,14 +57,13 @@ async function* tensorBytes(file, { shape, count, heads, position, type, bytes }
 }
 
 /** Writes a Llama model's bfloat16 safetensors as an 8-bit GGUF file. */
-export async function convertToGguf({ weightsPath, outputPath, onProgress, ...description }) {
+export async function convertToGguf({ weightsPath, outputPath, ...description }) {
   const file = await open(weightsPath);
   async function* contents() {
     const tensors = await listTensors(file, description.config);
     yield ggufHeader(description, tensors);
-    for (const [index, tensor] of tensors.entries()) {
+    for (const tensor of tensors) {
       yield* tensorBytes(file, tensor);
-      onProgress?.({ label: 'Preparing the writer', done: index + 1, total: tensors.length });
     }
   }
   await writeFile(outputPath, contents()).finally(() => file.close());

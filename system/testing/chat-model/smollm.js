@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { ensureModelFile } from '../models/download.js';
-import { makeFileOnce } from '../models/once.js';
-import { convertToGguf } from './gguf/convert.js';
+import { ensureModelFile } from '../../../server/models/download.js';
+import { makeFileOnce } from '../../../server/models/once.js';
+import { convertToGguf } from './convert.js';
 
 const SMOLLM = {
   repo: 'HuggingFaceTB/SmolLM2-135M-Instruct',
@@ -31,10 +31,9 @@ const FILES = {
   },
 };
 
-/** The path of the default model as GGUF. The first call fetches it and converts it. */
-export function ensureSmolLm({ modelsDir, onProgress }) {
-  const fetchFile = (file, options) =>
-    ensureModelFile({ modelsDir, ...SMOLLM, file, ...FILES[file], ...options });
+/** The path of a small chat model as GGUF. The first call fetches it and converts it. */
+export function ensureSmolLm({ modelsDir }) {
+  const fetchFile = (file) => ensureModelFile({ modelsDir, ...SMOLLM, file, ...FILES[file] });
   const fetchJson = async (file) => JSON.parse(await readFile(await fetchFile(file), 'utf8'));
 
   return makeFileOnce(join(modelsDir, SMOLLM.repo, CONVERTED), async (outputPath) =>
@@ -42,9 +41,8 @@ export function ensureSmolLm({ modelsDir, onProgress }) {
       config: await fetchJson('config.json'),
       tokenizer: await fetchJson('tokenizer.json'),
       chatTemplate: (await fetchJson('tokenizer_config.json')).chat_template,
-      weightsPath: await fetchFile('model.safetensors', { onProgress }),
+      weightsPath: await fetchFile('model.safetensors'),
       outputPath,
-      onProgress,
     }),
   );
 }
