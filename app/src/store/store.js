@@ -1,4 +1,4 @@
-import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import { combineReducers, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import briefings, { format as briefingsFormat } from './briefingsSlice.js';
 import device, { format as deviceFormat } from './deviceSlice.js';
 import entitlement, { format as entitlementFormat } from './entitlementSlice.js';
@@ -25,7 +25,10 @@ export const createAppStore = () =>
   configureStore({
     reducer,
     // Both checks walk the whole library on every playback tick.
-    middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
+    middleware: (defaults) =>
+      defaults({ immutableCheck: false, serializableCheck: false }).prepend(
+        createListenerMiddleware().middleware,
+      ),
   });
 
 export const store = createAppStore();
