@@ -29,6 +29,18 @@ function explain({ response, code }) {
   };
 }
 
-client.interceptors.response.use(undefined, (error) => {
-  throw isCancel(error) ? error : Object.assign(error, explain(error));
-});
+/** A Wi-Fi sign-in page or a proxy may answer any address with a page of its own. */
+function isFromElsewhere({ status, data, headers, config }) {
+  if (status >= 300 || status === 204) return false;
+  return config?.responseType ? /html/.test(headers['content-type']) : typeof data === 'string';
+}
+
+client.interceptors.response.use(
+  (response) => {
+    if (isFromElsewhere(response)) throw Object.assign(new Error(), explain({}));
+    return response;
+  },
+  (error) => {
+    throw isCancel(error) ? error : Object.assign(error, explain(error));
+  },
+);
