@@ -1,23 +1,22 @@
 import { z } from 'zod';
+import { themeById, THEMES } from './music/built-in.js';
 
-export const THEMES = [
-  { id: 'newsroom', name: 'Newsroom', description: 'Brass, timpani and racing strings' },
-  { id: 'lofi', name: 'Lo-fi', description: 'Soft electric piano over a lazy beat' },
-  { id: 'jazz', name: 'Jazz club', description: 'Saxophone, walking bass and swing' },
-  { id: 'acoustic', name: 'Acoustic', description: 'Picked guitars on an open road' },
-  { id: 'synth', name: 'Night drive', description: 'Pulsing synthesisers and big drums' },
-  { id: 'piano', name: 'Piano', description: 'A quiet waltz for solo piano' },
-  { id: 'funk', name: 'Funk', description: 'Slap bass, clavinet and tight horns' },
-  { id: 'bossa', name: 'Bossa nova', description: 'Flute and nylon guitar by the sea' },
-];
+export { THEMES };
 
 export const NO_THEME = 'none';
 
-const themeById = (id) => THEMES.find((theme) => theme.id === id);
+/** The listener's own music. Where its clips are missing, the first built-in theme plays. */
+export const OWN_THEME = 'own';
 
-export const themeName = (id) => themeById(id)?.name ?? 'None';
+const THEME_IDS = [...THEMES.map(({ id }) => id), OWN_THEME, NO_THEME];
 
-export const READINGS = ['bright', 'dark'];
+/** The built-in theme that plays for `id` when there are no clips. */
+export const builtInTheme = (id) => themeById(id) ?? THEMES[0];
+
+export function themeName(id) {
+  if (id === OWN_THEME) return 'My music';
+  return id === NO_THEME ? 'None' : builtInTheme(id).name;
+}
 
 /** Which reading of a theme plays, given the portfolio's day: 'up', 'down' or 'flat'. */
 export const readingFor = ({ followMarket }, mood) =>
@@ -45,6 +44,10 @@ export function gainsFor(music) {
   };
 }
 
+/** How long the intro plays before the first word. */
+export const introSeconds = ({ themeTrackId, introLength }) =>
+  introLength === 'full' ? (themeById(themeTrackId)?.introSeconds ?? 8) : 2.5;
+
 /**
  * The show's clock, for the mixer and for the rundown: seconds before the first word, between
  * sentences, turns and chapters, and after the last word. A muted part leaves no dead air.
@@ -53,7 +56,7 @@ export function gapsFor(music) {
   const { intro, sting, outro } = gainsFor(music);
   return {
     ...PAUSE_SECONDS,
-    start: intro ? 4 : 0.25,
+    start: intro ? introSeconds(music) : 0.25,
     chapter: sting ? 1.6 : PAUSE_SECONDS.chapter,
     end: outro ? 7 : 1.2,
   };
@@ -67,13 +70,21 @@ export const DEFAULT_MUSIC = Object.freeze({
   bedVolume: 0,
   stings: true,
   followMarket: true,
+  introLength: 'short',
+  remixes: {},
 });
 
-const themeIds = [...THEMES.map(({ id }) => id), NO_THEME];
+const oneOf = (what, choices) =>
+  z.enum(choices, {
+    error: ({ input }) =>
+      `unknown ${what} ${JSON.stringify(input)}; choose from ${choices.join(', ')}`,
+  });
 
-const themeIdSchema = z.enum(themeIds, {
-  error: ({ input }) => `unknown theme "${input}"; choose from ${themeIds.join(', ')}`,
-});
+const remixSchema = ({ leads }) =>
+  z
+    .object({ lead: oneOf('lead', leads), drums: z.boolean() })
+    .partial()
+    .optional();
 
 function volume(name) {
   const error = ({ input }) => `${name} must be a number from 0 to 1, not ${JSON.stringify(input)}`;
@@ -81,17 +92,24 @@ function volume(name) {
 }
 
 export const musicSchema = z.object({
-  themeTrackId: themeIdSchema.default(DEFAULT_MUSIC.themeTrackId),
+  themeTrackId: oneOf('theme', THEME_IDS).default(DEFAULT_MUSIC.themeTrackId),
   musicVolume: volume('musicVolume'),
   introVolume: volume('introVolume'),
   outroVolume: volume('outroVolume'),
   bedVolume: volume('bedVolume'),
   stings: z.boolean().default(DEFAULT_MUSIC.stings),
   followMarket: z.boolean().default(DEFAULT_MUSIC.followMarket),
+  introLength: oneOf('intro length', ['short', 'full']).default(DEFAULT_MUSIC.introLength),
+  remixes: z
+    .strictObject(Object.fromEntries(THEMES.map((theme) => [theme.id, remixSchema(theme)])))
+    .default(DEFAULT_MUSIC.remixes),
 });
 
-/** The listener's music, with the portfolio's own theme if it has one. */
-export const musicFor = (music, portfolio) => ({
-  ...music,
-  themeTrackId: portfolio?.themeTrackId ?? music.themeTrackId,
-});
+/**
+ * The listener's music, with the portfolio's own theme if it has one. A later release may have
+ * synced a theme that this one lacks, and then the default plays.
+ */
+export function musicFor(music, portfolio) {
+  const id = portfolio?.themeTrackId ?? music.themeTrackId;
+  return { ...music, themeTrackId: THEME_IDS.includes(id) ? id : DEFAULT_MUSIC.themeTrackId };
+}

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { remixOf, themeById } from './music/built-in.js';
 import { DEFAULT_MUSIC, gainsFor, gapsFor, musicFor, musicSchema, readingFor } from './themes.js';
 
 const refusalOf = (music) => musicSchema.safeParse(music).error.issues[0].message;
@@ -53,4 +54,32 @@ test("a portfolio's own theme, None included, replaces the theme and nothing els
   }
   assert.deepEqual(musicFor(music, { themeTrackId: null }), music);
   assert.deepEqual(musicFor(music, undefined), music);
+});
+
+test('a theme synced from a later release plays as the default', () => {
+  assert.equal(musicFor(DEFAULT_MUSIC, { themeTrackId: 'polka' }).themeTrackId, 'newsroom');
+});
+
+test('the first word comes at 2.5 s, unless the listener asks for the full intro', () => {
+  const startOf = (music) => gapsFor(musicSchema.parse(music)).start;
+  assert.equal(startOf({}), 2.5);
+  assert.equal(startOf({ themeTrackId: 'own' }), 2.5);
+  assert.equal(startOf({ themeTrackId: 'funk', introLength: 'full' }), 10.5);
+  assert.equal(startOf({ themeTrackId: 'own', introLength: 'full' }), 8);
+});
+
+test('each theme keeps its own remix, and a lead that it lacks is named', () => {
+  const music = musicSchema.parse({ remixes: { jazz: { lead: 'vibes' }, funk: { drums: false } } });
+  assert.deepEqual(
+    ['jazz', 'funk', 'piano'].map((id) => remixOf(music, themeById(id))),
+    [
+      { lead: 'vibes', drums: true },
+      { lead: 'horns', drums: false },
+      { lead: 'piano', drums: false },
+    ],
+  );
+  assert.equal(
+    refusalOf({ remixes: { jazz: { lead: 'banjo' } } }),
+    'unknown lead "banjo"; choose from saxophone, vibes, guitar',
+  );
 });

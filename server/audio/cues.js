@@ -1,8 +1,6 @@
-import { DEFAULT_MUSIC, DUCK, gainsFor, gapsFor, readingFor } from '#core/themes.js';
+import { builtInTheme, DUCK, gainsFor, readingFor } from '#core/themes.js';
 import { toSamples } from './format.js';
 import { lengthOf, loadRecording } from './recordings.js';
-
-const INTRO_ALONE = toSamples(gapsFor(DEFAULT_MUSIC).start);
 
 /** An envelope from `[seconds after sample, gain]` pairs. */
 const around = (sample, ...points) =>
@@ -11,7 +9,7 @@ const around = (sample, ...points) =>
 /** Lays a theme on the timeline: the intro and the bed now, stings and the outro when called. */
 export async function cueMusic({ timeline, music, mood, firstWord }) {
   const gains = gainsFor(music);
-  const theme = [music.themeTrackId, readingFor(music, mood)];
+  const theme = [builtInTheme(music.themeTrackId).id, readingFor(music, mood)];
   const bedEnvelopes = [];
 
   async function cue(part, clip) {
@@ -20,8 +18,8 @@ export async function cueMusic({ timeline, music, mood, firstWord }) {
 
   if (gains.intro) await cue('intro', { start: 0, envelopes: [around(firstWord, ...DUCK)] });
   if (gains.bed) {
-    // The bed comes in on the downbeat after the intro's last bar, whether that was heard or not.
-    const start = firstWord - INTRO_ALONE + (await lengthOf(...theme, 'intro')).written;
+    // The bed comes in on the downbeat after the intro's last bar.
+    const start = gains.intro ? (await lengthOf(...theme, 'intro')).written : 0;
     bedEnvelopes.push(around(start, [0, 0], [0.4, 1]));
     await cue('bed', { start, end: Infinity, envelopes: bedEnvelopes });
   }
