@@ -9,12 +9,14 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import { LIMITS } from '#core/limits.js';
+import { identifyClients } from './http/client.js';
 import {
   errorSchema,
   refuseTooManyRequests,
   refuseUnknownRoute,
   sendError,
 } from './http/errors.js';
+import { shareFairly } from './http/fairness.js';
 import audioRoutes from './routes/audio.js';
 import briefingRoutes from './routes/briefing.js';
 import catalogRoutes from './routes/catalog.js';
@@ -53,6 +55,8 @@ export async function buildApp(services) {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
+  identifyClients(app);
+  shareFairly(app, config);
   app.addHook('onRequest', async (_request, reply) => {
     reply.headers({
       'cache-control': 'no-store',
@@ -69,6 +73,7 @@ export async function buildApp(services) {
   await app.register(rateLimit, {
     max: config.requestsPerMinute,
     timeWindow: 60_000,
+    keyGenerator: ({ client }) => client,
     errorResponseBuilder: refuseTooManyRequests,
   });
   await app.register(compress, {
