@@ -26,6 +26,10 @@ const settingsSchema = z.object({
   MODELS_DIR: z.string().default(defaultModelsDir),
   WRITER_MODEL: z.string().optional(),
   WRITER_URL: webAddress.optional(),
+  WRITER_KEY: z
+    .string()
+    .regex(/^[!-~]+$/, 'expected a key with no spaces')
+    .optional(),
   VOICE_PROCESSES: wholeNumber(1, 256).optional(),
   PUBLIC_URL: webAddress.optional(),
   WEB_DIR: z.string().default(join(import.meta.dirname, '../app/dist')),

@@ -74,6 +74,7 @@ export function createRunner({ store, leases, voices, log, patienceMs = PATIENCE
         plan,
         voices: watchedVoices,
         earlierLines,
+        earlier,
         signal,
         onLine: save,
       }),
