@@ -1,7 +1,7 @@
 export { estimateSeconds } from './duration.js';
-export { sayMoment } from './forms/moments.js';
+export { sayDate, sayMoment, sayMonth } from './forms/moments.js';
 export { sayLargeMoney, sayMoney, sayPrice } from './forms/money.js';
 export { sayName } from './names.js';
-export { sayNumber, sayPercent } from './forms/numbers.js';
+export { sayNumber, sayOrdinal, sayPercent, sayYield } from './forms/numbers.js';
 export { splitSentences, wordCount } from './sentences.js';
 export { speakText } from './text.js';

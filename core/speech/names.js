@@ -1,5 +1,5 @@
 import { spell } from './forms/letters.js';
-import { speakName } from './text.js';
+import { speakName, speakOwnName } from './text.js';
 import { titleOf } from './forms/titles.js';
 
 function sayTicker(symbol) {
@@ -14,7 +14,8 @@ export function sayName(instrument) {
   const { symbol } = instrument;
   const title = titleOf(instrument);
   const spoken = title && speakName(title);
-  const short = spoken ? { text: title, spoken } : sayTicker(symbol);
+  const usual = spoken ? { text: title, spoken } : sayTicker(symbol);
+  const short = { text: usual.text, spoken: speakOwnName(instrument) ?? usual.spoken };
   const text = short.text === symbol ? symbol : `${short.text} (${symbol})`;
   return { text, spoken: short.spoken, short };
 }

@@ -1,3 +1,5 @@
+import { isPlainLabel } from '../untrusted-text.js';
+import { titleOf } from './forms/titles.js';
 import { AMOUNT_RULES } from './rules/amounts.js';
 import { CALENDAR_RULES } from './rules/calendar.js';
 import { FIGURE_RULES, PREFIX_RULES } from './rules/figures.js';
@@ -33,12 +35,25 @@ function read(text, rules) {
   return SPEAKABLE.test(spoken) ? spoken : null;
 }
 
-/**
- * Any text as words, with every figure at its exact value and the tickers of `instruments` as
- * their names. Null when something in it has no sure reading, since silence beats a wrong figure.
- */
-export const speakText = (text, { instruments = [] } = {}) =>
-  read(text, [...tickerRules(instruments), ...READING_RULES]);
-
 /** A name holds no ticker to look up and no money ("Top 40 USD"), and it ends no sentence. */
 export const speakName = (name) => read(name, NAME_RULES)?.replace(/[.?!:;]/g, '') ?? null;
+
+/** The listener's own pronunciation, unless it would be heard as more than a name. */
+export const speakOwnName = ({ sayAs }) =>
+  (sayAs && isPlainLabel(sayAs) && speakName(sayAs)) || null;
+
+function withOwnName(spoken, instrument) {
+  const own = speakOwnName(instrument);
+  const usual = own && speakName(titleOf(instrument)?.replace(/^the /, '') ?? instrument.symbol);
+  // A spoken name holds only letters, spaces, commas, hyphens and apostrophes: nothing to escape.
+  return usual ? spoken.replace(new RegExp(`(?<!\\p{L})${usual}(?!\\p{L})`, 'gu'), own) : spoken;
+}
+
+/**
+ * Any text as words, with every figure at its exact value, and `instruments` called by their names
+ * or their `sayAs`. Null when something in it has no sure reading: silence beats a wrong figure.
+ */
+export function speakText(text, { instruments = [] } = {}) {
+  const spoken = read(text, [...tickerRules(instruments), ...READING_RULES]);
+  return spoken && instruments.reduce(withOwnName, spoken);
+}

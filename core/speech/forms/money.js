@@ -1,6 +1,6 @@
-import Big from 'big.js';
+import { cutTo, decimal, roundTo, roundToDigits } from '../../money/decimal.js';
 import { unitOf } from './currencies.js';
-import { numberText, numberWords } from './numbers.js';
+import { isUnder, numberText, numberWords } from './numbers.js';
 
 const SCALES = ['million', 'billion', 'trillion', 'quadrillion'].map((word, step) => ({
   word,
@@ -8,12 +8,13 @@ const SCALES = ['million', 'billion', 'trillion', 'quadrillion'].map((word, step
 }));
 const SMALLEST_DECIMAL = '0.0001';
 
-const counted = (count, { one, many }) => `${numberWords(count)} ${count.eq(1) ? one : many}`;
-const isWhole = (number) => number.eq(number.round());
+const nounFor = (count, { one, many }) => (count.compare(1) === 0 ? one : many);
+const counted = (count, unit) => `${numberWords(count)} ${nounFor(count, unit)}`;
+const isWhole = (number) => number.compare(cutTo(number, 0)) === 0;
 
 // Nobody can count a string of zeros by ear, so a tiny price becomes "twelve millionths of a dollar".
 function tinyWords(size, unit) {
-  const scale = SCALES.find(({ exponent }) => size.gte(`1e-${exponent}`));
+  const scale = SCALES.find(({ exponent }) => size.magnitude() >= -exponent);
   if (!scale) return counted(size, unit);
   const parts = { one: `${scale.word}th`, many: `${scale.word}ths` };
   const article = /^[AEIO]/.test(unit.one) ? 'an' : 'a';
@@ -22,27 +23,28 @@ function tinyWords(size, unit) {
 
 function sizeWords(size, unit) {
   const { hundredth } = unit;
-  if (size.gt(0) && size.lt(SMALLEST_DECIMAL)) return tinyWords(size, unit);
+  if (size.compare(0) > 0 && isUnder(size, SMALLEST_DECIMAL)) return tinyWords(size, unit);
   if (!hundredth || isWhole(size)) return counted(size, unit);
-  const hundredths = size.mod(1).times(100);
-  if (size.lt(1)) {
+  const whole = cutTo(size, 0);
+  const hundredths = size.minus(whole).times(100);
+  if (isUnder(size, 1)) {
     const kind = hundredth.kind ? `${hundredth.kind} ` : '';
     return counted(hundredths, { one: kind + hundredth.one, many: kind + hundredth.many });
   }
   if (!isWhole(hundredths)) return counted(size, unit);
-  return `${counted(size.round(0, Big.roundDown), unit)} and ${counted(hundredths, hundredth)}`;
+  return `${counted(whole, unit)} and ${counted(hundredths, hundredth)}`;
 }
 
 /** The exact value of an amount, in words. */
 export function moneyWords(amount, currency) {
-  const value = new Big(amount);
-  return `${value.lt(0) ? 'minus ' : ''}${sizeWords(value.abs(), unitOf(currency))}`;
+  const value = decimal(amount);
+  return `${value.compare(0) < 0 ? 'minus ' : ''}${sizeWords(value.abs(), unitOf(currency))}`;
 }
 
 function moneyText(value, currency, { decimals = 0, scale = '' }) {
   const { sign } = unitOf(currency);
   const figure = `${numberText(value.abs(), decimals)} ${scale}`.trim();
-  return `${value.lt(0) ? '-' : ''}${sign ? sign + figure : `${figure} ${currency}`}`;
+  return `${value.compare(0) < 0 ? '-' : ''}${sign ? sign + figure : `${figure} ${currency}`}`;
 }
 
 const sayExactly = (value, currency) => ({
@@ -52,8 +54,8 @@ const sayExactly = (value, currency) => ({
 
 /** From a million up, three significant digits and a scale word: "$3.25 trillion". */
 export function sayLargeMoney(amount, currency) {
-  const rounded = new Big(amount).prec(3);
-  const scale = SCALES.filter(({ exponent }) => rounded.abs().gte(`1e${exponent}`)).pop();
+  const rounded = roundToDigits(amount, 3);
+  const scale = SCALES.filter(({ exponent }) => rounded.magnitude() >= exponent).pop();
   if (!scale) return sayExactly(rounded, currency);
   const count = rounded.times(`1e-${scale.exponent}`);
   return {
@@ -62,36 +64,35 @@ export function sayLargeMoney(amount, currency) {
   };
 }
 
+const roundAmount = (value, smallest) =>
+  isUnder(value, smallest) ? roundToDigits(value, 3) : roundTo(value, isUnder(value, 100) ? 2 : 0);
+
 /** A value or a gain: to the cent under a hundred, then to the unit. It never rounds to zero. */
 export function sayMoney(amount, currency) {
-  const value = new Big(amount);
-  const size = value.abs();
-  if (size.gte('1e6')) return sayLargeMoney(value, currency);
-  const needsDigits = size.lt(unitOf(currency).hundredth ? '0.01' : 1);
-  return sayExactly(needsDigits ? value.prec(3) : value.round(size.lt(100) ? 2 : 0), currency);
+  if (!isUnder(amount, '1e6')) return sayLargeMoney(amount, currency);
+  return sayExactly(roundAmount(amount, unitOf(currency).hundredth ? '0.01' : 1), currency);
 }
 
 function sayRate(rate) {
-  const decimals = rate.lt(10) ? 4 : rate.lt(1000) ? 2 : 0;
-  const rounded = rate.lt('0.1') ? rate.prec(4) : rate.round(decimals);
+  const decimals = isUnder(rate, 10) ? 4 : isUnder(rate, 1000) ? 2 : 0;
+  const rounded = isUnder(rate, '0.1') ? roundToDigits(rate, 4) : roundTo(rate, decimals);
   return { text: numberText(rounded), spoken: numberWords(rounded) };
 }
 
 function sayPoints(level) {
-  const rounded = level.abs().lt(1) ? level.prec(3) : level.round(level.abs().lt(100) ? 2 : 0);
+  const rounded = roundAmount(level, 1);
   const points = { one: 'point', many: 'points' };
   return {
-    text: `${numberText(rounded)} ${rounded.eq(1) ? points.one : points.many}`,
+    text: `${numberText(rounded)} ${nounFor(rounded, points)}`,
     spoken: counted(rounded, points),
   };
 }
 
 /** A pair's price is a bare rate and an index's is points, whatever currency the feed gives. */
 export function sayPrice(price, { type, currency }) {
-  const value = new Big(price);
-  if (type === 'forex') return sayRate(value);
-  if (type === 'index') return sayPoints(value);
-  if (value.gte(1000)) return sayMoney(value, currency);
-  if (value.gte(2)) return sayExactly(value.round(2), currency);
-  return sayExactly(value.prec(value.lt(1) ? 3 : 4), currency);
+  if (type === 'forex') return sayRate(price);
+  if (type === 'index') return sayPoints(price);
+  if (!isUnder(price, 1000)) return sayMoney(price, currency);
+  if (!isUnder(price, 2)) return sayExactly(roundTo(price, 2), currency);
+  return sayExactly(roundToDigits(price, isUnder(price, 1) ? 3 : 4), currency);
 }

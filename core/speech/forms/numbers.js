@@ -1,5 +1,8 @@
-import Big from 'big.js';
 import { toCardinal, toOrdinal } from 'n2words/en-US';
+import { decimal, roundTo, roundToDigits } from '../../money/decimal.js';
+
+/** Whether a value's size, whatever its sign, is less than `limit`. */
+export const isUnder = (value, limit) => decimal(value).abs().compare(limit) < 0;
 
 export const ordinalWords = (digits) => toOrdinal(String(Number(digits)));
 
@@ -7,10 +10,10 @@ export const digitWords = (digits) => [...digits].map((digit) => toCardinal(digi
 
 /** The exact value of a decimal, without its trailing zeros: "one point zero eight five". */
 export function numberWords(value) {
-  const number = new Big(value);
-  const [whole, fraction] = number.abs().toFixed().split('.');
+  const number = decimal(value);
+  const [whole, fraction] = number.abs().toString().split('.');
   const words = fraction ? `${toCardinal(whole)} point ${digitWords(fraction)}` : toCardinal(whole);
-  return number.lt(0) ? `minus ${words}` : words;
+  return number.compare(0) < 0 ? `minus ${words}` : words;
 }
 
 /** The second half of a year or a time: "oh eight", "twenty-five". */
@@ -25,21 +28,31 @@ export function yearWords(year) {
 
 /** A decimal for the transcript, grouped in thousands and padded to `minDecimals`. */
 export function numberText(value, minDecimals = 0) {
-  const number = new Big(value);
-  const [whole, fraction = ''] = number.abs().toFixed().split('.');
+  const number = decimal(value);
+  const [whole, fraction = ''] = number.abs().toString().split('.');
   const grouped = whole.replace(/\B(?=(\d{3})+$)/g, ',');
   const decimals = fraction.padEnd(minDecimals, '0');
-  return `${number.lt(0) ? '-' : ''}${grouped}${decimals ? `.${decimals}` : ''}`;
+  return `${number.compare(0) < 0 ? '-' : ''}${grouped}${decimals ? `.${decimals}` : ''}`;
 }
 
 export function sayNumber(value, { decimals = 0 } = {}) {
-  const rounded = new Big(value).round(decimals);
+  const rounded = roundTo(value, decimals);
   return { text: numberText(rounded), spoken: numberWords(rounded) };
 }
 
+const asPercent = (value) => ({
+  text: `${numberText(value)}%`,
+  spoken: `${numberWords(value)} percent`,
+});
+
 /** The size of a percentage, without its sign. A real move never rounds to zero. */
 export function sayPercent(pct) {
-  const size = new Big(pct).abs();
-  const rounded = size.lt('0.1') ? size.prec(1) : size.round(size.lt(100) ? 1 : 0);
-  return { text: `${numberText(rounded)}%`, spoken: `${numberWords(rounded)} percent` };
+  const size = decimal(pct).abs();
+  if (isUnder(size, '0.1')) return asPercent(roundToDigits(size, 1));
+  return asPercent(roundTo(size, isUnder(size, 100) ? 1 : 0));
 }
+
+/** A bond yield, to the basis point and with its sign. */
+export const sayYield = (level) => asPercent(roundTo(level, 2));
+
+export const sayOrdinal = (count) => ({ text: ordinalWords(count), spoken: ordinalWords(count) });

@@ -1,9 +1,7 @@
 import { spell } from '../forms/letters.js';
-import { clockWords, dateWords } from '../forms/moments.js';
+import { clockWords, dateWords, MONTHS } from '../forms/moments.js';
 import { numberWords, ordinalWords, pairWords, yearWords } from '../forms/numbers.js';
 
-const MONTHS = `January February March April May June July August September October November
-  December`.split(/\s+/);
 const MONTH = `(${MONTHS.join('|')}|(?:Jan|Feb|Mar|Apr|Jun|Jul|Aug|Sept?|Oct|Nov|Dec)\\b\\.?)`;
 const DAY = String.raw`(0?[1-9]|[12]\d|3[01])(?:st|nd|rd|th)?`;
 const YEAR = String.raw`((?:19|20)\d\d)`;
