@@ -1,119 +1,100 @@
 import { z } from 'zod';
+import { BUILT_IN } from './cohosts/built-in.js';
+import { BEATS, MANNERS, SPEED_RANGE, TALK_LEVELS, VOICES } from './cohosts/choices.js';
+import { boundedList } from './validate.js';
 
-/**
- * The cohosts. `persona` is what a writer model is told; their actual turns of phrase are in
- * briefing/phrasebook. `preview` is what the picker plays. `pace` is how long the voice takes over
- * a sentence, against the average voice at the same speed.
- */
-export const COHOSTS = [
-  {
-    id: 'nora',
-    name: 'Nora',
-    tagline: 'The warm anchor who gets to the point',
-    persona: 'Warm and direct. Talks to the listener like a friend, in plain words.',
-    accent: 'American',
-    gender: 'woman',
-    voice: { id: 'af_heart', speed: 1 },
-    pace: 0.95,
-    preview:
-      "Hi, I'm Nora. You keep your eyes on the road, and I'll tell you what moved, in plain words.",
-  },
-  {
-    id: 'marcus',
-    name: 'Marcus',
-    tagline: 'The unhurried veteran who has seen it all',
-    persona: 'An unhurried old hand from the trading floor. Folksy, calm and hard to impress.',
-    accent: 'American',
-    gender: 'man',
-    voice: { id: 'am_michael', speed: 1.05 },
-    pace: 1.12,
-    preview:
-      "Marcus here. I've been reading the tape a long time, folks. Pour a coffee, and we'll take it as it comes.",
-  },
-  {
-    id: 'bella',
-    name: 'Bella',
-    tagline: 'Morning-show energy, no jargon',
-    persona: 'A bubbly morning-show host. Quick, curious and happy to ask the obvious question.',
-    accent: 'American',
-    gender: 'woman',
-    voice: { id: 'af_bella', speed: 1.05 },
-    pace: 1.05,
-    preview:
-      "Hey, it's Bella! Okay, so, I ask the questions you were going to ask, and jargon is totally banned.",
-  },
-  {
-    id: 'theo',
-    name: 'Theo',
-    tagline: 'Calls the market like a ball game',
-    persona: 'A sports commentator. Sees scoreboards, lineups and box scores everywhere.',
-    accent: 'American',
-    gender: 'man',
-    voice: { id: 'am_puck', speed: 1 },
-    pace: 0.89,
-    preview:
-      "Theo here, live from the booth! Your portfolio is the home team, and I've got the play by play.",
-  },
-  {
-    id: 'priya',
-    name: 'Priya',
-    tagline: 'The analyst who checks every figure',
-    persona: 'A precise analyst. Loves data, context and a clean definition.',
-    accent: 'American',
-    gender: 'woman',
-    voice: { id: 'af_sarah', speed: 1 },
-    pace: 0.95,
-    preview:
-      "I'm Priya. I like my figures checked, my terms defined, and every move put in context.",
-  },
-  {
-    id: 'emma',
-    name: 'Emma',
-    tagline: 'Dry wit and British understatement',
-    persona: 'Dry and understated. Raises an eyebrow where others would shout.',
-    accent: 'British',
-    gender: 'woman',
-    voice: { id: 'bf_emma', speed: 1 },
-    pace: 0.95,
-    preview:
-      "Hello, I'm Emma. The markets do like a fuss. I'll tell you what happened, and try not to encourage them.",
-  },
-  {
-    id: 'felix',
-    name: 'Felix',
-    tagline: 'Finds the drama in every ticker',
-    persona: 'A theatrical storyteller. Every holding is a character, and every day a play.',
-    accent: 'British',
-    gender: 'man',
-    voice: { id: 'bm_fable', speed: 1 },
-    pace: 0.92,
-    preview:
-      'Felix, at your service. Every portfolio is a cast of characters, dear listener, and I do love a plot.',
-  },
-  {
-    id: 'george',
-    name: 'George',
-    tagline: 'Calm as the shipping forecast',
-    persona: 'A courteous old-school newsreader, with a fondness for ships and the sea.',
-    accent: 'British',
-    gender: 'man',
-    voice: { id: 'bm_george', speed: 1.05 },
-    pace: 1.15,
-    preview:
-      'Good day, this is George. Fair weather or foul, I shall read you the figures, calmly and in good order.',
-  },
-];
+export { BEATS, MANNERS, SPEED_RANGE, TALK_LEVELS, VOICES };
 
 export const DEFAULT_COHOST_IDS = ['nora', 'marcus'];
+export const DEFAULT_TALK = 'balanced';
+export const MOST_OWN_COHOSTS = 8;
+export const COHOST_NAME_LENGTH = 24;
+export const SAY_AS_LENGTH = 60;
+const MOST_PORTRAIT_PARTS = 12;
 
-export const cohostById = (id) => COHOSTS.find((cohost) => cohost.id === id);
+const findById = (list, id) => list.find((each) => each.id === id);
 
-const cohostIds = COHOSTS.map(({ id }) => id);
-const cohostIdSchema = z.enum(cohostIds, {
-  error: ({ input }) => `unknown cohost "${input}"; choose from ${cohostIds.join(', ')}`,
+export const beatById = (id) => findById(BEATS, id);
+
+/** A whole cohost: `{id, name, tagline, manner, beat, voice, persona, accent, gender, pace}`. */
+function completed(cohost) {
+  const { accent, gender, pace } = findById(VOICES, cohost.voice.id);
+  const { id = cohost.voice.id, weight = 0 } = cohost.voice.blend ?? {};
+  return {
+    ...cohost,
+    persona: findById(MANNERS, cohost.manner).description,
+    accent,
+    gender,
+    pace: pace + weight * (findById(VOICES, id).pace - pace),
+  };
+}
+
+export const COHOSTS = BUILT_IN.map(completed);
+
+/** One of the listener's own also has `own: true` and a `portrait`. */
+export function cohostById(id, ownCohosts = []) {
+  const own = findById(ownCohosts, id);
+  return (
+    findById(COHOSTS, id) ?? (own && completed({ ...own, own: true, tagline: 'Your own cohost' }))
+  );
+}
+
+/** Two different cohosts, even if one of `ids` is an own cohost that has since been deleted. */
+export function resolveCohosts(ids, ownCohosts) {
+  const spares = DEFAULT_COHOST_IDS.filter((id) => !ids.includes(id));
+  return ids.map((id) => cohostById(id, ownCohosts) ?? cohostById(spares.shift()));
+}
+
+function oneOf(choices, what) {
+  const ids = choices.map(({ id }) => id);
+  return z.enum(ids, { error: `unknown ${what}; choose from ${ids.join(', ')}` });
+}
+
+const idSchema = z
+  .string({ error: 'a cohost is named by an id, such as "nora"' })
+  .regex(/^[\w-]{1,64}$/, 'a cohost id is up to 64 letters, digits and dashes');
+
+const typedText = (what, most) =>
+  z.string().trim().min(1, `enter ${what}`).max(most, `${what} has at most ${most} characters`);
+
+export const talkSchema = oneOf(TALK_LEVELS, 'talk level');
+
+export const sayAsSchema = typedText('a pronunciation', SAY_AS_LENGTH);
+
+export const voiceSchema = z.object({
+  id: oneOf(VOICES, 'voice'),
+  speed: z.number().min(SPEED_RANGE.min).max(SPEED_RANGE.max),
+  blend: z.object({ id: oneOf(VOICES, 'voice'), weight: z.number().min(0).max(1) }).optional(),
 });
 
-export const cohostIdsSchema = z
-  .array(cohostIdSchema)
-  .length(2, 'choose two cohosts')
+const partName = z.string().regex(/^[\w#-]{1,24}$/, 'expected the name of a portrait part');
+
+const portraitSchema = z
+  .unknown()
+  .refine(
+    (parts) => Object.keys(parts ?? {}).length <= MOST_PORTRAIT_PARTS,
+    `a portrait has at most ${MOST_PORTRAIT_PARTS} parts`,
+  )
+  .pipe(z.record(partName, partName));
+
+export const ownCohostSchema = z.object({
+  id: idSchema.refine((id) => !findById(COHOSTS, id), "that id is a built-in cohost's"),
+  name: typedText('a name', COHOST_NAME_LENGTH),
+  portrait: portraitSchema.default({}),
+  voice: voiceSchema,
+  manner: oneOf(MANNERS, 'manner'),
+  beat: oneOf(BEATS, 'beat'),
+});
+
+export const cohostIdsSchema = boundedList(idSchema, 2, 'choose two cohosts')
+  .refine((ids) => ids.length === 2, 'choose two cohosts')
   .refine(([lead, second]) => lead !== second, 'choose two different cohosts');
+
+/** A refinement for an object with `cohostIds`: each is built in, or among its `ownCohosts`. */
+export function requireKnownCohosts({ cohostIds, ownCohosts = [] }, context) {
+  const known = [...COHOSTS, ...ownCohosts].map(({ id }) => id);
+  const at = cohostIds.findIndex((id) => !known.includes(id));
+  if (at === -1) return;
+  const message = `unknown cohost "${cohostIds[at].slice(0, 64)}"; choose from ${known.join(', ')}`;
+  context.addIssue({ code: 'custom', path: ['cohostIds', at], message });
+}

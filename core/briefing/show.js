@@ -1,4 +1,4 @@
-import { cohostById } from '../cohosts.js';
+import { resolveCohosts } from '../cohosts.js';
 import { DEFAULT_MUSIC, gapsFor } from '../themes.js';
 import { dayWayOf } from './facts/gains.js';
 import { listWayOf } from './facts/portfolio.js';
@@ -26,7 +26,7 @@ function moodOf(subjects, gains) {
  * segments. The same request, time, seed and choices always give the same script.
  */
 export function planShow(request, { now, seed = now }) {
-  const cohosts = request.cohostIds.map(cohostById);
+  const cohosts = resolveCohosts(request.cohostIds, request.ownCohosts);
   const gaps = gapsFor(request.music ?? DEFAULT_MUSIC);
   const style = { brisk: request.length === 'short', day: Math.floor(now / DAY_MS) };
   const setting = { request, now, seed, cohosts, gaps, style };
@@ -55,6 +55,7 @@ export function planShow(request, { now, seed = now }) {
   return {
     mood: moodOf(subjects, request.gains),
     chapters,
+    cohosts,
     personas: cohosts.map(({ id, name, persona }) => ({ id, name, persona })),
     /** Estimated seconds, with the theme and the pauses. */
     seconds: plan.seconds,
