@@ -3,6 +3,7 @@ import briefings, { format as briefingsFormat } from './briefingsSlice.js';
 import device, { format as deviceFormat } from './deviceSlice.js';
 import entitlement, { format as entitlementFormat } from './entitlementSlice.js';
 import library, { format as libraryFormat } from './librarySlice.js';
+import ownMusic, { format as ownMusicFormat } from './ownMusicSlice.js';
 import { persist, withPersistence } from './persistence.js';
 import player from './playerSlice.js';
 import radio from './radioSlice.js';
@@ -12,13 +13,24 @@ import sync, { format as syncFormat } from './syncSlice.js';
 export const FORMATS = {
   library: libraryFormat,
   device: deviceFormat,
+  ownMusic: ownMusicFormat,
   sync: syncFormat,
   briefings: briefingsFormat,
   entitlement: entitlementFormat,
 };
 
 const reducer = withPersistence(
-  combineReducers({ library, device, sync, saves, briefings, entitlement, player, radio }),
+  combineReducers({
+    library,
+    device,
+    ownMusic,
+    sync,
+    saves,
+    briefings,
+    entitlement,
+    player,
+    radio,
+  }),
 );
 
 export const createAppStore = () =>
