@@ -5,7 +5,7 @@ import { findRate } from '#core/valuation/rates.js';
 import { isTooOld } from '#core/market/quotes.js';
 import { FeedFailure } from '../market/validation/failure.js';
 import { openFeed } from '../market/feed.js';
-import { askEndpoint } from '../market/cached-endpoint.js';
+import { askEndpoint } from '../market/cached-feed.js';
 
 const MOST_PROBLEMS = 5;
 const OPTIONAL = ['marketCap', 'peRatio', 'week52High', 'week52Low'];

@@ -1,28 +1,35 @@
+import DataLoader from 'dataloader';
 import { LRUCache } from 'lru-cache';
+import { createSharedWork } from '../concurrency/shared-work.js';
 import { FeedFailure } from './validation/failure.js';
 
 const MOST_KEYS = 5000;
+/** In closes, of about 100 bytes each. Any other record counts as five. */
+const MOST_SIZE = 200_000;
 
-function inBatches(keys, size) {
-  const count = Math.ceil(keys.length / size);
-  return Array.from({ length: count }, (_, i) => keys.slice(i * size, (i + 1) * size));
-}
+const sizeOf = ({ records }) =>
+  records.reduce((size, at) => size + 5 + (at.closes?.length ?? 0), 1);
 
 /**
- * A bounded cache in front of `load(keys) -> Map(key -> records)`. A key that is already being
- * loaded is never asked for twice. `get(keys)` gives `{records, stale, failure}` for each key, in
- * order: when the feed fails or stops knowing a key, its last records come back as stale.
+ * A bounded cache in front of `load(keys) -> Map(key -> records)`. Keys asked for in one tick are
+ * loaded together, and none twice. `get(key)` gives `{records, stale, failure}`: when the feed fails
+ * or stops knowing a key, its last records come back as stale, until they are `keptMs` old.
  */
-export function createCache({ load, batchSize, freshMs, clock, mostKeys = MOST_KEYS }) {
-  const entries = new LRUCache({ max: mostKeys });
-  const loading = new Map();
+export function createCache(options) {
+  const { load, batchSize, freshMs, keptMs = Infinity, clock, mostKeys = MOST_KEYS } = options;
+  const entries = new LRUCache({ max: mostKeys, maxSize: MOST_SIZE, sizeCalculation: sizeOf });
+  const batches = new DataLoader(loadBatch, { maxBatchSize: batchSize, cache: false });
+  const loading = createSharedWork();
 
-  const lastKnown = (key) => ({ records: entries.get(key)?.records ?? [], stale: true });
+  function lastKnown(key) {
+    const { records, loadedAt } = entries.get(key) ?? {};
+    return { records: clock() - loadedAt < keptMs ? records : [], loadedAt, stale: true };
+  }
 
   function keep(key, records) {
-    const entry = { ...(records ? { records, stale: false } : lastKnown(key)), at: clock() };
-    entries.set(key, entry);
-    return entry;
+    const known = records ? { records, loadedAt: clock(), stale: false } : lastKnown(key);
+    entries.set(key, { ...known, checkedAt: clock() });
+    return known;
   }
 
   async function loadBatch(keys) {
@@ -34,27 +41,15 @@ export function createCache({ load, batchSize, freshMs, clock, mostKeys = MOST_K
       if (!failure.rejected) return keys.map((key) => ({ ...lastKnown(key), failure }));
       if (keys.length === 1) return [keep(keys[0])];
       // Some feeds turn down a whole batch for one bad symbol, or for its size.
-      const halves = inBatches(keys, Math.ceil(keys.length / 2));
+      const middle = Math.ceil(keys.length / 2);
+      const halves = [keys.slice(0, middle), keys.slice(middle)];
       return (await Promise.all(halves.map(loadBatch))).flat();
     }
   }
 
-  function fresh(key) {
+  return async function get(key) {
     const entry = entries.get(key);
-    return entry && clock() - entry.at < freshMs ? entry : undefined;
-  }
-
-  return function get(keys) {
-    const answers = new Map(keys.map((key) => [key, fresh(key) ?? loading.get(key)]));
-    const missing = [...answers.keys()].filter((key) => !answers.get(key));
-    for (const batch of inBatches(missing, batchSize)) {
-      const reply = loadBatch(batch).finally(() => batch.forEach((key) => loading.delete(key)));
-      batch.forEach((key, index) => {
-        const answer = reply.then((results) => results[index]);
-        loading.set(key, answer);
-        answers.set(key, answer);
-      });
-    }
-    return Promise.all(keys.map((key) => answers.get(key)));
+    if (entry && clock() - entry.checkedAt < freshMs) return entry;
+    return loading.run(key, () => batches.load(key));
   };
 }

@@ -2,15 +2,17 @@ import { describedEndpoints } from './described/endpoints.js';
 import { readFeedFile } from './validation/feed-file.js';
 import { followRecordsFile } from './records-file.js';
 import { recordsEndpoints } from './records.js';
-import { sampleRecords } from './sample/index.js';
+import { sampleHistory, sampleRecords } from './sample/index.js';
 
 /**
  * Any feed as `{sample, endpoints}`: for each kind of data, a list of
- * `{types, batchSize, freshMs, load(keys) -> unchecked records}`.
+ * `{types, batchSize, freshMs, load(keys, from) -> unchecked records}`. `from` is a history's
+ * first date.
  */
 export async function openFeed(feed, { now, env, log, clock }) {
   if (feed === 'sample') {
-    return { sample: true, endpoints: recordsEndpoints(() => sampleRecords(now())) };
+    const historyOf = (instrument, from) => sampleHistory(instrument, from, now());
+    return { sample: true, endpoints: recordsEndpoints(() => sampleRecords(now()), historyOf) };
   }
   const content = await readFeedFile(feed);
   const endpoints = content?.instruments

@@ -1,116 +1,69 @@
-import { instrumentKey } from '#core/instruments.js';
-import { isStale, isTooOld, recentNews } from '#core/market/quotes.js';
-import { isIsoCurrency } from '#core/money/currencies.js';
-import { findRate } from '#core/valuation/rates.js';
-import { KINDS } from './validation/clean.js';
+import { symbolSchema } from '#core/instruments.js';
+import { recentNews } from '#core/market/quotes.js';
+import { cacheFeed, forSymbols, unlessFailed } from './cached-feed.js';
 import { openFeed } from './feed.js';
-import { cacheEndpoint } from './cached-endpoint.js';
+import { historyAnswer, periodOf } from './history.js';
+import { quotesAnswer } from './quotes.js';
+import { dailyRates, latestRates } from './rates.js';
 import { rankMatches } from './search.js';
 
-const NO_FUNDAMENTALS = { marketCap: null, peRatio: null, week52High: null, week52Low: null };
+export const FUNDAMENTALS = ['marketCap', 'peRatio', 'week52High', 'week52Low'];
 
 const keyOf = (symbol) => symbol.trim().toUpperCase();
-const isOfType = (type) => (record) => !type || !record.type || record.type === type;
 
-/** A failure is an error only when it leaves nothing at all to answer with. */
-function unlessFailed(results, answers) {
-  const failure = answers.find((answer) => answer.failure)?.failure;
-  if (results.length === 0 && failure) throw failure;
-  return results;
+/** A feed's search may list only longer symbols than the one typed, or nothing. */
+function mayHideSymbol(results, key) {
+  const symbols = results.map(({ symbol }) => keyOf(symbol));
+  if (symbols.includes(key) || !symbolSchema.safeParse(key).success) return false;
+  return key.length <= 2 || symbols.length === 0 || symbols.some((at) => at.startsWith(key));
 }
 
 /**
  * Market data from `feed`: "sample", or the path of a records file or a feed description.
  * `clock` times the caches; unlike `now` it moves even when the server's time is fixed.
  */
-export async function openMarket({ feed, now, env = {}, log, clock = () => performance.now() }) {
-  const { sample, endpoints } = await openFeed(feed, { now, env, log, clock });
-  const cached = Object.fromEntries(
-    KINDS.map((kind) => [
-      kind,
-      endpoints[kind].map((at) => cacheEndpoint(kind, at, { clock, log })),
-    ]),
-  );
-  const endpointsFor = (kind, type) =>
-    cached[kind].filter(({ types }) => !type || types.includes(type));
+export async function openMarket(options) {
+  const { now, env = {}, log, clock = () => performance.now() } = options;
+  const { sample, endpoints } = await openFeed(options.feed, { now, env, log, clock });
+  const feed = cacheFeed(endpoints, { clock, now, log });
 
-  async function askAll(kind, type, key) {
-    const answers = (
-      await Promise.all(endpointsFor(kind, type).map(({ get }) => get([key])))
-    ).flat();
-    const records = answers.flatMap((answer) => answer.records).filter(isOfType(type));
-    return unlessFailed(records, answers);
-  }
+  const quotes = (symbols, type) =>
+    forSymbols(symbols, (key) => quotesAnswer(feed, key, { type, now, sample }));
 
-  function present(quote, stale, time) {
-    return {
-      ...quote,
-      marketOpen: isTooOld(quote, time) ? false : quote.marketOpen,
-      stale: stale || isStale(quote, { now: time }),
-      ...(sample && { sample }),
-    };
-  }
+  const history = (symbols, { type, from } = {}) =>
+    forSymbols(symbols, (key) => historyAnswer(feed, key, { type, ...periodOf(from, now()) }));
 
-  /** Each endpoint is asked only for the symbols that those before it do not know. */
-  async function quotes(symbols, type) {
-    const keys = [...new Set(symbols.map(keyOf))];
-    const found = new Map();
-    const answers = [];
-    for (const endpoint of endpointsFor('quotes', type)) {
-      const wanted = keys.filter((key) => !found.has(key));
-      const replies = await endpoint.get(wanted);
-      const time = now();
-      replies.forEach(({ records, stale }, index) => {
-        const byInstrument = new Map(
-          records.filter(isOfType(type)).map((q) => [instrumentKey(q), q]),
-        );
-        const matches = [...byInstrument.values()].map((quote) => present(quote, stale, time));
-        if (matches.length > 0) found.set(wanted[index], matches);
-      });
-      answers.push(...replies);
-    }
-    return unlessFailed(
-      keys.flatMap((key) => found.get(key) ?? []),
-      answers,
-    );
-  }
+  const news = (symbols, type) =>
+    forSymbols([symbols].flat(), async (key) => {
+      const { records, failure } = await feed.all('news', key, { type });
+      const recent = recentNews(records, now()).slice(0, 3);
+      return { records: recent.map((item) => ({ ...item, type })), failure };
+    });
 
-  async function news(symbol, type) {
-    const items = await askAll('news', type, keyOf(symbol));
-    return recentNews(
-      items.map((item) => ({ ...item, type })),
-      now(),
-    );
-  }
-
+  /** Each figure comes from the first endpoint that has it, and is null if none can say. */
   async function fundamentals(symbol, type) {
-    const [known] = await askAll('fundamentals', type, keyOf(symbol));
-    return { symbol, ...NO_FUNDAMENTALS, ...known, ...(type && { type }) };
+    const { records } = await feed.all('fundamentals', keyOf(symbol), { type });
+    const [first] = records;
+    const own = records.filter((record) => type || record.type === first.type);
+    const figures = FUNDAMENTALS.map((name) => [name, own.find((at) => at[name])?.[name] ?? null]);
+    return { symbol, ...first, ...Object.fromEntries(figures), ...(type && { type }) };
   }
 
   async function search(type, query) {
-    return rankMatches(await askAll('search', type, query.trim()), query);
+    const { records, failure } = await feed.all('search', query.trim(), { type });
+    if (mayHideSymbol(records, keyOf(query))) {
+      const quoted = await feed.first('quotes', keyOf(query), { type });
+      for (const { type, symbol, displayName } of quoted.records) {
+        records.push({ type, symbol, displayName, exchange: null });
+      }
+    }
+    return rankMatches(unlessFailed({ records, failure }), query);
   }
 
-  async function rates(from, to) {
-    const sources = [...new Set(from)].filter((currency) => currency !== to);
-    if (sources.length === 0) return [];
-    const asks = [...sources, to].flatMap((currency) =>
-      endpointsFor('rates', isIsoCurrency(currency) ? 'forex' : 'crypto')
-        .filter(({ base }) => base !== currency)
-        .map(({ get }) => get([currency])),
-    );
-    const answers = (await Promise.all(asks)).flat();
-    const all = answers.flatMap(({ records }) => records);
-    const known = [...new Map(all.map((at) => [`${at.from} ${at.to} ${at.asOf}`, at])).values()];
-    const results = sources.flatMap((source) => {
-      const route = findRate(known, source, to);
-      if (!route) return [];
-      const asOf = new Date(route.time).toISOString().replace('.000Z', 'Z');
-      return { from: source, to, rate: route.rate.toNumber(), asOf };
-    });
-    return unlessFailed(results, answers);
-  }
+  const rates = (currencies, to) => latestRates(feed, { currencies, to, now: now() });
 
-  return { sample, quotes, news, fundamentals, search, rates };
+  const rateHistory = (currencies, to, { from } = {}) =>
+    dailyRates(feed, { currencies, to, ...periodOf(from, now()) });
+
+  return { sample, now, quotes, history, news, fundamentals, search, rates, rateHistory };
 }

@@ -110,7 +110,7 @@ test('the cache forgets its least used key when it is full', async () => {
   const loaded = [];
   const load = async (keys) => new Map(keys.map((key) => [key, [loaded.push(key)]]));
   const get = createCache({ load, batchSize: 1, freshMs: 1, clock: () => 0, mostKeys: 2 });
-  for (const key of 'ABACAB') await get([key]);
+  for (const key of 'ABACAB') await get(key);
   assert.deepEqual(loaded, [...'ABCB']);
 });
 

@@ -1,5 +1,4 @@
 import { INSTRUMENT_TYPES } from '#core/instruments.js';
-import { LIMITS } from '#core/limits.js';
 import { baseCurrencyOf } from '#core/market/pairs.js';
 import { isIsoCurrency } from '#core/money/currencies.js';
 import { cleanRecords } from './validation/clean.js';
@@ -13,13 +12,24 @@ function withSymbols(records, keys) {
 }
 
 /** Forex pairs give rates, and so do coins, unless a coin's ticker is also a country's currency. */
-function ratesIn(instruments) {
-  const pairs = instruments.filter((at) => at?.type === 'forex' || at?.type === 'crypto');
-  return cleanRecords('quotes', pairs).records.flatMap((quote) => {
-    const from = baseCurrencyOf(quote);
-    if (!from || (quote.type === 'crypto' && isIsoCurrency(from))) return [];
-    return { from, to: quote.currency, rate: quote.price, asOf: quote.asOf };
-  });
+function pairsIn(instruments) {
+  return instruments
+    .filter((at) => at?.type === 'forex' || at?.type === 'crypto')
+    .flatMap((instrument) => {
+      const [quote] = cleanRecords('quotes', [instrument]).records;
+      const from = quote && baseCurrencyOf(quote);
+      if (!from || (quote.type === 'crypto' && isIsoCurrency(from))) return [];
+      return { from, to: quote.currency, rate: quote.price, asOf: quote.asOf, instrument };
+    });
+}
+
+/** Only the pairs that link the currencies asked for: each has years of closes to check. */
+function pairsLinking(instruments, currencies) {
+  const pairs = pairsIn(instruments);
+  const sides = pairs.flatMap(({ from, to }) => [from, to]);
+  const leadsOn = (code) =>
+    currencies.includes(code) || sides.indexOf(code) !== sides.lastIndexOf(code);
+  return pairs.filter(({ from, to }) => leadsOn(from) && leadsOn(to));
 }
 
 function matching(instruments, query) {
@@ -28,21 +38,30 @@ function matching(instruments, query) {
 }
 
 /** The endpoints of a feed held whole in memory. `read()` gives `{instruments, news}`. */
-export function recordsEndpoints(read) {
-  const endpoint = (pick, batchSize = 1) => [
+export function recordsEndpoints(read, historyOf = (instrument) => instrument) {
+  const endpoint = (pick, batchSize = Infinity) => [
     {
       types: INSTRUMENT_TYPES,
       batchSize,
       freshMs: 0,
-      load: async (keys) => pick(await read(), keys),
+      load: async (keys, from) => pick(await read(), keys, from),
     },
   ];
   const instrumentsOf = ({ instruments }, keys) => withSymbols(instruments, keys);
   return {
-    quotes: endpoint(instrumentsOf, LIMITS.symbolsPerCall),
+    quotes: endpoint(instrumentsOf),
+    history: endpoint((records, keys, from) =>
+      instrumentsOf(records, keys).map((instrument) => historyOf(instrument, from)),
+    ),
     fundamentals: endpoint(instrumentsOf),
     news: endpoint(({ news }, keys) => withSymbols(news, keys)),
-    search: endpoint(({ instruments }, [query]) => matching(instruments, query)),
-    rates: endpoint(({ instruments }) => ratesIn(instruments)),
+    search: endpoint(({ instruments }, [query]) => matching(instruments, query), 1),
+    rates: endpoint(({ instruments }) => pairsIn(instruments)),
+    rateHistory: endpoint(({ instruments }, currencies, from) =>
+      pairsLinking(instruments, currencies).map((pair) => ({
+        ...pair,
+        closes: historyOf(pair.instrument, from).closes,
+      })),
+    ),
   };
 }

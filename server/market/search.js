@@ -10,12 +10,12 @@ const wordsOf = (text) =>
     .match(/[\p{L}\p{N}]+/gu) ?? [];
 
 /** Lower is closer, and Infinity is no match. Case, accents and punctuation do not count. */
-export function distanceTo(query, { symbol, displayName }) {
+export function distanceTo(query, { symbol, displayName, isin }) {
   const typed = wordsOf(query);
   const text = typed.join('');
   const [ticker, name] = [wordsOf(symbol), wordsOf(displayName ?? '')];
   const rank = [
-    symbol.toLowerCase() === query.trim().toLowerCase(),
+    [symbol.toUpperCase(), isin].includes(query.trim().toUpperCase()),
     ticker.join('') === text || ticker[0] === text,
     ticker.join('').startsWith(text) || name.join('').startsWith(text),
     typed.every((start) => [...ticker, ...name].some((word) => word.startsWith(start))),

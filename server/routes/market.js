@@ -2,12 +2,16 @@ import { z } from 'zod';
 import { currencySchema, symbolSchema, typeSchema } from '#core/instruments.js';
 import { LIMITS } from '#core/limits.js';
 import {
+  dateSchema,
   fundamentalsSchema,
+  historySchema,
   newsItemSchema,
   quoteSchema,
+  rateHistorySchema,
   rateSchema,
   searchResultSchema,
 } from '#core/market/schemas.js';
+import { onBehalfOf } from '../market/described/client.js';
 
 const type = typeSchema.optional();
 
@@ -28,49 +32,78 @@ const listOf = (item, what) =>
     );
 
 const currency = z.string().toUpperCase().pipe(currencySchema);
+const currencies = listOf(currency, 'currencies');
 const isSymbol = (text) => symbolSchema.safeParse(text).success;
+const symbols = listOf(z.string(), 'symbols').transform((list) => list.filter(isSymbol));
+const from = dateSchema.optional();
+
+const oneOrMany = z
+  .object({ symbol: symbolSchema.optional(), symbols: symbols.optional(), type })
+  .refine((query) => Boolean(query.symbol) !== Boolean(query.symbols), {
+    path: ['symbol'],
+    error: 'give one symbol, or symbols separated by commas',
+  });
+
+/** Calls for more than a portfolio wait apart, so as not to hold up a briefing from that address. */
+const shareOf = ({ client, query }) =>
+  query.symbols?.length > LIMITS.holdings ? `${client} in bulk` : client;
 
 export default async function marketRoutes(app, { market }) {
-  const get = (path, summary, query, reply, answer) =>
-    app.get(
-      path,
-      { schema: { summary, querystring: z.object(query), response: { 200: reply } } },
-      (request) => answer(request.query),
+  const get = (path, summary, querystring, reply, answer) =>
+    app.get(path, { schema: { summary, querystring, response: { 200: reply } } }, (request) =>
+      onBehalfOf(shareOf(request), () => answer(request.query)),
     );
 
   get(
     '/quotes',
     'Quotes in major units. A symbol that is unknown, malformed or unpriced is absent.',
-    { symbols: listOf(z.string(), 'symbols'), type },
+    z.object({ symbols, type }),
     z.array(quoteSchema),
-    (query) => market.quotes(query.symbols.filter(isSymbol), query.type),
+    (query) => market.quotes(query.symbols, query.type),
+  );
+  get(
+    '/history',
+    'Closes, splits and dividends since the last close on or before `from`, or for a year',
+    z.object({ symbols, type, from }),
+    z.array(historySchema),
+    (query) => market.history(query.symbols, query),
   );
   get(
     '/news',
-    `At most ${LIMITS.headlinesPerSymbol} headlines from the last ${LIMITS.newsHours} hours`,
-    { symbol: symbolSchema, type },
+    `Each symbol's best ${LIMITS.headlinesPerSymbol} stories of the last ${LIMITS.newsHours} hours`,
+    oneOrMany,
     z.array(newsItemSchema),
-    (query) => market.news(query.symbol, query.type),
+    (query) => market.news(query.symbols ?? query.symbol, query.type),
   );
   get(
     '/fundamentals',
-    'Market cap, P/E ratio and 52-week range, each null when unknown',
-    { symbol: symbolSchema, type },
-    fundamentalsSchema,
-    (query) => market.fundamentals(query.symbol, query.type),
+    'Market cap, P/E ratio and 52-week range, each null when unknown. A list for `symbols`.',
+    oneOrMany,
+    z.union([fundamentalsSchema, z.array(fundamentalsSchema)]),
+    (query) => {
+      const load = (symbol) => market.fundamentals(symbol, query.type);
+      return query.symbols ? Promise.all(query.symbols.map(load)) : load(query.symbol);
+    },
   );
   get(
     '/search',
-    'Instruments by symbol or name, the closest first',
-    { q: z.string({ error: 'give the text to search for' }).max(100), type },
+    'Instruments by symbol, name or ISIN, the closest first',
+    z.object({ q: z.string({ error: 'give the text to search for' }).max(100), type }),
     z.array(searchResultSchema),
     (query) => market.search(query.type, query.q),
   );
   get(
     '/rates',
     'The exchange rates that are known, each with its time',
-    { from: listOf(currency, 'currencies'), to: currency },
+    z.object({ from: currencies, to: currency }),
     z.array(rateSchema),
     (query) => market.rates(query.from, query.to),
+  );
+  get(
+    '/rates/history',
+    'Daily exchange rates since the last one on or before `from`, or for a year',
+    z.object({ currencies, to: currency, from }),
+    z.array(rateHistorySchema),
+    (query) => market.rateHistory(query.currencies, query.to, query),
   );
 }

@@ -39,6 +39,7 @@ const descriptionSchema = z.strictObject({
   include: z.array(text).default([]),
   headers: z.record(z.string(), text).default({}),
   timeoutSeconds: z.number().positive().max(60).default(5),
+  requestsAtOnce: z.int().min(1).max(1000).default(300),
   ...Object.fromEntries(KINDS.map((kind) => [kind, endpoints])),
 });
 
@@ -59,6 +60,7 @@ export async function readDescription(file, includers = []) {
       file,
       headers: { ...data.headers, ...endpoint.headers },
       timeoutMs: data.timeoutSeconds * 1000,
+      requestsAtOnce: data.requestsAtOnce,
     })),
   );
   const included = await Promise.all(

@@ -5,7 +5,15 @@ import { readDescription } from './description.js';
 import { prepareRequest, variablesFor } from './template.js';
 import { createUpstream } from './upstream.js';
 
-const CACHE_SECONDS = { quotes: 30, rates: 300, news: 600, fundamentals: 3600, search: 3600 };
+const CACHE_SECONDS = {
+  quotes: 30,
+  rates: 300,
+  news: 600,
+  history: 900,
+  rateHistory: 900,
+  fundamentals: 3600,
+  search: 3600,
+};
 
 /** A key of only dots would climb the URL's path. */
 const isAskable = (key) => /[\p{L}\p{N}]/u.test(key);
@@ -19,16 +27,18 @@ async function mapped(map, reply, variables) {
 }
 
 function endpointFrom(described, { upstream, env, now }) {
-  const { kind, types, batchSize, base, format, map, timeoutMs, url, file } = described;
+  const { kind, types, batchSize, base, format, map, timeoutMs, requestsAtOnce, url, file } =
+    described;
   const { headers, urlFor } = prepareRequest(described, env);
   const freshMs = 1000 * (described.cacheSeconds ?? CACHE_SECONDS[kind]);
-  const ofOneType = types.length === 1 && kind !== 'rates' && { type: types[0] };
+  const options = { headers, timeoutMs, requestsAtOnce, format, freshMs };
+  const ofOneType = types.length === 1 && { type: types[0] };
 
-  async function load(asked) {
+  async function load(asked, from) {
     const keys = asked.filter(isAskable);
     if (keys.length === 0) return [];
-    const variables = variablesFor(kind, keys);
-    const reply = await upstream(urlFor(variables), { headers, timeoutMs, format, freshMs });
+    const variables = variablesFor(kind, keys, { from, now: now() });
+    const reply = await upstream(urlFor(variables), options);
     const records = await mapped(map, reply, { ...variables, clock: now() / 1000 });
     // A reply to one symbol's own URL is about that symbol, even if its records do not say so.
     const ofOneSymbol = url.includes('{symbol}') && { symbol: keys[0] };

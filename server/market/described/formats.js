@@ -16,7 +16,7 @@ function parseXml(text) {
   return xml.parse(text, true);
 }
 
-/** RSS 2.0 or Atom, as `[{headline, source, publishedAt, tags}]`. */
+/** RSS 2.0 or Atom, as `[{headline, source, publishedAt, summary, url, tags}]`. */
 function parseSyndication(text) {
   const { rss, feed } = parseXml(text);
   const channel = rss?.channel ?? feed;
@@ -25,6 +25,8 @@ function parseSyndication(text) {
     headline: withoutTags(textOf(item.title)),
     source: textOf(item.source?.title ?? item.source) ?? textOf(channel.title),
     publishedAt: textOf(item.pubDate ?? item.published ?? item.updated ?? item['dc:date']),
+    summary: withoutTags(textOf(item.description ?? item.summary)),
+    url: listOf(item.link).map((link) => link.href ?? textOf(link))[0],
     tags: listOf(item.category).map((category) => category.term ?? textOf(category)),
   }));
 }

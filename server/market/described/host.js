@@ -1,8 +1,10 @@
-import pLimit from 'p-limit';
 import { LIMITS } from '#core/limits.js';
+import { createFairQueue } from '../../concurrency/fair-queue.js';
 import { FeedFailure } from '../validation/failure.js';
+import { currentClient } from './client.js';
 
-const AT_ONCE = 8;
+const CLIENTS_SHARE = 1 / 3;
+const MOST_WAITING = 12_000;
 const FIRST_PAUSE_MS = 5000;
 const LONGEST_PAUSE_MS = 15 * 60_000;
 const REJECTIONS = [400, 404, 413, 414, 422];
@@ -28,11 +30,17 @@ function askedPauseMs(headers) {
 }
 
 /**
- * Requests to one host: a few at a time, each with a deadline, and none while it has asked for a
- * pause. A request that has queued for longer than its timeout is dropped unsent.
+ * Requests to one host: a fair share at a time for each client, each with a deadline, and none while
+ * it has asked for a pause. One that has queued for longer than its timeout is dropped unsent.
  */
-export function createHost(clock) {
-  const limit = pLimit(AT_ONCE);
+export function createHost(clock, requestsAtOnce) {
+  const queue = createFairQueue({
+    what: 'feed requests',
+    running: requestsAtOnce,
+    runningEach: Math.ceil(requestsAtOnce * CLIENTS_SHARE),
+    waiting: MOST_WAITING,
+    waitingEach: MOST_WAITING * CLIENTS_SHARE,
+  });
   let pausedUntil = -Infinity;
   let strikes = 0;
 
@@ -66,15 +74,15 @@ export function createHost(clock) {
   return function request(url, { headers, timeoutMs }) {
     const queuedAt = performance.now();
     const tooSlow = () => new FeedFailure(`did not answer in ${timeoutMs / 1000} s`);
-    return limit(async () => {
+    function attempt() {
       if (clock() < pausedUntil) throw busy();
       if (performance.now() - queuedAt >= timeoutMs) throw tooSlow();
-      const signal = AbortSignal.timeout(timeoutMs);
-      return send(url, headers, signal).catch((error) => {
-        if (error instanceof FeedFailure) throw error;
-        const detail = error.cause?.code;
-        throw signal.aborted ? tooSlow() : new FeedFailure('could not be reached', { detail });
-      });
+      return send(url, headers, AbortSignal.timeout(timeoutMs));
+    }
+    return queue.run(currentClient(), attempt).catch((error) => {
+      if (error instanceof FeedFailure) throw error;
+      if (error.name === 'TimeoutError' || error.code === 'busy') throw tooSlow();
+      throw new FeedFailure('could not be reached', { detail: error.cause?.code });
     });
   };
 }

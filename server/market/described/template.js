@@ -1,21 +1,27 @@
+import { DAY_MS, dateOf } from '#core/market/history.js';
 import { badFeed } from '../validation/feed-file.js';
 
 const SETTING = /\$\{(\w+)\}/g;
 const PLACEHOLDER = /\{(\w+)\}/g;
 
 const ONE_OR_MANY = ['symbol', 'symbols'];
+const PERIOD = ['from', 'to', 'fromSeconds', 'toSeconds'];
 const PLACEHOLDERS = {
   quotes: ONE_OR_MANY,
+  history: [...ONE_OR_MANY, ...PERIOD],
   fundamentals: ONE_OR_MANY,
   news: ONE_OR_MANY,
   search: ['query'],
   rates: ['currency'],
+  rateHistory: ['currency', ...PERIOD],
 };
 
 /** What a URL's placeholders and a map's variables stand for, given the keys being asked for. */
-export function variablesFor(kind, keys) {
-  const entries = PLACEHOLDERS[kind].map((name) => [name, name === 'symbols' ? keys : keys[0]]);
-  return Object.fromEntries(entries);
+export function variablesFor(kind, keys, { from, now }) {
+  const to = dateOf(now + DAY_MS);
+  const [fromSeconds, toSeconds] = [from, to].map((date) => String(Date.parse(date) / 1000));
+  const values = { symbols: keys, from, to, fromSeconds, toSeconds };
+  return Object.fromEntries(PLACEHOLDERS[kind].map((name) => [name, values[name] ?? keys[0]]));
 }
 
 function checkPlaceholders({ kind, url, batchSize, file }) {

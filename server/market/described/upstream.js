@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { LIMITS } from '#core/limits.js';
+import { createSharedWork } from '../../concurrency/shared-work.js';
 import { FeedFailure } from '../validation/failure.js';
 import { PARSERS } from './formats.js';
 import { createHost } from './host.js';
@@ -23,12 +24,12 @@ function parse(text, format) {
  */
 export function createUpstream(clock) {
   const hosts = new Map();
-  const recent = new LRUCache({ max: 1000, maxSize: 2 * LIMITS.feedReplyBytes });
-  const underWay = new Map();
+  const recent = new LRUCache({ max: 1000, maxSize: LIMITS.feedReplyBytes });
+  const requests = createSharedWork();
 
   async function fetchReply(key, url, options) {
     const { origin } = new URL(url);
-    if (!hosts.has(origin)) hosts.set(origin, createHost(clock));
+    if (!hosts.has(origin)) hosts.set(origin, createHost(clock, options.requestsAtOnce));
     const text = await hosts.get(origin)(url, options);
     const reply = parse(text, options.format);
     recent.set(key, { reply, at: clock() }, { size: text.length });
@@ -39,12 +40,6 @@ export function createUpstream(clock) {
     const key = `${options.format} ${url}`;
     const last = recent.get(key);
     if (last && clock() - last.at < Math.min(SHARED_FOR_MS, options.freshMs)) return last.reply;
-    if (!underWay.has(key)) {
-      underWay.set(
-        key,
-        fetchReply(key, url, options).finally(() => underWay.delete(key)),
-      );
-    }
-    return underWay.get(key);
+    return requests.run(key, () => fetchReply(key, url, options));
   };
 }

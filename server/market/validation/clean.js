@@ -1,8 +1,15 @@
 import { z } from 'zod';
 import { INSTRUMENT_TYPES, currencySchema, symbolSchema } from '#core/instruments.js';
 import { IMPLAUSIBLE_RATIO, changeOf } from '#core/market/quotes.js';
-import { HEADLINE_LENGTH, NAME_LENGTH, quoteSchema } from '#core/market/schemas.js';
-import { inMajorUnits, isIsoCurrency, majorCurrency } from '#core/money/currencies.js';
+import {
+  HEADLINE_LENGTH,
+  NAME_LENGTH,
+  SUMMARY_LENGTH,
+  isinSchema,
+  linkSchema,
+  quoteSchema,
+} from '#core/market/schemas.js';
+import { inMajorUnits, isIsoCurrency, isMinorUnit, majorCurrency } from '#core/money/currencies.js';
 import { roundTo } from '#core/money/decimal.js';
 import {
   expecting,
@@ -13,6 +20,7 @@ import {
   time,
   unit,
 } from './fields.js';
+import { cleanSeries, timeZone, withoutUnitErrors } from './series.js';
 
 const symbol = z.string(expecting('text')).pipe(symbolSchema);
 const type = z.enum(INSTRUMENT_TYPES, expecting(`one of ${INSTRUMENT_TYPES.join(', ')}`));
@@ -22,9 +30,19 @@ const record = (shape) => z.object(shape, expecting('an object'));
 
 const major = (amount, currency) => amount && inMajorUnits(amount, currency).toNumber();
 
+const optional = (schema) => schema.optional().catch(undefined);
+
+/** The quote with `prevClose` and the change from it, or with neither if that close is unusable. */
+export function withPrevClose(quote, prevClose) {
+  const change = changeOf({ ...quote, prevClose });
+  const changePct = change && roundTo(change.pct, 2).toNumber();
+  return { ...quote, prevClose: change && prevClose, changePct };
+}
+
 const quote = record({
   symbol,
   type,
+  kind: optional(quoteSchema.shape.kind),
   displayName: label,
   price: positive,
   prevClose: positiveOrUnknown,
@@ -33,17 +51,14 @@ const quote = record({
   marketOpen: z.boolean().nullable().catch(null),
 })
   .transform((given) => {
-    const price = major(given.price, given.currency);
-    const prevClose = major(given.prevClose, given.currency);
-    const change = changeOf({ price, prevClose });
-    return {
+    const { symbol, displayName, price, prevClose, currency } = given;
+    const converted = {
       ...given,
-      displayName: given.displayName ?? given.symbol,
-      price,
-      prevClose: change && prevClose,
-      changePct: change && roundTo(change.pct, 2).toNumber(),
-      currency: majorCurrency(given.currency),
+      displayName: displayName ?? symbol,
+      price: major(price, currency),
+      currency: majorCurrency(currency),
     };
+    return withPrevClose(converted, major(prevClose, currency));
   })
   .pipe(quoteSchema);
 
@@ -70,26 +85,68 @@ const fundamentals = record({
   return { ...figures, week52High: bound(given.week52High), week52Low: bound(given.week52Low) };
 });
 
+const shortened = (text) =>
+  text.length > SUMMARY_LENGTH
+    ? `${text.slice(0, SUMMARY_LENGTH - 1).replace(/ \S*$/, '')}…`
+    : text;
+
 const news = record({
   symbol,
   type: type.optional(),
   headline: line.pipe(z.string().max(HEADLINE_LENGTH, 'is too long for a headline')),
   source: line.transform((text) => text.slice(0, NAME_LENGTH)),
   publishedAt: time,
+  summary: optional(line.transform(shortened)),
+  url: optional(linkSchema),
 });
 
-const search = record({ type, symbol, displayName: label, exchange: label }).transform((given) => ({
+const search = record({
+  type,
+  symbol,
+  displayName: label,
+  exchange: label,
+  isin: optional(isinSchema),
+}).transform((given) => ({
   ...given,
   displayName: given.displayName ?? given.symbol,
 }));
 
 // A coin's price converts that coin only: USDT is never valued by way of two Bitcoin prices.
-const rates = record({ from: code, to: code, rate: positive, asOf: time }).transform((given) => ({
-  ...given,
-  oneWay: !isIsoCurrency(given.from),
-}));
+const markOneWay = (rate) => ({ ...rate, oneWay: !isIsoCurrency(rate.from) });
 
-const CLEANERS = { quotes: quote, fundamentals, news, search, rates };
+const rates = record({ from: code, to: code, rate: positive, asOf: time }).transform(markOneWay);
+
+const series = z.custom(Array.isArray, expecting('a list'));
+
+const history = record({
+  symbol,
+  type,
+  currency: unit,
+  timeZone,
+  closes: series.nullish(),
+  splits: series.nullish(),
+  dividends: series.nullish(),
+}).transform(({ symbol, type, currency, timeZone, ...given }) => {
+  const amounts = (list) => {
+    const cleaned = cleanSeries(list, timeZone);
+    if (!isMinorUnit(currency)) return cleaned;
+    return cleaned.map(([date, amount]) => [date, major(amount, currency)]);
+  };
+  const instrument = { symbol, type, currency: majorCurrency(currency) };
+  return {
+    ...instrument,
+    closes: withoutUnitErrors(amounts(given.closes), instrument),
+    splits: cleanSeries(given.splits, timeZone, 2).filter(([, after, before]) => after !== before),
+    dividends: amounts(given.dividends),
+  };
+});
+
+const rateHistory = record({ from: code, to: code, timeZone, closes: series }).transform(
+  ({ from, to, timeZone, closes }) =>
+    markOneWay({ from, to, closes: cleanSeries(closes, timeZone) }),
+);
+
+const CLEANERS = { quotes: quote, history, fundamentals, news, search, rates, rateHistory };
 
 export const KINDS = Object.keys(CLEANERS);
 

@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { majorCurrency } from '#core/money/currencies.js';
 import { currencySchema } from '#core/instruments.js';
+import { LARGEST, SMALLEST } from '#core/market/schemas.js';
 
 // How the fields of any feed's records are read. Feeds write them more loosely than our API does.
 
-const NUMERIC = /^\s*-?\d*\.?\d+(e[+-]?\d+)?\s*$/i;
+const NUMERIC = /^-?(?:\d{0,40}\.)?\d{1,40}(?:e[+-]?\d{1,3})?$/i;
 const LAST_EPOCH_SECOND = 1e11;
+const LAST_TIME = Date.UTC(3000, 0);
 const ZONED = /^\d{4}-\d\d-\d\d$|:\d\d(\.\d+)? ?(Z|UTC?|GMT|[ECMP][SD]T|[+-]\d\d:?\d\d)$/;
 
 export const expecting = (what) => ({
@@ -13,24 +15,32 @@ export const expecting = (what) => ({
     input == null ? 'is missing' : `should be ${what}, not ${JSON.stringify(input).slice(0, 60)}`,
 });
 
-const asNumber = (value) => (typeof value === 'string' && NUMERIC.test(value) ? +value : value);
+export const asNumber = (value) =>
+  typeof value === 'string' && NUMERIC.test(value.trim()) ? +value : value;
 
 const aboveZero = expecting('a number above zero');
 export const positive = z.preprocess(
   asNumber,
-  z.number(aboveZero).min(1e-20, aboveZero).lt(1e21, aboveZero),
+  z.number(aboveZero).min(SMALLEST, aboveZero).lt(LARGEST, aboveZero),
 );
 
 /** Feeds write zero, a dash or nothing for a figure that they lack. */
 export const positiveOrUnknown = positive.nullable().catch(null);
 
-/** A time without a zone is refused, since it would be read in the server's own. */
-function asIsoTime(given) {
+/** In milliseconds, or null. Text without a zone is refused: it would be read in the server's. */
+export function asTime(given) {
   const value = asNumber(given);
   let time = NaN;
   if (typeof value === 'number') time = value < LAST_EPOCH_SECOND ? value * 1000 : value;
   if (typeof value === 'string' && ZONED.test(value.trim())) time = Date.parse(value);
-  return time > 0 && time < 1e14 ? new Date(time).toISOString().replace('.000Z', 'Z') : given;
+  return time > 0 && time < LAST_TIME ? time : null;
+}
+
+export const isoTime = (time) => new Date(time).toISOString().replace('.000Z', 'Z');
+
+function asIsoTime(given) {
+  const time = asTime(given);
+  return time ? isoTime(time) : given;
 }
 
 export const time = z.preprocess(

@@ -1,0 +1,36 @@
+import { LIMITS } from '#core/limits.js';
+import { DAY_MS } from '#core/market/history.js';
+import { queryClient } from '../queryClient';
+import { batched, cachedData } from './requests';
+
+const MINUTE = 60_000;
+
+export const NEWS_FRESH_MS = 5 * MINUTE;
+
+const getNews = batched('/news', { most: LIMITS.holdings });
+const getFundamentals = batched('/fundamentals', { most: LIMITS.holdings });
+
+const DETAILS = {
+  news: { staleTime: NEWS_FRESH_MS, load: getNews },
+  fundamentals: {
+    staleTime: 15 * MINUTE,
+    load: async (symbol, params) => (await getFundamentals(symbol, params))[0] ?? { symbol },
+  },
+};
+
+/** Query options for an instrument's `news` or `fundamentals`. */
+export const detailQuery = (kind, { type, symbol }) => ({
+  queryKey: ['detail', kind, type, symbol],
+  queryFn: () => DETAILS[kind].load(symbol, { type }),
+  staleTime: DETAILS[kind].staleTime,
+});
+
+async function loadDetail(kind, item) {
+  const query = detailQuery(kind, item);
+  await queryClient.prefetchQuery(query);
+  return cachedData(query, DAY_MS);
+}
+
+export const loadNews = async (item) => (await loadDetail('news', item)) ?? [];
+
+export const loadFundamentals = (item) => loadDetail('fundamentals', item);

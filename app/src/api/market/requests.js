@@ -1,0 +1,54 @@
+import DataLoader from 'dataloader';
+import { client } from '../client';
+import { queryClient } from '../queryClient';
+
+const isRecord = (value) => typeof value === 'object' && value !== null;
+
+/** Every market route answers with a list. Anything else is from a Wi-Fi sign-in page or a proxy. */
+export async function getList(path, params, signal) {
+  const { data } = await client.get(path, { params, signal });
+  if (Array.isArray(data) && data.every(isRecord)) return data;
+  const error = new Error('The server cannot be reached. Check your connection.');
+  throw Object.assign(error, { offline: true, code: 'offline' });
+}
+
+/** Callers that ask for the same thing at the same time share one request. */
+export const getShared = (path, params) =>
+  queryClient.fetchQuery({
+    queryKey: ['request', path, params],
+    queryFn: () => getList(path, params),
+    gcTime: 0,
+  });
+
+// A locked Android phone runs no timers, which is what the library would otherwise wait on.
+const batchScheduleFn = (send) => Promise.resolve().then(send);
+
+/**
+ * Gives `load(key, params)`: the records of `path` whose `field` is `key`. Keys asked for in one
+ * tick with the same `params` go in one request, as the parameter `list`, `most` at a time.
+ */
+export function batched(path, { list = 'symbols', field = 'symbol', most }) {
+  const loaders = new Map();
+
+  const loadAll = (id, params) => async (keys) => {
+    loaders.delete(id);
+    const records = await getList(path, { [list]: keys.join(','), ...params });
+    return keys.map((key) => records.filter((record) => record[field] === key));
+  };
+
+  return (key, params) => {
+    const id = JSON.stringify(params);
+    if (!loaders.has(id)) {
+      loaders.set(id, new DataLoader(loadAll(id, params), { batchScheduleFn, maxBatchSize: most }));
+    }
+    return loaders.get(id).load(key);
+  };
+}
+
+export const isWithin = (time, maxAgeMs) => Math.abs(Date.now() - time) < maxAgeMs;
+
+/** A query's data, if it was loaded in the last `maxAgeMs`. */
+export function cachedData({ queryKey, select = (data) => data }, maxAgeMs = Infinity) {
+  const { data, dataUpdatedAt } = queryClient.getQueryState(queryKey) ?? {};
+  return data && isWithin(dataUpdatedAt, maxAgeMs) ? select(data) : null;
+}

@@ -1,0 +1,51 @@
+import { closeOn, since } from '#core/market/history.js';
+import { TOO_OLD_MS } from '#core/market/quotes.js';
+import { routesBetween } from '#core/market/rate-routes.js';
+import { isIsoCurrency } from '#core/money/currencies.js';
+import { leastBy } from '#core/sorting.js';
+import { findRate } from '#core/valuation/rates.js';
+import { merge, unlessFailed } from './cached-feed.js';
+import { isoTime } from './validation/fields.js';
+
+/** Fewer than a float holds, which drops the error of multiplying a route's rates. */
+const DIGITS = 14;
+
+/** Asks for each currency of a conversion, and gives `convert(known, from)` of each source. */
+async function convertAll(feed, kind, { currencies, to, span }, convert) {
+  const sources = [...new Set(currencies)].filter((currency) => currency !== to);
+  if (sources.length === 0) return [];
+  const asked = [...sources, to].map((currency) =>
+    feed.all(kind, currency, { type: isIsoCurrency(currency) ? 'forex' : 'crypto', span }),
+  );
+  const { records, failure } = merge(await Promise.all(asked));
+  const known = [...new Map(records.map((at) => [`${at.from} ${at.to} ${at.asOf}`, at])).values()];
+  return unlessFailed({ records: sources.flatMap((from) => convert(known, from) ?? []), failure });
+}
+
+export const latestRates = (feed, { currencies, to, now }) =>
+  convertAll(feed, 'rates', { currencies, to }, (known, from) => {
+    const notAhead = known.filter(({ asOf }) => Date.parse(asOf) - now <= TOO_OLD_MS);
+    const route = findRate(notAhead, from, to);
+    return route && { from, to, rate: route.rate.toNumber(), asOf: isoTime(route.time) };
+  });
+
+/** A route's rate on each day that one of its legs has a close, and all have a recent one. */
+function closesAlong(legs) {
+  const dates = new Set(legs.flatMap(({ closes }) => closes.map(([date]) => date)));
+  return [...dates].sort().flatMap((date) => {
+    let rate = 1;
+    for (const { closes, inverse } of legs) {
+      const [day, close] = closeOn(closes, date) ?? [];
+      if (day !== date && !(Date.parse(date) - Date.parse(day) <= TOO_OLD_MS)) return [];
+      rate = inverse ? rate / close : rate * close;
+    }
+    return [[date, Number(rate.toPrecision(DIGITS))]];
+  });
+}
+
+export const dailyRates = (feed, { currencies, to, from: firstDate, span }) =>
+  convertAll(feed, 'rateHistory', { currencies, to, span }, (known, from) => {
+    const filled = known.filter(({ closes }) => closes.length > 0);
+    const legs = leastBy(routesBetween(filled, from, to), (route) => route.length);
+    return legs && since({ from, to, closes: closesAlong(legs) }, firstDate);
+  });
