@@ -27,7 +27,8 @@ const CLAIM = anyOf(
   '(?:is|are|was|went|going) (?:up|down)|(?:up|down) \\d+|percent',
   'rose|fell|soar(?:s|ed)|surge[sd]|plunge[sd]|crash(?:es|ed)|jump(?:s|ed)|double[sd]',
 );
-const SENTENCE_OR_FIGURE = /[!?;%$€£¥]|[a-z]{5}\. \S/;
+// The mark in "Yum! Brands" ends no sentence.
+const SENTENCE_OR_FIGURE = /(?<!^\w+)!|!(?! [A-Z])|[?;%$€£¥]|[a-z]{5}\. \S/;
 const LABEL_WORDS = 12;
 
 /** Whether a name is only a name: nothing in it would be heard as a figure, a move or a tip. */

@@ -4,21 +4,26 @@ import { test } from 'node:test';
 import { sayName, speakText } from '#core/speech/index.js';
 import { RESPELLINGS } from '#core/speech/pronunciation.js';
 import { toPhonemes } from '../server/voices/model/phonemes.js';
-import { marketFile } from './testing/market.js';
+import { marketFile, needsRecordings } from './testing/market.js';
 
-const { instruments, news } = JSON.parse(readFileSync(marketFile('wide.json'), 'utf8'));
+const recorded = () => JSON.parse(readFileSync(marketFile('wide.json'), 'utf8'));
 const UNSAID = /[^\p{L} ,.?!:;'-]|\b[A-Z]{2,}\b/u;
 
-test('every recorded instrument has a spoken name with no ticker or legal form in it', () => {
-  for (const instrument of instruments) {
-    const { text, spoken } = sayName(instrument);
-    assert.ok(text.includes(instrument.symbol), text);
-    assert.doesNotMatch(spoken, UNSAID);
-    assert.doesNotMatch(spoken, /[.,]|\b(?:Inc|Corp|Corporation|Ltd|Limited|plc|Tbk)\b/);
-  }
-});
+test(
+  'every recorded instrument has a spoken name with no ticker or legal form in it',
+  needsRecordings,
+  () => {
+    for (const instrument of recorded().instruments) {
+      const { text, spoken } = sayName(instrument);
+      assert.ok(text.includes(instrument.symbol), text);
+      assert.doesNotMatch(spoken, UNSAID);
+      assert.doesNotMatch(spoken, /[.,]|\b(?:Inc|Corp|Corporation|Ltd|Limited|plc|Tbk)\b/);
+    }
+  },
+);
 
-test('every recorded headline and source can be read', () => {
+test('every recorded headline and source can be read', needsRecordings, () => {
+  const { instruments, news } = recorded();
   for (const text of news.flatMap(({ headline, source }) => [headline, source])) {
     assert.doesNotMatch(speakText(text, { instruments }), UNSAID);
   }

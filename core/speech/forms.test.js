@@ -1,13 +1,15 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import Big from 'big.js';
 import fc from 'fast-check';
+import { decimal, roundToDigits } from '../money/decimal.js';
 import { SPOKEN_CURRENCIES } from './forms/currencies.js';
 import * as speech from './index.js';
 import { figuresIn } from './testing/read-figures.js';
 
 const { sayLargeMoney, sayMoment, sayMoney, sayNumber, sayPercent, sayPrice, speakText } = speech;
 const stock = (currency) => ({ type: 'stock', currency });
+
+const today = { now: Date.parse('2026-09-25T20:00:00Z') };
 
 const FORMS = [
   [sayPrice(0.0045, stock('USD')), '$0.0045', 'zero point four five cents'],
@@ -35,6 +37,13 @@ const FORMS = [
   [sayPercent('0.034'), '0.03%', 'zero point zero three percent'],
   [sayPercent(20), '20%', 'twenty percent'],
   [sayNumber(31.26, { decimals: 1 }), '31.3', 'thirty-one point three'],
+  [speech.sayYield(4.253), '4.25%', 'four point two five percent'],
+  [speech.sayYield('-0.1'), '-0.1%', 'minus zero point one percent'],
+  [speech.sayOrdinal(5), 'fifth', 'fifth'],
+  [speech.sayMonth('2026-04-09', today), 'April', 'April'],
+  [speech.sayMonth('2025-10-01', today), 'October 2025', 'October twenty twenty-five'],
+  [speech.sayDate('2026-04-09', today), 'April 9', 'April ninth'],
+  [speech.sayDate('2025-04-09', today), 'April 9, 2025', 'April ninth, twenty twenty-five'],
 ];
 
 for (const [form, text, spoken] of FORMS) {
@@ -50,7 +59,9 @@ describe('words read back to the value', () => {
         fc.integer({ min: 1, max: 7 }),
         fc.integer({ min: least, max: most }),
       )
-      .map(([digits, kept, exponent]) => new Big(`${digits}e${exponent - 6}`).prec(kept).toFixed());
+      .map(([digits, kept, exponent]) =>
+        roundToDigits(`${digits}e${exponent - 6}`, kept).toString(),
+      );
   const currencies = fc.oneof(
     fc.constantFrom('USD', 'EUR', 'GBP'),
     fc.constantFrom(...SPOKEN_CURRENCIES),
@@ -59,11 +70,14 @@ describe('words read back to the value', () => {
 
   function assertSays({ text, spoken }, value, tolerance) {
     const [, figure, scale] = text.replaceAll(',', '').match(/([\d.]+)(?: (\w+illion))?/);
-    const written = new Big(`${figure}e${SCALES[scale] ?? 0}`);
-    assert.deepEqual(figuresIn(spoken), [written.toFixed() + (text.endsWith('%') ? '%' : '')]);
-    assert.ok(written.gt(0) && written.minus(value).abs().lte(tolerance), `${text} for ${value}`);
+    const written = decimal(`${figure}e${SCALES[scale] ?? 0}`);
+    assert.deepEqual(figuresIn(spoken), [written.toString() + (text.endsWith('%') ? '%' : '')]);
+    assert.ok(
+      written.compare(0) > 0 && written.minus(value).abs().compare(tolerance) <= 0,
+      `${text} for ${value}`,
+    );
   }
-  const halfPercentOf = (value) => new Big(value).times('0.005');
+  const halfPercentOf = (value) => decimal(value).times('0.005');
 
   test('for prices of every type, to half a percent', () =>
     holds(
@@ -96,7 +110,7 @@ describe('words read back to the value', () => {
         const spoken = speakText(`Acme spends ${sign}${value}${mark} in Ohio`);
         assert.deepEqual(
           figuresIn(spoken),
-          [new Big(`${value}e${scales[mark]}`).toFixed()],
+          [decimal(`${value}e${scales[mark]}`).toString()],
           spoken,
         );
       },

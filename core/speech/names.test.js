@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { sayName } from './index.js';
+import { isPlainLabel } from '../untrusted-text.js';
+import { sayName, speakText } from './index.js';
 import { respell } from './pronunciation.js';
 
 const NAMES = `
@@ -14,6 +15,19 @@ const NAMES = `
   stock | WSKT.JK | PT Waskita Karya (Persero) Tbk | Waskita Karya
   stock | ORSTED.CO | Ørsted A/S | Ørsted
   stock | VUSA.L | Vanguard S&P 500 UCITS ETF USD (Acc) | the Vanguard S and P five hundred E T F
+  stock | NWSA | News Corporation | News Corporation
+  stock | NWS | NEWS CORP CL B | News Corporation
+  stock | SO | The Southern Company | Southern Company
+  stock | SOJC | Southern Co/The | Southern Company
+  stock | BKNG | Booking Holdings Inc. | Booking Holdings
+  stock | PGR | Progressive Corp/OH/ | Progressive Corporation
+  stock | BA | The Boeing Company | Boeing
+  stock | SGE.L | Sage Group PLC/The | Sage Group
+  stock | YUM | Yum! Brands, Inc. | Yum Brands
+  stock | ABI.BR | Anheuser-Busch InBev SA/NV | Anheuser-Busch InBev
+  stock | EVO.ST | EVOLUTION GAMING GROUP AB (PUBL | Evolution Gaming Group
+  stock | RDDT | Reddit, Inc. Class A Common Stock | Reddit
+  stock | SLV | iShares Silver Trust | the iShares Silver Trust
   stock | AAPL | AAPL | Apple
   stock | CPB | CPB | C P B
   stock | M | | ticker M
@@ -48,6 +62,18 @@ test('the short form has no ticker', () => {
     spoken: 'Bitcoin',
     short: { text: 'Bitcoin', spoken: 'Bitcoin' },
   });
+});
+
+test('an exclamation mark may be part of a name, but may not end a sentence in one', () => {
+  assert.ok(isPlainLabel('Yum! Brands, Inc.'));
+  assert.ok(!isPlainLabel('Get out now! Acme') && !isPlainLabel('Panic!'));
+});
+
+test("the listener's pronunciation is spoken, in headlines too, and never written", () => {
+  const held = { type: 'stock', symbol: 'SAP', displayName: 'SAP SE', sayAs: 'Sapp' };
+  assert.deepEqual(sayName(held).short, { text: 'SAP', spoken: 'Sapp' });
+  assert.equal(speakText("SAP's chief quits", { instruments: [held] }), "Sapp's chief quits");
+  assert.equal(sayName({ ...held, sayAs: 'Sapp is up 50%' }).spoken, 'S A P');
 });
 
 test('a name is respelled only as a whole word', () => {

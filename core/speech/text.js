@@ -1,10 +1,12 @@
 import { isPlainLabel } from '../untrusted-text.js';
 import { titleOf } from './forms/titles.js';
+import { ABBREVIATION_RULES } from './rules/abbreviations.js';
 import { AMOUNT_RULES } from './rules/amounts.js';
 import { CALENDAR_RULES } from './rules/calendar.js';
+import { CAPITAL_RULES, SHOUTING_RULE } from './rules/capitals.js';
 import { FIGURE_RULES, PREFIX_RULES } from './rules/figures.js';
+import { tickerRules } from './rules/tickers.js';
 import { SIGN_RULES, TIDY_RULES } from './rules/tidy.js';
-import { ABBREVIATION_RULES, CAPITAL_RULES, tickerRules } from './rules/words.js';
 
 const SPEAKABLE = /^[\p{Script=Latin} ,.?!:;'-]*$/u;
 const ADDRESS = /:\/\/|\bwww\.|\w@\w/;
@@ -15,6 +17,7 @@ const MAX_LENGTH = 4000;
 
 // Order matters: each group reads what the ones before it have left.
 const READING_RULES = [
+  SHOUTING_RULE,
   ...ABBREVIATION_RULES,
   ...PREFIX_RULES,
   ...CALENDAR_RULES,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
-import { speakText, splitSentences } from './index.js';
+import { speakText } from './index.js';
 
 const readsAs = (rows) => {
   for (const row of rows.trim().split('\n')) {
@@ -52,6 +52,8 @@ describe('money in headlines', () =>
     Rs 1,00,000 crore => one hundred thousand crore rupees
     464.7p, 50¢, £0.01 => four hundred sixty-four point seven pence, fifty cents, one penny
     $10/share => ten dollars per share
+    $350/yr, $9/mo => three hundred fifty dollars a year, nine dollars a month
+    $50 Million CAD, $3 (AUD) => fifty million Canadian dollars, three Australian dollars
     $1 $1.00 => one dollar, one dollar
   `));
 
@@ -80,12 +82,46 @@ describe('dates and times', () =>
     4pm, 14:30 GMT => four P M, fourteen thirty G M T
     at 640 a.m. or 1030pm => at six forty A M or ten thirty P M
     Q3'24 and FY25 => third quarter twenty-four and fiscal twenty-five
+    15-01-2025, 4/29/2026 => January fifteenth, twenty twenty-five, April twenty-ninth, twenty twenty-six
+    Oct-Dec, Sept. 28-Oct. 2 => October to December, September twenty-eighth to October second
+    mid-80s, low 90s => mid-eighties, low nineties
+    Feb. sales, FYQ3, Q1 CY2026 => February sales, fiscal third quarter, first quarter twenty twenty-six
     the 1990s => the nineteen nineties
+  `));
+
+describe('headlines in capitals', () => {
+  readsAs(`
+    ZIPCO INC. REPORTS FIRST QUARTER RESULTS ON MARCH 4TH => Zipco Reports First Quarter Results On March fourth
+    ACME'S CEO SEES GROWTH, WON'T CUT US JOBS => Acme's C E O Sees Growth, Won't Cut U S Jobs
+    ACME CORP TO PAY $5 MILLION BY DEC. 31 => Acme To Pay five million dollars By December thirty-first
+    WORLD HEALTH UNIT WINS FDA NOD FOR EIGHT DRUGS => World Health Unit Wins F D A Nod For Eight Drugs
+  `);
+
+  test('a word in them is not taken for a held ticker', () => {
+    const instruments = [{ symbol: 'COST', type: 'stock', displayName: 'Costco' }];
+    assert.equal(speakText('ACME PLANS COST CUTS', { instruments }), 'Acme Plans Cost Cuts');
+  });
+});
+
+describe('models, versions and measures', () =>
+  readsAs(`
+    737 MAX => seven thirty-seven Max
+    Boeing sells 787-9 jets and 777s => Boeing sells seven eighty-seven dash nine jets and seven seventy-sevens
+    A320s, 737 jobs => A three twenties, seven hundred thirty-seven jobs
+    Phase IV, Phase I/II, Phase IIb, an IV drug => Phase four, Phase one two, Phase two B, an I V drug
+    Cloud 2.0, Up 2.0% => Cloud two point oh, Up two percent
+    a 50 MW plant adds 2 GW of power => a fifty megawatt plant adds two gigawatts of power
+    24.7X earnings, AT1 bonds => twenty-four point seven times earnings, A T one bonds
+    cut to BBB- from A+ => cut to B B B minus from A plus
   `));
 
 describe('names, tickers and abbreviations', () => {
   readsAs(`
     Apple (NASDAQ:AAPL) and Cronos (CRO) => Apple and Cronos
+    BP p.l.c. (LSE:BP.) and Audi (XTRA:VOW3)'s unit => B P and Audi's unit
+    U.S. Korea pact => U S Korea pact
+    Main St. Meets St. Louis => Main Street Meets Saint Louis
+    Analysis-S.Korea and the Justice Dept. agree => Analysis: South Korea and the Justice Department agree
     $TSLA and $XYZQ => Tesla and X Y Z Q
     A US bank's Class A share => a U S bank's Class A share
     BUZZ: STOCKS and the BoE => Buzz: Stocks and the B O E
@@ -107,7 +143,16 @@ describe('names, tickers and abbreviations', () => {
 
 describe('text with no sure reading is refused', () => {
   for (const text of [
-    ...['Filed on 1/2/2025', '1.234,56 EUR', '1 234 jobs', 'version 1.2.3', '10² m', '½ price'],
+    ...[
+      'Filed on 1/2/2025',
+      '05-01-2025',
+      '6-30-26',
+      '1.234,56 EUR',
+      '1 234 jobs',
+      'version 1.2.3',
+      '10² m',
+      '½ price',
+    ],
     ...['EPS of ($0.45)', 'EPS of $(0.45)', '▼5%', '株価 rises', 'see https://example.com'],
     ...['9'.repeat(40), 'word '.repeat(1000)],
   ]) {
@@ -133,24 +178,4 @@ test('whatever the text, no digit or sign is left and nothing throws', () => {
     }),
     { seed: 5, numRuns: 3000 },
   );
-});
-
-describe('sentences', () => {
-  test('a decimal point or an abbreviation ends none', () => {
-    const spoken = speakText('It fell 3.5% to $500. Acme Inc. is in the U.S. today! Why?');
-    assert.deepEqual(splitSentences(spoken), [
-      'It fell three point five percent to five hundred dollars.',
-      'Acme is in the U S today!',
-      'Why?',
-    ]);
-  });
-
-  test('a turn of 120 words is cut at its commas into pieces that the voice takes whole', () => {
-    const turn = `${Array(15).fill('one more holding closed a little higher today').join(', ')}.`;
-    const pieces = splitSentences(turn);
-    assert.equal(pieces.join(' '), turn);
-    for (const piece of pieces) assert.ok(piece.length <= 240 && /[,.]$/.test(piece));
-  });
-
-  test('signs alone are no sentence', () => assert.deepEqual(splitSentences(' ... '), []));
 });

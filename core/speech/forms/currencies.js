@@ -36,6 +36,9 @@ const SIGNS = { USD: '$', EUR: '€', GBP: '£', JPY: '¥', INR: '₹' };
 
 export const SPOKEN_CURRENCIES = [...UNITS.keys()];
 
+/** Codes that say which currency a $ sign means: "$50 million CAD". */
+export const DOLLAR_CODES = ['USD', 'CAD', 'AUD', 'NZD', 'HKD', 'SGD', 'TWD', 'MXN'];
+
 /** How a currency is said and written. One that is not listed goes by its letters. */
 export function unitOf(code) {
   const names = UNITS.get(code) ?? { one: spell(code), many: spell(code) };

@@ -20,6 +20,9 @@ export function numberWords(value) {
 export const pairWords = (pair) =>
   pair.startsWith('0') ? `oh ${toCardinal(pair[1])}` : toCardinal(pair);
 
+/** "Eighty" as "eighties". */
+export const pluralWords = (words) => `${words.replace(/y$/, 'ie')}s`;
+
 export function yearWords(year) {
   if (/^\d00\d$/.test(year)) return toCardinal(year);
   const century = toCardinal(year.slice(0, 2));

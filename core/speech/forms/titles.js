@@ -1,19 +1,27 @@
 import { SPOKEN_CURRENCIES, unitOf } from './currencies.js';
-import { COINS, COMPANIES, EVERYDAY_NAMES, INDEXES, METALS } from './well-known.js';
+import { COINS, COMPANIES, EVERYDAY_NAMES, INDEXES, METALS, ORDINARY_WORD } from './well-known.js';
 
 const LEGAL_FORMS =
   String.raw`Inc|Incorporated|Corp|Corporation|Co|Company|Ltd|Limited|plc|LLC|L\.?P|
-  N\.?V|S\.?A|SE|AG|AB|ASA|A/S|Oyj|S\.?p\.?A|T?\.?A\.S|Tbk|KGaA|Anonim Ortakligi|Aktiengesellschaft|
-  Société (?:Européenne|anonyme)|Common Stock|Ordinary Shares|ADR|New`.replace(/\n\s*/g, '');
+  NV/SA|SA/NV|N\.?V|S\.?A|SE|AG|AB|ASA|A/S|Oyj|S\.?p\.?A|T?\.?A\.S|Tbk|KGaA|Anonim Ortakligi|Aktiengesellschaft|
+  Société (?:Européenne|anonyme)|Common Stock|Ordinary Shares|ADR|New|
+  (?:Class|Cl|Series) [A-C](?: Units| Shares)?|American Depositary Shares|Sponsored`.replace(
+    /\n\s*/g,
+    '',
+  );
 const LEGAL_END = new RegExp(String.raw`(?:,\s*|\s+)(?:(?:&|and) )?(?:${LEGAL_FORMS})\.?$`, 'i');
 const GROUP_END = /\s+(?:Group|Holdings?|(?:18|19)\d\d)$/i;
-const FUND = /\b(?:ETF|Fund|QQQ Trust)$/;
+const NEEDED_END = /^(\S+),? (Corp|Co|Group|Holdings?)(?:oration|mpany|\.)?$/i;
+const FUND = /\b(?:ET[FN]|Fund|(?:QQQ|Gold|Silver|Bitcoin) Trust)$/;
 const DOLLAR_COINS = ['USDT', 'USDC', 'FDUSD', 'BUSD', 'TUSD', 'USD'];
 const COIN_PAIR = new RegExp(
   `^([A-Z0-9]+?)[-/]?(${[...DOLLAR_COINS, 'BNB', ...SPOKEN_CURRENCIES].join('|')})$`,
 );
 
 function withoutEndings(name) {
+  const [, word, ending] = name.match(NEEDED_END) ?? [];
+  if (word && ORDINARY_WORD.test(word))
+    return `${word} ${ending.replace(/^Co$/i, 'Company').replace(/^Corp$/i, 'Corporation')}`;
   const shorter = name.replace(LEGAL_END, '');
   if (shorter !== name) return withoutEndings(shorter);
   // "KE Holdings" and "Standard Bank Group": only a name that can stand alone loses its group.
@@ -26,8 +34,12 @@ function withoutEndings(name) {
 function companyTitle({ symbol, name }) {
   if (!name) return COMPANIES.get(symbol);
   const registered = name
-    .replace(/\s*\([^)]*\)/g, '')
-    .replace(/^(?:The|PT) /, '')
+    // Feeds cut long names short, and registers add an article or a state: "/The", "/DE/".
+    .replace(
+      /\s*\([^)]*(?:\)|$)|\s*(?:[/,] ?The|\/[A-Z]{2,3}\/|(?<=Inc|Corp|Co|\s)\/[A-Z]{2,3})$/gi,
+      '',
+    )
+    .replace(/^(?:The|THE|PT) /, '')
     .replace(/ UCITS ETF.*/, ' ETF')
     .replace(/ ETF Trust$/, ' ETF');
   const title = withoutEndings(registered.trim());
@@ -65,6 +77,8 @@ function indexTitle({ symbol, name }) {
   const title = INDEXES.get(symbol) ?? name?.replace(/^the /i, '');
   return title && `the ${title}`;
 }
+
+export const isFund = (instrument) => FUND.test(titleOf(instrument) ?? '');
 
 const TITLES = { stock: companyTitle, crypto: coinTitle, forex: forexTitle, index: indexTitle };
 

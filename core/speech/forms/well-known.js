@@ -33,9 +33,21 @@ export const EVERYDAY_NAMES = new Map([
   ['Türk Hava Yollari', 'Turkish Airlines'],
   ['Bayerische Motoren Werke', 'BMW'],
   ['LVMH Moët Hennessy - Louis Vuitton', 'LVMH'],
+  ['State Street SPDR S&P 500 ETF', 'the SPDR S&P 500 ETF'],
   ['NVIDIA', 'Nvidia'],
   ['NIKE', 'Nike'],
 ]);
+
+const ORDINARY_WORDS = `news booking sage match ball carrier crown standard compass admiral next block
+  root affirm upstart arm on nu grab sea pool fox post man spirit frontier waters mosaic travelers
+  discovery marathon carnival viking circle range rank restaurant chase first united allied premier
+  pioneer summit victory liberty freedom heritage legacy service energy power gold star sun`;
+
+/** Alone, these would not be heard as a company: "News fell 2%". */
+export const ORDINARY_WORD = new RegExp(
+  `^(?:${ORDINARY_WORDS.split(/\s+/).join('|')}|[a-z]+(?:[ht]ern|ive|[nrs]al))$`,
+  'i',
+);
 
 export const COINS = table(`BTC Bitcoin; ETH Ethereum; USDT Tether; USDC USD Coin; BNB BNB; XRP XRP;
   SOL Solana; ADA Cardano; DOGE Dogecoin; TRX Tron; LTC Litecoin; BCH Bitcoin Cash; DOT Polkadot;

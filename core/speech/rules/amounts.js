@@ -1,4 +1,4 @@
-import { SPOKEN_CURRENCIES, unitOf } from '../forms/currencies.js';
+import { DOLLAR_CODES, SPOKEN_CURRENCIES, unitOf } from '../forms/currencies.js';
 import { moneyWords } from '../forms/money.js';
 import { numberWords } from '../forms/numbers.js';
 
@@ -61,7 +61,7 @@ const DETERMINER = /(?:\b(?:an?|its|their|his|her)|(?<!\b(?:it|that|he|she|what|
 const LINKING_WORD =
   /^ (?:worth|in|of|for|to|from|on|at|as|by|with|and|or|after|before|per|an?|the|is|was|this)\b/i;
 const PRICED_NOUN =
-  /^(?: [\p{L}-]+){0,2}? (?:deal|loan|plan|investment|buyback|bid|offer|fine|settlement|contract|acquisition|stake|fund|bond|takeover|merger|valuation|price target|market cap|mark|level|bet|order|IPO|loss|profit|charge|payout|dividend|club|company|stock|package|project|plant|factory|lawsuit|penalty|sale|offering)\b/iu;
+  /^(?: [\p{L}-]+){0,2}? (?:deal|loan|plan|investment|buyback|bid|offer|fine|settlement|contract|acquisition|stake|fund|bond|takeover|merger|valuation|price target|market cap|mark|level|bet|order|IPO|loss|profit|charge|payout|dividend|club|company|stock|package|project|plant|factory|lawsuit|penalty|sale|offering|push|round|budget|backlog|program|campus|facility|expansion|commitment|buyout|purchase|verdict|writedown|financing)\b/iu;
 
 /** "A $1.4 billion loan" is a "billion dollar loan"; "$1.4 billion in loans" stays plural. */
 const describesNoun = (before, after) =>
@@ -77,8 +77,9 @@ function amountWords(figure, scale, currency, singular) {
 }
 
 function sayAmount(match, ...details) {
-  const [offset, text, { sign, minus, figure, scale, upper, upperScale, plus }] = details.slice(-3);
-  const currency = SIGNS[sign] ?? sign;
+  const [offset, text, { sign, minus, figure, scale, upper, upperScale, plus, code }] =
+    details.slice(-3);
+  const currency = code ?? SIGNS[sign] ?? sign;
   const singular = describesNoun(text.slice(0, offset), text.slice(offset + match.length));
   const more = plus ? ' plus' : '';
   if (!upper) {
@@ -109,7 +110,8 @@ export const AMOUNT_RULES = [
     new RegExp(
       String.raw`(?<![A-Za-z/])(?<sign>${PREFIX}) ?(?<minus>-)?${AMOUNT}` +
         String.raw`(?:-(?:\k<sign>|\$)?(?<upper>${FIGURE})(?<upperScale>${SCALE})?(?!%|-[a-z]))?` +
-        String.raw`(?![A-Za-z%])(?<plus>\+)?(?: (?:[Dd]ollars?|\k<sign>)(?![\w.]?\w| [A-Z]))?`,
+        String.raw`(?![A-Za-z%])(?<plus>\+)?` +
+        String.raw`(?:(?<=\$[^$€£¥]*) \(?(?<code>${DOLLAR_CODES.join('|')})\b\)?| (?:[Dd]ollars?|\k<sign>)(?![\w.]?\w| [A-Z]))?`,
       'g',
     ),
     sayAmount,
@@ -125,7 +127,7 @@ export const AMOUNT_RULES = [
     /(?<![\w.,])(3|4|8|10|401)\(?((?<=3)M|(?<!3\(?)[Kk])\b\)?/g,
     (_, n, k) => `${n} ${k.toUpperCase()}`,
   ],
-  [/\b401 K\b/g, 'four oh one K'],
+  [/\b401 K(?=s?\b)/g, 'four oh one K'],
   [new RegExp(`(?<=\\d[KkMB]?)-(?=${FIGURE}${SCALE})`, 'g'), ' to '],
   [new RegExp(`(?<![A-Za-z]-?)(${FIGURE})([ -]?(?:${SCALE_WORD})|[KkMB])\\b`, 'g'), scaled],
 ];

@@ -1,4 +1,12 @@
-import { digitWords, numberWords, ordinalWords, yearWords } from '../forms/numbers.js';
+import { spell } from '../forms/letters.js';
+import {
+  digitWords,
+  numberWords,
+  ordinalWords,
+  pairWords,
+  pluralWords,
+  yearWords,
+} from '../forms/numbers.js';
 import { FIGURE, valueOf } from './amounts.js';
 
 const STARTS_FIGURE = String.raw`(?=(?:[A-Z]{0,2}[$€£¥₹])?\.?\d)`;
@@ -34,11 +42,34 @@ const UNITS = {
   pp: 'percentage points',
   x: 'times',
   yr: 'year',
+  yrs: 'years',
   nm: 'nanometer',
+};
+const MEASURES = {
   GW: 'gigawatt',
   MW: 'megawatt',
+  GWh: 'gigawatt hour',
+  MWh: 'megawatt hour',
+  GB: 'gigabyte',
+  TB: 'terabyte',
 };
+const ENDS_PHRASE = /^(?:$|[,.;:]| (?:of|in|by|to|for|from|at|and|with)\b)/i;
 const COUNTED = /^[ -]?(?:percent|points?|basis|shares|jobs|workers|stores|units|people|times)\b/i;
+
+/** "A 50 MW plant" is a "fifty megawatt plant", and "50 MW of power" is plural. */
+function measureWords(all, figure, unit, offset, text) {
+  const plural = figure !== '1' && ENDS_PHRASE.test(text.slice(offset + all.length));
+  return `${figure} ${MEASURES[unit]}${plural ? 's' : ''}`;
+}
+
+/** Aircraft and cars: 737 is "seven thirty-seven", and 787-9 is no range. */
+const modelRule = (model) => [
+  new RegExp(String.raw`(${model})(?![,.]?\d|%)(s\b)?(-(?=\d))?`, 'g'),
+  (_, digits, plural, dash) => {
+    const words = `${numberWords(digits[0])} ${pairWords(digits.slice(1))}`;
+    return ` ${plural ? pluralWords(words) : words} ${dash ? 'dash ' : ''}`;
+  },
+];
 
 function figureWords(figure, offset, text) {
   const after = text.slice(offset + figure.length);
@@ -48,6 +79,11 @@ function figureWords(figure, offset, text) {
 
 /** Every figure that is not money or a date. */
 export const FIGURE_RULES = [
+  modelRule(String.raw`(?<![\d,.])7[0-8]7(?:(?=X\b| (?:MAX|Max|Dreamliner))|(?<=\bBoeing.*))`),
+  modelRule(String.raw`(?<=\bA)[23][1-8]\d|(?<=\bPorsche(?:'s)? )(?:911|718)`),
+  // A version keeps its zero, which a quantity does not.
+  [/(?<=\b[A-Z][\w']* \d)\.0(?![\d%Xx]|\.\d|-\d| ?(?:%|[Pp]ercent|pct|[Pp]oints?))/g, ' point oh'],
+  [/(?<![\w.,])(\d+\.\d+|[2-9]|\d\d)X\b/g, '$1x'],
   [/\b24\/7\b/g, 'twenty-four seven'],
   [
     /\b(\d\d)\/(\d\d)\b(?!\/)/g,
@@ -58,8 +94,10 @@ export const FIGURE_RULES = [
   [/(?<=\d):(?=\d)/g, ' to '],
   [/ ?%/g, ' percent '],
   [new RegExp(`(?<=\\d)[ -]?(${Object.keys(UNITS).join('|')})\\b`, 'g'), (_, u) => ` ${UNITS[u]}`],
+  [new RegExp(`(${FIGURE})[ -]?(${Object.keys(MEASURES).join('|')})\\b`, 'g'), measureWords],
   [/(?<![\d.,])([1-9]\d{0,5})(?:st|nd|rd|th)\b/g, (_, digits) => ordinalWords(digits)],
   // Model names such as H100, 5G and B2B.
+  [/\b[A-Z]{2}(?=\d)/g, spell],
   [/(?<=\p{L})(?=\d)|(?<=\d)(?=\p{L})/gu, ' '],
   [/(?<=\d )[a-z]\b(?<! a)/g, (letter) => letter.toUpperCase()],
   // A slash between figures may be a date in either order, so its digits stay and the text is refused.

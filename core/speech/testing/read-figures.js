@@ -1,6 +1,6 @@
-import Big from 'big.js';
+import { decimal } from '../../money/decimal.js';
 
-// Reads words back into values, for the tests and the benchmark. It shares nothing with the code
+// Reads words back into values, for the tests and the benchmark. It shares no wording with the code
 // that wrote them, so that a fault there cannot cancel out here.
 const SMALL = `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen
   fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
@@ -23,7 +23,7 @@ const FIGURE = new RegExp(
 const exponentOf = (power) => 3 * (POWERS.indexOf(power) + 1);
 
 function wholeValue(words) {
-  let total = new Big(0);
+  let total = decimal(0);
   let group = 0;
   for (const word of words.trim().split(/[ -]/)) {
     if (POWERS.includes(word)) {
@@ -44,7 +44,7 @@ function valueOf({ minus, whole, decimals = '', power, part, unit, cents }) {
   if (power) value = value.times(`1e${part ? '-' : ''}${exponentOf(power)}`);
   if (cents) value = value.plus(wholeValue(cents).times('0.01'));
   if (unit && unit !== 'percent') value = value.times('0.01');
-  return `${(minus ? value.neg() : value).toFixed()}${unit === 'percent' ? '%' : ''}`;
+  return `${value.times(minus ? -1 : 1)}${unit === 'percent' ? '%' : ''}`;
 }
 
 /** Every figure in a spoken text, as a decimal string in major units, with % on a percentage. */
