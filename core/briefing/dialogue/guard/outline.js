@@ -1,0 +1,74 @@
+import { NOUNS, OTHER_WORDS, VERBS } from '../words/index.js';
+import { SET_PHRASES } from '../words/set-phrases.js';
+import { areInFacts } from './story-words.js';
+
+const CONTRACTIONS = [
+  [/\blet's/g, 'let us'],
+  [/\b(that|it|here|there|what|how|where|who|everyone|everybody)'s/g, '$1 is'],
+  [/\b(what|how|where)'d/g, '$1 did'],
+  [/\b(?:today|tonight)'s/g, 'the'],
+  [/'s\b|(?<=s)'(?!\w)/g, ' its'],
+  [/n't/g, ' not'],
+  [/'m\b/g, ' am'],
+  [/'re\b/g, ' are'],
+  [/'ve\b/g, ' have'],
+  [/'ll\b/g, ' will'],
+  [/'d\b/g, ' would'],
+  [/-/g, ' '],
+];
+
+const BEFORE_NOUN =
+  /^(?:an?|the|my|your|our|its|another|some|each|every|next|last|first|of|in|for|on|QUALITY|ATTRIBUTE|ASKING|EMPHASIS|EVENT)$/;
+const DEFINITE = /^(?:the|that|this|those|these|about)$/;
+
+/** "Move" and "report" are nouns or verbs, and "brief" a noun or an adjective, by what precedes. */
+function classOf(word, before = '') {
+  const [noun, verb, other] = [NOUNS, VERBS, OTHER_WORDS].map((words) => words.get(word));
+  const wantsNoun =
+    BEFORE_NOUN.test(before) || (/^(?:that|this|which|what)$/.test(before) && word === verb);
+  if (other === 'FILLER' || (other === 'QUALITY' && word !== verb)) return other;
+  if (wantsNoun) return other ?? noun ?? verb;
+  return /^(?:be|FILLER)$/.test(before) && other ? other : (verb ?? other ?? noun);
+}
+
+/** The end of the longest run from `start` that a fact has and the vocabulary does not. */
+function storyRunEnd(words, start, facts) {
+  const definite = DEFINITE.test(words[start - 1]);
+  const isContent = (word) => word !== ',' && OTHER_WORDS.get(word) !== word;
+  let end = start;
+  while (
+    end < words.length &&
+    isContent(words[end]) &&
+    areInFacts(words.slice(start, end + 1), facts, { definite })
+  )
+    end += 1;
+  return words.slice(start, end).every((word) => classOf(word)) ? start : end;
+}
+
+/** In small letters, with contractions and set phrases spelled out. */
+export const plainWordsOf = (sentence) =>
+  [...CONTRACTIONS, ...SET_PHRASES].reduce(
+    (text, [pattern, words]) => text.replace(pattern, words),
+    sentence.toLowerCase(),
+  );
+
+/**
+ * A sentence's words as classes, plain verbs and words of grammar: "tell me about the recall" is
+ * `tell me about the EVENT`. A word that a model may not use is `UNKNOWN`.
+ */
+export function outlineOf(plainWords, facts) {
+  const words = plainWords.replace(/[;:]/g, ',').match(/[\p{L}']+|,/gu) ?? [];
+  const outline = [];
+  for (let at = 0; at < words.length;) {
+    const end = storyRunEnd(words, at, facts);
+    if (end > at) outline.push('EVENT');
+    else outline.push(words[at] === ',' ? ',' : (classOf(words[at], outline.at(-1)) ?? 'UNKNOWN'));
+    at = Math.max(end, at + 1);
+  }
+  return outline
+    .filter((name) => name !== 'FILLER')
+    .join(' ')
+    .replace(/ATTRIBUTE(?= [A-Z])/g, 'QUALITY')
+    .replace(/ATTRIBUTE/g, 'UNKNOWN')
+    .replace(/\bthem\b/g, 'it');
+}
