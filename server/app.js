@@ -8,7 +8,6 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
-import { LIMITS } from '#core/limits.js';
 import { identifyClients } from './http/client.js';
 import {
   errorSchema,
@@ -17,20 +16,25 @@ import {
   sendError,
 } from './http/errors.js';
 import { shareFairly } from './http/fairness.js';
+import { secureReplies } from './http/security.js';
 import audioRoutes from './routes/audio.js';
 import briefingRoutes from './routes/briefing.js';
 import catalogRoutes from './routes/catalog.js';
+import healthRoutes from './routes/health.js';
 import marketRoutes from './routes/market.js';
+import previewRoutes from './routes/preview.js';
 import shareRoutes from './routes/share.js';
 import syncRoutes from './routes/sync.js';
 import webRoutes from './routes/web.js';
 import { version } from './version.js';
 
 const ROUTES = [
+  healthRoutes,
   catalogRoutes,
   marketRoutes,
   briefingRoutes,
   audioRoutes,
+  previewRoutes,
   syncRoutes,
   shareRoutes,
   webRoutes,
@@ -41,29 +45,28 @@ function withErrorReplies({ schema, ...route }) {
   return jsonSchemaTransform({ ...route, schema: { ...schema, response } });
 }
 
-/** Builds the HTTP app from `{config, log, now, db, market, store, admission}`. It does not listen. */
+/** The HTTP app over `{config, log, now, storage, store, market, briefings}`. It does not listen. */
 export async function buildApp(services) {
   const { config, log } = services;
   const app = Fastify({
     loggerInstance: log,
-    bodyLimit: LIMITS.requestBytes,
+    // Parsing a body is costly, so a route that takes a larger one says so, and has a lower rate.
+    bodyLimit: 16 * 1024,
     trustProxy: config.trustProxy ?? false,
-    requestTimeout: 60_000,
+    // Long enough to upload music from a phone; a connection that falls silent is closed sooner.
+    requestTimeout: 300_000,
+    connectionTimeout: 120_000,
+    routerOptions: { ignoreTrailingSlash: true },
     forceCloseConnections: 'idle',
     frameworkErrors: sendError,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
+  app.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
+  secureReplies(app, config);
   identifyClients(app);
   shareFairly(app, config);
-  app.addHook('onRequest', async (_request, reply) => {
-    reply.headers({
-      'cache-control': 'no-store',
-      'x-content-type-options': 'nosniff',
-      'referrer-policy': 'no-referrer',
-    });
-  });
 
   await app.register(cors, {
     origin: config.allowedOrigins,

@@ -38,6 +38,7 @@ const settingsSchema = z.object({
   ANDROID_CERT_SHA256: list.optional(),
   ALLOWED_ORIGINS: list.default([]),
   TRUST_PROXY: list.optional(),
+  STORAGE_MB: wholeNumber(16, 1e9).default(10_240),
   REQUESTS_PER_MINUTE: wholeNumber(1, 1e9).default(3000),
   BRIEFINGS_PER_MINUTE: wholeNumber(1, 1e9).default(30),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),

@@ -1,16 +1,16 @@
 import { Refusal } from '#core/refusal.js';
 import { buildApp } from './app.js';
-import { createLeases } from './briefings/jobs/leases.js';
-import { openWriterFor, warmPlanner } from './briefings/script/plan.js';
-import { createAdmission } from './briefings/script/admission.js';
-import { openPostgresQueue } from './briefings/jobs/postgres-queue.js';
-import { createBriefingStore } from './briefings/store.js';
-import { openLocalQueue } from './briefings/jobs/local-queue.js';
-import { sweepBriefings } from './briefings/jobs/sweep.js';
-import { HEARTBEAT_MS, repeat } from './briefings/timing.js';
+import { createBriefings } from './briefings/index.js';
+import { loadVoices } from './briefings/jobs/load-voices.js';
+import { listedCapacity } from './briefings/jobs/worker-list.js';
+import { startWorker } from './briefings/jobs/worker.js';
+import { openStore } from './briefings/open-store.js';
+import { warmPlanner } from './briefings/script/plan.js';
 import { isLoopback } from './config.js';
 import { openMarket } from './market/index.js';
-import { openStorage } from './storage/index.js';
+import { askWorkersForPreviews } from './previews/relay.js';
+import { voicePreview } from './previews/voice.js';
+import { createWriter } from './writer/index.js';
 
 function feedFor({ marketFeed, host, publicUrl, trustProxy }) {
   if (marketFeed) return marketFeed;
@@ -22,31 +22,36 @@ function feedFor({ marketFeed, host, publicUrl, trustProxy }) {
   );
 }
 
+const remoteWorkers = ({ storage }) => ({
+  capacity: () => listedCapacity(storage.db),
+  preview: askWorkersForPreviews(storage),
+});
+
+async function localWorker(parts) {
+  const voices = await loadVoices(parts);
+  const { capacity } = parts.own(startWorker({ ...parts, voices }));
+  return { capacity, preview: (lines, signal) => voicePreview(voices, lines, signal) };
+}
+
 /**
  * Listens first and loads the models after, so that portfolios work during a first download.
- * Whatever it opens is handed to `own` or `onExit`, to be closed in the reverse order.
+ * Whatever it opens is handed to `own`, to be closed in the reverse order.
  */
-export async function serve({ config, env, now, log, onListening, onProgress, onExit, own }) {
+export async function serve({ config, env, now, log, onListening, onProgress, own }) {
+  const writer = createWriter(config, { log });
   const market = await openMarket({ feed: feedFor(config), now, env, log });
-  const storage = own(await openStorage({ ...config, log }));
-  const { db } = storage;
-  const store = createBriefingStore(storage);
-  const leases = createLeases(storage);
-  const admission = createAdmission({ store, now, log });
+  const parts = { config, now, log, ...(await openStore({ config, log, own })) };
+  const briefings = createBriefings({ ...parts, writer });
 
-  const app = await buildApp({ config, log, now, db, market, store, admission });
+  const app = await buildApp({ ...parts, market, briefings });
   await app.listen({ host: config.host, port: config.port });
   own(app);
   onListening({ port: app.server.address().port, sample: market.sample });
 
-  const openVoicingQueue = config.databaseUrl ? openPostgresQueue : openLocalQueue;
-  const [queue, writer] = await Promise.all([
-    openVoicingQueue({ config, storage, store, leases, onProgress, log }).then(own),
-    openWriterFor(config, { onProgress, log }).then(own),
+  const [workers] = await Promise.all([
+    config.databaseUrl ? remoteWorkers(parts) : localWorker({ ...parts, onProgress, own }),
+    warmPlanner(now()),
   ]);
-  await warmPlanner(now());
-
-  admission.open({ writer, queue });
-  own(admission);
-  onExit(repeat(() => sweepBriefings({ db, store, leases, queue }), HEARTBEAT_MS, log));
+  briefings.open(workers);
+  own(briefings);
 }

@@ -1,19 +1,19 @@
 import { Refusal } from '#core/refusal.js';
-import { createLeases } from './briefings/jobs/leases.js';
-import { workQueue } from './briefings/jobs/postgres-queue.js';
-import { createBriefingStore } from './briefings/store.js';
-import { openLocalQueue } from './briefings/jobs/local-queue.js';
-import { openStorage } from './storage/index.js';
+import { loadVoices } from './briefings/jobs/load-voices.js';
+import { keepListed } from './briefings/jobs/worker-list.js';
+import { startWorker } from './briefings/jobs/worker.js';
+import { openStore } from './briefings/open-store.js';
+import { answerPreviews } from './previews/relay.js';
 
-/** Voices briefings for the servers that share the database. */
-export async function work({ config, log, onProgress, onExit, own }) {
+/** Voices briefings and previews for the servers that share the database. */
+export async function work({ config, log, onProgress, own }) {
   if (!config.databaseUrl) {
     throw new Refusal('no_database', 'A worker needs DATABASE_URL, the same as its servers have.');
   }
-  const storage = own(await openStorage({ ...config, log }));
-  const store = createBriefingStore(storage);
-  const leases = createLeases(storage);
-  const { runner } = own(await openLocalQueue({ config, store, leases, onProgress, log }));
-  onExit(await workQueue({ storage, runner, config, log }));
-  return runner;
+  const { storage, queue, store } = await openStore({ config, log, own });
+  const voices = await loadVoices({ config, onProgress, log, own });
+  const worker = own(startWorker({ storage, queue, store, voices, log, delayMsWhenFull: 120 }));
+  own(answerPreviews({ storage, voices, log }));
+  own(await keepListed(storage.db, worker, log));
+  return worker;
 }

@@ -3,6 +3,7 @@ import { instrumentKey, symbolSchema, typeSchema } from '../instruments.js';
 import { isName, NAME_RULE } from '../library/portfolios.js';
 import { LIMITS } from '../limits.js';
 import { Refusal } from '../refusal.js';
+import { boundedList } from '../validate.js';
 import { tidyBase32 } from './typed-code.js';
 
 export const SHARE_DAYS = 30;
@@ -27,11 +28,14 @@ const itemShape = {
 
 export const shareRequestSchema = z.strictObject(
   {
-    name: z.string().refine(isName, NAME_RULE),
-    items: z
-      .array(z.strictObject(itemShape, onlyTheseFields))
-      .min(1, 'Add an item before sharing.')
-      .max(LIMITS.holdings, TOO_MANY)
+    // A run of spaces counts as one in a name, so the text needs a bound of its own.
+    name: z
+      .string()
+      .trim()
+      .max(DISPLAY_NAME_LENGTH, { error: NAME_RULE, abort: true })
+      .refine(isName, NAME_RULE),
+    items: boundedList(z.strictObject(itemShape, onlyTheseFields), LIMITS.holdings, TOO_MANY)
+      .refine((items) => items.length > 0, 'Add an item before sharing.')
       .refine(
         (items) => new Set(items.map(instrumentKey)).size === items.length,
         'a symbol is listed twice',

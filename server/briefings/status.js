@@ -1,10 +1,8 @@
-import { AUDIO_FILE, PLAYLIST_FILE } from './files.js';
+import { holdsEnoughToStart } from '../audio/playlist.js';
+import { AUDIO_FILE, PLAYLIST_FILE } from './store/files.js';
 
-// HLS players will not start on a growing playlist with fewer.
-const PIECES_TO_START = 3;
-
-export const canStream = ({ phase, recording }) =>
-  phase === 'done' || (phase === 'working' && recording.pieces.length >= PIECES_TO_START);
+export const canStream = ({ phase, audio }) =>
+  phase === 'done' || (phase !== 'failed' && holdsEnoughToStart(audio.pieces));
 
 /** The script as listeners get it. A segment has times once all its sentences are voiced. */
 export function timedSegments(script, lines) {
@@ -30,16 +28,16 @@ export function progressOf(segments, chapterCount) {
 }
 
 export function statusOf(briefing) {
-  const { id, version, phase, error, plan, script, scriptDone, recording } = briefing;
-  const segments = timedSegments(script, recording.lines);
+  const { id, version, phase, error, chapterCount, script, scriptDone, audio } = briefing;
+  const segments = timedSegments(script, audio.lines);
   const playable = canStream(briefing);
   return {
     version,
     status: phase === 'failed' ? 'failed' : playable ? 'ready' : 'generating',
     error,
-    progress: phase === 'done' ? 1 : progressOf(segments, plan.chapterCount),
+    progress: phase === 'done' ? 1 : progressOf(segments, chapterCount),
     scriptDone,
-    durationMs: recording.durationMs,
+    durationMs: audio.durationMs,
     segments,
     streamUrl: playable ? `/briefing/${id}/${PLAYLIST_FILE}` : null,
     audioUrl: phase === 'done' ? `/briefing/${id}/${AUDIO_FILE}` : null,

@@ -4,6 +4,6 @@ import { startLifetime } from './lifetime.js';
 export async function workerCommand() {
   const lifetime = startLifetime();
   lifetime.closeOnSignal();
-  const { id, slots } = await work(lifetime);
-  console.log(`Ready to voice ${slots} briefings at once, as worker ${id}.`);
+  const { id, capacity } = await work(lifetime);
+  console.log(`Ready to voice ${capacity()} briefings at once, as worker ${id}.`);
 }

@@ -14,8 +14,9 @@ function refusalFor(error, request) {
     return new Refusal('invalid_input', describeIssue(path, message));
   }
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
-    const megabytes = Math.round(request.routeOptions.bodyLimit / 2 ** 20);
-    const reason = `The request is over the limit of ${megabytes} MB.`;
+    const kilobytes = Math.round(request.routeOptions.bodyLimit / 1024);
+    const limit = kilobytes < 1024 ? `${kilobytes} KB` : `${Math.round(kilobytes / 1024)} MB`;
+    const reason = `The request is over the limit of ${limit}.`;
     return new Refusal('too_large', reason, { status: 413 });
   }
   if (error.statusCode >= 400 && error.statusCode < 500) {

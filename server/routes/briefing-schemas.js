@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { Refusal } from '#core/refusal.js';
 
-export const briefingParams = z.object({ id: z.string().regex(/^[\w-]+$/, 'not a briefing id') });
+export const briefingParams = z.object({
+  id: z.string().regex(/^[\w-]{1,64}$/, 'not a briefing id'),
+});
 
 const line = { speaker: z.string(), text: z.string() };
 
@@ -20,8 +21,9 @@ export const statusSchema = z.object({
     z.object({
       ...line,
       spoken: z.string(),
-      author: z.enum(['code', 'arranged', 'model']),
+      author: z.string().describe('`code` or `model`'),
       chapter: z.looseObject({ index: z.number(), kind: z.string() }),
+      told: z.array(z.unknown()).optional().describe('What hearing it adds to the memory'),
       personal: z.boolean(),
       startMs: z.number().nullable(),
       endMs: z.number().nullable(),
@@ -30,15 +32,3 @@ export const statusSchema = z.object({
   streamUrl: z.string().nullable(),
   audioUrl: z.string().nullable(),
 });
-
-export function found(thing) {
-  if (thing) return thing;
-  const reason =
-    'No such briefing or audio: it is not made yet, was deleted, or is over an hour old.';
-  throw new Refusal('unknown_briefing', reason, { status: 404 });
-}
-
-export function unlessFailed(briefing) {
-  if (found(briefing).phase !== 'failed') return briefing;
-  throw new Refusal('briefing_failed', briefing.error, { status: 502 });
-}

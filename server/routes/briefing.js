@@ -1,14 +1,10 @@
 import { z } from 'zod';
 import { briefingRequestSchema } from '#core/briefing/request.js';
+import { LIMITS } from '#core/limits.js';
 import { statusOf } from '../briefings/status.js';
-import {
-  acceptedSchema,
-  briefingParams,
-  found,
-  scriptSchema,
-  statusSchema,
-  unlessFailed,
-} from './briefing-schemas.js';
+import { createFairQueue } from '../concurrency/fair-queue.js';
+import { lookUp, unlessFailed } from './briefing-lookup.js';
+import { acceptedSchema, briefingParams, scriptSchema, statusSchema } from './briefing-schemas.js';
 
 const LONGEST_WAIT_MS = 10_000;
 
@@ -16,47 +12,44 @@ const LONGEST_WAIT_MS = 10_000;
 const PIECES_WELL_AHEAD = 15;
 const REPLY_SPACING_MS = 750;
 
-export default async function briefingRoutes(app, { admission, store, config }) {
-  const waits = new Set();
-  app.addHook('preClose', async () => waits.forEach((wait) => wait.abort()));
+const POLLS = { what: 'status requests', running: 20_000, runningEach: 500 };
 
-  async function nextAfter(id, version) {
-    const wait = new AbortController();
-    const timer = setTimeout(() => wait.abort(), LONGEST_WAIT_MS);
-    const askedAt = Date.now();
-    const isNews = (briefing) =>
-      briefing.version > version &&
-      (briefing.recording.pieces.length < PIECES_WELL_AHEAD ||
-        Date.now() - askedAt > REPLY_SPACING_MS);
-    waits.add(wait);
-    try {
-      return await store.waitFor(id, isNews, wait.signal);
-    } finally {
-      clearTimeout(timer);
-      waits.delete(wait);
-    }
-  }
+function isLaterThan(knownVersion) {
+  const askedAt = Date.now();
+  return ({ version, audio }) =>
+    version > knownVersion &&
+    (audio.pieces.length < PIECES_WELL_AHEAD || Date.now() - askedAt > REPLY_SPACING_MS);
+}
+
+export default async function briefingRoutes(app, { briefings, store, config }) {
+  app.addHook('preClose', async () => store.endWaits());
 
   const create = {
-    config: { rateLimit: { max: config.briefingsPerMinute, timeWindow: 60_000 } },
+    bodyLimit: LIMITS.requestBytes,
+    config: { rateLimit: { max: config.briefingsPerMinute } },
     schema: {
       summary: 'Starts a briefing. With `Prefer: respond-async` it answers 202 at once',
       body: briefingRequestSchema,
       response: { 200: scriptSchema, 202: acceptedSchema },
     },
   };
-  app.post('/briefing', create, async (request, reply) => {
-    const id = await admission.start(request.body);
+  app.post('/briefing', create, async ({ body, client, closed, headers }, reply) => {
+    const id = await briefings.start(body, client);
+    const isAsync = /\brespond-async\b/i.test(headers.prefer ?? '');
+    const written =
+      !isAsync && (await store.waitFor(id, ({ scriptDone }) => scriptDone, { signal: closed }));
+    // Nobody else knows the id, so nobody could ever hear or delete it.
+    if (closed.aborted) await store.remove(id);
+    closed.throwIfAborted();
+
     reply.header('location', `/briefing/${id}`);
-    if (/\brespond-async\b/i.test(request.headers.prefer ?? '')) {
-      return reply.code(202).header('preference-applied', 'respond-async').send({ id });
-    }
-    const { script } = unlessFailed(await store.waitFor(id, ({ scriptDone }) => scriptDone));
-    return { id, segments: script };
+    if (isAsync) return reply.code(202).header('preference-applied', 'respond-async').send({ id });
+    return { id, segments: unlessFailed(written).script };
   });
 
   const status = {
     compress: {},
+    config: { queue: createFairQueue(POLLS) },
     schema: {
       summary: 'The state of a briefing. With `after`, waits up to 10 s for a later version',
       params: briefingParams,
@@ -64,9 +57,11 @@ export default async function briefingRoutes(app, { admission, store, config }) 
       response: { 200: statusSchema },
     },
   };
-  app.get('/briefing/:id', status, async ({ params: { id }, query: { after } }) =>
-    statusOf(found(await (after === undefined ? store.read(id) : nextAfter(id, after)))),
-  );
+  app.get('/briefing/:id', status, async (request) => {
+    const { after } = request.query;
+    const holds = after !== undefined && isLaterThan(after);
+    return statusOf(await lookUp(store, request, { holds, timeoutMs: LONGEST_WAIT_MS }));
+  });
 
   const remove = {
     schema: {

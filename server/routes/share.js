@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LIMITS } from '#core/limits.js';
 import { Refusal } from '#core/refusal.js';
 import {
   readShareCode,
@@ -7,7 +8,7 @@ import {
   shareRequestSchema,
   shareSnapshotSchema,
 } from '#core/share/snapshot.js';
-import { repeat } from '../briefings/timing.js';
+import { logFailure, repeat } from '../concurrency/repeat.js';
 import appLinkRoutes from '../share/app-links.js';
 import { createShareStore } from '../share/store.js';
 import { bearerHash } from '../sync/tokens.js';
@@ -20,15 +21,16 @@ const params = z.object({ code: z.string().transform((typed) => readShareCode(ty
 
 const gone = () => new Refusal('share_gone', SHARE_GONE, { status: 404 });
 
-export default async function shareRoutes(app, { db, now, config }) {
-  const store = createShareStore(db, now);
+export default async function shareRoutes(app, { storage, now, config }) {
+  const store = createShareStore({ storage, config, now });
   await store.sweep();
-  app.addHook('onClose', repeat(store.sweep, SWEEP_MS, app.log));
+  app.addHook('onClose', repeat(store.sweep, SWEEP_MS, logFailure(app.log)).close);
   await app.register(appLinkRoutes, { config });
 
   app.post(
     '/share',
     {
+      bodyLimit: LIMITS.requestBytes,
       config: { rateLimit: { max: SHARES_PER_MINUTE } },
       schema: {
         summary: 'Shares a name and symbols for 30 days. Position fields are refused.',
@@ -37,7 +39,7 @@ export default async function shareRoutes(app, { db, now, config }) {
       },
     },
     async (request, reply) => {
-      const receipt = await store.create(request.body);
+      const receipt = await store.create(request.body, request.client);
       const origin = config.publicUrl ?? `${request.protocol}://${request.host}`;
       return reply.code(201).send({ ...receipt, url: `${origin}/s/${receipt.code}` });
     },

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { SHARE_MS } from '#core/share/snapshot.js';
 import { buildTestApp } from '../testing/app.js';
+import { APPLE } from '../testing/uploads.js';
 
-const APPLE = { type: 'stock', symbol: 'AAPL', displayName: 'Apple' };
 const TECH = { name: 'Tech', items: [APPLE] };
 const GONE = 'This shared portfolio is no longer available.';
 
@@ -35,6 +35,7 @@ test('position fields, and whatever is past a limit, are refused and not stored'
     [{ ...TECH, items: [{ ...APPLE, avgCost: null }] }, /never positions; remove avgCost/],
     [{ ...TECH, positions: [] }, /never positions; remove positions/],
     [{ ...TECH, items: many }, /at most 50 items/],
+    [{ ...TECH, items: Array(349_000).fill({}) }, /at most 50 items/],
     [{ ...TECH, items: [APPLE, APPLE] }, /listed twice/],
     [{ ...TECH, items: [] }, /Add an item/],
     [{ ...TECH, name: 'x'.repeat(41) }, /1 to 40 characters/],
@@ -45,6 +46,14 @@ test('position fields, and whatever is past a limit, are refused and not stored'
   }
   assert.deepEqual(await rows(), []);
   assert.equal((await post({ name: '📈'.repeat(40), items: many.slice(1) })).statusCode, 201);
+});
+
+test('a million spaces in a name are trimmed or refused', async (t) => {
+  const { post, get } = await openShares(t);
+  const spaces = ' '.repeat(1e6);
+  const { code } = (await post({ ...TECH, name: `x${spaces}` })).json();
+  assert.equal((await get(code)).json().name, 'x');
+  assert.equal((await post({ ...TECH, name: `x${spaces}y` })).statusCode, 400);
 });
 
 test('a code lasts 30 days, then answers like an unknown one and is swept', async (t) => {

@@ -2,14 +2,18 @@ import { z } from 'zod';
 import { LIMITS } from '#core/limits.js';
 import { Refusal } from '#core/refusal.js';
 import { downloadSchema, receiptSchema, uploadSchema } from '#core/sync/wire.js';
+import { createFairQueue } from '../concurrency/fair-queue.js';
 import { createSyncStore } from '../sync/store.js';
 import { bearerHash } from '../sync/tokens.js';
 
 const PATH = '/sync/:syncId';
 const UPLOADS_PER_MINUTE = 240;
 const ROOM_FOR_JSON = 1024;
+const TRANSFERS = { what: 'syncs', running: 32, runningEach: 3, waiting: 2000, waitingEach: 200 };
 
 const params = z.object({ syncId: z.guid('expected a UUID').toLowerCase() });
+// Only the ciphertext is charged to a quota, so a time may not run on in endless decimals.
+const body = uploadSchema.extend({ updatedAt: uploadSchema.shape.updatedAt.max(40) });
 
 const ownerOf = (request) => ({ syncId: request.params.syncId, tokenHash: bearerHash(request) });
 
@@ -22,12 +26,14 @@ function ownedBy({ tokenHash }, blob) {
   throw new Refusal('wrong_token', 'The token does not belong to this sync id.', { status: 401 });
 }
 
-export default async function syncRoutes(app, { db }) {
-  const store = createSyncStore(db);
+export default async function syncRoutes(app, services) {
+  const store = createSyncStore(services);
+  const queue = createFairQueue(TRANSFERS);
 
   app.get(
     PATH,
     {
+      config: { queue },
       schema: {
         summary: 'The encrypted library. Honours If-None-Match.',
         params,
@@ -49,11 +55,11 @@ export default async function syncRoutes(app, { db }) {
     PATH,
     {
       bodyLimit: LIMITS.syncBlobBytes + ROOM_FOR_JSON,
-      config: { rateLimit: { max: UPLOADS_PER_MINUTE } },
+      config: { queue, rateLimit: { max: UPLOADS_PER_MINUTE } },
       schema: {
         summary: 'With If-Match, replaces that version. Without it, only creates.',
         params,
-        body: uploadSchema,
+        body,
         response: { 200: receiptSchema },
       },
     },
@@ -66,7 +72,7 @@ export default async function syncRoutes(app, { db }) {
       const etag = etagIn(request.headers['if-match']);
       const receipt = await (etag
         ? store.replace(owner, etag, request.body)
-        : store.create(owner, request.body));
+        : store.create(owner, request.body, request.client));
       if (receipt) return reply.header('etag', receipt.etag).send(receipt);
       ownedBy(owner, await store.head(owner.syncId));
       const reason = 'The blob has changed. Fetch it, merge, and send its ETag as If-Match.';

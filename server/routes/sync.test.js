@@ -1,25 +1,14 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { LIMITS } from '#core/limits.js';
 import { buildTestApp } from '../testing/app.js';
+import { newBlob, UPDATED_AT as updatedAt } from '../testing/uploads.js';
 
 const app = await buildTestApp({ market: {} });
 after(() => app.close());
 
-const updatedAt = '2025-03-03T12:00:00.000Z';
-
-function newBlob() {
-  const url = `/sync/${randomUUID()}`;
-  const call = (method, headers, body) =>
-    app.inject({ method, url, headers: { authorization: 'Bearer token', ...headers }, body });
-  const put = (ciphertext, etag) =>
-    call('PUT', etag && { 'if-match': etag }, { ciphertext, updatedAt });
-  return { call, put };
-}
-
 test('a blob is stored, replaced under its ETag, and deleted', async () => {
-  const { call, put } = newBlob();
+  const { call, put } = newBlob(app);
   assert.equal((await call('GET')).statusCode, 404);
   const first = (await put('one')).headers.etag;
   assert.deepEqual((await call('GET')).json(), { ciphertext: 'one', updatedAt, etag: first });
@@ -37,7 +26,7 @@ test('a blob is stored, replaced under its ETag, and deleted', async () => {
 });
 
 test('a blob of 2 MB is taken, and a larger one is refused by naming the limit', async () => {
-  const { put } = newBlob();
+  const { put } = newBlob(app);
   for (const over of [1, 2 * LIMITS.syncBlobBytes]) {
     const reply = await put('A'.repeat(LIMITS.syncBlobBytes + over));
     assert.equal(reply.statusCode, 413);
@@ -47,11 +36,13 @@ test('a blob of 2 MB is taken, and a larger one is refused by naming the limit',
 });
 
 test('a bad id or body is refused by naming the field', async () => {
-  const { call, put } = newBlob();
+  const { call, put } = newBlob(app);
+  const endless = updatedAt.replace('Z', `${'0'.repeat(1e6)}Z`);
   for (const [reply, field] of [
     [await app.inject('/sync/not-a-uuid'), /syncId/],
     [await put('nul\0'), /ciphertext/],
     [await call('PUT', {}, { ciphertext: 'x', updatedAt: 'today' }), /updatedAt/],
+    [await call('PUT', {}, { ciphertext: 'x', updatedAt: endless }), /updatedAt/],
   ]) {
     assert.equal(reply.statusCode, 400);
     assert.match(reply.json().error.message, field);

@@ -1,56 +1,50 @@
 import { EventEmitter } from 'node:events';
 import { Kysely, PostgresDialect, sql } from 'kysely';
-import pg from 'pg';
 import { Refusal } from '#core/refusal.js';
+import { databaseFailed } from './failures.js';
+import { migrate } from './migrate.js';
+import { createPool, listen, SILENCE_MS } from './postgres-connections.js';
 
 const CHANNEL = 'portfolio_podcast';
-const RECONNECT_MS = 1000;
 
-/** Keeps one connection listening. Waiters also poll, so a gap only delays them. */
-async function listen(connectionString, events, log) {
-  let client;
-  let retry;
-  let closed = false;
-  async function connect() {
-    client = new pg.Client({ connectionString, connectionTimeoutMillis: 5000 });
-    client.on('notification', ({ payload }) => events.emit(payload));
-    client.on('error', (err) => log.warn({ err }, 'lost the database'));
-    await client.connect();
-    await client.query(`listen ${CHANNEL}`);
-    client.once('end', reconnect);
-  }
-  function reconnect() {
-    if (!closed) retry = setTimeout(() => connect().catch(reconnect), RECONNECT_MS);
-  }
-  await connect().catch((error) => {
-    throw new Refusal('database', `DATABASE_URL: cannot connect (${error.message || error.code})`);
-  });
-  return () => {
-    closed = true;
-    clearTimeout(retry);
-    return client.end();
-  };
-}
+const refuse = (what) => (error) => {
+  throw new Refusal('database', `DATABASE_URL: ${what} (${error.message || error.code})`);
+};
 
 export async function openPostgres(connectionString, log) {
   const events = new EventEmitter();
-  const stopListening = await listen(connectionString, events, log);
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000 });
-  pool.on('error', () => {});
-  pool.on('connect', (client) =>
-    client.on('error', (err) => log.warn({ err }, 'lost the database')),
+  const onPayload = (topic) => events.emit(topic);
+  const listener = await listen({ connectionString, channel: CHANNEL, onPayload, log }).catch(
+    refuse('cannot connect'),
   );
-  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
 
+  function connect(settings) {
+    const pool = createPool({ connectionString, ...settings }, log);
+    return new Kysely({ dialect: new PostgresDialect({ pool }) });
+  }
+
+  // A migration may rightly take minutes.
+  const withoutTimeout = connect();
+  await migrate(withoutTimeout)
+    .catch(refuse('cannot bring the database to this release'))
+    .finally(() => withoutTimeout.destroy());
+
+  const db = connect({ query_timeout: SILENCE_MS });
   return {
     db,
     events,
-    announce: (topic) => sql`select pg_notify(${CHANNEL}, ${topic})`.execute(db),
+    announce: (topic, connection = db) =>
+      sql`select pg_notify(${CHANNEL}, ${topic})`.execute(connection),
     exclusively: (work) =>
       db.transaction().execute(async (trx) => {
         await sql`select pg_advisory_xact_lock(hashtext(${CHANNEL}))`.execute(trx);
         return work(trx);
       }),
-    close: () => Promise.all([stopListening(), db.destroy()]),
+    disk: async () => ({ free: Infinity, size: Infinity }),
+    async checkWritable() {
+      const { rows } = await sql`show transaction_read_only`.execute(db);
+      if (rows[0].transaction_read_only === 'on') throw databaseFailed({ code: 'read-only' });
+    },
+    close: () => Promise.all([listener.close(), db.destroy()]),
   };
 }

@@ -1,25 +1,25 @@
 import { buildApp } from '../app.js';
-import { createLeases } from '../briefings/jobs/leases.js';
-import { createAdmission } from '../briefings/script/admission.js';
-import { createBriefingStore } from '../briefings/store.js';
+import { createBriefings } from '../briefings/index.js';
+import { openStore } from '../briefings/open-store.js';
 import { readConfig } from '../config.js';
 import { createLog } from '../log.js';
 import { openMarket } from '../market/index.js';
-import { openStorage } from '../storage/index.js';
+import { createWriter } from '../writer/index.js';
 
-/** The real app over a database in memory, with no writer or voices until a test gives them. */
-export async function buildTestApp({ now = Date.now, market, env = {}, log, patienceMs } = {}) {
+/** The real app, with no voices until a test gives them. Without a DATA_DIR it stores in memory. */
+export async function buildTestApp({ now = Date.now, market, env = {}, log, ...more } = {}) {
   log ??= createLog('silent');
-  const config = readConfig({ WEB_DIR: import.meta.dirname, ...env });
-  const storage = await openStorage({ log });
-  const { db } = storage;
-  const store = createBriefingStore(storage);
-  const admission = createAdmission({ store, now, log, patienceMs });
+  const config = { ...readConfig({ WEB_DIR: import.meta.dirname, ...env }), dataDir: env.DATA_DIR };
+  const stored = await openStore({ config, log, own: (thing) => thing });
+  const briefings = createBriefings({ ...stored, writer: createWriter({}), now, log, ...more });
   market ??= await openMarket({ feed: 'sample', now, env, log });
 
-  const app = await buildApp({ config, log, now, db, market, store, admission });
-  app.decorate('db', db);
-  app.decorate('briefings', { db, store, admission, leases: createLeases(storage), log });
-  app.addHook('onClose', () => admission.close().then(storage.close));
+  const services = { ...stored, config, log, now, market, briefings };
+  const app = await buildApp(services);
+  app.decorate('db', stored.storage.db);
+  app.decorate('services', services);
+  app.addHook('onClose', () =>
+    briefings.close().then(stored.queue.close).then(stored.storage.close),
+  );
   return app;
 }

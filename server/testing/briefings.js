@@ -1,6 +1,7 @@
+import { once } from 'node:events';
+import { startWorker } from '../briefings/jobs/worker.js';
+import { voicePreview } from '../previews/voice.js';
 import { buildTestApp } from './app.js';
-import { createRunner } from '../briefings/jobs/runner.js';
-import { queueOver } from '../briefings/jobs/local-queue.js';
 
 const NOW = Date.parse('2025-01-10T15:35:00Z');
 const SAMPLES_A_WORD = 6000;
@@ -24,7 +25,7 @@ export const REQUEST = {
 export const OPENING_LINES = 3;
 
 export const hasLines = (count) => (briefing) =>
-  briefing.scriptDone && briefing.recording.lines.length === count;
+  briefing.scriptDone && briefing.audio.lines.length >= count;
 
 export const hum = (length) => Int16Array.from({ length }, (_, i) => 8000 * Math.sin(i / 12));
 
@@ -42,38 +43,47 @@ export function standInVoices({ free = Infinity, extraSamples = 0 } = {}) {
     }
     return hum(line.spoken.split(' ').length * SAMPLES_A_WORD + extraSamples);
   }
-  return { processes: 1, speak, asked, resume };
+  return { processes: 1, pids: () => [0], speak, asked, resume };
 }
 
-const codeWriter = {
-  async *write(show) {
-    for (const { index } of show.chapters) yield show.perform(index);
-  },
-};
-
-/** The real app, runner and mixer, closed when test `t` ends. */
-export async function openTestServer(t, options = {}) {
-  const { voices = standInVoices(), writer = codeWriter, patienceMs, ...appOptions } = options;
-  const app = await buildTestApp({ now: () => NOW, patienceMs, ...appOptions });
-  const runners = [];
-  const addRunner = (itsVoices) => {
-    runners.push(createRunner({ ...app.briefings, voices: itsVoices, patienceMs }));
-    return queueOver(runners.at(-1));
+/** A chat model that words the opening and then never answers. `stopped` counts its aborts. */
+export function silentWriter() {
+  const writer = {
+    stopped: 0,
+    async *write(show, { signal }) {
+      yield show.perform(0);
+      if (!signal.aborted) await once(signal, 'abort');
+      writer.stopped += 1;
+      throw signal.reason;
+    },
   };
-  const queue = addRunner(voices);
-  app.briefings.admission.open({ writer, queue });
+  return writer;
+}
+
+/** The real app, worker and mixer, closed when test `t` ends. */
+export async function openTestServer(t, { voices = standInVoices(), ...options } = {}) {
+  const app = await buildTestApp({ now: () => NOW, ...options });
+  const { briefings, store } = app.services;
+  const workers = [];
+  function addWorker(itsVoices, { patienceMs } = {}) {
+    workers.push(startWorker({ ...app.services, voices: itsVoices, patienceMs }));
+    return workers.at(-1);
+  }
+  const worker = addWorker(voices);
+  briefings.open({ ...worker, preview: (lines, signal) => voicePreview(voices, lines, signal) });
   t.after(async () => {
-    await Promise.all(runners.map((runner) => runner.close()));
+    await Promise.all(workers.map(({ close }) => close()));
     await app.close();
   });
 
-  const post = (changes, headers) =>
-    app.inject({ method: 'POST', url: '/briefing', body: { ...REQUEST, ...changes }, headers });
+  const post = (changes, more) =>
+    app.inject({ method: 'POST', url: '/briefing', body: { ...REQUEST, ...changes }, ...more });
+  const headers = { prefer: 'respond-async' };
   return {
-    ...{ app, queue, addRunner, post },
-    start: async (changes) => (await post(changes, { prefer: 'respond-async' })).json().id,
+    ...{ app, briefings, store, worker, addWorker, post },
+    start: async (changes, more) => (await post(changes, { headers, ...more })).json().id,
     async statusWhen(id, holds) {
-      await app.briefings.store.waitFor(id, holds);
+      await store.waitFor(id, holds);
       return (await app.inject(`/briefing/${id}`)).json();
     },
   };

@@ -1,7 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { requestFor } from '#core/briefing/request.js';
+
+export { until } from '../../server/testing/until.js';
 
 export const getJson = async (url) => (await fetch(url)).json();
 
@@ -22,12 +23,15 @@ export async function gatherRequest(url, items, { now = Date.now(), ...choices }
   });
 }
 
-export const postBriefing = (url, request) =>
-  fetch(`${url}/briefing`, {
+export const postJson = (url, body, headers) =>
+  fetch(url, {
     method: 'POST',
-    headers: { 'content-type': 'application/json', prefer: 'respond-async' },
-    body: JSON.stringify(request),
+    headers: { 'content-type': 'application/json', ...headers },
+    body: JSON.stringify(body),
   });
+
+export const postBriefing = (url, request) =>
+  postJson(`${url}/briefing`, request, { prefer: 'respond-async' });
 
 export async function startBriefing(url, request) {
   const reply = await postBriefing(url, request);
@@ -43,13 +47,6 @@ export async function statusWhen(url, id, holds = ({ audioUrl }) => audioUrl) {
     if (holds(status)) return status;
     version = status.version;
   }
-}
-
-export async function until(holds, seconds = 120) {
-  for (const end = Date.now() + seconds * 1000; Date.now() < end; await sleep(100)) {
-    if (await holds()) return;
-  }
-  throw new Error(`Still false after ${seconds} s: ${holds}`);
 }
 
 export const DECODED_RATE = 24000;

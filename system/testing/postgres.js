@@ -1,8 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { chmodSync, existsSync, readdirSync } from 'node:fs';
-import { createServer } from 'node:net';
+import { connect, createServer } from 'node:net';
 import { join } from 'node:path';
+import pg from 'pg';
 import { scratchFolder } from './server.js';
 
 const DEBIAN = '/usr/lib/postgresql';
@@ -40,4 +41,34 @@ export async function startPostgres() {
     restart: () => control('-m', 'fast', 'restart'),
     stop: () => control('-m', 'immediate', 'stop'),
   };
+}
+
+/**
+ * A way to `url` that can fail over. `silence()` leaves every connection open and mute, and after
+ * `restore()` only new ones get through.
+ */
+export async function startRelay(url) {
+  const target = new URL(url);
+  const sockets = new Set();
+  let isSilent = false;
+  const server = createServer((near) => {
+    const far = connect(target.port, target.hostname);
+    if (!isSilent) near.pipe(far).pipe(near);
+    for (const socket of [near, far]) sockets.add(socket.on('error', () => {}).unref());
+  });
+  await once(server.listen(0, '127.0.0.1').unref(), 'listening');
+  return {
+    url: Object.assign(new URL(url), { port: server.address().port }).href,
+    silence() {
+      isSilent = true;
+      for (const socket of sockets) socket.unpipe();
+    },
+    restore: () => void (isSilent = false),
+  };
+}
+
+export async function query(url, text, values) {
+  const client = new pg.Client(url);
+  await client.connect();
+  return (await client.query(text, values).finally(() => client.end())).rows;
 }

@@ -1,17 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { scratchFolder } from '../../server/testing/folders.js';
+
+export { scratchFolder };
 
 export const CLI = join(import.meta.dirname, '../../server/cli/main.js');
-
-/** A new folder that is removed when this process ends. */
-export function scratchFolder() {
-  const folder = mkdtempSync(join(tmpdir(), 'portfolio-podcast-'));
-  process.setMaxListeners(0).once('exit', () => rmSync(folder, { recursive: true, force: true }));
-  return folder;
-}
 
 /** Runs the command line in a child process. `prefix` goes before it, such as a `taskset`. */
 function launch(args, { env, prefix = [], cli = CLI }) {

@@ -1,45 +1,38 @@
-import { sql } from 'kysely';
-import { LEASE_MS } from '../timing.js';
+// A lease does the two things that the job queue cannot: it shows within seconds that a worker is
+// dead, and it fences that worker's writes. Its `owner` names one attempt at one briefing.
+import { LEASE_MS } from '../store/timing.js';
 
-/** Who is voicing which briefing. An owner keeps its work only as long as it keeps renewing. */
-export function createLeases({ db }) {
-  const working = () => db.updateTable('briefings').where('phase', '=', 'working');
-  const fresh = () => ({ lease_until: Date.now() + LEASE_MS, attended_at: Date.now() });
+const renewed = () => ({ lease_until: Date.now() + LEASE_MS, attended_at: Date.now() });
 
-  return {
-    async claim(id, owner) {
-      const claimed = await working()
-        .set({ owner, attempts: sql`attempts + 1`, ...fresh() })
-        .where('id', '=', id)
-        .where('owner', 'is', null)
-        .returning('id')
-        .executeTakeFirst();
-      return Boolean(claimed);
-    },
+const update = (connection, values) => connection.updateTable('briefings').set(values);
 
-    /** The ids that `owner` still holds. */
-    async renew(owner) {
-      const held = await working()
-        .set(fresh())
-        .where('owner', '=', owner)
-        .returning('id')
-        .execute();
-      return held.map(({ id }) => id);
-    },
+const changedIds = async (query) => (await query.returning('id').execute()).map(({ id }) => id);
 
-    /** An orderly handover, which does not count against the briefing. */
-    release: (owner) =>
-      working()
-        .set({ lease_until: 0, attempts: sql`attempts - 1` })
-        .where('owner', '=', owner)
-        .execute(),
-
-    /** Frees the briefings whose lease ran out. Each goes to one caller only. */
-    takeLapsed: () =>
-      working()
-        .set({ owner: null, lease_until: Date.now() + LEASE_MS })
-        .where('lease_until', '<', Date.now())
-        .returning(['id', 'attempts', 'attended_at as attendedAt'])
-        .execute(),
-  };
+/** False when the briefing no longer needs a worker. */
+export async function grantLease(db, id, owner) {
+  const isFree = (eb) => eb.and({ id, phase: 'working', owner: null });
+  return (await changedIds(update(db, { owner, ...renewed() }).where(isFree))).length > 0;
 }
+
+/** Those of `owners` that still hold their lease. */
+export async function renewLeases(db, owners) {
+  const held = await update(db, renewed())
+    .where('owner', 'in', owners)
+    .returning('owner')
+    .execute();
+  return held.map(({ owner }) => owner);
+}
+
+/** False when `owner` had lost it already. */
+export async function releaseLease(trx, id, owner) {
+  const release = update(trx, { owner: null }).where((eb) => eb.and({ id, owner }));
+  return (await changedIds(release)).length > 0;
+}
+
+/** The ids of the briefings whose worker is taken for dead. */
+export const revokeLapsedLeases = (trx) =>
+  changedIds(
+    update(trx, { owner: null })
+      .where('owner', 'is not', null)
+      .where('lease_until', '<', Date.now()),
+  );
