@@ -63,15 +63,17 @@ export async function listen({ connectionString, channel, onPayload, log }) {
   }
 
   async function ping() {
-    if (!client) await connect();
-    await client.query(`listen ${channel}`);
+    try {
+      if (!client) await connect();
+      await client.query(`listen ${channel}`);
+    } catch (error) {
+      client?.end();
+      client = undefined;
+      throw error;
+    }
   }
 
   await ping();
-  const pinging = repeat(ping, PING_MS, (err) => {
-    log.warn({ err }, 'lost the database');
-    client.end();
-    client = undefined;
-  });
+  const pinging = repeat(ping, PING_MS, (err) => log.warn({ err }, 'lost the database'));
   return { close: () => pinging.close().then(() => client?.end()) };
 }
