@@ -37,7 +37,7 @@ async function localWorker(parts) {
  * Listens first and loads the models after, so that portfolios work during a first download.
  * Whatever it opens is handed to `own`, to be closed in the reverse order.
  */
-export async function serve({ config, env, now, log, onListening, onProgress, own }) {
+export async function serve({ config, env, now, log, onListening, onProgress, own, openVoices }) {
   const writer = createWriter(config, { log });
   const market = await openMarket({ feed: feedFor(config), now, env, log });
   const parts = { config, now, log, ...(await openStore({ config, log, own })) };
@@ -49,7 +49,9 @@ export async function serve({ config, env, now, log, onListening, onProgress, ow
   onListening({ port: app.server.address().port, sample: market.sample });
 
   const [workers] = await Promise.all([
-    config.databaseUrl ? remoteWorkers(parts) : localWorker({ ...parts, onProgress, own }),
+    config.databaseUrl
+      ? remoteWorkers(parts)
+      : localWorker({ ...parts, onProgress, own, openVoices }),
     warmPlanner(now()),
   ]);
   briefings.open(workers);

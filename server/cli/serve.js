@@ -20,7 +20,7 @@ function phoneAdvice({ host, publicUrl }, port) {
   return `A phone on your network reaches it at ${urls.join(' or ') || "this computer's address"}`;
 }
 
-export async function serveCommand({ feed, now }) {
+export async function serveCommand({ feed, ...options }) {
   const lifetime = startLifetime();
   lifetime.closeOnSignal();
   const config = { ...lifetime.config, marketFeed: feed ?? lifetime.config.marketFeed };
@@ -32,6 +32,6 @@ export async function serveCommand({ feed, now }) {
     if (sample) console.log('Prices are invented samples. For live ones, see docs/feeds.md');
   }
 
-  await serve({ ...lifetime, config, env: process.env, now, onListening });
+  await serve({ ...lifetime, ...options, config, env: process.env, onListening });
   console.log(config.databaseUrl ? 'Ready. Workers do the voicing.' : 'Ready to make briefings.');
 }
