@@ -1,8 +1,6 @@
 import { accompany, drum } from './accompany.js';
 import { readChords, readPattern, readTune } from './notation.js';
 
-export const PARTS = ['intro', 'bed', 'sting', 'outro'];
-
 /** The outro's last chord is held this long, whatever the tempo. */
 const FERMATA_SECONDS = 2.6;
 
@@ -17,6 +15,8 @@ function swung(beat, { step, share } = { step: 0.5, share: 0.5 }) {
 /** From -1 to 1, and the same for a note in every render. */
 const wobble = (beat, pitch) => Math.sin(beat * 12.9898 + pitch * 78.233);
 
+const isDrum = (player) => player.drums || player.tunedDrum;
+
 /** Which of the band's patterns play, and over which beats. */
 function sectionsOf(part, beats, beatsInBar) {
   if (part === 'bed' || part === 'sting') return [[part, 0, beats]];
@@ -29,8 +29,9 @@ function sectionsOf(part, beats, beatsInBar) {
 /**
  * One part of a score in one reading, as each player's notes in seconds.
  * The reading gives the tempo, chords and tune; the score's `band` says what is played over them.
+ * One of the score's `otherLeads` changes the players who have the tune.
  */
-export function arrange(score, reading, part) {
+export function arrange(score, { reading, part, lead, drums = true }) {
   const { beatsInBar = 4, swing, band } = score;
   const { tempo, players: recast = {}, [part]: written } = score[reading];
   const chords = readChords(written.chords, beatsInBar);
@@ -54,7 +55,7 @@ export function arrange(score, reading, part) {
   }
 
   const tracks = Object.entries(score.players).map(([name, cast]) => {
-    const player = { ...cast, ...recast[name] };
+    const player = { ...cast, ...recast[name], ...score.otherLeads[lead]?.[name] };
     const { touch = 1, legato = 0.94 } = player;
     const notes = notesOf(name, player).map(({ pitch, beat, length, force }) => ({
       pitch,
@@ -71,6 +72,6 @@ export function arrange(score, reading, part) {
     tune,
     seconds: secondsAt(beats),
     lastChordSeconds,
-    tracks: tracks.filter(({ notes }) => notes.length > 0),
+    tracks: tracks.filter(({ player, notes }) => notes.length > 0 && (drums || !isDrum(player))),
   };
 }

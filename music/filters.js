@@ -30,11 +30,3 @@ export function withoutRumble(samples) {
     return output;
   });
 }
-
-/** Fades in over the first `rise` samples and out over the last `fall`. */
-export function faded(samples, rise, fall) {
-  const curve = (share) => Math.sin((Math.PI / 2) * Math.min(1, share)) ** 2;
-  return samples.map(
-    (sample, i) => sample * curve(i / rise) * curve((samples.length - 1 - i) / fall),
-  );
-}

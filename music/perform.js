@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { LRUCache } from 'lru-cache';
 import { SoundBankLoader, SpessaSynthProcessor } from 'spessasynth_core';
-import { fromDecibels, SAMPLE_RATE, toSamples } from '../server/audio/format.js';
+import { fromDecibels, SAMPLE_RATE, scaled, toSamples } from '../server/audio/format.js';
 import { loudnessOf } from '../server/audio/loudness.js';
 import { halveRate, withoutRumble } from './filters.js';
 
@@ -11,8 +12,11 @@ const DRUM_CHANNEL = 9;
 const REVERB_CONTROLLER = 91;
 const BAND_LUFS = -24;
 
-export async function loadSoundFont(path) {
-  return SoundBankLoader.fromArrayBuffer(new Uint8Array(await readFile(path)).buffer);
+export const SOUNDFONT =
+  process.env.SOUNDFONT ?? '/usr/share/sounds/sf3/MuseScore_General_Lite.sf3';
+
+export async function loadSoundFont() {
+  return SoundBankLoader.fromArrayBuffer(new Uint8Array(await readFile(SOUNDFONT)).buffer);
 }
 
 async function playTrack(soundFont, { player, notes }, length) {
@@ -43,17 +47,30 @@ async function playTrack(soundFont, { player, notes }, length) {
 }
 
 /**
- * Plays an arrangement for `seconds`. Each track is measured alone and set to its player's
- * `level` in dB, so the balance is the score's and not an accident of the SoundFont.
+ * Each track is measured alone and set to its player's `level` in dB, so the balance is the
+ * score's and not an accident of the SoundFont.
  */
-export async function perform(soundFont, tracks, { seconds, brightestHertz = 11_000 }) {
-  const mix = new Float32Array(toSamples(seconds));
+async function playAtLevel(soundFont, track, { seconds, brightestHertz = 11_000 }) {
+  const played = await playTrack(soundFont, track, 2 * toSamples(seconds));
+  const samples = halveRate(played, brightestHertz);
+  const loudness = loudnessOf(samples);
+  if (loudness === -Infinity) throw new Error(`${track.name} makes no sound`);
+  return scaled(samples, fromDecibels(BAND_LUFS + track.player.level - loudness));
+}
+
+/** The remixes of a part share most of their tracks. */
+const recentTracks = new LRUCache({
+  max: 20,
+  memoMethod: (_key, _old, { context }) => playAtLevel(...context),
+});
+
+/** Plays an arrangement's tracks together for `options.seconds`. */
+export async function perform(soundFont, tracks, options) {
+  const mix = new Float32Array(toSamples(options.seconds));
   for (const track of tracks) {
-    const samples = halveRate(await playTrack(soundFont, track, 2 * mix.length), brightestHertz);
-    const loudness = loudnessOf(samples);
-    if (loudness === -Infinity) throw new Error(`${track.name} makes no sound`);
-    const gain = fromDecibels(BAND_LUFS + track.player.level - loudness);
-    samples.forEach((sample, i) => (mix[i] += sample * gain));
+    const context = [soundFont, track, options];
+    const samples = await recentTracks.memo(JSON.stringify([track, options]), { context });
+    for (let i = 0; i < mix.length; i++) mix[i] += samples[i];
   }
   return withoutRumble(mix);
 }

@@ -1,102 +1,90 @@
+// Renders the themes that are named, or all of them, and writes the indexes of their recordings.
 import { existsSync } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
-import { READINGS, THEMES } from '#core/themes.js';
-import { SAMPLE_RATE, toSamples } from '../server/audio/format.js';
-import { openMp3Encoder } from '../server/audio/mp3.js';
-import { LOOP_MARGIN, RECORDINGS, recordingFile } from '../server/audio/recordings.js';
-import { PARTS } from './arrange.js';
-import { faded } from './filters.js';
-import { loadSoundFont } from './perform.js';
-import { record } from './record.js';
-import bridge from './scores/bridge.js';
+import { writeFile } from 'node:fs/promises';
+import {
+  isInApp,
+  PARTS,
+  READINGS,
+  recordingName,
+  remixOf,
+  THEMES,
+  variantsOf,
+} from '#core/music/built-in.js';
+import { toSamples } from '../server/audio/format.js';
+import { faded } from '../server/audio/level.js';
+import { loadRecording, LOOP_START, RECORDINGS } from '../server/audio/recordings.js';
+import { encodeMusic } from '../server/music/encode.js';
+import { waveformOf } from '../server/music/waveform.js';
+import { arrange } from './arrange.js';
+import { master } from './master.js';
+import { loadSoundFont, SOUNDFONT } from './perform.js';
 import { SCORES } from './scores/index.js';
 
-const SOUNDFONT = process.env.SOUNDFONT ?? '/usr/share/sounds/sf3/MuseScore_General_Lite.sf3';
-const APP_ASSETS = new URL('../app/assets/themes/', import.meta.url);
-const WAVEFORM_BARS = 40;
+const APP_INDEX = new URL('../app/assets/themes/index.js', import.meta.url);
 
-/** Kilobits and rate. The server's copies stay at the mix's rate, and only its decoder reads them. */
-const ENCODING = { server: [96, SAMPLE_RATE], app: [64] };
-const APP_CLIPS = {
-  intro: ['bright', 'intro'],
-  darkIntro: ['dark', 'intro'],
-  bed: ['bright', 'bed'],
-  sting: ['bright', 'sting'],
-  outro: ['bright', 'outro'],
-};
+/** In mono, with nothing over 11 kHz, this spends more on each band than 128 does on a CD. */
+const KILOBITS = 48;
 
-async function saveMp3(file, samples, encoding) {
-  const encoder = await openMp3Encoder(...encoding);
-  await writeFile(file, Buffer.concat([encoder.encode(samples), encoder.finish()]));
+/** The app plays a bed's whole file, so after the loop it carries on a little and fades away. */
+function withMargins(loop) {
+  const [before, after] = [loop.subarray(-LOOP_START), loop.subarray(0, toSamples(1.2))];
+  return faded(Float32Array.from([...before, ...loop, ...after]), 0.04, 1);
 }
 
-const withMargins = (loop) =>
-  Float32Array.from([...loop.subarray(-LOOP_MARGIN), ...loop, ...loop.subarray(0, LOOP_MARGIN)]);
+async function renderTheme(soundFont, theme) {
+  for (const variant of variantsOf(theme)) {
+    const samples = await master(soundFont, SCORES[theme.id], variant);
+    await writeFile(
+      new URL(`${recordingName(theme.id, variant)}.mp3`, RECORDINGS),
+      await encodeMusic(variant.part === 'bed' ? withMargins(samples) : samples, KILOBITS),
+    );
+  }
+}
 
-/** The height of each bar of a card's waveform, from 0 to 100. */
-function waveformOf(samples) {
-  const step = Math.floor(samples.length / WAVEFORM_BARS);
-  const powers = Array.from({ length: WAVEFORM_BARS }, (_, bar) =>
-    samples.subarray(bar * step, (bar + 1) * step).reduce((sum, sample) => sum + sample ** 2, 0),
-  );
-  return powers.map((power) => Math.round(100 * (power / Math.max(...powers)) ** 0.75));
+async function waveformLine(theme) {
+  const intro = { reading: 'bright', part: 'intro', ...remixOf({}, theme) };
+  return `  ${theme.id}: [${waveformOf(await loadRecording(theme.id, intro)).join(', ')}],`;
 }
 
 /** Metro bundles only what is required by a literal path, so the app's index is written out. */
-function appIndex(waveforms) {
-  const entries = THEMES.flatMap(({ id }) => [
-    `  ${id}: {`,
-    ...Object.keys(APP_CLIPS).map((clip) => `    ${clip}: require('./${id}-${clip}.mp3'),`),
-    `    waveform: [${waveforms[id].join(', ')}],`,
-    '  },',
-  ]);
+async function appIndex() {
+  const names = THEMES.flatMap((theme) =>
+    variantsOf(theme)
+      .filter(isInApp)
+      .map((variant) => recordingName(theme.id, variant)),
+  );
   return [
-    '// Written by `npm run render:themes`.',
-    "export const BRIDGE = require('./bridge.mp3');\n",
+    '// Written by `npm run render:themes`.\n',
     '// prettier-ignore',
-    'export const THEME_CLIPS = {',
-    ...entries,
+    'export const THEME_WAVEFORMS = {',
+    ...(await Promise.all(THEMES.map(waveformLine))),
+    '};\n',
+    '// prettier-ignore',
+    'export const THEME_RECORDINGS = {',
+    ...names.map((name) => `  '${name}': require('../../../themes/${name}.mp3'),`),
     '};\n',
   ].join('\n');
 }
 
-async function renderTheme(soundFont, id) {
-  const [takes, lengths] = [{}, {}];
-  for (const reading of READINGS) {
-    takes[reading] = {};
-    for (const part of PARTS) {
-      const { samples, written } = await record(soundFont, SCORES[id], reading, part);
-      takes[reading][part] = samples;
-      lengths[`${id}-${reading}-${part}`] = { samples: samples.length, written };
-      const stored = part === 'bed' ? withMargins(samples) : samples;
-      await saveMp3(recordingFile(id, reading, part), stored, ENCODING.server);
-    }
-  }
-  for (const [clip, [reading, part]] of Object.entries(APP_CLIPS)) {
-    const samples = faded(takes[reading][part], toSamples(0.002), toSamples(0.05));
-    await saveMp3(new URL(`${id}-${clip}.mp3`, APP_ASSETS), samples, ENCODING.app);
-  }
-  return { lengths, waveform: waveformOf(takes.bright.intro) };
-}
+const byKey = (keys, valueOf) => Object.fromEntries(keys.map((key) => [key, valueOf(key)]));
+
+const lengths = byKey(Object.keys(SCORES), (id) =>
+  byKey(READINGS, (reading) =>
+    byKey(PARTS, (part) => toSamples(arrange(SCORES[id], { reading, part }).seconds)),
+  ),
+);
 
 if (!existsSync(SOUNDFONT)) {
   console.error(`No SoundFont at ${SOUNDFONT}.`);
   console.error('Install musescore-general-soundfont-small, or set SOUNDFONT to its .sf3 file.');
   process.exit(1);
 }
-const soundFont = await loadSoundFont(SOUNDFONT);
-await Promise.all([RECORDINGS, APP_ASSETS].map((folder) => mkdir(folder, { recursive: true })));
-
-const [lengths, waveforms] = [{}, {}];
-for (const [index, { id, name }] of THEMES.entries()) {
-  console.log(`${index + 1}/${THEMES.length} ${name}`);
-  const theme = await renderTheme(soundFont, id);
-  Object.assign(lengths, theme.lengths);
-  waveforms[id] = theme.waveform;
+const soundFont = await loadSoundFont();
+const named = process.argv.slice(2);
+for (const theme of THEMES.filter(({ id }) => named.length === 0 || named.includes(id))) {
+  console.log(theme.name);
+  await renderTheme(soundFont, theme);
 }
-const waiting = await record(soundFont, bridge, 'bright', 'intro');
-const quietly = waiting.samples.map((sample) => sample / 2);
-await saveMp3(new URL('bridge.mp3', APP_ASSETS), quietly, ENCODING.app);
-await writeFile(new URL('index.js', APP_ASSETS), appIndex(waveforms));
-const manifest = JSON.stringify({ version: 1, lengths }, null, 2);
+const manifest = JSON.stringify({ version: 2, lengths }, null, 2);
 await writeFile(new URL('manifest.json', RECORDINGS), `${manifest}\n`);
+await writeFile(APP_INDEX, await appIndex());

@@ -17,7 +17,7 @@ export const THEMES = [
     description: 'Soft electric piano, lazy and warm',
     leads: ['vibes', 'guitar', 'flute'],
     drums: true,
-    introSeconds: 8,
+    introSeconds: 7.5,
   },
   {
     id: 'jazz',
@@ -25,7 +25,7 @@ export const THEMES = [
     description: 'Walking bass and swing',
     leads: ['saxophone', 'vibes', 'guitar'],
     drums: true,
-    introSeconds: 8,
+    introSeconds: 7.7,
   },
   {
     id: 'acoustic',
@@ -49,7 +49,7 @@ export const THEMES = [
     description: 'A quiet waltz',
     leads: ['piano', 'cello', 'celesta'],
     drums: false,
-    introSeconds: 8.5,
+    introSeconds: 8.3,
   },
   {
     id: 'funk',
@@ -65,11 +65,13 @@ export const THEMES = [
     description: 'Nylon guitar by the sea',
     leads: ['flute', 'saxophone', 'piano'],
     drums: true,
-    introSeconds: 9,
+    introSeconds: 8.6,
   },
 ];
 
 export const READINGS = ['bright', 'dark'];
+
+export const PARTS = ['intro', 'bed', 'sting', 'outro'];
 
 export const themeById = (id) => THEMES.find((theme) => theme.id === id);
 
@@ -82,3 +84,16 @@ export function remixOf({ remixes }, theme) {
 /** The name of one recording of a theme. The lead rests during the bed. */
 export const recordingName = (themeId, { reading, part, lead, drums }) =>
   [themeId, reading, part, part !== 'bed' && lead, drums && 'drums'].filter(Boolean).join('-');
+
+/** Every `{reading, part, lead, drums}` of which `theme` has a recording. */
+export const variantsOf = ({ leads }) =>
+  READINGS.flatMap((reading) =>
+    PARTS.flatMap((part) =>
+      (part === 'bed' ? leads.slice(0, 1) : leads).flatMap((lead) =>
+        [true, false].map((drums) => ({ reading, part, lead, drums })),
+      ),
+    ),
+  );
+
+/** The app plays the dark reading only to show how a down day opens. */
+export const isInApp = ({ reading, part }) => reading === 'bright' || part === 'intro';

@@ -1,11 +1,5 @@
 import { z } from 'zod';
 
-export const MUSIC_FILE = Object.freeze({
-  megabytes: 50,
-  minutes: 10,
-  formats: 'MP3, M4A, WAV, FLAC, Ogg or Opus',
-});
-
 /** The parts that are cut from a listener's own music, and the most that each lasts. */
 export const CLIP_SECONDS = Object.freeze({ intro: 11, sting: 2.4, outro: 6.5 });
 

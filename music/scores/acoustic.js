@@ -1,12 +1,16 @@
 /** A front-porch tune for fiddle over one picked and one strummed guitar; a cello on dark days. */
 export default {
   players: {
-    fiddle: { program: 110, tuneIn: ['intro', 'outro'], level: -1, reverb: 50, legato: 1 },
+    lead: { program: 110, tuneIn: ['intro', 'sting', 'outro'], level: -1, reverb: 50, legato: 1 },
     melody: { program: 25, tuneIn: ['intro', 'bed', 'sting', 'outro'], level: -3, reverb: 45 },
     picked: { program: 25, low: 'G3', ring: true, level: -4, reverb: 35, touch: 0.85 },
     strummed: { program: 25, low: 'D3', strum: 0.025, level: -5, reverb: 30 },
     bass: { program: 32, low: 'A1', level: -6 },
     kit: { drums: true, program: 40, level: -11, reverb: 30 },
+  },
+  otherLeads: {
+    harmonica: { lead: { program: 22, octave: 0 } },
+    banjo: { lead: { program: 105, octave: 0, level: 0 } },
   },
   band: {
     groove: {
@@ -40,7 +44,7 @@ export default {
   },
   dark: {
     tempo: 100,
-    players: { fiddle: { program: 42, octave: -1 } },
+    players: { lead: { program: 42, octave: -1 } },
     intro: {
       chords: 'Em Em/G | Cmaj7 Am | Em/B B7 | Emadd9',
       tune: `G4:.5 B4:.25 D5 E5:.75 D5:.25 B4:.5 G4 B4:1 | C5:.5 E5 B4:.25 A4 G4:.5 A4:1.5 G4:.25 A4 |

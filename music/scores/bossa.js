@@ -1,11 +1,15 @@
 /** A flute floats off the beat, over the guitar's two-bar pattern and a clave on the rim. */
 export default {
   players: {
-    flute: { program: 73, tuneIn: ['intro', 'sting', 'outro'], level: 0, reverb: 55, touch: 0.85 },
+    lead: { program: 73, tuneIn: ['intro', 'sting', 'outro'], level: 0, reverb: 55, touch: 0.85 },
     vibes: { program: 11, tuneIn: ['bed'], level: -6, reverb: 60, touch: 0.6 },
     guitar: { program: 24, low: 'G3', strum: 0.012, level: -2, reverb: 35, legato: 0.8 },
     bass: { program: 32, low: 'A1', level: -5 },
     kit: { drums: true, program: 32, level: -9, reverb: 25 },
+  },
+  otherLeads: {
+    saxophone: { lead: { program: 66, octave: -1, touch: 0.7, level: 1 } },
+    piano: { lead: { program: 0 } },
   },
   band: {
     groove: {
@@ -40,7 +44,7 @@ export default {
   },
   dark: {
     tempo: 120,
-    players: { flute: { program: 71 }, guitar: { low: 'D3' } },
+    players: { lead: { program: 71 }, guitar: { low: 'D3' } },
     intro: {
       chords: 'Cm9 | Gm7b5 C7b9 | Fm9 | Dm7b5 G7b9 | Cm69',
       tune: `Eb4:.5 G4:1 Bb4 G4:.5 Eb4 D4 | F4:1.5 G4:.5 Bb4 G4:1 E4:.5 |

@@ -4,14 +4,18 @@ const horn = { tuneIn: ['intro', 'sting', 'outro'], reverb: 30, legato: 0.75 };
 export default {
   swing: { step: 0.25, share: 0.54 },
   players: {
-    trumpet: { ...horn, program: 56, level: -1 },
-    saxophone: { ...horn, program: 65, octave: -1, level: -3 },
+    lead: { ...horn, program: 56, level: -1 },
+    double: { ...horn, program: 65, octave: -1, level: -3 },
     organ: { program: 17, tuneIn: ['bed'], level: -6, reverb: 35, legato: 0.7 },
     clavinet: { program: 7, low: 'G3', level: -6, reverb: 15, legato: 0.55 },
     keys: { program: 4, low: 'G3', level: -3, reverb: 35, touch: 0.75, legato: 1 },
     guitar: { program: 28, low: 'E3', level: -9, reverb: 15, legato: 0.6 },
     bass: { program: 36, low: 'E1', level: -3, legato: 0.75 },
     kit: { drums: true, program: 0, level: -3, reverb: 15 },
+  },
+  otherLeads: {
+    organ: { lead: { program: 18, octave: 0 }, double: { program: 16 } },
+    synth: { lead: { program: 81, octave: 0 }, double: { program: 80 } },
   },
   band: {
     groove: {
@@ -56,11 +60,12 @@ export default {
   },
   dark: {
     tempo: 102,
-    players: { trumpet: { program: 57, octave: -1 }, saxophone: { program: 66 } },
+    players: { lead: { program: 57, octave: -1 }, double: { program: 66 } },
     intro: {
-      chords: 'Em9 | Am9 | Cmaj7 B7b9 | Em9',
+      chords: 'Em9 | Am9 | Em9 | Cmaj7 B7b9 | Em9',
       tune: `E5:.25 r F#5 G5 B5:.5 r:.25 D5 E5:.5 r B4:.25 D5 E5:.5 |
              G5:.75 E5:.25 r C5 E5:.5 A5:.25 r G5 E5:.75 r:.5 |
+             E5:.25 r F#5 G5 B5:.5 r:.25 G5 F#5:.5 E5:.25 D5 r:1 |
              C5:.25 E5 G5:.5 r:.25 E5 r:.5 F#5:.25 A5 F#5:.5 r:.25 D#5 B4:.5 | E5:2 r`,
     },
     bed: {

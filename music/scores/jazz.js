@@ -2,11 +2,15 @@
 export default {
   swing: { step: 0.5, share: 0.65 },
   players: {
-    horn: { program: 66, tuneIn: ['intro', 'sting', 'outro'], level: 0, reverb: 45, touch: 0.9 },
+    lead: { program: 66, tuneIn: ['intro', 'sting', 'outro'], level: 0, reverb: 45, touch: 0.9 },
     fills: { program: 0, tuneIn: ['bed'], level: -4, reverb: 45, touch: 0.6 },
     piano: { program: 0, low: 'F3', level: -5, reverb: 40, legato: 0.8 },
     bass: { program: 32, low: 'A1', level: -5, reverb: 10 },
     kit: { drums: true, program: 32, level: -8, reverb: 30 },
+  },
+  otherLeads: {
+    vibes: { lead: { program: 11, octave: 1 } },
+    guitar: { lead: { program: 26 } },
   },
   band: {
     groove: {
@@ -42,7 +46,7 @@ export default {
   },
   dark: {
     tempo: 132,
-    players: { horn: { program: 59 } },
+    players: { lead: { program: 59 } },
     intro: {
       chords: 'Bbm6 Gm7b5 | Cm7b5 F7b9 | Bbm7 Gbmaj7 | Cm7b5 F7b9 | Bbm69',
       tune: `F4:.5 G4 Bb4 Db5:1 Bb4:.5 G4 F4 | Eb4 Gb4 Bb4 Eb5 C5:1 r:.5 A4 |

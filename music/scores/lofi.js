@@ -3,12 +3,16 @@ export default {
   swing: { step: 0.25, share: 0.6 },
   brightestHertz: 4800,
   players: {
-    vibes: { program: 11, tuneIn: ['intro', 'sting', 'outro'], level: 0, reverb: 60, touch: 0.85 },
+    lead: { program: 11, tuneIn: ['intro', 'sting', 'outro'], level: 0, reverb: 60, touch: 0.85 },
     guitar: { program: 26, tuneIn: ['bed'], level: -5, reverb: 60, touch: 0.7 },
     keys: { program: 4, low: 'G3', strum: 0.03, level: -1, reverb: 40, touch: 0.8 },
     bass: { program: 33, low: 'A1', level: -4, touch: 0.9 },
     kit: { drums: true, program: 8, level: -4, reverb: 15 },
     hats: { drums: true, program: 8, level: -14 },
+  },
+  otherLeads: {
+    guitar: { lead: { program: 26, octave: -1, level: 1 } },
+    flute: { lead: { program: 73 } },
   },
   band: {
     groove: {

@@ -1,16 +1,23 @@
-const lead = ['intro', 'sting', 'outro'];
+const tuneIn = ['intro', 'sting', 'outro'];
 
 /** A top-of-the-hour fanfare: brass over driving strings, with a telegraph figure in the marimba. */
 export default {
   players: {
-    brass: { program: 61, tuneIn: lead, level: 0, reverb: 60 },
-    horns: { program: 60, tuneIn: lead, octave: -1, level: -4, reverb: 70 },
+    lead: { program: 61, tuneIn, level: 0, reverb: 60 },
+    double: { program: 60, tuneIn, octave: -1, level: -4, reverb: 70 },
     pizzicato: { program: 45, tuneIn: ['bed'], level: -4, reverb: 60 },
     strings: { program: 48, low: 'A3', level: -4, reverb: 55, legato: 0.8 },
     telegraph: { program: 12, low: 'D5', level: -10, reverb: 40 },
     basses: { program: 48, low: 'C2', level: -6, reverb: 40, legato: 0.8 },
-    timpani: { program: 47, low: 'F2', level: -6, reverb: 55, ring: true },
+    timpani: { program: 47, tunedDrum: true, low: 'F2', level: -6, reverb: 55, ring: true },
     kit: { drums: true, program: 8, level: -8, reverb: 50 },
+  },
+  otherLeads: {
+    guitar: { lead: { program: 29 }, double: { program: 30, octave: -1, level: -7 } },
+    piano: {
+      lead: { program: 1, octave: 1, level: -2 },
+      double: { program: 0, octave: 0, level: -1 },
+    },
   },
   band: {
     groove: {
@@ -25,6 +32,7 @@ export default {
       strings: 'x',
       telegraph: 'R.RR R... RR.. R...',
       basses: 'R..R ..R. R... R...',
+      kit: ['k..k ..k. .... ....', '.... x... .... x...', 'h.h. h.h. h.h. h.hh'],
     },
     sting: {
       strings: 'X... X--- .... ....',
@@ -53,7 +61,7 @@ export default {
   },
   dark: {
     tempo: 116,
-    players: { brass: { program: 57 }, horns: { octave: 0, level: -2 }, strings: { low: 'E3' } },
+    players: { lead: { program: 57 }, double: { octave: 0, level: -2 }, strings: { low: 'E3' } },
     intro: {
       chords: 'Dm | Bb/D Gm/D | Dm/F Gm | Asus A | Dm',
       tune: `A3:.75 D4 E4:.5 F4:1.5 A4:.5 | Bb4:.75 F4 D4:.5 G4:2 |

@@ -4,16 +4,21 @@ const grand = { program: 0, reverb: 75 };
 export default {
   beatsInBar: 3,
   players: {
-    right: { ...grand, tuneIn: ['intro', 'sting', 'outro'], level: 0, touch: 0.8, legato: 1.15 },
+    lead: { ...grand, tuneIn: ['intro', 'sting', 'outro'], level: 0, touch: 0.8, legato: 1.15 },
     echo: { ...grand, tuneIn: ['bed'], level: -3, touch: 0.55, legato: 1.15 },
     middle: { ...grand, low: 'G3', ring: true, level: -5, touch: 0.68, legato: 1 },
     left: { ...grand, low: 'D2', ring: true, level: -5, touch: 0.72, legato: 1 },
+    kit: { drums: true, program: 40, level: -9, reverb: 50 },
+  },
+  otherLeads: {
+    cello: { lead: { program: 42, octave: -1, legato: 1 } },
+    celesta: { lead: { program: 8, octave: 1, level: -1 } },
   },
   band: {
-    groove: { left: 'RF....', middle: '..1232' },
-    ending: { left: 'RFO... ......', middle: '...123 4.....' },
-    bed: { left: 'R.F...', middle: '.1.232 | .1.3.2' },
-    sting: { left: 'RF.... ......', middle: '..12.. ......' },
+    groove: { left: 'RF....', middle: '..1232', kit: ['K..', '.ss', 'r.rrr.'] },
+    ending: { left: 'RFO... ......', middle: '...123 4.....', kit: ['k', 'R'] },
+    bed: { left: 'R.F...', middle: '.1.232 | .1.3.2', kit: ['k..', '.gg'] },
+    sting: { left: 'RF.... ......', middle: '..12.. ......', kit: ['ks.', '...R..'] },
   },
   bright: {
     tempo: 108,

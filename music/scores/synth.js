@@ -8,6 +8,10 @@ export default {
     bass: { program: 38, low: 'A1', level: -5, legato: 0.7 },
     kit: { drums: true, program: 24, level: -3, reverb: 45 },
   },
+  otherLeads: {
+    saxophone: { lead: { program: 65, octave: -1, level: 1 } },
+    guitar: { lead: { program: 30 } },
+  },
   band: {
     groove: {
       arpeggio: '1345 6543 1345 6543',

@@ -1,25 +1,48 @@
+import { remixOf } from '#core/music/built-in.js';
 import { builtInTheme, DUCK, gainsFor, readingFor } from '#core/themes.js';
 import { toSamples } from './format.js';
-import { lengthOf, loadRecording } from './recordings.js';
+import { levelled, MUSIC_LUFS } from './level.js';
+import { decodeMusic, loadRecording, writtenLength } from './recordings.js';
 
 /** An envelope from `[seconds after sample, gain]` pairs. */
 const around = (sample, ...points) =>
   points.map(([seconds, gain]) => [sample + toSamples(seconds), gain]);
 
-/** Lays a theme on the timeline: the intro and the bed now, stings and the outro when called. */
-export async function cueMusic({ timeline, music, mood, firstWord }) {
-  const gains = gainsFor(music);
-  const theme = [builtInTheme(music.themeTrackId).id, readingFor(music, mood)];
-  const bedEnvelopes = [];
+/** Any client may send a clip, so its level is not taken on trust. */
+const loadClip = async (clip) =>
+  levelled(await decodeMusic(Buffer.from(clip, 'base64')), MUSIC_LUFS);
 
-  async function cue(part, clip) {
-    timeline.place({ samples: await loadRecording(...theme, part), gain: gains[part], ...clip });
+/**
+ * Lays a theme on the timeline: the intro and the bed now, stings and the outro when called.
+ * The listener's own `clips` take the theme's place, and have no bed.
+ */
+export async function cueMusic({ timeline, music, clips, mood, firstWord }) {
+  const gains = gainsFor(music);
+  const theme = builtInTheme(music.themeTrackId);
+  const variantOf = (part) => ({
+    part,
+    reading: readingFor(music, mood),
+    ...remixOf(music, theme),
+  });
+  const bedEnvelopes = [];
+  const loaded = {};
+
+  const load = (part) =>
+    (loaded[part] ??= clips ? loadClip(clips[part]) : loadRecording(theme.id, variantOf(part)));
+
+  async function cue(part, placing) {
+    timeline.place({ samples: await load(part), gain: gains[part], ...placing });
   }
 
-  if (gains.intro) await cue('intro', { start: 0, envelopes: [around(firstWord, ...DUCK)] });
-  if (gains.bed) {
+  if (gains.intro) {
+    // A jingle that would be over before the first word comes round again.
+    const { length } = await load('intro');
+    const end = length && length * Math.ceil(firstWord / length);
+    await cue('intro', { start: 0, end, envelopes: [around(firstWord, ...DUCK)] });
+  }
+  if (gains.bed && !clips) {
     // The bed comes in on the downbeat after the intro's last bar.
-    const start = gains.intro ? (await lengthOf(...theme, 'intro')).written : 0;
+    const start = gains.intro ? await writtenLength(theme.id, variantOf('intro')) : 0;
     bedEnvelopes.push(around(start, [0, 0], [0.4, 1]));
     await cue('bed', { start, end: Infinity, envelopes: bedEnvelopes });
   }

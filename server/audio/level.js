@@ -1,7 +1,10 @@
 import { setImmediate as yieldToLoop } from 'node:timers/promises';
-import { fromDecibels, scaled } from './format.js';
+import { fromDecibels, scaled, toSamples } from './format.js';
 import { limited } from './limiter.js';
 import { loudnessOf } from './loudness.js';
+
+/** The level of every intro, sting and outro, before the listener's volumes. */
+export const MUSIC_LUFS = -15;
 
 /** A breath or a failed take is not raised to the level of speech. */
 const MOST_GAIN_DB = 30;
@@ -23,5 +26,15 @@ export async function levelled(samples, lufs) {
     await yieldToLoop();
     result = limited(scaled(samples, fromDecibels(gainDb)));
   }
+  return result;
+}
+
+/** Fades in over the first `riseSeconds` and out over the last `fallSeconds`. */
+export function faded(samples, riseSeconds, fallSeconds) {
+  const result = samples.slice();
+  const curve = (share) => Math.sin((Math.PI / 2) * share) ** 2;
+  const [rise, fall] = [toSamples(riseSeconds), toSamples(fallSeconds)];
+  for (let i = 0; i < rise; i++) result[i] *= curve(i / rise);
+  for (let i = 0; i < fall; i++) result[result.length - 1 - i] *= curve(i / fall);
   return result;
 }

@@ -1,40 +1,39 @@
 import { readFile } from 'node:fs/promises';
-import { toSamples } from './format.js';
+import resample from '@audio/resample-polyphase';
+import { LRUCache } from 'lru-cache';
+import { recordingName } from '#core/music/built-in.js';
+import { FILE_RATE, SAMPLE_RATE, toSamples } from './format.js';
+import { faded } from './level.js';
 import { decodeMp3 } from './mp3.js';
 
-export const RECORDINGS = new URL('./themes/', import.meta.url);
+export const RECORDINGS = new URL('../../themes/', import.meta.url);
 
-/** MP3 smears a file's two ends, so a bed is stored with this much of its own loop around it. */
-export const LOOP_MARGIN = toSamples(0.1);
+/** MP3 smears a file's ends, so a bed's loop starts this far into its file. */
+export const LOOP_START = toSamples(0.1);
 
-export const recordingFile = (themeId, reading, part) =>
-  new URL(`${themeId}-${reading}-${part}.mp3`, RECORDINGS);
-
-const loaded = new Map();
-
-/** Loads each thing once. All of the recordings together decode to about 55 MB. */
-function once(key, load) {
-  if (!loaded.has(key)) {
-    const loading = load();
-    loaded.set(key, loading);
-    loading.catch(() => loaded.delete(key));
-  }
-  return loaded.get(key);
+/** Music is stored at the rate that players need. Its ends are faded, since MP3 leaves noise there. */
+export async function decodeMusic(mp3) {
+  const samples = resample(await decodeMp3(mp3), { from: FILE_RATE, to: SAMPLE_RATE });
+  return faded(samples, 0.002, 0.02);
 }
 
-/** A part's length in `samples`, and the length of its `written` bars without their ringing. */
-export async function lengthOf(themeId, reading, part) {
-  const { lengths } = await once('manifest', async () =>
-    JSON.parse(await readFile(new URL('manifest.json', RECORDINGS), 'utf8')),
-  );
-  return lengths[`${themeId}-${reading}-${part}`];
-}
+/** A recording decodes to about 1 MB. */
+const files = new LRUCache({
+  max: 64,
+  ignoreFetchAbort: true,
+  async fetchMethod(name) {
+    const bytes = await readFile(new URL(name, RECORDINGS));
+    return name.endsWith('.json') ? JSON.parse(bytes) : decodeMusic(bytes);
+  },
+});
 
-export function loadRecording(themeId, reading, part) {
-  const file = recordingFile(themeId, reading, part);
-  return once(file.href, async () => {
-    const { samples } = await lengthOf(themeId, reading, part);
-    const from = part === 'bed' ? LOOP_MARGIN : 0;
-    return (await decodeMp3(await readFile(file))).subarray(from, from + samples);
-  });
+/** The length in samples of a part's written bars, without their ringing. */
+export const writtenLength = async (themeId, { reading, part }) =>
+  (await files.fetch('manifest.json')).lengths[themeId][reading][part];
+
+/** The samples of one `{reading, part, lead, drums}`. A bed is one exact turn of its loop. */
+export async function loadRecording(themeId, variant) {
+  const samples = await files.fetch(`${recordingName(themeId, variant)}.mp3`);
+  if (variant.part !== 'bed') return samples;
+  return samples.subarray(LOOP_START, LOOP_START + (await writtenLength(themeId, variant)));
 }

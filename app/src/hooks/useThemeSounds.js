@@ -1,38 +1,48 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { THEME_CLIPS } from '../../assets/themes';
 import { playAudition } from '../services/previews/audition';
 import { playPreview } from '../services/previews/preview';
 
+export const AUDITION = 'audition';
+
 /**
- * What the theme screen is playing, one thing at a time, each known by a `key`.
+ * What a theme screen is playing, one thing at a time, each known by a `key`.
  * `progress` runs from 0 to 1. The sound stops when the screen is left.
  */
 export function useThemeSounds() {
   const current = useRef(null);
   const [{ key: playing, progress }, setState] = useState({});
 
-  const stop = useCallback(() => current.current?.sound.stop(), []);
+  const stop = useCallback(() => current.current?.preview.stop(), []);
   useFocusEffect(useCallback(() => stop, [stop]));
 
   function begin(key, start) {
     stop();
     setState({ key, progress: 0 });
-    const sound = start(() => {
+    const preview = start(() => {
       current.current = null;
       setState({});
     });
-    current.current = { key, sound };
+    current.current = { key, preview };
   }
 
-  /** Starts a clip, or only changes its volume if `key` is already playing. */
-  function play(key, themeId, clip, volume) {
-    if (current.current?.key === key) return current.current.sound.setVolume(volume);
+  function play(key, sound, volume) {
     const onProgress = (at, duration) => setState({ key, progress: at / duration || 0 });
-    begin(key, (onEnd) => playPreview(THEME_CLIPS[themeId][clip], { volume, onProgress, onEnd }));
+    begin(key, (onEnd) => playPreview(sound, { volume, onProgress, onEnd }));
   }
 
-  const audition = (key, show) => begin(key, (onEnd) => playAudition({ ...show, onEnd }));
+  const isOn = (key) => current.current?.key === key;
 
-  return { playing, progress, play, audition, stop };
+  return {
+    playing,
+    progress,
+    play,
+    stop,
+    toggle: (key, sound, volume) => (isOn(key) ? stop() : play(key, sound, volume)),
+    /** Like `play`, but a sound that is already playing only changes its volume. */
+    adjust: (key, sound, volume) =>
+      isOn(key) ? current.current.preview.setVolume(volume) : play(key, sound, volume),
+    audition: (theme, cohosts) =>
+      begin(AUDITION, (onEnd) => playAudition({ theme, cohosts, onEnd })),
+  };
 }

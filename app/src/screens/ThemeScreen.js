@@ -1,48 +1,28 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { DEFAULT_MUSIC, musicFor, NO_THEME, themeName } from '#core/themes.js';
-import { PREVIEWS } from '../../assets/previews';
-import { THEME_CLIPS } from '../../assets/themes';
+import { NO_THEME, themeName } from '#core/themes.js';
+import { AuditionButton } from '../components/Theme/AuditionButton';
 import { MixControls } from '../components/Theme/MixControls';
 import { ThemeList } from '../components/Theme/ThemeList';
-import { AppText, Button, Row, Screen, Section } from '../components/ui';
+import { AppText, Notice, Row, Screen, Section } from '../components/ui';
+import { useThemeMusic } from '../hooks/useThemeMusic';
 import { useThemeSounds } from '../hooks/useThemeSounds';
-import { keepSounds } from '../services/platform/keepSounds';
-import { setPortfolioTheme, setPreferences } from '../services/library/edits';
-import { selectPortfolios, selectPreferences } from '../store/librarySlice';
-
-const CLIPS = ['intro', 'outro', 'sting', 'darkIntro', 'bed'].flatMap((clip) =>
-  Object.values(THEME_CLIPS).map((clips) => clips[clip]),
-);
+import { setPreferences } from '../services/library/edits';
+import { keepThemeSounds } from '../services/music/sounds';
+import { selectPortfolios } from '../store/librarySlice';
 
 export default function ThemeScreen({ navigation, route }) {
   const dispatch = useDispatch();
-  const { music: usual, cohostIds } = useSelector(selectPreferences);
   const portfolios = useSelector(selectPortfolios);
   const portfolio = portfolios.find(({ id }) => id === route.params?.portfolioId);
-  const music = musicFor(usual, portfolio);
+  const { theme, cohosts, previewVolume } = useThemeMusic(portfolio?.id);
+  const { music, notice } = theme;
   const sounds = useThemeSounds();
-  useEffect(() => keepSounds([...CLIPS, ...cohostIds.map((id) => PREVIEWS[id])]), [cohostIds]);
-
-  const setMusic = (patch) => dispatch(setPreferences({ music: patch }));
-  const chooseTheme = (themeTrackId) =>
-    portfolio
-      ? dispatch(setPortfolioTheme(portfolio.id, themeTrackId))
-      : setMusic({ themeTrackId });
-  // A preview that was asked for is heard even while all music is off.
-  const previewVolume = music.musicVolume || DEFAULT_MUSIC.musicVolume;
-  const auditioning = sounds.playing === 'audition';
+  useEffect(() => keepThemeSounds(music, cohosts), [music, cohosts]);
 
   const footer = (
     <>
-      <Button
-        block
-        label={auditioning ? 'Stop' : 'Hear it with my cohosts'}
-        icon={auditioning ? 'stop' : 'headset-outline'}
-        onPress={
-          auditioning ? sounds.stop : () => sounds.audition('audition', { music, cohostIds })
-        }
-      />
+      <AuditionButton block sounds={sounds} onStart={() => sounds.audition(theme, cohosts)} />
       <AppText variant="caption" color="muted" align="center">
         Changes apply from the next briefing.
       </AppText>
@@ -57,20 +37,19 @@ export default function ThemeScreen({ navigation, route }) {
           by its sound in Radio Mode.
         </AppText>
       )}
+      {notice && <Notice message={`${notice} Choose the file here too, to hear it.`} />}
       <ThemeList
-        value={portfolio ? (portfolio.themeTrackId ?? null) : usual.themeTrackId}
-        usualId={portfolio && usual.themeTrackId}
-        volume={previewVolume}
+        portfolio={portfolio}
         sounds={sounds}
-        onChange={chooseTheme}
+        onPickFile={() => navigation.navigate('MyMusic', { portfolioId: portfolio?.id })}
       />
       {music.themeTrackId !== NO_THEME && (
         <MixControls
-          music={music}
+          theme={theme}
           note={portfolio && 'Shared by all your portfolios.'}
           previewVolume={previewVolume}
           sounds={sounds}
-          onChange={setMusic}
+          onChange={(patch) => dispatch(setPreferences({ music: patch }))}
         />
       )}
       {!portfolio && portfolios.length > 0 && (

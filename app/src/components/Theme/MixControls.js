@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { gainsFor } from '#core/themes.js';
+import { soundOf } from '../../services/music/sounds';
 import { space } from '../../theme';
 import { Button, Section, SwitchRow } from '../ui';
 import { VolumeSlider } from './VolumeSlider';
@@ -13,28 +14,31 @@ const SLIDERS = [
 ];
 
 const DAYS = [
-  { clip: 'intro', label: 'Up day', spoken: 'an up day' },
-  { clip: 'darkIntro', label: 'Down day', spoken: 'a down day' },
+  { reading: 'bright', label: 'Up day', spoken: 'an up day' },
+  { reading: 'dark', label: 'Down day', spoken: 'a down day' },
 ];
 
-export function MixControls({ music, note, previewVolume, sounds, onChange }) {
-  const { themeTrackId } = music;
+/** Own music has no bed and no darker reading, so with it their controls are left out. */
+export function MixControls({ theme, note, previewVolume, sounds, onChange }) {
+  const { music, clips } = theme;
+  const sliders = SLIDERS.filter(({ part }) => !clips || clips[part]);
 
   function setVolume({ field, part, heardWith }, volume) {
     onChange({ [field]: volume });
     const gains = gainsFor({ ...music, ...heardWith, [field]: volume });
-    sounds.play(field, themeTrackId, part, gains[part]);
+    sounds.adjust(field, soundOf(theme, part), gains[part]);
   }
 
   function setStings(stings) {
     onChange({ stings });
-    if (stings) sounds.play('stings', themeTrackId, 'sting', gainsFor({ ...music, stings }).sting);
+    if (stings)
+      sounds.play('stings', soundOf(theme, 'sting'), gainsFor({ ...music, stings }).sting);
   }
 
   return (
     <>
       <Section title="Volume" note={note}>
-        {SLIDERS.map((slider) => (
+        {sliders.map((slider) => (
           <VolumeSlider
             key={slider.field}
             label={slider.label}
@@ -51,26 +55,26 @@ export function MixControls({ music, note, previewVolume, sounds, onChange }) {
           value={music.stings}
           onChange={setStings}
         />
-        <SwitchRow
-          label="Follow the market"
-          detail="A darker reading of the theme when the portfolio is down"
-          value={music.followMarket}
-          onChange={(followMarket) => onChange({ followMarket })}
-        />
-        {music.followMarket && (
+        {!clips && (
+          <SwitchRow
+            label="Follow the market"
+            detail="A darker reading of the theme when the portfolio is down"
+            value={music.followMarket}
+            onChange={(followMarket) => onChange({ followMarket })}
+          />
+        )}
+        {!clips && music.followMarket && (
           <View style={styles.days}>
-            {DAYS.map(({ clip, label, spoken }) => (
+            {DAYS.map(({ reading, label, spoken }) => (
               <Button
-                key={clip}
+                key={reading}
                 variant="tonal"
                 label={label}
-                icon={sounds.playing === clip ? 'stop' : 'play'}
+                icon={sounds.playing === reading ? 'stop' : 'play'}
                 onPress={() =>
-                  sounds.playing === clip
-                    ? sounds.stop()
-                    : sounds.play(clip, themeTrackId, clip, previewVolume)
+                  sounds.toggle(reading, soundOf(theme, 'intro', reading), previewVolume)
                 }
-                aria-label={`${sounds.playing === clip ? 'Stop' : 'Hear'} ${spoken}`}
+                aria-label={`${sounds.playing === reading ? 'Stop' : 'Hear'} ${spoken}`}
                 style={styles.day}
               />
             ))}

@@ -23,6 +23,9 @@ export function VolumeSlider({ label, detail, value, onChange }) {
     <View>
       <Row label={label} detail={detail} value={text} />
       <Slider
+        // The native slider reads only these two, and the browser's only the rest.
+        accessibilityLabel={label}
+        accessibilityValue={{ text }}
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={100}

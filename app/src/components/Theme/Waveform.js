@@ -1,36 +1,39 @@
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { colors } from '../../theme';
 
-const [STEP, HEIGHT] = [6, 26];
+const STEP = 6;
 
-const barsPath = (heights) =>
-  heights
-    .map((height, i) => {
-      const reach = (height / 100) * (HEIGHT / 2 - 2);
-      return `M${(i + 0.5) * STEP} ${HEIGHT / 2 - reach}v${2 * reach}`;
-    })
-    .join('');
+/**
+ * `heights` run from 0 to 100, and a null one is left out. Each of `marks` (`{from, to, color}`)
+ * colours the bars between two shares of the width.
+ */
+export function Waveform({ heights, height, color, marks = [] }) {
+  function barsPath({ from, to }) {
+    const bars = heights.map((bar, i) => {
+      const share = (i + 0.5) / heights.length;
+      if (bar === null || share < from || share > to) return '';
+      const reach = (bar / 100) * (height / 2 - 2);
+      return `M${(i + 0.5) * STEP} ${height / 2 - reach}v${2 * reach}`;
+    });
+    return bars.join('');
+  }
 
-/** `heights` run from 0 to 100. The first `played` share of the bars is darker. */
-export const Waveform = memo(function Waveform({ heights, played = 0 }) {
-  const bar = { strokeWidth: STEP / 2, strokeLinecap: 'round' };
   return (
     <Svg
       aria-hidden
-      viewBox={`0 0 ${heights.length * STEP} ${HEIGHT}`}
+      width="100%"
+      height={height}
+      viewBox={`0 0 ${heights.length * STEP} ${height}`}
       preserveAspectRatio="none"
-      style={styles.waveform}
     >
-      <Path {...bar} d={barsPath(heights)} stroke={colors.brandSoft} />
-      <Path
-        {...bar}
-        d={barsPath(heights.slice(0, Math.ceil(played * heights.length)))}
-        stroke={colors.brand}
-      />
+      {[{ from: 0, to: 1, color }, ...marks].map((mark, i) => (
+        <Path
+          key={i}
+          d={barsPath(mark)}
+          stroke={mark.color}
+          strokeWidth={0.55 * STEP}
+          strokeLinecap="round"
+        />
+      ))}
     </Svg>
   );
-});
-
-const styles = StyleSheet.create({ waveform: { width: '100%', height: HEIGHT } });
+}

@@ -1,48 +1,49 @@
+import { PAUSE_SECONDS } from '#core/pauses.js';
 import { DUCK, gainsFor, gapsFor } from '#core/themes.js';
-import { PREVIEWS } from '../../../assets/previews';
-import { THEME_CLIPS } from '../../../assets/themes';
+import { soundOf, voiceSample } from '../music/sounds';
 import { playPreview } from './preview';
 
 const duckedAt = (seconds) => DUCK.findLast(([from]) => seconds >= from)?.[1] ?? 1;
 
 /**
- * A briefing in miniature from bundled sounds, with the mixer's own levels and timing: the intro,
+ * A briefing in miniature, with the mixer's own levels and timing: the intro,
  * the lead, a sting, the second cohost, the outro. `onEnd` is called once, however it ends.
  */
-export function playAudition({ music, cohostIds: [lead, second], onEnd }) {
-  const [clips, gains, gaps] = [THEME_CLIPS[music.themeTrackId], gainsFor(music), gapsFor(music)];
+export function playAudition({ theme, cohosts: [lead, second], onEnd }) {
+  const [gains, gaps] = [gainsFor(theme.music), gapsFor(theme.music)];
   const playing = {};
   let over = false;
 
   function stop() {
     if (over) return;
     over = true;
-    Object.values(playing).forEach((turn) => turn.sound.stop());
+    Object.values(playing).forEach((entry) => entry.sound.stop());
     onEnd();
   }
 
   /** A sound that something else cuts short ends the audition. One that we replace does not. */
   function play(layer, asset, { then, ...options }) {
-    const turn = {};
-    playing[layer] = turn;
-    turn.sound = playPreview(asset, {
+    const entry = {};
+    playing[layer] = entry;
+    entry.sound = playPreview(asset, {
       ...options,
       layer,
       onEnd(finished) {
-        if (!over && playing[layer] === turn) (finished ? then : stop)();
+        if (!over && playing[layer] === entry) (finished ? then : stop)();
       },
     });
   }
 
   function playBed() {
-    if (gains.bed) play('main', clips.bed, { volume: gains.bed, then: playBed });
+    if (!gains.bed || theme.clips) return;
+    play('main', soundOf(theme, 'bed'), { volume: gains.bed, then: playBed });
   }
 
   /** Plays `part` alone for `seconds`, then under the cohost. */
-  function introduce(part, seconds, cohostId, then) {
+  function introduce(part, seconds, cohost, then) {
     let speaking = false;
     function speak() {
-      if (!speaking) play('voice', PREVIEWS[cohostId], { then });
+      if (!speaking) play('voice', voiceSample(cohost), { then });
       speaking = true;
     }
     function speakOverBed() {
@@ -50,7 +51,7 @@ export function playAudition({ music, cohostIds: [lead, second], onEnd }) {
       speak();
     }
     if (!gains[part]) return speakOverBed();
-    play('main', clips[part], {
+    play('main', soundOf(theme, part), {
       volume: gains[part],
       then: speakOverBed,
       onProgress(at) {
@@ -61,8 +62,10 @@ export function playAudition({ music, cohostIds: [lead, second], onEnd }) {
   }
 
   const close = () =>
-    gains.outro ? play('main', clips.outro, { volume: gains.outro, then: stop }) : stop();
-  const handOver = () => introduce('sting', gaps.chapter - gaps.sentence, second, close);
+    gains.outro
+      ? play('main', soundOf(theme, 'outro'), { volume: gains.outro, then: stop })
+      : stop();
+  const handOver = () => introduce('sting', gaps.chapter - PAUSE_SECONDS.sentence, second, close);
   introduce('intro', gaps.start, lead, handOver);
   return { stop };
 }

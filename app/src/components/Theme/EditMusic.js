@@ -1,0 +1,80 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { OWN_THEME } from '#core/themes.js';
+import { useThemeCuts } from '../../hooks/useThemeCuts';
+import { useThemeMusic } from '../../hooks/useThemeMusic';
+import { AUDITION, useThemeSounds } from '../../hooks/useThemeSounds';
+import { chooseTheme, saveOwnMusic } from '../../services/music/ownMusic';
+import { Button, Dialog, IconButton, Notice, Screen } from '../ui';
+import { AuditionButton } from './AuditionButton';
+import { Cutter } from './Cutter';
+
+/** The screen on which a track's three clips are placed, heard and kept. */
+export function EditMusic({ track, portfolioId, onPickAnother }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { theme, cohosts, previewVolume } = useThemeMusic(portfolioId);
+  const sounds = useThemeSounds();
+  const cutting = useThemeCuts(track);
+  const [saved, setSaved] = useState(false);
+  const [leaving, setLeaving] = useState(null);
+
+  usePreventRemove(!saved && cutting.cuts !== track.proposal, ({ data }) => setLeaving(data));
+  useEffect(() => {
+    if (saved) navigation.goBack();
+  }, [saved, navigation]);
+
+  const audition = (clips) =>
+    sounds.audition(
+      { music: { ...theme.music, themeTrackId: OWN_THEME, musicVolume: previewVolume }, clips },
+      cohosts,
+    );
+
+  function save(clips) {
+    dispatch(saveOwnMusic(track, cutting.cuts, clips));
+    dispatch(chooseTheme(portfolioId, OWN_THEME));
+    setSaved(true);
+  }
+
+  const another = (
+    <IconButton icon="folder-open-outline" label="Choose another file" onPress={onPickAnother} />
+  );
+  const footer = (
+    <>
+      {cutting.error && <Notice tone="error" message={cutting.error} />}
+      <Button
+        block
+        label="Use this music"
+        busy={cutting.loading === 'save'}
+        onPress={() => cutting.withClips('save', save)}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="My music" onBack={navigation.goBack} actions={another} footer={footer}>
+      <Cutter track={track} cutting={cutting} sounds={sounds} volume={previewVolume} />
+      <AuditionButton
+        variant="tonal"
+        sounds={sounds}
+        busy={cutting.loading === AUDITION}
+        onStart={() => cutting.withClips(AUDITION, audition)}
+      />
+      <Dialog
+        visible={leaving !== null}
+        title="Leave without this music?"
+        message="The places that you chose will be lost."
+        onClose={() => setLeaving(null)}
+        actions={[
+          {
+            label: 'Leave',
+            variant: 'secondary',
+            onPress: () => navigation.dispatch(leaving.action),
+          },
+          { label: 'Keep editing', onPress: () => setLeaving(null) },
+        ]}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { COHOSTS } from '#core/cohosts.js';
+import { recordingName, remixOf, THEMES } from '#core/music/built-in.js';
+import { builtInTheme } from '#core/themes.js';
+import { PREVIEWS } from '../../../assets/previews';
+import { THEME_RECORDINGS } from '../../../assets/themes';
+import { clipSource } from '../platform/clipFiles';
+import { keepSounds, keptSound } from '../platform/keepSounds';
+
+const nameOf = (music, theme, part, reading = 'bright') =>
+  recordingName(theme.id, { reading, part, ...remixOf(music, theme) });
+
+const previewOf = ({ voice }) => PREVIEWS[COHOSTS.find((known) => known.voice.id === voice.id).id];
+
+/** What a player needs to play one part of `{music, clips}`: the very audio that the mixer uses. */
+export function soundOf({ music, clips }, part, reading) {
+  if (clips) return clipSource(clips[part]);
+  return keptSound(
+    THEME_RECORDINGS[nameOf(music, builtInTheme(music.themeTrackId), part, reading)],
+  );
+}
+
+/** A bundled line in the cohost's voice or, for a blend, in its first voice. */
+export const voiceSample = (cohost) => keptSound(previewOf(cohost));
+
+/** Readies all that the theme screen can play, the likeliest first. */
+export function keepThemeSounds(music, cohosts) {
+  const all = Object.keys(THEME_RECORDINGS);
+  const intros = THEMES.map((theme) => nameOf(music, theme, 'intro'));
+  const chosen = all.filter((name) => name.startsWith(music.themeTrackId));
+  keepSounds(cohosts.map(previewOf));
+  keepSounds([...intros, ...chosen, ...all].map((name) => THEME_RECORDINGS[name]));
+}

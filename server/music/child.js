@@ -1,0 +1,19 @@
+import { Refusal } from '#core/refusal.js';
+import { answerRequests } from '../models/model-process.js';
+import { decodeFile } from './decode.js';
+import { limitMemory } from './memory-limit.js';
+import { trackOf } from './track.js';
+
+// The decoders print a line for each damaged frame, with which a file could flood the log.
+console.error = () => {};
+
+answerRequests(async ({ bytes, memoryBytes }) => {
+  await limitMemory(memoryBytes);
+  try {
+    // The decoders expect a file to start where its buffer does.
+    return { track: await trackOf(await decodeFile(new Uint8Array(bytes))) };
+  } catch (error) {
+    if (error instanceof Refusal) return { refusal: [error.code, error.message] };
+    throw error;
+  }
+});
