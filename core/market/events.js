@@ -1,7 +1,107 @@
+import { base64urlnopad as base64 } from '@scure/base';
 import { z } from 'zod';
+import { seededRandom } from '../random.js';
+
+/*
+ * An event key lets two wordings of one event be matched with no model at hand. Its bytes are a
+ * version, the signs of the headline's 384 embedding numbers, and then 16-bit hashes: of the
+ * company, of what the headline calls it, and of the headline's other telling words.
+ */
+const VERSION = 1;
+const SIGN_BYTES = 48;
+const MOST_WORDS = 18;
+
+/** Low, since an event told twice is worse than a related one left out. */
+const SAME_EVENT = 0.42;
 
 export const EVENT_KEY_LENGTH = 120;
 
 export const eventKeySchema = z.string().max(EVENT_KEY_LENGTH);
 
-export const isSameEvent = (a, b) => a === b;
+const COMMON = new Set(
+  `a an the and or but of to in on at by for from with as after amid over into its it is are was be
+  has have will that than up down new says say said report reports reportedly stock stocks share
+  shares billion million inc just more s us u company market chatter`.split(/\s+/),
+);
+
+/** A company has one of each of these at a time, however it is worded. */
+const TOPICS = {
+  earnings: /\b(?:earnings|estimates|q[1-4]|quarterly|(?:first|second|third|fourth)[ -]quarter)\b/i,
+  layoffs:
+    /\b(?:layoffs?|la(?:ys?|ying|id) off|workforce|job cuts|(?:cut|slash|ax)\w* .{0,20}\b(?:jobs|roles))\b/i,
+};
+
+/** Cut to five letters, "acquires" and "acquisition" are one word. */
+const stemsOf = (text) =>
+  (text.toLowerCase().match(/\d+(?:[.,]\d+)*|[a-z]+/g) ?? [])
+    .filter((word) => !COMMON.has(word))
+    .map((word) => word.replace(/s$/, '').slice(0, 5));
+
+const wordsOf = (text) => [
+  ...Object.keys(TOPICS).filter((topic) => TOPICS[topic].test(text)),
+  ...new Set(stemsOf(text)),
+];
+
+const hash = (text) => Math.floor(seededRandom(text)() * 2 ** 16);
+
+/** `mention` is the headline's name for `company`, and `rest` is the headline without it. */
+export function eventKey({ meaning, company, mention, rest }) {
+  const signs = new Uint8Array(SIGN_BYTES);
+  meaning.forEach((value, at) => (signs[at >> 3] |= (value > 0) << (at & 7)));
+  const words = [company, stemsOf(mention)[0], ...wordsOf(rest).slice(0, MOST_WORDS)];
+  const hashes = words.map(hash).flatMap((value) => [value >> 8, value & 255]);
+  return base64.encode(Uint8Array.from([VERSION, ...signs, ...hashes]));
+}
+
+function decoded(key) {
+  try {
+    return base64.decode(key);
+  } catch {
+    return [];
+  }
+}
+
+/** A key's parts, or null if it is damaged or of another version. */
+function readEventKey(key) {
+  const [version, ...bytes] = decoded(key);
+  if (version !== VERSION || bytes.length < SIGN_BYTES + 4) return null;
+  const [company, mention, ...words] = bytes
+    .slice(SIGN_BYTES)
+    .flatMap((byte, at, all) => (at % 2 ? [] : (byte << 8) | all[at + 1]));
+  return { signs: bytes.slice(0, SIGN_BYTES), company, mention, words };
+}
+
+const ONES = Array.from({ length: 256 }, (_, byte) => byte.toString(2).replaceAll('0', '').length);
+
+/** The cosine between two embeddings, as the share of signs that differ estimates it. */
+function likeness(a, b) {
+  const differing = a.signs.reduce((sum, byte, at) => sum + ONES[byte ^ b.signs[at]], 0);
+  return Math.cos((Math.PI * differing) / (8 * SIGN_BYTES));
+}
+
+const overlap = (a, b) =>
+  a.filter((word) => b.includes(word)).length / Math.max(1, Math.sqrt(a.length * b.length));
+
+const TOPIC_WORDS = Object.keys(TOPICS).map(hash);
+const shareTopic = (a, b) => TOPIC_WORDS.some((at) => a.words.includes(at) && b.words.includes(at));
+
+function isSameEvent(a, b) {
+  const isOneCompany = a.company === b.company;
+  const crossMentions = a.words.includes(b.mention) + b.words.includes(a.mention);
+  if (!isOneCompany && crossMentions !== 1) return crossMentions === 2;
+  if (isOneCompany && shareTopic(a, b)) return true;
+  return likeness(a, b) + overlap(a.words, b.words) >= SAME_EVENT;
+}
+
+/** Gives `isNew(key)`, which is true once for each event that is not among the keys `known`. */
+export function newEventTest(known = []) {
+  const keys = new Set(known);
+  const events = known.flatMap((key) => readEventKey(key) ?? []);
+  return (key) => {
+    const event = readEventKey(key);
+    if (keys.has(key) || (event && events.some((other) => isSameEvent(event, other)))) return false;
+    keys.add(key);
+    if (event) events.push(event);
+    return true;
+  };
+}

@@ -57,7 +57,7 @@ const verdictSchema = z
     kind: z.enum(['event', 'move', 'market']),
     score: z.number().min(0).max(1),
     text: z.string().max(HEADLINE_LENGTH).describe('The headline without any teasing tail'),
-    event: eventKeySchema,
+    event: eventKeySchema.optional(),
   })
   .describe("The editor's reading. A briefing's news is read again, whatever this says");
 

@@ -1,8 +1,8 @@
 import { symbolSchema } from '#core/instruments.js';
-import { recentNews } from '#core/market/quotes.js';
 import { cacheFeed, forSymbols, unlessFailed } from './cached-feed.js';
 import { openFeed } from './feed.js';
 import { historyAnswer, periodOf } from './history.js';
+import { newsAnswer } from './news.js';
 import { quotesAnswer } from './quotes.js';
 import { dailyRates, latestRates } from './rates.js';
 import { rankMatches } from './search.js';
@@ -23,7 +23,7 @@ function mayHideSymbol(results, key) {
  * `clock` times the caches; unlike `now` it moves even when the server's time is fixed.
  */
 export async function openMarket(options) {
-  const { now, env = {}, log, clock = () => performance.now() } = options;
+  const { now, editor, env = {}, log, clock = () => performance.now() } = options;
   const { sample, endpoints } = await openFeed(options.feed, { now, env, log, clock });
   const feed = cacheFeed(endpoints, { clock, now, log });
 
@@ -33,12 +33,11 @@ export async function openMarket(options) {
   const history = (symbols, { type, from } = {}) =>
     forSymbols(symbols, (key) => historyAnswer(feed, key, { type, ...periodOf(from, now()) }));
 
+  /** The best stories of one symbol, or of each in a list. With no editor there are none. */
   const news = (symbols, type) =>
-    forSymbols([symbols].flat(), async (key) => {
-      const { records, failure } = await feed.all('news', key, { type });
-      const recent = recentNews(records, now()).slice(0, 3);
-      return { records: recent.map((item) => ({ ...item, type })), failure };
-    });
+    forSymbols(editor ? [symbols].flat() : [], (key) =>
+      newsAnswer(feed, key, { type, editor, now }),
+    );
 
   /** Each figure comes from the first endpoint that has it, and is null if none can say. */
   async function fundamentals(symbol, type) {

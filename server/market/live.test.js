@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createCache } from './cache.js';
 import { openMarket } from './index.js';
-import { shippedFeed, startUpstream, writeFeed } from './testing/feeds.js';
+import { passThrough, shippedFeed, startUpstream, writeFeed } from './testing/feeds.js';
 
 const asOf = '2025-02-25T12:00:00Z';
 const now = () => Date.parse(asOf);
@@ -124,7 +124,7 @@ test('RSS and Atom headlines are read as plain text, with their source', async (
   };
   const { url } = await startUpstream(t, (at) => ({ body: bodies[at.searchParams.get('s')] }));
   const env = { NEWS_FEED_URL: `${url}/?s=` };
-  const market = await openMarket({ feed: shippedFeed('rss-news'), env, now });
+  const market = await openMarket({ feed: shippedFeed('rss-news'), editor: passThrough, env, now });
   const read = async (symbol) =>
     (await market.news(symbol)).map((at) => [at.symbol, at.headline, at.source, at.publishedAt]);
   assert.deepEqual(await read('RSS'), [['RSS', 'AT&T’s new plan', 'Wire', '2025-02-25T11:00:00Z']]);

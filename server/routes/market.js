@@ -11,7 +11,7 @@ import {
   rateSchema,
   searchResultSchema,
 } from '#core/market/schemas.js';
-import { onBehalfOf } from '../market/described/client.js';
+import { onBehalfOf } from '../concurrency/client.js';
 
 const type = typeSchema.optional();
 

@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { DISPLAY_CURRENCIES } from '#core/money/currencies.js';
+import { fakeEditor } from '../editor/testing/fake.js';
 import { openMarket } from '../market/index.js';
 import { sampleRecords } from '../market/sample/index.js';
 import { buildTestApp } from '../testing/app.js';
 
 const now = () => Date.parse('2025-02-25T12:00:30Z');
-const app = await buildTestApp({ now });
+const market = await openMarket({ feed: 'sample', editor: fakeEditor(), now });
+const app = await buildTestApp({ now, market });
 after(() => app.close());
 
 const get = async (url, query) => (await app.inject({ url, query })).json();

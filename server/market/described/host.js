@@ -1,7 +1,7 @@
 import { LIMITS } from '#core/limits.js';
+import { currentClient } from '../../concurrency/client.js';
 import { createFairQueue } from '../../concurrency/fair-queue.js';
 import { FeedFailure } from '../validation/failure.js';
-import { currentClient } from './client.js';
 
 const CLIENTS_SHARE = 1 / 3;
 const MOST_WAITING = 12_000;

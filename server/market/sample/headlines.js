@@ -3,35 +3,35 @@ import { seededRandom } from '#core/random.js';
 // The companies are real and the events are not, so none of these may be able to move a price.
 const WORDINGS = {
   stock: [
-    '{name} opens a new research center in {city}',
+    '{name} to open a research lab in Lisbon',
     '{name} signs a solar power deal for its offices',
     '{name} launches an apprenticeship program with 200 places',
     '{name} appoints a new head of design',
     '{name} announces the date of its annual shareholder meeting',
-    '{name} partners with a university in {city} on robotics',
+    '{name} partners with a Denver university on robotics',
     '{name} unveils a redesigned mobile app',
     '{name} expands customer support to five more languages',
     '{name} commits $2 million to public libraries',
     '{name} completes the renovation of its headquarters',
     '{name} rolls out electric vans across its fleet',
-    '{name} signs a three-year deal to sponsor the {city} marathon',
+    '{name} agrees to sponsor the Dublin marathon',
     '{name} launches a recycling pilot for packaging',
     '{name} extends paid parental leave for its staff',
     '{name} wins approval to build a visitor center',
     '{name} agrees to fund the planting of a million trees',
-    '{name} adds 300 engineering jobs in {city}',
+    '{name} adds 300 engineering jobs in Toronto',
   ],
   crypto: [
-    '{name} developers release a wallet update',
-    '{name} foundation launches a grant program for students',
-    '{name} developers complete a security audit',
-    '{name} community announces a conference in {city}',
-    '{name} developers launch a new test network',
-    '{name} project adds documentation in five more languages',
-    '{name} foundation partners with a university on research',
+    '{name} developers launch updated wallet software',
+    '{name} foundation awards $1 million in student grants',
+    '{name} completes an independent security audit',
+    '{name} community votes to hold its next conference in Oslo',
+    '{name} project translates its manuals into five languages',
+    '{name} test network resumes after planned maintenance',
+    '{name} foundation names a new treasurer',
+    '{name} payments expand to museum shops in Osaka',
   ],
 };
-const CITIES = ['Lisbon', 'Denver', 'Dublin', 'Toronto', 'Osaka', 'Austin', 'Oslo', 'Madrid'];
 const SECTORS = ['technology', 'bank', 'energy', 'retail', 'health care', 'airline', 'mining'];
 
 function marketHeadline({ priceOn }, day) {
@@ -47,6 +47,5 @@ export function headlineOn(listing, day) {
   if (symbol === '^GSPC') return marketHeadline(listing, day);
   if (!listing.shares) return undefined;
   const place = day + Math.floor(seededRandom(displayName)() * 1000);
-  const pick = (choices) => choices.at(place % choices.length);
-  return pick(WORDINGS[type]).replace('{name}', displayName).replace('{city}', pick(CITIES));
+  return WORDINGS[type].at(place % WORDINGS[type].length).replace('{name}', displayName);
 }

@@ -6,6 +6,9 @@ import { join } from 'node:path';
 
 export const shippedFeed = (name) => join(import.meta.dirname, '../../../feeds', `${name}.json`);
 
+/** In place of an editor, to see every headline that a feed gives. */
+export const passThrough = { choose: async (records) => ({ records }) };
+
 /** Writes a feed file that lasts as long as test `t`, and gives its path. */
 export function writeFeed(t, content) {
   const folder = mkdtempSync(join(tmpdir(), 'feed-'));

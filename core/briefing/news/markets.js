@@ -1,0 +1,66 @@
+import { kindOf } from '../../market/kinds.js';
+import { MARK, movesIn } from './moves.js';
+
+const SHARES = '(?:stocks|shares|equities|(?:equity |stock )?(?:markets?|indexes))';
+
+/**
+ * `follows` tells from its name whether an index or a fund moves with the market. Headlines call the
+ * market by its `indexes`, or start with one of its `names`. Feeds tag them with its `symbols`.
+ */
+const MARKETS = [
+  {
+    id: 'us',
+    follows:
+      /S&P 500|500 Index|Nasdaq|Dow Jones|QQQ|Russell|Total (?:US )?Stock|(?:Growth|Value) (?:ETF|Index)|World/i,
+    indexes: 'S&P ?500|Nasdaq(?: Composite|[ -]100)?|Dow(?: Jones)?',
+    names: `Wall St(?:reet)?|(?:US |U\\.S\\. )?${SHARES}`,
+    symbols: { index: ['^GSPC', '^IXIC', '^DJI'], stock: ['SPY', 'VOO', 'QQQ'] },
+  },
+  ...[
+    ['uk', '^FTSE', 'FTSE(?: 100| 250)', 'UK|London'],
+    [
+      'europe',
+      '^STOXX',
+      'STOXX(?: Europe)?(?: 600| 50)?|DAX|CAC(?: 40)?',
+      'European|German|French',
+    ],
+    ['japan', '^N225', 'Nikkei(?: 225)?|Topix', 'Japanese|Japan|Tokyo'],
+    ['hong-kong', '^HSI', 'Hang Seng', 'Hong Kong'],
+    ['india', '^NSEI', 'Nifty(?: 50)?|Sensex', 'Indian'],
+    ['canada', '^GSPTSE', 'TSX', 'Canadian'],
+    ['australia', '^AXJO', 'ASX(?: 200)?', 'Australian'],
+  ].map(([id, symbol, indexes, places]) => ({
+    id,
+    follows: new RegExp(`\\b(?:${indexes})\\b`, 'i'),
+    indexes,
+    names: `(?:${places}) ${SHARES}`,
+    symbols: { index: [symbol] },
+  })),
+];
+
+const MOVES_APART = /short|inverse|bear|ultra|\dx\b|volatility|vix|bond|gold/i;
+
+/** The stock market that an index or a fund follows, if any. */
+export function marketOf(instrument) {
+  const { symbol, type, displayName } = instrument;
+  if (!['index', 'fund'].includes(kindOf(instrument)) || MOVES_APART.test(displayName))
+    return undefined;
+  return MARKETS.find(
+    ({ follows, symbols }) => symbols[type]?.includes(symbol) || follows.test(displayName),
+  );
+}
+
+export const markMarket = ({ indexes, names }, text) =>
+  text.replace(new RegExp(`^(?:${names})\\b|\\b(?:the )?(?:${indexes})\\b`, 'gi'), MARK);
+
+const NOT_THE_SESSION = /\b(?:futures|pre-?bell|weekly|this week)\b/i;
+
+/** Whether a headline starts with the market's move, and gives a reason for it. */
+export function explainsMarket(market, text) {
+  const marked = markMarket(market, text);
+  return (
+    marked.startsWith(MARK) &&
+    !NOT_THE_SESSION.test(text) &&
+    movesIn(marked).some(({ hasReason }) => hasReason)
+  );
+}

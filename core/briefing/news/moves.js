@@ -1,0 +1,91 @@
+/** Stands in a headline for the company, coin or market that it is read for. */
+export const MARK = '§';
+
+const oneOf = (words) => `(?:${words.trim().split(/\s+/).join('|').replaceAll('_', ' ')})`;
+
+/** Any form of these verbs: "slip" gives slips, slipped and slipping. */
+const formsOf = (verbs) => `${oneOf(verbs)}(?:e|y|s|es|ies|[pd]?ed|ied|[ypd]?ing)?`;
+
+const REACHES = "(?:hits?|reach(?:es)?|sets?|notch(?:es)?|posts?|logs?|at|to) (?:[\\w'-]+ ){0,3}?";
+
+const WAYS = {
+  up: [
+    formsOf(`ris gain jump surg soar climb rall pop rebound advanc spik rocket skyrocket leap bounc
+      recover add rip zoom`),
+    oneOf('rose up higher lifted boosted supported best_day'),
+    `${REACHES}(?:highs?|records?|peak)`,
+    'extends? (?:gains|rally)',
+  ],
+  down: [
+    formsOf(`fall drop slid slip sink tumbl plung plummet slump div dip declin retreat crash tank
+      los shed skid sag eas crater stumbl falter`),
+    oneOf('fell sank lost down lower dragged pressured sells?_off pulls?_back worst_day'),
+    `${REACHES}lows?`,
+    'extends? (?:losses|slide|declines?)',
+  ],
+  flat: [oneOf('flat steady mixed muted wavers? little_changed unchanged')],
+};
+
+const WAY = Object.entries(WAYS)
+  .map(([way, words]) => `(?<${way}>${words.join('|')})`)
+  .join('|');
+const SHARES = oneOf('stocks? shares (?:share_|stock_)?price');
+const LINKS = `(?:${formsOf('edg mov end clos finish settl trad turn tick inch hold stay open drift')} |${oneOf('is are has have had just sharply slightly mostly its')} ){0,3}`;
+const OTHERS = `(?:,? (?:and |& )?(?<=[,&] |and )[\\w${MARK}&.'-]+(?: [\\w&.'-]+)??){0,4}?`;
+const LEGAL = '(?:,? (?:Inc|Corp|Corporation|Incorporated|plc)\\.?)?';
+const ROUGHLY = oneOf(
+  'by nearly almost about around over more_than as_much_as another higher lower',
+);
+
+/** What follows a move, and not "drops lawsuit", "gains approval" or "falls short". */
+const NO_OBJECT = `(?= ?(?:$|[,.;:—\\d-]|${ROUGHLY}\\b|${oneOf(`as after on amid despite to towards?
+  following with while ahead in above below past again further sharply slightly from and but at for
+  even led late overnight pre-?market \\w+day`)}\\b))(?! [\\d,.]+ (?!percent|points))`;
+
+const FORMS = [
+  `${MARK}${LEGAL}(?:'s?)?${OTHERS} ${SHARES} ${LINKS}(?:${WAY})\\b`,
+  `${MARK}${LEGAL}${OTHERS} ${LINKS}(?:${WAY})\\b${NO_OBJECT}`,
+  `(?:^|[.,;:—–-] ?|\\b(?:as|but|and|sends?|sending) )(?:the |its )?${SHARES} (?:of ${MARK} )?${LINKS}(?:${WAY})\\b`,
+  `${MARK}(?: ${SHARES})?'s? (?<before>[\\d.]+)% (?:${WAY})\\b`,
+].map((form) => new RegExp(form, 'gi'));
+
+const SIZE = new RegExp(
+  `^(?:,? (?:${ROUGHLY}|up|down|to|close|end))* ([\\d,.]+) ?(%|percent|points)`,
+  'i',
+);
+const REASON =
+  /\b(?:as|after|on(?! \w+day)|amid|following|despite|(?<!\d% )by(?! \d)|thanks to)\b/i;
+const PERIOD =
+  /\b(?:(?:this|last|past|the|in a|in \d+|in (?:two|three|six)) (?:week|month|year|day)s?|year[ -]to[ -]date|ytd|in 20\d\d|weekly|from (?:its|the|a))\b/i;
+const PAST = /ed$|^(?:rose|fell|sank|slid|lost)$/i;
+
+/**
+ * What a marked headline says that its subject's price did: `[{way, pct, points, hasReason, isPast,
+ * isOverPeriod}]`, where `way` is 'up', 'down' or 'flat'.
+ */
+export function movesIn(marked) {
+  if (!marked.includes(MARK)) return [];
+  return FORMS.flatMap((form) => [...marked.matchAll(form)]).map((match) => {
+    const way = Object.keys(WAYS).find((name) => match.groups[name]);
+    const rest = marked.slice(match.index + match[0].length);
+    const [, size = match.groups.before, unit] = rest.match(SIZE) ?? [];
+    return {
+      way,
+      [/points/i.test(unit) ? 'points' : 'pct']: size?.replaceAll(',', ''),
+      hasReason: REASON.test(rest),
+      isPast: PAST.test(match.groups[way]),
+      isOverPeriod: PERIOD.test(rest.split(REASON)[0]),
+    };
+  });
+}
+
+const FLAT_PCT = 0.3;
+
+/** Whether a move agrees with the day's change in percent, to the digits that the headline gives. */
+export function agreesWith({ way, pct, points, isOverPeriod }, changePct) {
+  if (changePct == null || points || isOverPeriod) return false;
+  if (way === 'flat') return Math.abs(changePct) < FLAT_PCT;
+  const tolerance = pct?.includes('.') ? 0.06 : 0.5;
+  const sameSize = !pct || Math.abs(Math.abs(changePct) - pct) <= tolerance;
+  return sameSize && Math.sign(changePct) === (way === 'up' ? 1 : -1);
+}

@@ -1,0 +1,71 @@
+import { setImmediate, setTimeout } from 'node:timers/promises';
+import { rankNews } from '#core/briefing/news/ranking.js';
+import { LIMITS } from '#core/limits.js';
+import { newEventTest } from '#core/market/events.js';
+import { recentNews } from '#core/market/quotes.js';
+import { Refusal } from '#core/refusal.js';
+import { sortedBy } from '#core/sorting.js';
+import { openReader } from './reader.js';
+import { createVerdicts } from './verdicts.js';
+
+const MOST_READ_A_SYMBOL = 60;
+const PATIENCE_MS = { choose: 10_000, review: 2000 };
+
+const unavailable = () =>
+  new Refusal('editor_unavailable', 'The headlines cannot be read just now. Try again shortly.', {
+    status: 503,
+    retryAfterSeconds: 10,
+  });
+
+/** An editor over `reader`, which has `read(headline)` and `close()`. */
+export function createEditor(reader) {
+  const judgeFor = createVerdicts(reader.read);
+
+  async function bestOf(items, instrument, now) {
+    const newest = sortedBy(recentNews(items, now), (item) => -Date.parse(item.publishedAt));
+    if (newest.length === 0) return [];
+    const verdictOn = judgeFor(instrument);
+    const judged = await Promise.all(
+      newest
+        .slice(0, MOST_READ_A_SYMBOL)
+        .map(async (item) => ({ ...item, verdict: await verdictOn(item) })),
+    );
+    const isNew = newEventTest();
+    return rankNews(judged, instrument, now)
+      .map(({ item }) => item)
+      .filter(({ verdict }) => isNew(verdict.event ?? verdict.text))
+      .slice(0, LIMITS.headlinesPerSymbol);
+  }
+
+  /** The stories, or undefined if the model fails or `deadline` comes first. */
+  const inTime = (stories, deadline) => Promise.race([stories.catch(() => {}), deadline]);
+  const deadlineIn = (ms) => setTimeout(ms, undefined, { ref: false });
+
+  return {
+    ...reader,
+
+    /** An instrument's best stories among `items`, each with its verdict. `instrument` may be a quote. */
+    async choose(items, instrument, now) {
+      const stories = await inTime(bestOf(items, instrument, now), deadlineIn(PATIENCE_MS.choose));
+      return stories ? { records: stories } : { records: [], failure: unavailable() };
+    },
+
+    /** A briefing request with only the news that this editor passes, whatever its sender said. */
+    async review(request, now) {
+      const deadline = deadlineIn(PATIENCE_MS.review);
+      const pending = [];
+      let unread = request.news;
+      for (const quote of [...request.quotes, request.market ?? []].flat()) {
+        const isOwn = ({ symbol, type = quote.type }) =>
+          symbol === quote.symbol && type === quote.type;
+        pending.push(inTime(bestOf(unread.filter(isOwn), quote, now), deadline));
+        unread = unread.filter((item) => !isOwn(item));
+        await setImmediate();
+      }
+      return { ...request, news: (await Promise.all(pending)).flatMap((stories) => stories ?? []) };
+    },
+  };
+}
+
+/** Returns at once and loads the model behind. `ready` resolves when it has loaded or failed. */
+export const openEditor = (options) => createEditor(openReader(options));

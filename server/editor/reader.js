@@ -1,0 +1,53 @@
+import { currentClient } from '../concurrency/client.js';
+import { createFairQueue } from '../concurrency/fair-queue.js';
+import { startModelProcess } from '../models/model-process.js';
+import { ensureEncoderFiles } from './model-files.js';
+
+const CHILD = new URL('child.js', import.meta.url);
+const TIMEOUT_MS = 60_000;
+const RETRY_MS = 60_000;
+const QUEUE = { what: 'headlines', running: 1, runningEach: 1, waiting: 12_000, waitingEach: 3000 };
+
+/**
+ * The model, in a process of its own. `read({marked, source})` gives `judge`'s answer.
+ * A process that dies is started again for the next call; a start that fails, a minute later.
+ */
+export function openReader({ modelsDir, onProgress, log }) {
+  const queue = createFairQueue(QUEUE);
+  let child;
+  let started;
+  let closed = false;
+
+  async function start() {
+    const paths = await ensureEncoderFiles({ modelsDir, onProgress });
+    if (closed) throw new Error('The editor is closed.');
+    child = startModelProcess(CHILD);
+    await child.ask({ paths }, TIMEOUT_MS);
+    child.ended.then(() => (started = undefined));
+  }
+
+  function giveUpForNow(error) {
+    child?.stop();
+    if (!closed) log?.warn(`Briefings have no news until the editor loads. ${error.message}`);
+    setTimeout(() => (started = undefined), RETRY_MS).unref();
+    throw error;
+  }
+
+  const running = () => (started ??= start().catch(giveUpForNow));
+
+  async function read(headline) {
+    await running();
+    return (await child.ask({ headline }, TIMEOUT_MS)).answer;
+  }
+
+  return {
+    ready: running().catch(() => {}),
+    read: (headline) => queue.run(currentClient(), () => read(headline)),
+    pid: () => child?.pid,
+    async close() {
+      closed = true;
+      child?.stop();
+      await child?.ended;
+    },
+  };
+}
