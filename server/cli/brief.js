@@ -7,11 +7,13 @@ import { cohostById } from '#core/cohosts.js';
 import { gainsToSpeak } from '#core/valuation/gains.js';
 import { Refusal } from '#core/refusal.js';
 import { parseOrRefuse } from '#core/validate.js';
-import { openWriterFor, planBriefing, sourceOver } from '../briefings/script/plan.js';
+import { planBriefing } from '../briefings/script/plan.js';
 import { voiceScript } from '../briefings/voicing/voice-script.js';
 import { progressOf, timedSegments } from '../briefings/status.js';
 import { openMarket } from '../market/index.js';
+import { sourceOver } from '../market/source.js';
 import { openVoices } from '../voices/index.js';
+import { createWriter } from '../writer/index.js';
 import { valueHoldingsFile } from './holdings.js';
 import { startLifetime } from './lifetime.js';
 import { jsonReport } from './report.js';
@@ -45,10 +47,8 @@ async function briefingRequest({ holdings, quotes, valuation }, market, options)
 async function perform(request, { now, scriptOnly }, { config, log, onProgress, own }) {
   const { modelsDir, voiceProcesses: processes } = config;
   const { show, plan } = planBriefing(request, now());
-  const [writer, voices] = await Promise.all([
-    openWriterFor(config, { onProgress, log }).then(own),
-    scriptOnly || openVoices({ modelsDir, processes, onProgress, log }).then(own),
-  ]);
+  const writer = createWriter(config);
+  const voices = scriptOnly || own(await openVoices({ modelsDir, processes, onProgress, log }));
 
   const script = [];
   async function* chapters() {

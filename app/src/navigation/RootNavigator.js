@@ -20,12 +20,14 @@ const SCREENS = {
   Paywall: () => require('../screens/PaywallScreen'),
   Cohosts: () => require('../screens/CohostsScreen'),
   Theme: () => require('../screens/ThemeScreen'),
+  MyMusic: () => require('../screens/MyMusicScreen'),
   Sync: () => require('../screens/SyncScreen'),
   SharedPortfolio: () => require('../screens/SharedPortfolioScreen'),
 };
 
 const RISING = { animation: 'slide_from_bottom' };
-const OPTIONS = { Player: RISING, Radio: RISING };
+// The waveform is dragged sideways, which would otherwise swipe the screen away.
+const OPTIONS = { Player: RISING, Radio: RISING, MyMusic: { gestureEnabled: false } };
 
 const theme = {
   ...DefaultTheme,

@@ -1,3 +1,4 @@
+import { PAUSE_SECONDS } from '#core/pauses.js';
 import { musicSchema } from '#core/themes.js';
 import { SAMPLE_RATE, toSamples } from '../format.js';
 import { startMix } from '../mix.js';
@@ -14,13 +15,14 @@ export const babble = (seconds, { peak = 0.5, hertz = 140 } = {}) =>
 export const sentencesFrom = (takes, count) =>
   Array.from({ length: count }, (_, i) => ({
     samples: takes[i % takes.length],
-    after: i === 0 ? 'start' : ['chapter', 'sentence', 'turn', 'sentence'][i % 4],
+    pause: i % 2 ? PAUSE_SECONDS.sentence : PAUSE_SECONDS.remark,
+    startsChapter: i > 0 && i % 4 === 0,
   }));
 
-export async function mixShow(sentences, { mood, ...music } = {}) {
+export async function mixShow(sentences, { mood, clips, firstWord, ...music } = {}) {
   const [pieces, times] = [[], []];
   const onPiece = (piece) => pieces.push(piece);
-  const mix = await startMix({ music: musicSchema.parse(music), mood, onPiece });
+  const mix = await startMix({ music: musicSchema.parse(music), mood, clips, firstWord, onPiece });
   for (const sentence of sentences) times.push(await mix.add(sentence));
   return { ...(await mix.finish()), pieces, times };
 }

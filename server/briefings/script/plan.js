@@ -4,21 +4,22 @@ import { planShow } from '#core/briefing/show.js';
 import { DEFAULT_COHOST_IDS } from '#core/cohosts.js';
 import { openMarket } from '../../market/index.js';
 import { sampleRecords } from '../../market/sample/index.js';
-import { openWriter } from '../../writer/index.js';
-
-export const openWriterFor = ({ modelsDir, writerModel, writerUrl }, options) =>
-  openWriter({ modelsDir, model: writerModel, url: writerUrl, ...options });
-
-/** A market as the `source` of `requestFor`. */
-export const sourceOver = (market) => ({
-  news: ({ symbol, type }) => market.news(symbol, type),
-  fundamentals: ({ symbol, type }) => market.fundamentals(symbol, type),
-});
+import { sourceOver } from '../../market/source.js';
 
 /** The show for the writer, and what the runner needs to know before there is a script. */
 export function planBriefing(request, now) {
   const show = planShow(request, { now, seed: randomInt(2 ** 31) });
-  const plan = { music: request.music, mood: show.mood, chapterCount: show.chapters.length };
+  const date = new Date(now).toLocaleDateString('en-US', {
+    dateStyle: 'long',
+    timeZone: request.timeZone,
+  });
+  const plan = {
+    title: `${request.title || 'Your portfolio'}, ${date}`,
+    cohosts: show.cohosts.map(({ id, name, voice }) => ({ id, name, voice })),
+    music: request.music,
+    mood: show.mood,
+    chapterCount: show.chapters.length,
+  };
   return { show, plan };
 }
 

@@ -1,18 +1,13 @@
-import { cohostById } from '#core/cohosts.js';
 import { estimateSeconds } from '#core/speech/index.js';
-import { DEFAULT_MUSIC, gapsFor } from '#core/themes.js';
+import { gapsFor } from '#core/themes.js';
 import { toSamples } from '../../audio/format.js';
+import { START_SECONDS } from '../../audio/playlist.js';
 import { splitIntoClauses } from '../../voices/model/split-text.js';
-
-const FASTEST_PLAYBACK = 2;
+import { linesOf } from './lines.js';
+import { FASTEST_PLAYBACK } from './pace.js';
 
 /** Seconds that one process needs for a second of speech, while it shares the cores. */
-const VOICING_COST = 1.2;
-
-function boundaryBefore(segment, previous) {
-  if (!previous) return 'start';
-  return segment.chapter.index === previous.chapter.index ? 'turn' : 'chapter';
-}
+const VOICING_COST = 0.9;
 
 /** The clauses' samples in a row, each followed by its pause. */
 async function joined(clauses) {
@@ -28,43 +23,40 @@ async function joined(clauses) {
 }
 
 /**
- * Asks for every sentence as soon as it is written, and writes `{segment, after, voiced}` to `lines`.
- * A sentence too long for one process to finish before it is due goes to several, a clause each.
- * That depends only on its place in the script, so a second attempt sounds like the first.
+ * Asks for every line as soon as it is written, and yields each chapter's lines with `voiced`, a
+ * promise of their samples. A line too long for one process to finish before it is due goes to
+ * several, a clause each. That depends only on its place in the script, so a second attempt
+ * sounds like the first.
  */
-export async function requestLines({ chapters, music = DEFAULT_MUSIC, voices, signal }, lines) {
+export async function* requestLines({ chapters, plan: { music, cohosts }, voices, signal }) {
   const gaps = gapsFor(music);
   const startedAt = Date.now();
-  const script = [];
-  let showSeconds = 0;
+  let segmentsBefore = 0;
+  let showSeconds = gaps.start;
 
-  function request({ spoken, personal }, cohost, isVoicedAhead) {
-    const dueSeconds = showSeconds / FASTEST_PLAYBACK;
-    const costOf = (words) => estimateSeconds(words, cohost) * VOICING_COST;
-    const longest = isVoicedAhead ? Infinity : (spoken.length * dueSeconds) / costOf(spoken);
-    return joined(
+  function request({ voice, spoken, personal, greeting, startsChapter, pause }) {
+    const secondsOf = (words) => estimateSeconds(words, { pace: 1, voice });
+    showSeconds += startsChapter ? gaps.chapter : pause;
+    if (!greeting) showSeconds = Math.max(showSeconds, START_SECONDS);
+    const dueSeconds = greeting ? 0 : showSeconds / FASTEST_PLAYBACK;
+    showSeconds += secondsOf(spoken);
+    const costOf = (words) => secondsOf(words) * VOICING_COST;
+    const longest = greeting ? Infinity : (spoken.length * dueSeconds) / costOf(spoken);
+    const voiced = joined(
       splitIntoClauses(spoken, longest).map(({ text, pauseSeconds }) => {
         const startBy = startedAt + 1000 * (dueSeconds - costOf(text));
-        const line = { voice: cohost.voice, spoken: text, personal, startBy, signal };
-        return { samples: voices.speak(line), pauseSeconds };
+        const samples = voices.speak({ voice, spoken: text, personal, startBy, signal });
+        return { samples, pauseSeconds };
       }),
     );
+    // Its failure is met when it is due, or never, if an earlier line fails.
+    voiced.catch(() => {});
+    return voiced;
   }
 
   for await (const segments of chapters) {
-    for (const segment of segments) {
-      const cohost = cohostById(segment.speaker);
-      for (const [place, sentence] of segment.sentences.entries()) {
-        const after = place > 0 ? 'sentence' : boundaryBefore(segment, script.at(-1));
-        showSeconds += gaps[after];
-        const voiced = request(sentence, cohost, segment.chapter.kind === 'opening');
-        // Its failure is met when its turn comes, or never, if an earlier line fails.
-        voiced.catch(() => {});
-        lines.write({ segment: script.length, after, voiced });
-        showSeconds += estimateSeconds(sentence.spoken, cohost);
-      }
-      script.push(segment);
-    }
+    const lines = linesOf(segments, { cohosts, segmentsBefore });
+    segmentsBefore += segments.length;
+    yield { segments, lines: lines.map((line) => ({ ...line, voiced: request(line) })) };
   }
-  lines.end();
 }
