@@ -1,5 +1,5 @@
+import { SET_PHRASES } from '../phrases/index.js';
 import { NOUNS, OTHER_WORDS, VERBS } from '../words/index.js';
-import { SET_PHRASES } from '../words/set-phrases.js';
 import { areInFacts } from './story-words.js';
 
 const CONTRACTIONS = [
@@ -18,7 +18,7 @@ const CONTRACTIONS = [
 ];
 
 const BEFORE_NOUN =
-  /^(?:an?|the|my|your|our|its|another|some|each|every|next|last|first|of|in|for|on|QUALITY|ATTRIBUTE|ASKING|EMPHASIS|EVENT)$/;
+  /^(?:an?|the|my|your|our|its|another|some|each|next|last|first|of|in|for|on|QUALITY|ATTRIBUTE|ASKING|EMPHASIS|EVENT)$/;
 const DEFINITE = /^(?:the|that|this|those|these|about)$/;
 
 /** "Move" and "report" are nouns or verbs, and "brief" a noun or an adjective, by what precedes. */

@@ -12,16 +12,14 @@ export const LINK = any(`about across against alongside at beside between by for
 export const HOST = any('me us you PERSON');
 export const QUESTION_WORD = any('what how where which who whose whether');
 
-export const TELLING = any(`absorb acknowledge answer ask begin check circle clarify
-  comment compare concentrate consult contrast cover decipher decode define
-  describe digest discuss dwell elaborate emphasise emphasize examine explain explore flag focus
-  frame glance grasp hear highlight interpret interrupt introduce know
-  learn linger listen look mean measure meet mention note notice outline paint pause peek picture
-  process quote read recap
-  recite recount remember remind repeat rephrase report restate say scan see show simplify sketch skim
-  speak spell spot
-  start summarise summarize survey talk tell think translate underline unpack
-  untangle visit wonder`);
+export const TELLING = any(`
+  absorb acknowledge answer ask begin check circle clarify comment compare concentrate consult
+  contrast cover decipher decode define describe digest discuss dwell elaborate emphasise
+  emphasize examine explain explore flag focus frame glance grasp hear highlight interpret
+  interrupt introduce know learn linger listen look mean measure meet mention note notice
+  outline paint pause peek picture process quote read recap recite recount remember remind
+  repeat rephrase report restate say scan see show simplify sketch skim speak spell spot start
+  summarise summarize survey talk tell think translate underline unpack untangle visit wonder`);
 
 /** Words about the telling of a fact, and not about the fact. */
 export const SHOW_WORDS = [

@@ -1,10 +1,10 @@
 import { any, HOST, LINK, NAMING_WORDS, QUESTION_WORD, run, TELLING, whole } from './parts.js';
 
-const ASKED_ABOUT =
-  any(`add affect amount attach be belong bring call care catch come count do fare feel find
-  fit follow get give go
-  happen have help include involve land make matter move need perform publish put rank reach
-  register relate seem sit sound stand take tackle touch track travel understand want weigh work write`);
+const ASKED_ABOUT = any(`
+  add affect amount attach be belong bring call care catch come count do fare feel find fit
+  follow get give go happen have help include involve land make matter move need perform publish
+  put rank reach register relate seem sit sound stand take tackle touch track travel understand
+  want weigh work write`);
 // "Where did it close?" asks for a price, but "Has it closed?" hints at an event.
 const ASKED_WHERE = `(?<=(?:where|how(?! ASKING)|what) .*)${any('close end finish leave open settle')}`;
 

@@ -11,15 +11,18 @@ import {
   whole,
 } from './parts.js';
 
-const HANDLING = any(`add appreciate borrow bring catch do draw enjoy fetch find finish flip follow
-  get give guide hand have help keep lead leave lend let like love make need offer open pass pour prefer
-  put raise reach run set sharpen sip spare spend steer tackle take thank try turn understand walk want
-  write`);
+const HANDLING = any(`
+  add appreciate borrow bring catch do draw enjoy fetch find finish flip follow get give guide
+  hand have help keep lead leave lend let like love make need offer open pass pour prefer put
+  raise reach run set sharpen sip spare spend steer tackle take thank try turn understand walk
+  want write`);
 
 const OF_THE_SHOW = run(
   SHOW_WORDS,
   `(?<=to )${TELLING}`,
   '(?<=to )put it',
+  '(?<=NEWS (?:about|on) (?:an? |the )?)EVENT',
+  '(?<=(?:read|hear|say|TOPIC of) )it',
   '(?<=(?:on|about) (?:the |your )?|for )MARKET',
 );
 const NAMED = run(NAMING_WORDS, `(?<=\\b(?:to|me|us|you) )(?:${TELLING}|put|understand|make)`);
@@ -52,9 +55,9 @@ const REMARK = [
 // The cohosts may talk about a holding or turn to it, but do nothing with one.
 const OWN_DOING = [
   `(?:(?:want|like|love|need) to )?(?!see (?:an?|another|the|some)\\b|say$)${TELLING}${NAMED}`,
-  `(?:(?:turn|go|come|get|head|move|return|switch|bring (?:it|that|this))(?: over| on| back| THING)?|on) to${NAMED}`,
+  `(?:(?:turn|go|run|come|get|head|move|return|switch|bring (?:it|that|this))(?: over| on| back| THING)?|on) (?:to|through)${NAMED}`,
   `(?:take|have|get|add) (?:a|the|some|another) (?:QUALITY )?(?:TOPIC|NEWS)${NAMED}`,
-  `(?:${HANDLING}|check|consult|read|look|continue|proceed|be QUALITY)${IN_THE_STUDIO}`,
+  `(?:${HANDLING}|check|consult|count|read|look|continue|proceed|be QUALITY)${IN_THE_STUDIO}`,
 ].join('|');
 
 // With no holding, story or time in it, a clause about the telling may take nearly any form.
@@ -66,7 +69,7 @@ const STATEMENT = whole(
   // A request of the other cohost.
   `(?:${TELLING}|${HANDLING}) (?:me|us|(?:the|our) PERSON)${NAMED}`,
   `(?:to )?${any('explain compare define describe translate read recap spell summarize summarise unpack')}${NAMED}`,
-  `(?:to )?${any('say note listen set paint put start understand continue proceed')}${OF_THE_SHOW}`,
+  `(?:to )?${any('say note listen finish give set paint put start understand continue proceed')}${OF_THE_SHOW}`,
   `thank you|appreciate (?:it|that|the TOPIC)|come on`,
   `${any('pour enter fetch')} ${ARTICLE}${IN_THE_STUDIO}`,
   // The cohosts themselves.
@@ -83,13 +86,15 @@ const STATEMENT = whole(
   // A remark.
   `(?:it|which|that|this|these|those|${A_PART_OF_THE_SHOW}) (?:${REMARK})`,
   `(?:which|that|this|(?:the )?TOPIC) (?:be|sound|seem) QUALITY${OF_THE_SHOW}`,
-  `(?:the )?NEWS say|my THING be QUALITY|(?:our |the )?${ORDER}${run('TOPIC|THING', LINK, ARTICLE)} be (?:the )?MARKET`,
+  `(?:the )?NEWS (?:say|do|be about (?:an? |the )?(?:EVENT|MARKET))|it (?:involve|mention) (?:an? |the )?EVENT`,
+  `it (?:do|be)|my THING be QUALITY|(?:our |the )?${ORDER}${run('TOPIC|THING', LINK, ARTICLE)} be (?:the )?MARKET`,
   `(?:${NAMING_WORDS})${run(NAMING_WORDS)} (?:${PLACE_IN_THE_SHOW})`,
   // No verb at all.
   `(?:on to|over to|onto|to(?! (?:that|it)$)|for(?! each| the PERIOD)|${ORDER}|enter)${run(NAMING_WORDS)}`,
+  `on your (?:QUALITY )?MARKET|only this`,
   `(?:thank you )?for (?:${TELLING}|${HANDLING} (?:me|us))${NAMED}`,
   `(?:(?:the|your|our) (?:PERSON its )?)?(?:MARKET|(?<=the )PERIOD)(?: TOPIC| first| next| then)?`,
-  `(?:an? )?EVENT(?: then| be a TOPIC)?`,
+  `an? EVENT(?: then| be a TOPIC)?`,
   `(?:how )?QUALITY(?: to (?:${TELLING}|have)${OF_THE_SHOW})?|(?:QUALITY |my )?${HOST}|${A_PART_OF_THE_SHOW}|then|here|there`,
 );
 
