@@ -2,7 +2,7 @@
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { z } from 'zod';
 import { LENGTHS } from '#core/briefing/request.js';
-import { DEFAULT_COHOST_IDS } from '#core/cohosts.js';
+import { DEFAULT_COHOST_IDS, DEFAULT_TALK, TALK_LEVELS } from '#core/cohosts.js';
 import { INSTRUMENT_TYPES } from '#core/instruments.js';
 import { Refusal } from '#core/refusal.js';
 import { version } from '../version.js';
@@ -47,9 +47,14 @@ program
   .addOption(new Option('--length <length>').choices(LENGTHS).default('standard'))
   .option('--cohosts <a,b>', 'two cohosts; the first leads', commaList, DEFAULT_COHOST_IDS)
   .option('--theme <id>', 'a music theme, or "none"')
+  .addOption(new Option('--theme-file <audio>', 'your own music as the theme').conflicts('theme'))
+  .addOption(
+    new Option('--talk <level>').choices(TALK_LEVELS.map(({ id }) => id)).default(DEFAULT_TALK),
+  )
+  .option('--memory <file>', 'what was heard before: read if it exists, and written back')
   .option('--currency <code>', 'the currency of the totals', (code) => code.toUpperCase(), 'USD')
   .option('--script-only', 'print the script and make no audio')
-  .option('--json', 'print positions, total and segments as JSON')
+  .option('--json', 'print positions, total, stories and segments as JSON')
   .action(async (file, options) => (await import('./brief.js')).briefCommand(file, options));
 
 program

@@ -18,8 +18,8 @@ function joinPersonal(sentences) {
 
 /**
  * A chapter's segments as lines, the unit of voicing: `{segment, voice, spoken, personal, greeting,
- * startsChapter, pause, nextPause}`. `segment` is an index into the script, which holds
- * `segmentsBefore` ahead of this chapter. Pauses are in seconds.
+ * endsSegment, startsChapter, pause, nextPause}`. `segment` is an index into the script, which
+ * holds `segmentsBefore` ahead of this chapter. Pauses are in seconds.
  */
 export function linesOf(segments, { cohosts, segmentsBefore }) {
   const lines = segments.flatMap((segment, index) => {
@@ -27,11 +27,12 @@ export function linesOf(segments, { cohosts, segmentsBefore }) {
     const { voice } = cohosts.find(({ id }) => id === speaker);
     const place = segmentsBefore + index;
     const startsChapter = place > 0 && chapter.index !== segments[index - 1]?.chapter.index;
-    return joinPersonal(sentences).map((sentence, nth) => ({
+    return joinPersonal(sentences).map((sentence, nth, all) => ({
       greeting: !segment.follows && chapter.kind === 'opening',
       ...sentence,
       segment: place,
       voice: slower ? { ...voice, speed: voice.speed * SLOWER } : voice,
+      endsSegment: nth === all.length - 1,
       startsChapter: startsChapter && nth === 0,
       pause: pauseBefore(sentence.spoken, nth === 0 ? follows : 'sentence'),
     }));

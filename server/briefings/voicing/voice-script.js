@@ -40,8 +40,8 @@ function tagsOf({ title, cohosts }, script, lines) {
 /**
  * Voices and mixes `chapters` (lists of segments) while they are still being written. Whenever the
  * stream grows, `onLine({lines, pieces})` gets every piece so far, and where each line lies:
- * `{segment, start, length, startMs, endMs}`, the first two in samples. `earlier` is what an
- * interrupted attempt saved (`pieces` as lengths in seconds), which this one keeps to the sample.
+ * `{segment, endsSegment, startMs, endMs}`, and `start` and `length` in samples. `earlier` is what
+ * an interrupted attempt saved (`pieces` as lengths in seconds), which this one keeps exactly.
  */
 export async function voiceScript(options) {
   const { chapters, plan, clips, voices, earlier = FIRST_ATTEMPT, signal, onLine } = options;
@@ -70,11 +70,11 @@ export async function voiceScript(options) {
     return work;
   }
 
-  async function add({ segment, voiced, ...line }) {
+  async function add({ segment, endsSegment, voiced, ...line }) {
     const before = earlier.lines[lines.length];
     const samples = withLength(await keepingAlive(voiced), before?.length);
     const times = await mix.add({ ...line, samples, notBefore: before?.start ?? earlierEnd });
-    lines.push({ segment, length: samples.length, ...times });
+    lines.push({ segment, endsSegment, length: samples.length, ...times });
     await onLine({ lines, pieces });
   }
 
