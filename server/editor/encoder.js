@@ -1,12 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { Tokenizer } from '@huggingface/tokenizers';
-import { Tensor } from 'onnxruntime-node';
+import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { MARK } from '#core/briefing/news/moves.js';
-import { openSession } from '../voices/engine/sessions.js';
 
 export const DIMENSIONS = 384;
 
 const MOST_TOKENS = 64;
+const ONE_THREAD = { intraOpNumThreads: 1, interOpNumThreads: 1, enableMemPattern: false };
 
 /** Every company is read under one name, so that the model judges the sentence and not the firm. */
 const STAND_IN = 'siemens';
@@ -26,7 +26,7 @@ function unitMean(states, places) {
  */
 export async function loadEncoder(paths) {
   const tokenizer = new Tokenizer(JSON.parse(await readFile(paths.tokenizer, 'utf8')), {});
-  const session = await openSession(paths.model);
+  const session = await InferenceSession.create(paths.model, ONE_THREAD);
 
   return async function encode(marked) {
     const { ids, tokens } = tokenizer.encode(marked.replaceAll(MARK, STAND_IN));

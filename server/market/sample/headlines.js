@@ -25,10 +25,10 @@ const WORDINGS = {
     '{name} developers launch updated wallet software',
     '{name} foundation awards $1 million in student grants',
     '{name} completes an independent security audit',
-    '{name} community votes to hold its next conference in Oslo',
+    '{name} community approves Oslo as host of its conference',
     '{name} project translates its manuals into five languages',
     '{name} test network resumes after planned maintenance',
-    '{name} foundation names a new treasurer',
+    '{name} foundation appoints treasurer',
     '{name} payments expand to museum shops in Osaka',
   ],
 };
