@@ -1,6 +1,6 @@
 import { POLITE_FORMS, QUESTIONS } from './asking.js';
 import { oneOf } from './parts.js';
-import { REACTIONS, SMALL_WORDS } from './reactions.js';
+import { REACTIONS, SMALL_WORDS } from './comments.js';
 import { STOCK_REMARKS } from './stock-remarks.js';
 import { PRESENTING } from './telling.js';
 
