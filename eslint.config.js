@@ -8,6 +8,39 @@ const forbid = (message, ...group) => ({
 const within = (files) => (config) => ({ ...config, files });
 const appFiles = ['app/**/*.js'];
 
+/** A folder of app/src may import only those on its own line and below. */
+const APP_LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['guards'],
+  ['components'],
+  ['hooks'],
+  ['context', 'services'],
+  ['store', 'api'],
+  ['utils', 'theme'],
+];
+
+const oneWayFlow = APP_LAYERS.map((folders, level) => ({
+  files: folders.map((folder) => `app/src/${folder}/**`),
+  ignores: ['**/*.test.js'],
+  rules: forbid(
+    'The app flows one way (screens, components, hooks, services, store), and shares code with the server through core.',
+    '**/server/**',
+    ...APP_LAYERS.slice(0, level)
+      .flat()
+      .map((above) => `../**/${above}/*`),
+  ),
+}));
+
+const ITERATOR_HELPERS = 'map|filter|flatMap|take|drop|toArray|forEach|some|every|find|reduce';
+const NOT_ON_HERMES = [
+  'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|withResolvers)$/]',
+  'CallExpression[callee.property.name=/^(union|intersection|difference|symmetricDifference|isSubsetOf|isSupersetOf|isDisjointFrom)$/][callee.object.name!="z"]',
+  `MemberExpression[property.name=/^(${ITERATOR_HELPERS})$/][object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"]`,
+  'MemberExpression[object.name="Iterator"]',
+  'MemberExpression[object.name="Intl"][property.name!=/^(NumberFormat|DateTimeFormat|Collator|getCanonicalLocales)$/]',
+].map((selector) => ({ selector, message: 'Hermes, which runs the app on a phone, lacks this.' }));
+
 export default [
   { ignores: ['app/dist', 'app/ios', 'app/android', 'app/.expo'] },
   js.configs.recommended,
@@ -38,6 +71,12 @@ export default [
       ...forbid('The app shares code through core.', '**/server/**'),
       'import/no-unresolved': ['error', { ignore: ['^#core/'] }],
     },
+  },
+  ...oneWayFlow,
+  {
+    files: ['core/**', 'app/src/**', 'app/App.js'],
+    ignores: ['**/*.test.js', '**/testing/**'],
+    rules: { 'no-restricted-syntax': ['error', ...NOT_ON_HERMES] },
   },
   {
     files: ['app/**/*.test.js', 'app/jest*.js', 'app/testing/**'],

@@ -36,7 +36,7 @@ describe('AVPlayer’s and ExoPlayer’s rules hold', { concurrency: true }, () 
   for (const [name, delayMs] of Object.entries(SERVERS)) {
     test(`with ${name}, and the stream is the MP3`, async (t) => {
       const { app, start } = await openTestServer(t, { voices: slowVoices(delayMs) });
-      const url = await app.listen({ host: '127.0.0.1' });
+      const url = await app.listen({ host: '127.0.0.1', port: 0 });
       const id = await start({ music: {} });
       const { streamUrl } = await statusWhen(url, id, (status) => status.streamUrl);
       const [pieces] = await Promise.all(

@@ -1,6 +1,6 @@
 import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
 import { androidWidgets } from '../../../config/widgets.json';
-import { TickersWidget } from '../../components/Widget/TickersWidget.js';
+import { TickersWidget } from './TickersWidget.js';
 
 export const hasWidgets = true;
 
