@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 import { z } from 'zod';
 import { symbolSchema, typeSchema } from '../instruments.js';
+import { closeOn, DAY_MS, dateOf } from '../market/history.js';
 import { leastBy, mostBy } from '../sorting.js';
 
-const DAY_MS = 86_400_000;
 /** Longer than this between two closes, and sessions are missing. */
 const LONGEST_BREAK_DAYS = 6;
 /** How far the last close may be from the quote's previous close: to be it, and to be its kind. */
@@ -41,9 +41,6 @@ export const historySummarySchema = z.object({
     .optional(),
 });
 
-const dateOf = (ms) => new Date(ms).toISOString().slice(0, 10);
-const closeOn = (closes, day) => closes.findLast(([each]) => each <= day);
-
 function periodStarts(now) {
   const today = dayjs(dateOf(now));
   const ago = (unit) => today.subtract(1, unit).format('YYYY-MM-DD');
@@ -51,7 +48,7 @@ function periodStarts(now) {
   return { week: ago('week'), month: ago('month'), ytd, year: ago('year') };
 }
 
-export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 const isNear = (value, other, tolerance) => Math.abs(value / other - 1) <= tolerance;
 

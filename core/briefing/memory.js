@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { DAY_MS, dateOf } from '../market/history.js';
 import { sortedBy } from '../sorting.js';
 import { boundedList } from '../validate.js';
+import { dayNumber, memoryKey, partsOfKey } from './facts/told.js';
 
 /*
  * What a listener has heard: `{version, told: [[key, day]]}`. A key is `symbol|kind|detail`, with
@@ -9,17 +11,7 @@ import { boundedList } from '../validate.js';
 const VERSION = 1;
 const MOST_ENTRIES = 1500;
 const KEY_LENGTH = 180;
-const DAY_MS = 86_400_000;
 const KEPT_DAYS = { term: 365, price: 60, story: 7, other: 14 };
-
-export const dayNumber = (ms) => Math.floor(ms / DAY_MS);
-
-export const memoryKey = (symbol, kind, detail = '') => `${symbol}|${kind}|${detail}`;
-
-function partsOf(key) {
-  const [symbol, kind, ...detail] = key.split('|');
-  return { symbol, kind, detail: detail.join('|') };
-}
 
 export const toldSchema = boundedList(
   z.tuple([z.string().max(KEY_LENGTH), z.int().min(0).max(100_000)]),
@@ -33,7 +25,7 @@ export const memorySchema = z
 
 export const readMemory = (stored) => memorySchema.parse(stored);
 
-const expiryOf = ([key, day]) => day + (Number(KEPT_DAYS[partsOf(key).kind]) || KEPT_DAYS.other);
+const expiryOf = ([key, day]) => day + (Number(KEPT_DAYS[partsOfKey(key).kind]) || KEPT_DAYS.other);
 
 /** Entries from the future, left by a wrong clock, would otherwise never expire. */
 function currentAt(told, now) {
@@ -53,22 +45,23 @@ export function remember(memory, segments, now) {
 export function memoryFor(memory, items, now) {
   const symbols = new Set(['', ...items.map(({ symbol }) => symbol)]);
   const told = currentAt(readMemory(memory).told, now);
-  return { version: VERSION, told: told.filter(([key]) => symbols.has(partsOf(key).symbol)) };
+  return { version: VERSION, told: told.filter(([key]) => symbols.has(partsOfKey(key).symbol)) };
 }
 
 /** Questions that a show asks of the memory. */
 export function recall(memory, now) {
   const days = new Map(currentAt(readMemory(memory).told, now));
   return {
-    isEmpty: days.size === 0,
     /** Infinity for what was never heard. */
     daysSince: (key) => dayNumber(now) - (days.get(key) ?? -Infinity),
     /** The date of the session whose price was last heard. */
     lastSession(symbol) {
       const day = days.get(memoryKey(symbol, 'price'));
-      return day ? new Date(day * DAY_MS).toISOString().slice(0, 10) : undefined;
+      return day ? dateOf(day * DAY_MS) : undefined;
     },
     events: () =>
-      [...days.keys()].map(partsOf).flatMap(({ kind, detail }) => (kind === 'story' ? detail : [])),
+      [...days.keys()]
+        .map(partsOfKey)
+        .flatMap(({ kind, detail }) => (kind === 'story' ? detail : [])),
   };
 }

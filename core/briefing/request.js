@@ -10,6 +10,7 @@ import {
 import { instrumentKey, symbolSchema, typeSchema } from '../instruments.js';
 import { LIMITS } from '../limits.js';
 import { fundamentalsSchema, NAME_LENGTH, newsItemSchema, quoteSchema } from '../market/schemas.js';
+import { clipsSchema } from '../music/clips.js';
 import { musicSchema } from '../themes.js';
 import { boundedList } from '../validate.js';
 import { gainsSchema } from '../valuation/gains-schema.js';
@@ -64,6 +65,7 @@ export const briefingRequestSchema = z
     ownCohosts: upTo(MOST_OWN_COHOSTS, 'own cohosts', ownCohostSchema).optional(),
     pronunciations: upTo(symbolsPerCall, 'pronunciations', pronunciationSchema).optional(),
     music: musicSchema.prefault({}),
+    clips: clipsSchema.optional(),
     timeZone: z
       .string()
       .max(TIME_ZONE_LENGTH, { abort: true })

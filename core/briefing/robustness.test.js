@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { INSTRUMENT_TYPES } from '../instruments.js';
+import { edited } from './news/testing/edited.js';
 import { briefingRequestSchema, LENGTHS } from './request.js';
 import { COHOST_PAIRS, minutesAgo, scriptOf } from './testing/requests.js';
 
@@ -27,6 +28,18 @@ const words = fc.oneof(
 const figure = from(null, 0, 1.5e-14, 0.0045, 1, 99.99, 100, 100.004, 104, '250.5', 5837, 3.2e12);
 const amount = maybe(from('0', '-0.001', '0.004', '12.5', '-1200', '99.999', '4000000000'));
 const gain = { value: amount, gain: amount, gainPct: amount, dayChange: amount };
+const period = maybe(fc.record({ gain: amount, pct: amount }));
+const deeperGains = {
+  realised: amount,
+  income: amount,
+  currencyGain: amount,
+  dayCurrencyChange: amount,
+  dayCurrencyPct: amount,
+  periods: fc.record({ week: period, ytd: period }),
+};
+const close = from(1e-20, 0.5, 100, 131.7, 9e20);
+const date = from('1970-01-01', '2024-04-09', '2025-03-07', '9999-12-31');
+const dated = maybe(fc.tuple(date, close));
 const symbols = maybe(fc.array(symbol, { maxLength: 4 }));
 
 const quote = fc.record({
@@ -45,13 +58,39 @@ const request = fc.record({
   quotes: fc.array(quote, { minLength: 1, maxLength: 6 }),
   unpriced: fc.array(fc.record({ symbol, displayName: maybe(words) }), { maxLength: 2 }),
   news: fc.array(
+    fc
+      .record({
+        symbol,
+        headline: words.map((text) => `Alder opens ${text}`),
+        source: words,
+        publishedAt: fc.constant(minutesAgo(30)),
+      })
+      .map((item) => edited(item)),
+  ),
+  history: fc.array(
     fc.record({
       symbol,
-      headline: words.map((text) => `Alder opens ${text}`),
-      source: words,
-      publishedAt: fc.constant(minutesAgo(30)),
+      starts: fc.record({ week: maybe(close), ytd: maybe(close) }),
+      heard: dated,
+      peak: dated,
+      trough: dated,
+      usualPct: maybe(from(0, 1e-9, 2)),
+      dividend: maybe(close),
+      dividendsYear: maybe(close),
+      split: maybe(fc.tuple(close, close)),
+      daily: maybe(
+        fc.record({
+          from: date,
+          streak: from(0, 4, 400),
+          ended: from(0, 3),
+          lastBigger: maybe(date),
+          lastBeyond: maybe(date),
+        }),
+      ),
     }),
   ),
+  market: maybe(quote),
+  pronunciations: fc.array(fc.record({ symbol, sayAs: words }), { maxLength: 2 }),
   fundamentals: fc.array(
     fc.record({
       symbol,
@@ -64,8 +103,16 @@ const request = fc.record({
   gains: maybe(
     fc.record({
       currency: maybe(from('EUR', 'JPY')),
-      total: maybe(fc.record({ ...gain, dayPct: amount, leftOut: symbols, dayLeftOut: symbols })),
-      positions: maybe(fc.array(fc.record({ symbol, ...gain, dayPoints: amount }))),
+      total: maybe(
+        fc.record({
+          ...gain,
+          ...deeperGains,
+          dayPct: amount,
+          leftOut: symbols,
+          dayLeftOut: symbols,
+        }),
+      ),
+      positions: maybe(fc.array(fc.record({ symbol, ...gain, realised: amount, income: amount }))),
     }),
   ),
   title: maybe(words),

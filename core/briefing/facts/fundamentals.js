@@ -1,119 +1,80 @@
-import { sayLargeMoney, sayNumber, sayPercent, sayPrice } from '../../speech/index.js';
-import { topic, waySlots } from './phrases.js';
-import { extremeOf } from './subjects.js';
+import { sayLargeMoney, sayNumber, sayPercent } from '../../speech/index.js';
+import { waySlots } from './phrases.js';
+import { isPriced, sayLevel } from './subjects.js';
+import { topicOn } from './topic.js';
 
 const NEAR_PERCENT = 5;
-const AT_PERCENT = 0.1;
 /** A price this far outside its own range means that the two are in different units. */
 const RANGE_SLACK = 1.5;
-const FAR_PERCENT = 30;
+const REST_DAYS = 14;
 
-/** Where the price sits in its 52-week range: `place` is 'high', 'low' or 'between'. */
-export function rangeOf({ quote, fundamentals, way }) {
-  if (!quote || way === 'old') return null;
-  const [price, low, high] = [quote.price, fundamentals.week52Low, fundamentals.week52High].map(
-    Number,
-  );
-  if (!(low > 0 && high > low && price < high * RANGE_SLACK && price > low / RANGE_SLACK)) {
-    return null;
-  }
-  const below = (1 - price / high) * 100;
-  const above = (price / low - 1) * 100;
+export const FUNDAMENTAL_KINDS = ['range', 'size', 'earnings'];
+
+/** The end of its range that a price is near, and how near. A price past the end is 'at' it. */
+function nearEnd(price, low, high) {
   const height = (price - low) / (high - low);
+  const [way, gap] = height > 0.5 ? ['up', 1 - price / high] : ['down', price / low - 1];
   // A currency's whole range can be within 5% of both ends, so nearness also needs height.
-  const nearHigh = below <= NEAR_PERCENT && height >= 0.85;
-  const nearLow = above <= NEAR_PERCENT && height <= 0.15;
-  return { below, above, height, place: nearHigh ? 'high' : nearLow ? 'low' : 'between' };
+  if (100 * gap > NEAR_PERCENT || Math.abs(height - 0.5) < 0.35) return null;
+  return gap < 0.001 ? { way, place: 'at' } : { way, place: 'near', gap: sayPercent(100 * gap) };
 }
 
-export function rangeTopic(subject) {
-  const range = rangeOf(subject);
-  if (!range) return null;
-  const { below, above, height, place } = range;
-  const gap = (percent) => (percent >= AT_PERCENT ? sayPercent(percent) : null);
+function rangeTopic(subject) {
   const { week52Low, week52High } = subject.fundamentals;
-  return topic('range', {
-    traits: [
-      place,
-      Math.min(below, above) < AT_PERCENT && 'there',
-      height > 0.6 && 'upper',
-      height < 0.4 && 'lower',
-      height >= 0.4 && height <= 0.6 && 'middle',
-      below >= FAR_PERCENT && 'far',
-    ],
-    slots: {
-      below: gap(below),
-      above: gap(above),
-      low: sayPrice(week52Low, subject.quote),
-      high: sayPrice(week52High, subject.quote),
-    },
-    term: 'range',
-    interest: place === 'between' ? 48 : 78,
+  const [price, low, high] = [subject.quote.price, week52Low, week52High].map(Number);
+  const fits = low > 0 && high > low && price < high * RANGE_SLACK && price > low / RANGE_SLACK;
+  if (!fits || !isPriced(subject)) return null;
+  const end = nearEnd(price, low, high);
+  return topicOn(subject, 'range', {
+    traits: [end?.place ?? 'between'],
+    slots: end
+      ? { ...waySlots(end.way), gap: end.gap }
+      : { bottom: sayLevel(low, subject), top: sayLevel(high, subject) },
+    group: 'level',
+    interest: end ? 42 : 14 + Math.min(20, 15 * (high / low - 1)),
+    restDays: REST_DAYS,
   });
 }
 
-export const marketCapOf = ({ type, quote, way, fundamentals }) =>
-  quote && way !== 'old' && ['stock', 'crypto'].includes(type) && fundamentals.marketCap >= 1e5
-    ? Number(fundamentals.marketCap)
-    : null;
+const marketCapOf = ({ kind, fundamentals: { marketCap } }) =>
+  ['company', 'coin'].includes(kind) && marketCap >= 1e5 ? Number(marketCap) : null;
 
-export function sizeTopic(subject, subjects) {
+function sizeTopic(subject) {
   const cap = marketCapOf(subject);
   if (!cap) return null;
-  const { currency } = subject.quote;
-  // A trillion yen is an ordinary company, so only these currencies earn a remark on size.
-  const familiar = ['USD', 'EUR', 'GBP', 'CHF', 'USDT'].includes(currency);
-  const giant = familiar && cap >= 1e12;
-  const oneCurrency = subjects.every(
-    (each) => !marketCapOf(each) || each.quote.currency === currency,
-  );
-  const extreme = oneCurrency && extremeOf(subject, subjects, marketCapOf);
-  return topic('size', {
-    traits: [subject.type, extreme, giant && 'giant', familiar && cap < 1e9 && 'little'],
-    point: extreme,
-    namesOthers: Boolean(extreme),
-    slots: { cap: sayLargeMoney(cap, currency) },
-    term: 'cap',
-    interest: giant || extreme ? 62 : 50,
-    wear: 0.88,
+  return topicOn(subject, 'size', {
+    slots: { cap: sayLargeMoney(cap, subject.quote.currency) },
+    term: subject.kind === 'coin' ? 'coinCap' : 'cap',
+    interest: 34,
+    restDays: REST_DAYS,
   });
 }
 
 /** What the day's move added to the whole company's value, or took from it. */
-export function swingTopic(subject) {
+export function valueMovedTopic(subject) {
   const cap = marketCapOf(subject);
-  if (!cap || !subject.pct || Math.abs(subject.change) < 1) return null;
-  const swing = Math.abs(cap - cap / (1 + subject.change / 100));
-  return topic('swing', {
-    traits: [subject.way],
-    slots: {
-      swing: sayLargeMoney(Number(swing.toPrecision(2)), subject.quote.currency),
-      ...waySlots(subject.way),
-    },
-    interest: 46,
-    wear: 0.78,
+  if (!cap || Math.abs(subject.change) < 2) return null;
+  const moved = Math.abs(cap - cap / (1 + subject.change / 100));
+  const amount = sayLargeMoney(Number(moved.toPrecision(2)), subject.quote.currency);
+  return topicOn(subject, 'valueMoved', {
+    slots: { ...waySlots(subject.way), amount },
+    group: 'cash',
+    interest: 26 + Math.min(24, 2 * Math.abs(subject.change)),
   });
 }
 
 /** Feeds give funds and loss-makers ratios that mean nothing; those are left out. */
-export const priceToEarningsOf = ({ type, way, quote, fundamentals: { peRatio } }) =>
-  quote && way !== 'old' && type === 'stock' && peRatio >= 1 && peRatio < 2000
-    ? Number(peRatio)
-    : null;
-
-export const sayRatio = (ratio) => sayNumber(ratio, { decimals: ratio < 10 ? 1 : 0 });
-
-export function earningsTopic(subject, subjects) {
-  const ratio = priceToEarningsOf(subject);
-  if (!ratio) return null;
-  const extreme = extremeOf(subject, subjects, priceToEarningsOf);
-  return topic('earnings', {
-    traits: [extreme, ratio >= 100 && 'hundreds', ratio < 9.9 && 'digit'],
-    point: extreme,
-    namesOthers: Boolean(extreme),
-    slots: { ratio: sayRatio(ratio) },
+function earningsTopic(subject) {
+  const { peRatio } = subject.fundamentals;
+  if (subject.kind !== 'company' || !(peRatio >= 1 && peRatio < 2000)) return null;
+  return topicOn(subject, 'earnings', {
+    traits: [peRatio >= 100 && 'hundreds'],
+    slots: { ratio: sayNumber(peRatio, { decimals: peRatio < 10 ? 1 : 0 }) },
     term: 'pe',
-    interest: extreme ? 64 : 52,
-    wear: 0.9,
+    interest: peRatio >= 60 || peRatio < 10 ? 46 : 38,
+    restDays: REST_DAYS,
   });
 }
+
+export const fundamentalTopics = (subject) =>
+  [rangeTopic, sizeTopic, earningsTopic].map((topicOf) => topicOf(subject));

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { gainsToSpeak } from '../../valuation/gains.js';
 import { valuePortfolio } from '../../valuation/portfolio.js';
+import { remember } from '../memory.js';
 import {
   minutesAgo,
   NOW,
@@ -28,38 +29,99 @@ function requestWith(mode, { holdings = HELD, rates = [], currency = 'USD', ...m
 
 const dayOf = (request, seed) =>
   scriptOf(request, { seed })
-    .segments.filter(({ chapter }) => chapter.kind === 'day')
+    .segments.filter(({ chapter }) => chapter.kind === 'opening')
     .map(({ text }) => text)
     .join(' ');
 
 test("the cohosts say the listener's day, their total and what drove the day", () => {
   for (const length of ['short', 'standard']) {
     for (let seed = 0; seed < 15; seed += 1) {
-      const day = dayOf(requestWith('amounts', { length }), seed);
-      assert.match(day, /(up|rose) \$80, or 4\.2%, today/);
-      assert.match(day, /Alder Foods \(ALFO\)/);
-      assert.match(day, /(up|gain since buying is) \$100, or 5\.3%/);
+      const { segments, text } = scriptOf(requestWith('amounts', { length }), { seed });
+      assert.match(segments[1].text, /(up|gain).* \$80( today)?, or 4\.2%/);
+      assert.match(text, /(?=[^.]*\$100\b)[^.]*(biggest|largest|more than any|No holding)/);
+      assert.match(text, /(up|you bought is) \$100, or 5\.3%/);
     }
   }
 });
 
-test('a holding that outweighs the whole day is told apart from one that made most of it', () => {
+test('the holding behind a loss is said to have lost, and not to have done the most', () => {
+  const falling = quotes.map((quote) => ({ ...quote, price: quote.prevClose * 0.9 }));
+  for (const text of wordingsOf(requestWith('amounts', { quotes: falling }))) {
+    assert.match(text, /(?=[^.]*\$110\b)[^.]*(loss|lost|cost you)/);
+  }
+});
+
+test('the best or worst position is said to be so by percentage', () => {
+  const third = quoteOf('ELMI', 'Elm Mining', 55, 54);
+  const holdings = [
+    holding('ALFO', '1', '60'),
+    holding('BIMO', '1', '50'),
+    holding('ELMI', '9000', '50'),
+  ];
+  for (const text of wordingsOf(
+    requestWith('amounts', { holdings, quotes: [...quotes, third], length: 'long' }),
+  )) {
+    const ranked = text
+      .split(/(?<=\.) /)
+      .filter((sentence) => /your (best|worst) (holding|result by)/.test(sentence));
+    assert.equal(ranked.length, 2);
+    for (const sentence of ranked) assert.match(sentence, /^(?!.*Elm Mining).*by percentage/i);
+  }
+});
+
+test("the currency's part of the day is named when it shows in the total", () => {
+  const textWith = (dayCurrencyChange) => {
+    const total = { value: '161890', dayChange: '-355', dayPct: '-0.22', dayCurrencyChange };
+    return scriptOf(requestOf(quotes, { gains: { currency: 'USD', total }, length: 'short' })).text;
+  };
   assert.match(
-    dayOf(requestWith('percentages'), 1),
-    /without Alder Foods \(ALFO\), that would have been a loss/i,
+    textWith('-36'),
+    /\$355.*\$161,890\. (?=[^.]*exchange rates)[^.]*(cost you|lost) \$36/i,
   );
-  const holdings = [HELD[0], holding('BIMO', '1', '45')];
-  const bothUp = [quotes[0], { ...quotes[1], price: 50 }];
-  assert.match(
-    dayOf(requestWith('percentages', { holdings, quotes: bothUp }), 1),
-    /most of that gain/i,
+  assert.doesNotMatch(textWith('-0.2'), /exchange rates/i);
+});
+
+test('realised gains, income, the currency and the periods are said as they were given', () => {
+  const periods = { ytd: { gain: '-700', pct: '-6.5', assumed: true } };
+  const total = { value: '9000', realised: '-250', income: '412', currencyGain: '130', periods };
+  const { text } = scriptOf(requestOf(quotes, { gains: { currency: 'EUR', total } }));
+  for (const said of [
+    /realised a loss of €250/,
+    /€412 in income|income[^.]* €412/,
+    /rates have added €130/,
+    /what you hold now[^.]* €700, or 6\.5%/i,
+  ]) {
+    assert.match(text, said);
+  }
+});
+
+test('an old rate and a pending split are said every time, and the currency footnote once', () => {
+  const gains = {
+    currency: 'USD',
+    converted: true,
+    oldRates: [{ currency: 'EUR', asOf: '2025-03-03T15:00:00Z' }],
+    total: { dayChange: '5', gain: '90', leftOut: ['BIMO'], leftOutReason: 'pending-split' },
+  };
+  const first = scriptOf(requestOf(quotes, { gains }));
+  const memory = remember(undefined, first.segments, NOW);
+  const later = scriptOf(requestOf(quotes, { gains, memory }), { now: NOW + 3 * 86_400_000 });
+  for (const { text } of [first, later]) {
+    assert.match(
+      text,
+      /leave out Birch Motors, until you confirm a share split.*euro is from March 3.*\$90/,
+    );
+  }
+  assert.deepEqual(
+    [first, later].map(({ text }) => text.includes('currency moves')),
+    [true, false],
   );
 });
 
 test('in percentages mode no amount held is said', () => {
   for (const text of wordingsOf(requestWith('percentages'))) {
-    assert.match(text, /4\.2% today.*Alder Foods.*5\.3%/);
-    assert.deepEqual(new Set(text.match(/\$[\d,]*\d/g)), new Set(['$120', '$40']));
+    assert.match(text, /4\.2%.*Alder Foods.*5\.3%/);
+    const perShare = ['$120', '$10', '$40', '$1'];
+    for (const amount of text.match(/\$[\d,]*\d/g)) assert.ok(perShare.includes(amount), amount);
   }
 });
 
@@ -89,7 +151,7 @@ for (const [reason, left, words] of [
   ['mixed reasons', [holding('CEEN', '100', '1000'), holding('GONE', '1', '1')], /couldn't value/],
 ]) {
   test(`the total says what it leaves out for ${reason}`, () => {
-    const name = left.at(-1).symbol === 'CEEN' ? /Cedar Energy \(CEEN\)/ : /of your holdings/;
+    const name = left.at(-1).symbol === 'CEEN' ? /Cedar Energy/ : /of your holdings/;
     for (const holdings of [[...HELD, ...left], left]) {
       const day = dayOf(requestWith('amounts', { holdings }), 1);
       assert.match(day, words);
@@ -111,7 +173,7 @@ test('a converted gain says that it leaves currency moves out', () => {
   for (const text of wordingsOf(
     requestWith('amounts', { rates, currency: 'EUR', length: 'short' }),
   )) {
-    assert.match(text, /€64, or 4\.2%.*currency moves/);
+    assert.match(text, /€64( today)?, or 4\.2%.*currency moves/);
   }
   assert.doesNotMatch(scriptOf(requestWith('amounts')).text, /currency moves/);
 });
@@ -129,7 +191,7 @@ test('a small mover that drove the day is among the 25 that are covered', () => 
   const holdings = [holding('CALM', '1000000', '90'), holding(large[0].symbol, '1', '10')];
   const request = requestWith('amounts', { quotes: [...large, calm], holdings });
   const { text } = scriptOf(request);
-  assert.match(dayOf(request, 1), /Calm Water/);
+  assert.match(text, /Calm Water/);
   assert.equal(request.quotes.filter(({ symbol }) => text.includes(`(${symbol})`)).length, 25);
   assert.match(text, /and 6 more/);
 });

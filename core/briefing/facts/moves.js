@@ -1,133 +1,72 @@
 import { baseCurrencyOf } from '../../market/pairs.js';
+import { changeOf } from '../../market/quotes.js';
 import { sayMoney } from '../../speech/index.js';
-import { topic, waySlots } from './phrases.js';
-import { going, isRanked } from './subjects.js';
+import { changeSlots } from './phrases.js';
+import { hasMoved, isPriced, isRanked, sayLevel } from './subjects.js';
+import { dayNumber, memoryKey } from './told.js';
+import { topicOn } from './topic.js';
 
-/** The percent moves that count as small, big and huge: 1% is a lot for a currency. */
-const SCALES = {
-  stock: [0.7, 3, 8],
-  crypto: [1, 5, 12],
-  forex: [0.2, 0.8, 2],
-  index: [0.4, 1.5, 3.5],
-};
-const VOLATILITY = /vix|volatility|^\^V[XI]/i;
+/** The memory's entries for having heard how these subjects did in their latest session. */
+export const pricesTold = (subjects) =>
+  subjects
+    .filter(isRanked)
+    .map(({ symbol, quote }) => [memoryKey(symbol, 'price'), dayNumber(Date.parse(quote.asOf))]);
 
-const isVolatilityIndex = ({ type, symbol, name }) =>
-  type === 'index' && (VOLATILITY.test(symbol) || VOLATILITY.test(name.text));
+export const isLarge = ({ size }) => size === 'big' || size === 'huge';
 
-function sizeTraits(subject) {
-  if (!subject.pct) return [];
-  const [small, big, huge] = isVolatilityIndex(subject) ? [3, 10, 25] : SCALES[subject.type];
-  const size = Math.abs(subject.change);
-  return [size < small && 'small', size >= big && 'big', size >= huge && 'huge'];
+/** A rising currency pair, yield or volatility index is neither good news nor bad. */
+const takesSides = (subject) => isPriced(subject) && subject.kind !== 'pair';
+
+function termOf({ kind, quote }) {
+  if (['pair', 'yield', 'volatility'].includes(kind)) return kind;
+  return quote.currency === 'USDT' ? 'tether' : undefined;
 }
 
-function termOf(subject) {
-  if (isVolatilityIndex(subject)) return 'volatility';
-  if (subject.type === 'index') return 'points';
-  if (subject.type === 'forex') return 'pair';
-  return subject.quote?.currency === 'USDT' ? 'tether' : undefined;
-}
-
-/** 'again' or 'turn', as this subject goes the way of the one before it or the other way. */
-export function sequenceTrait(subject, previous) {
-  if (!subject.pct || !previous?.pct) return null;
-  return subject.way === previous.way ? 'again' : 'turn';
-}
-
-/** A subject's price and its change: the traits and slots that every wording of them shares. */
-export function moveFacts(subject) {
-  const { way, type, name, short, pct, price, when, stale, quote } = subject;
-  const session = quote?.marketOpen === false ? 'closed' : 'live';
-  // A rising currency pair or volatility index is neither good news nor bad.
-  const takesSides = !pct || (type !== 'forex' && !isVolatilityIndex(subject));
-  return {
-    traits: [
-      takesSides && way,
-      pct && 'moved',
-      pct && (way === 'up' ? 'rising' : 'falling'),
-      type,
-      stale ? 'stale' : session,
-      ...sizeTraits(subject),
-    ],
-    slots: { name, short, pct, price, when, ...waySlots(way) },
-    term: termOf(subject),
-  };
-}
-
-/** The line that opens a subject's chapter. */
-export function moveTopic(subject, subjects) {
-  const rank = subjects.indexOf(subject);
-  const contest = subjects.filter(isRanked).length > 1 && subject.pct;
-  const { traits, ...facts } = moveFacts(subject);
-  return topic('move', {
-    ...facts,
-    point: contest && rank === 0 && 'first',
-    traits: [
-      ...traits,
-      contest && rank === 0 && 'first',
-      contest && rank === 1 && 'second',
-      rank > 0 && 'later',
-      sequenceTrait(subject, subjects[rank - 1]),
-    ],
+/**
+ * How a subject did, `when` being the words for its day or time. As a 'move' it comes with the
+ * price, as a 'change' without, and a 'price' is for a subject whose change was already told.
+ */
+export function moveTopic(kind, subject, { when, traits = [], interest }) {
+  const { quote, way, size, change } = subject;
+  const isYield = subject.kind === 'yield';
+  return topicOn(subject, isYield && kind !== 'price' ? 'yield' : kind, {
+    traits: [way, hasMoved(subject) && size, !takesSides(subject) && 'neutral', ...traits],
+    slots: {
+      ...changeSlots(change),
+      when,
+      price: (kind !== 'change' || isYield) && sayLevel(quote.price, subject),
+      before: isYield && sayLevel(quote.prevClose, subject),
+    },
+    term: kind === 'change' ? undefined : termOf(subject),
+    bad: way === 'down' && isLarge(subject) && takesSides(subject),
+    told: pricesTold([subject]),
+    interest,
   });
 }
 
-/** What sets a move apart from the rest of the list, if anything does. */
-export function standoutTopic(subject, subjects) {
-  const ranked = subjects.filter(isRanked);
-  if (!subject.pct || ranked.length < 3) return null;
-  const alone = ranked.length === subjects.length && going(ranked, subject.way).length === 1;
-  const runaway =
-    subject === ranked[0] && Math.abs(subject.change) > 2 * Math.abs(ranked[1].change);
-  if (!alone && !runaway) return null;
-  return topic('standout', {
-    traits: [alone ? 'alone' : 'runaway', subject.way],
-    slots: waySlots(subject.way),
-    namesOthers: true,
-    interest: 70,
+/** The move in cash, for one share or coin. */
+export function perShareTopic(subject) {
+  const { kind, quote, change, size } = subject;
+  if (!['company', 'coin'].includes(kind) || size === 'small' || quote.price < 5) return null;
+  const amount = sayMoney(changeOf(quote).amount.replace('-', ''), quote.currency);
+  return topicOn(subject, 'perShare', {
+    slots: { ...changeSlots(change), amount },
+    group: 'cash',
+    interest: 18 + Math.min(12, 3 * Math.abs(change)),
+    restDays: 3,
   });
 }
-
-/** Whether two subjects' moves can be set side by side: both known, and from one day. */
-export const comparable = (a, b) => isRanked(a) && isRanked(b) && a.when.text === b.when.text;
-
-export const benchmarksIn = (subjects) =>
-  subjects.filter((each) => each.type === 'index' && each.pct && !isVolatilityIndex(each));
 
 /** A rate as a traveller meets it: what a round sum of one currency buys of the other. */
-export function buysTopic({ type, quote }) {
-  const base = type === 'forex' && baseCurrencyOf(quote);
+export function buysTopic(subject) {
+  const { kind, quote } = subject;
+  const base = kind === 'pair' && baseCurrencyOf(quote);
   if (!base) return null;
   const sum = quote.price < 0.01 ? 100_000 : quote.price < 1 ? 1000 : 100;
-  return topic('buys', {
-    slots: {
-      sum: sayMoney(sum, base),
-      bought: sayMoney(Math.round(sum * quote.price), quote.currency),
-    },
-    namesOthers: true,
-    interest: 58,
-    wear: 0.8,
-  });
-}
-
-const CLEAR_LEAD = 0.2;
-
-export function versusTopic(subject, subjects) {
-  if (subject.type !== 'stock') return null;
-  const index = benchmarksIn(subjects).find(
-    (each) => comparable(each, subject) && each.quote.currency === subject.quote.currency,
-  );
-  if (!index || Math.abs(subject.change - index.change) < CLEAR_LEAD) return null;
-  return topic('versus', {
-    traits: [
-      subject.change > index.change ? 'ahead' : 'behind',
-      subject.pct && (subject.way === index.way ? 'along' : 'against'),
-    ],
-    slots: { index: index.short, ...waySlots(index.way) },
-    about: [index],
-    namesOthers: true,
-    interest: 58,
-    wear: 0.55,
+  const bought = sayMoney(Math.round(sum * quote.price), quote.currency);
+  return topicOn(subject, 'buys', {
+    slots: { sum: sayMoney(sum, base), bought },
+    interest: 42,
+    restDays: 7,
   });
 }

@@ -1,76 +1,118 @@
-import { sayPercent } from '../../speech/index.js';
+import { roundTo } from '../../money/decimal.js';
 import { leastBy, mostBy } from '../../sorting.js';
-import { gainFacts, heldIn, money, personal } from './gains.js';
-import { countOf, wayOf, waySlots } from './phrases.js';
-import { extremeOf } from './subjects.js';
+import { sayPercent } from '../../speech/index.js';
+import { dayGainOf, gainFacts, heldIn, money } from './amounts.js';
+import { areOpposite, wayOf, waySlots } from './phrases.js';
+import { belongsTo, hasMoved } from './subjects.js';
+import { topicOn } from './topic.js';
 
-const returnOf = ({ position }) => (position?.gainPct == null ? null : Number(position.gainPct));
+/** Without amounts, only the order of the three that moved most money is known. */
+const SHARE_BY_RANK = [0.15, 1, 0.75, 0.6];
 
-/** How the listener's own holding in a subject has done, on the day and since they bought it. */
-export function positionTopics(subject, subjects, gains) {
-  const { position, pct, way, when } = subject;
-  // With one position, these would only repeat the totals.
-  if (!position || (gains.total && heldIn(subjects).length === 1)) return [];
-  const total = gainFacts(position.gain, position.gainPct, gains);
-  const amount = pct && money(position.dayChange, gains);
-  const value = money(position.value, gains);
-  const extreme = extremeOf(subject, subjects, returnOf);
-  const against = pct && total?.slots.size && total.way !== way;
-  return [
-    amount &&
-      personal('positionDay', {
-        traits: [wayOf(position.dayChange)],
-        slots: { amount, when, ...waySlots(wayOf(position.dayChange)) },
-        interest: 44,
-      }),
-    total &&
-      personal('position', {
-        traits: [
-          ...total.traits,
-          extreme,
-          against && 'against',
-          position.gainPct >= 100 && 'doubled',
-        ],
-        slots: total.slots,
-        point: extreme ?? (against && 'against'),
-        namesOthers: Boolean(extreme),
-        interest: 66,
-      }),
-    value && personal('stake', { slots: { value }, interest: 34, wear: 0.88 }),
-  ].filter(Boolean);
+/** From here up, a holding's day is said without its cents. */
+const WHOLE_FROM = 10;
+
+const dayChangeOf = ({ position }) => Number(position?.dayChange ?? 0);
+
+/**
+ * Which holdings mattered to the listener's day. `roleOf` gives 'driver' for the one that pushed
+ * hardest its way and 'drag' against it; `shareOf` is the money moved, with 1 for the most.
+ */
+export function moneyMovers(subjects, gains) {
+  const held = heldIn(subjects);
+  const most = Math.max(0, ...held.map((each) => Math.abs(dayChangeOf(each))));
+  const sign = { up: 1, down: -1 }[dayGainOf(gains)?.way];
+  const push = (subject) => sign * dayChangeOf(subject);
+  const moving = sign && held.filter(push).length > 1 ? held : [];
+  const named = (role) => held.find((subject) => belongsTo(subject)(gains.total?.[role]));
+  const roles = {
+    driver:
+      named('driver') ??
+      mostBy(
+        moving.filter((each) => push(each) > 0),
+        push,
+      ),
+    drag:
+      named('drag') ??
+      leastBy(
+        moving.filter((each) => push(each) < 0),
+        push,
+      ),
+  };
+  return {
+    roleOf: (subject) => Object.keys(roles).find((role) => roles[role] === subject),
+    shareOf(subject) {
+      if (!held.includes(subject)) return 0;
+      if (most) return Math.abs(dayChangeOf(subject)) / most;
+      return SHARE_BY_RANK[subject.position.dayRank] ?? SHARE_BY_RANK[0];
+    },
+  };
 }
 
-/** The listener's positions against each other. */
-export function standingsTopics(subjects, gains) {
-  const held = heldIn(subjects).filter(({ position }) => position.gainPct != null);
-  if (held.length < 3) return [];
-  const extreme = (kind, subject, interest) => {
-    const way = wayOf(subject.position.gainPct);
-    const slots = { name: subject.short, pct: sayPercent(returnOf(subject)), ...waySlots(way) };
-    return (
-      way !== 'flat' &&
-      personal(kind, { traits: [way], slots, about: [subject], gathers: 'position', interest })
-    );
+/** With one position, its own figures would only repeat the totals. */
+const hasOwnFigures = ({ position }, { subjects, gains }) =>
+  position && !(gains.total && subjects.filter((each) => each.position).length === 1);
+
+/** What the day's move did to the listener's money. */
+export function positionDayTopic(subject, context) {
+  if (!hasOwnFigures(subject, context) || !hasMoved(subject)) return null;
+  const { gains, movers } = context;
+  const { dayChange } = subject.position;
+  const amount = money(
+    Math.abs(dayChange) >= WHOLE_FROM ? roundTo(dayChange, 0) : dayChange,
+    gains,
+  );
+  const role = movers.roleOf(subject);
+  if (!amount && !role) return null;
+  const way = amount ? wayOf(dayChange) : subject.way;
+  return topicOn(subject, 'positionDay', {
+    traits: [way, role ?? 'other', amount && 'amount', subject.size],
+    slots: { ...waySlots(way), amount },
+    interest: 90 * movers.shareOf(subject) + (role || subject === context.ranked[0] ? 45 : 12),
+    personal: true,
+  });
+}
+
+function gainTopic(subject, { subjects, gains }) {
+  const { gain, gainPct } = subject.position;
+  const { way, slots } = gainFacts(gain, gainPct, gains) ?? {};
+  if (!slots?.size) return null;
+  const others = subjects.flatMap((each) =>
+    each === subject ? [] : (each.position?.gainPct ?? []),
+  );
+  const sign = way === 'up' ? 1 : -1;
+  const isExtreme =
+    gainPct && others.length > 1 && others.every((pct) => sign * pct < sign * gainPct);
+  const against = subject.size !== 'small' && areOpposite(way, subject.way);
+  return topicOn(subject, 'position', {
+    traits: [
+      way,
+      isExtreme ? 'extreme' : against ? 'against' : 'plain',
+      gainPct >= 100 && subject.way !== 'down' && 'doubled',
+    ],
+    slots: { ...slots, dayMove: waySlots(subject.way)?.rise },
+    interest: isExtreme || against ? 50 : 42,
+    restDays: 7,
+    personal: true,
+  });
+}
+
+/** How the listener's holding stands, whatever the day. */
+export function positionTopics(subject, context) {
+  if (!hasOwnFigures(subject, context)) return [];
+  const { gains } = context;
+  const { value, realised, income } = subject.position;
+  const weight = gains.total?.leftOut?.length ? NaN : (100 * value) / gains.total?.value;
+  const isWeighed = weight >= 1 && weight < 99;
+  const ofAmount = (kind, figure, interest, slots) => {
+    const amount = money(figure, gains);
+    const all = { ...waySlots(wayOf(figure)), amount, ...slots };
+    return amount && topicOn(subject, kind, { slots: all, interest, restDays: 14, personal: true });
   };
-  const ahead = held.filter(({ position }) => wayOf(position.gainPct) === 'up').length;
-  const largest = mostBy(heldIn(subjects), ({ position }) => Number(position.value ?? 0));
-  const weight = (100 * largest.position.value) / gains.total?.value;
   return [
-    extreme('best', mostBy(held, returnOf), 47),
-    extreme('worst', leastBy(held, returnOf), 45),
-    ahead > 1 &&
-      ahead < held.length &&
-      personal('inProfit', {
-        slots: { count: countOf(ahead), total: countOf(held.length) },
-        interest: 36,
-      }),
-    !gains.total?.leftOut?.length &&
-      weight > 0 &&
-      weight < 99 &&
-      personal('weight', {
-        slots: { name: largest.short, pct: sayPercent(weight) },
-        about: [largest],
-        interest: 43,
-      }),
-  ].filter(Boolean);
+    gainTopic(subject, context),
+    isWeighed && ofAmount('stake', value, 10 + Math.min(30, weight), { pct: sayPercent(weight) }),
+    ofAmount('positionRealised', realised, 30),
+    income > 0 && ofAmount('positionIncome', income, 26),
+  ];
 }

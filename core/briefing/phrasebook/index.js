@@ -1,68 +1,63 @@
-import bella from './cohosts/bella.js';
-import emma from './cohosts/emma.js';
-import felix from './cohosts/felix.js';
-import george from './cohosts/george.js';
-import marcus from './cohosts/marcus.js';
-import nora from './cohosts/nora.js';
-import priya from './cohosts/priya.js';
-import theo from './cohosts/theo.js';
-import comparisons from './common/comparisons.js';
-import day from './common/day.js';
-import fundamentals from './common/fundamentals.js';
-import gains from './common/gains.js';
-import moves from './common/moves.js';
-import news from './common/news.js';
-import rollCall from './common/roll-call.js';
-import terms from './common/terms.js';
+import background from './facts/background.js';
+import caveats from './facts/caveats.js';
+import milestones from './facts/milestones.js';
+import moves from './facts/moves.js';
+import positions from './facts/positions.js';
+import result from './facts/result.js';
+import stories from './facts/stories.js';
+import totals from './facts/totals.js';
+import handOffs from './hand-offs.js';
+import bubbly from './manners/bubbly.js';
+import courteous from './manners/courteous.js';
+import dry from './manners/dry.js';
+import precise from './manners/precise.js';
+import sporting from './manners/sporting.js';
+import theatrical from './manners/theatrical.js';
+import veteran from './manners/veteran.js';
+import warm from './manners/warm.js';
+import questions from './questions.js';
 
 /*
- * A page of the phrasebook maps a heading to lines. The heading is a kind of line, then the
- * conditions under which they are true: 'move.react up big|huge !forex' is for reactions to a rise
- * that is big or huge, in anything but a currency. A line is also held back when the topic lacks
- * one of its {slots}. {fact} stands for one of the kind's '.fact' clauses.
+ * A page of the phrasebook maps a heading to lines. The heading is a kind of line, then the traits
+ * that make them true: 'move.react up big|huge !neutral' is for reactions to a rise that is big or
+ * huge, in anything but a currency. A line is also held back when the topic lacks one of its {slots}.
+ * A topic's kind holds its fact; `.ask` leads up to it, `.react` follows it, and `.open` starts a
+ * kind of chapter.
  */
-const COMMON = [day, gains, moves, fundamentals, news, rollCall, comparisons, terms];
-const OWN = { nora, marcus, bella, theo, priya, emma, felix, george };
+const FACTS = [result, moves, milestones, stories, background, positions, totals, caveats];
+const MANNERS = { warm, veteran, bubbly, sporting, precise, dry, theatrical, courteous };
 
 const conditionOf = (word) => ({
   wanted: !word.startsWith('!'),
   traits: word.replace('!', '').split('|'),
 });
 
-function linesOn(page, by) {
+function linesOn(page, manner) {
   return Object.entries(page).flatMap(([heading, templates]) => {
     const [kind, ...conditions] = heading.split(' ');
     return [templates].flat().map((template) => ({
-      id: `${by ?? 'common'} ${kind} ${template}`,
       kind,
-      by,
+      manner,
       template,
       conditions: conditions.map(conditionOf),
       slots: [...template.matchAll(/\{(\w+)\}/g)].map(([, slot]) => slot),
-      // Facts can be told again in the same words. A flourish or a question is good only once.
-      once: kind !== 'verb' && !kind.endsWith('.fact'),
     }));
   });
 }
 
 export const ALL_LINES = [
-  ...COMMON.flatMap((page) => linesOn(page, null)),
-  ...Object.entries(OWN).flatMap(([by, page]) => linesOn(page, by)),
+  ...[...FACTS, questions, handOffs].flatMap((page) => linesOn(page)),
+  ...Object.entries(MANNERS).flatMap(([manner, page]) => linesOn(page, manner)),
 ];
 
-const shelves = new Map();
-for (const line of ALL_LINES) {
-  const shelf = `${line.by} ${line.kind}`;
-  const neighbours = shelves.get(shelf) ?? [];
-  shelves.set(shelf, [...neighbours, { ...line, place: neighbours.length }]);
-}
+const linesByKind = new Map(ALL_LINES.map(({ kind }) => [kind, []]));
+for (const line of ALL_LINES) linesByKind.get(line.kind).push(line);
 
-export const ownLines = (kind, cohostId) => shelves.get(`${cohostId} ${kind}`) ?? [];
-
-/** The lines of a kind that a cohost may say of something with these traits. */
-export const linesFor = (kind, cohost, traits) =>
-  [...ownLines(kind, cohost.id), ...ownLines(kind, null)].filter(({ conditions }) =>
-    conditions.every((each) => each.traits.some((trait) => traits.has(trait)) === each.wanted),
+/** The lines of a kind that are true of a topic: everyone's, and those of `manner`. */
+export const linesFor = (kind, { traits, slots }, manner) =>
+  (linesByKind.get(kind) ?? []).filter(
+    (line) =>
+      (!line.manner || line.manner === manner) &&
+      line.conditions.every((each) => each.traits.some((one) => traits.has(one)) === each.wanted) &&
+      line.slots.every((slot) => slots[slot]),
   );
-
-export const sentencesOf = (template) => template.split(/(?<=[.?!]) /);

@@ -1,12 +1,8 @@
-import { sayNumber } from '../../speech/index.js';
-import { caveatTopics } from '../facts/gains.js';
-import { topic } from '../facts/phrases.js';
-import { asOfTopic, moodTopic, onlyTopic, tallyTopic } from '../facts/portfolio.js';
-import { DETAIL, rollTopics } from '../facts/roll-call.js';
-import { going } from '../facts/subjects.js';
-
-/** The leading movers get a chapter even when their move is all there is to say. */
-const ALWAYS_FEATURED = 3;
+import { beatById } from '../../cohosts.js';
+import { plain } from '../facts/phrases.js';
+import { namedTopics } from '../facts/roll-call.js';
+import { topic } from '../facts/topic.js';
+import { specialistIn } from './beats.js';
 
 const chapter = (kind, title, topics, more) => ({
   kind,
@@ -15,127 +11,67 @@ const chapter = (kind, title, topics, more) => ({
   ...more,
 });
 
-const leadIn = (kind, topics, least = 1) =>
-  topics.length >= least ? [topic(kind, { leadsIn: true }), ...topics] : topics;
-
-function moverChapter({ subject, move, details, news }) {
+function subjectChapter({ subject, move }, details, isListed) {
+  if (!isListed) return chapter('market', 'The market', [move, ...details]);
   const { symbol, type, short } = subject;
   const title = short.text.replace(/^the /, 'The ');
-  return chapter('mover', title, [move, ...details, ...news], { symbol, type, arranged: true });
+  return chapter('mover', title, [move, ...details], { symbol, type, name: short.text });
 }
 
-/** The stories that get a chapter: the leading ones, as far as the last with something to add. */
-function featuredOf(stories, granted) {
-  const refused = stories.findIndex(({ move }, rank) => !move || (rank > 0 && !granted.has(move)));
-  const leading = refused === -1 ? stories : stories.slice(0, refused);
-  let last = leading.findLastIndex(({ details }, rank) => rank < ALWAYS_FEATURED || details.length);
-  // A headline alone is not worth a string of bare chapters to reach it: it has the news chapter.
-  while (leading[last + 1]?.news.length) last += 1;
-  return leading.slice(0, last + 1);
-}
-
-/** A comparison that only gathers up what the chapters have said would be a repeat. */
-const addsTo =
-  (featured) =>
-  ({ gathers, about }) =>
-    !about.some((subject) =>
-      featured.some(
-        (story) => story.subject === subject && story.details.some(({ kind }) => kind === gathers),
-      ),
-    );
-
-function restChapters(rest, { detailOf, asOf, more, named }) {
-  const ways = rest[0]?.way === 'down' ? ['down', 'up', 'flat'] : ['up', 'down', 'flat'];
-  const roll = (...these) => rollTopics(rest, these, detailOf);
-  const old = going(rest, 'old');
-  // One old price is said with its time in a single sentence.
-  const oldNote = old.length > 1 ? asOf('old', old) : null;
-  const oldPrices = roll('old').map((each) =>
-    oldNote ? each : { ...each, slots: { ...each.slots, ...asOf('old', old).slots }, facts: 'old' },
-  );
-  const moreNote =
-    more > 0 && topic('more', { slots: { more: sayNumber(more), count: sayNumber(named) } });
-  const notes = [...roll('unknown'), oldNote, ...oldPrices, ...roll('unpriced'), moreNote];
-  const moves = leadIn('rollCall', roll(...ways), 2);
-  return chapter('roll', 'The rest of the list', [...moves, ...notes]);
-}
-
-/** The chapters of a show in which `items` are granted, in their order on air. */
-export function rundownOf(material, items, { request, now }) {
-  const { subjects, essential } = material;
-  const granted = new Set(items.map((item) => item.topic));
-  const details = new Map([...essential].map((subject) => [subject, DETAIL.name]));
-  for (const { subject, detail } of items) if (subject) details.set(subject, detail);
-  const named = subjects.filter((subject) => details.has(subject));
-  const said = (topics) =>
-    topics.filter(
+/** Every subject without a chapter, one direction at a time: with its figure, or only by name. */
+function rollTopics(rest, granted, { timing, tally, rollEnd }) {
+  const unsaid = rest.filter(({ mention, inOpening }) => !granted.has(mention) && !inOpening);
+  const lists = namedTopics(
+    unsaid.map(({ subject }) => subject),
+    timing.dayWords,
+  )
+    // One name alone takes a sentence anyway, so it may as well have its figure.
+    .filter(({ mentions }) => mentions.length > 1);
+  const named = lists.flatMap(({ mentions }) => mentions);
+  const singles = rest
+    .filter(
       (each) =>
-        (!each.interest || granted.has(each)) && each.about.every((other) => details.has(other)),
-    );
-  const asOf = (kind, group) =>
-    asOfTopic(kind, group, { total: named.length, now, timeZone: request.timeZone });
+        granted.has(each.mention) || (unsaid.includes(each) && !named.includes(each.subject)),
+    )
+    .map(({ mention }) => mention);
+  const ways = tally && tally.way === 'down' ? ['down', 'up', 'flat'] : ['up', 'down', 'flat'];
+  const moves = ways.flatMap((way) =>
+    [...singles, ...lists].filter(({ traits }) => traits.has(way)),
+  );
+  return [moves.length > 1 && tally, ...moves, timing.noteFor(named), ...rollEnd];
+}
 
-  const day = said(material.day);
-  // The day's chapter gives the amounts of the holdings that drove it.
-  const isNew = ({ kind, subject }) =>
-    kind !== 'positionDay' || !day.some(({ about }) => about.includes(subject));
-  const stories = material.stories
-    .filter(({ subject }) => details.has(subject))
-    .map((story) => ({
-      ...story,
-      details: said(story.details).filter(isNew),
-      news: said(story.news),
-    }));
-  const featured = featuredOf(stories, granted);
-  const rest = stories.slice(featured.length);
-  const comparisons = said(material.comparisons).filter(addsTo(featured));
-  const sample = request.quotes.some((quote) => quote.sample);
-  const stale = named.filter((subject) => subject.stale);
+/** Each cohost's own chapter: what their beat turned up about subjects that have no chapter. */
+const beatChapters = (topics, cohosts) =>
+  cohosts.flatMap((cohost) => {
+    const own = topics.filter((each) => specialistIn(each, cohosts) === cohost);
+    return own.length > 1 || own[0]?.kind === 'story'
+      ? chapter('beat', beatById(cohost.beat).name, own)
+      : [];
+  });
+
+/** The chapters, `{kind, title, topics, symbol?, type?, name?}`, of a show that says `wanted`. */
+export function rundownOf(material, { featured, wanted }, { cohosts, weekday }) {
+  const { coverage, covered } = material;
+  const granted = new Set(wanted);
+  const said = (topics) => topics.filter((each) => !each.interest || granted.has(each));
+  const detailsOf = ({ today, background }) => said([...today, ...background]);
+  const withChapter = featured.filter((each, at) => at === 0 || detailsOf(each).length > 0);
+  const [lead, ...others] = withChapter.map((each) =>
+    subjectChapter(each, detailsOf(each), covered.includes(each.subject)),
+  );
+  const rest = coverage.filter((each) => !withChapter.includes(each));
+  const listed = rest.filter(({ subject }) => covered.includes(subject));
 
   return [
-    chapter('opening', 'Welcome', [
-      topic('greet', { whole: true }),
-      topic('join', { traits: [sample && 'sample'], whole: true }),
-      moodTopic(subjects),
-    ]),
-    chapter('day', 'Your day', [
-      onlyTopic(subjects),
-      tallyTopic(subjects, request.title),
-      ...day,
-      ...caveatTopics(named, request.gains),
-      asOf('stale', stale),
-    ]),
-    ...featured.map(moverChapter),
-    restChapters(
-      rest.map(({ subject }) => subject),
-      {
-        detailOf: (subject) => details.get(subject),
-        asOf,
-        more: subjects.length - named.length,
-        named: named.length,
-      },
-    ),
-    chapter('news', 'In the news', otherNews(rest), { arranged: true }),
-    chapter(
-      'compare',
-      'Side by side',
-      comparisons.length > 1 ? leadIn('compare', comparisons) : [],
-      {
-        arranged: true,
-      },
-    ),
-    chapter('closing', 'Sign-off', [
-      ...said(material.recap),
-      topic('signOff'),
-      topic('disclaimer'),
-    ]),
-  ].filter(({ topics }) => topics.length > 0);
-}
-
-/** Headlines for subjects without a chapter. Nothing has introduced them, so each line names one. */
-function otherNews(stories) {
-  const topics = stories
-    .flatMap(({ news }) => news)
-    .map((each) => ({ ...each, traits: new Set([...each.traits, 'elsewhere']) }));
-  return leadIn('newsDesk', topics);
+    chapter('opening', 'Your day', material.opening),
+    lead,
+    chapter('catchUp', 'Since you last listened', said(material.catchUp)),
+    ...others,
+    chapter('roll', 'The rest of the list', rollTopics(listed, granted, material)),
+    ...beatChapters(rest.flatMap(detailsOf), cohosts),
+    chapter('week', 'The week', said(material.week)),
+    chapter('totals', 'Where you stand', said(material.totals)),
+    chapter('closing', 'Sign-off', [topic('disclaimer', { slots: { weekday: plain(weekday) } })]),
+  ].filter((each) => each?.kind === 'opening' || each?.topics.length > 0);
 }

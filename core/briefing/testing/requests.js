@@ -1,5 +1,6 @@
 import { COHOSTS } from '../../cohosts.js';
 import { seededRandom } from '../../random.js';
+import { edited } from '../news/testing/edited.js';
 import { planShow } from '../show.js';
 
 /** Invented data and small helpers for the tests of the script. A Tuesday, in market hours. */
@@ -21,12 +22,8 @@ export const quoteOf = (symbol, displayName, price, prevClose, more) => ({
   ...more,
 });
 
-export const newsOf = (symbol, headline, source = 'Example Wire') => ({
-  symbol,
-  headline,
-  source,
-  publishedAt: minutesAgo(90),
-});
+export const newsOf = (symbol, headline, source = 'Example Wire') =>
+  edited({ symbol, headline, source, publishedAt: minutesAgo(90) });
 
 export const requestOf = (quotes, more) => ({
   quotes,
@@ -69,12 +66,12 @@ export const COHOST_PAIRS = COHOSTS.flatMap((lead) =>
   COHOSTS.filter((other) => other !== lead).map((other) => [lead.id, other.id]),
 );
 
-/** Performs a whole show. `choose(offer)` plays the model. */
-export function scriptOf(request, { now = NOW, seed = 1, choose } = {}) {
+/** Performs a whole show. `write(draft, chapter, show)` plays the chat model, and gives lines. */
+export function scriptOf(request, { now = NOW, seed = 1, write } = {}) {
   const show = planShow(request, { now, seed });
-  const segments = show.chapters.flatMap((_, index) => {
-    const offer = choose && show.offer(index);
-    return show.perform(index, offer ? choose(offer) : undefined);
+  const segments = show.chapters.flatMap((chapter, index) => {
+    const draft = write && show.draft(index);
+    return show.perform(index, draft && write(draft, chapter, show));
   });
   return { show, segments, text: segments.map((segment) => segment.text).join(' ') };
 }
@@ -82,19 +79,3 @@ export function scriptOf(request, { now = NOW, seed = 1, choose } = {}) {
 /** The transcripts of one request under a dozen seeds, so that a test meets many wordings. */
 export const wordingsOf = (request, options) =>
   Array.from({ length: 12 }, (_, seed) => scriptOf(request, { ...options, seed }).text);
-
-/** Each sentence with its names, figures, days and headlines blanked out. */
-export function patternsIn(text, names) {
-  const longestFirst = [...names].sort((a, b) => b.length - a.length);
-  const escaped = longestFirst.map((name) => name.replace(/[^\w ]/g, '\\$&'));
-  return text
-    .replace(/“.*?”/g, '#')
-    .replace(new RegExp(`(?<!\\w)(?:${escaped.join('|')})(?!\\w)`, 'g'), '#')
-    .replace(/[$€£¥]?\d+(?:[.,:]\d+)*%?|\b(?:today|on \w+day)\b/g, '#')
-    .split(/(?<=[.?!]) /)
-    .map((sentence) => sentence.toLowerCase().replace(/#(?: \(#\)| \w+illion)?/g, '#'));
-}
-
-export const thriceOver = (patterns) => [
-  ...new Set(patterns.filter((each) => patterns.filter((other) => other === each).length >= 3)),
-];

@@ -1,18 +1,37 @@
 import { COHOSTS } from '../../cohosts.js';
-import { ownLines } from '../phrasebook/index.js';
+import { DAY_MS } from '../../market/history.js';
+import { weekdayAt } from '../facts/days.js';
+import { plain, typedName } from '../facts/phrases.js';
+import { topic } from '../facts/topic.js';
+import { linesFor } from '../phrasebook/index.js';
+import { fill } from './choose-line.js';
 
-/** Each is voiced as one piece, and holds nothing that changes from one briefing to the next. */
-const GREETINGS = ['greet', 'join'];
-const EARLY = ['mood'];
+export const nameOf = ({ name, own }) =>
+  own ? (typedName(name) ?? plain('your cohost')) : plain(name);
 
-/** The lines that open every show, to be voiced before anyone asks for them. */
-export const fixedLines = () =>
-  COHOSTS.flatMap(({ id }) =>
-    [...GREETINGS, ...EARLY].flatMap((kind) =>
-      ownLines(kind, id).map(({ template }) => ({
-        cohostId: id,
-        spoken: template,
-        greeting: GREETINGS.includes(kind),
-      })),
-    ),
-  );
+function fixedLine(kind, cohost, weekday) {
+  const slots = { me: nameOf(cohost), weekday: plain(weekday) };
+  return fill(linesFor(kind, topic(kind, { slots }), cohost.manner)[0], slots);
+}
+
+export const greetingOf = (cohost, { weekday, sample }) =>
+  fixedLine(sample ? 'sampleGreeting' : 'greeting', cohost, weekday);
+
+/** The second cohost's hello, for a show with no intro music to cover the first voicing. */
+export const helloOf = (cohost) => fixedLine('hello', cohost);
+
+/**
+ * The lines that can open a show around `now`, in any time zone, to be voiced before anyone asks
+ * for them. Today's come first. `sample` says whether prices are samples, if that is known.
+ */
+export function fixedLines({ now = Date.now(), sample } = {}) {
+  const forEach = (lineOf) =>
+    COHOSTS.map((each) => ({ cohostId: each.id, voice: each.voice, spoken: lineOf(each).spoken }));
+  const greetings = (days) =>
+    (sample === undefined ? [false, true] : [sample]).flatMap((isSample) =>
+      forEach((each) =>
+        greetingOf(each, { weekday: weekdayAt(now + days * DAY_MS), sample: isSample }),
+      ),
+    );
+  return [...greetings(0), ...forEach(helloOf), ...greetings(-1), ...greetings(1)];
+}

@@ -1,0 +1,42 @@
+import { storiesFor } from '../news/stories.js';
+import { isLarge } from './moves.js';
+import { plain } from './phrases.js';
+import { belongsTo } from './subjects.js';
+import { dayNumber, memoryKey } from './told.js';
+import { topicOn } from './topic.js';
+
+/** The interest of a subject's first, second and third story, before the story's own weight. */
+const INTEREST = [62, 14, -25];
+
+function storyTopic(subject, story, at, { subjects, now }) {
+  const { kind, timing, day, quoted, source, weight, event, headline } = story;
+  const personal = subjects.some(
+    ({ short }) => short.personal && quoted.spoken.includes(short.spoken),
+  );
+  const published = plain(['today', 'yesterday'].includes(day) ? day : `on ${day}`);
+  return topicOn(subject, 'story', {
+    traits: [kind, timing, at > 0 && 'further'],
+    slots: { headline: { ...quoted, personal }, source, published },
+    interest: Math.max(1, INTEREST[at] + 35 * weight),
+    told: [[memoryKey(subject.symbol, 'story', event), dayNumber(now)]],
+    headline,
+  });
+}
+
+/** Gives `storiesOf(subject)`: its stories not yet heard, best first. `subjects` come in rank. */
+export function storyTopics(subjects, { request: { news = [], timeZone }, now, heard }) {
+  const quotes = subjects.map(({ quote }) => quote);
+  const stories = storiesFor({ quotes, news, now, timeZone, heard: heard.events() });
+  const isSecondReason = (story, own) =>
+    story.kind === 'reason' && story !== own.find(({ kind }) => kind === 'reason');
+  return (subject) =>
+    stories
+      .filter(belongsTo(subject))
+      .filter((story, _, own) => !isSecondReason(story, own))
+      .slice(0, INTEREST.length)
+      .map((story, at) => storyTopic(subject, story, at, { subjects, now }));
+}
+
+/** A listener who hears of a large move asks why, and "we don't know" is an answer. */
+export const noStoryTopic = (subject) =>
+  subject.kind === 'company' && isLarge(subject) && topicOn(subject, 'noStory', { interest: 50 });

@@ -1,0 +1,43 @@
+/** A headline is always its source's, and so is any reason that it gives for a move. */
+export default {
+  'story reason': [
+    '{source} puts it this way: {headline}.',
+    "Here's how {source} explains it: {headline}.",
+    'The explanation from {source}: {headline}.',
+    '{source} offers a reason: {headline}.',
+    'This is how {source} tells it: {headline}.',
+  ],
+  'story !reason session !further': [
+    '{source} reports: {headline}.',
+    'In the news, from {source}: {headline}.',
+    '{source} has this story: {headline}.',
+    'The headline from {source}: {headline}.',
+    "There's news from {source}: {headline}.",
+    'This comes from {source}: {headline}.',
+    '{source} carried this report: {headline}.',
+  ],
+  'story !reason session further': [
+    'And from {source}: {headline}.',
+    "There's also this, from {source}: {headline}.",
+    'Separately, {source} reports: {headline}.',
+    'In other news, from {source}: {headline}.',
+    'Another story, from {source}: {headline}.',
+  ],
+  'story !reason after': [
+    'After the close, {source} reported: {headline}.',
+    'This came from {source} after the close: {headline}.',
+    'Since the close, {source} has reported: {headline}.',
+    '{source} ran this after the close: {headline}.',
+  ],
+  'story !reason earlier': [
+    '{source} reported {published}: {headline}.',
+    'Before that session, {source} reported: {headline}.',
+    'This came from {source} {published}: {headline}.',
+    '{source} ran this {published}: {headline}.',
+  ],
+  noStory: [
+    'We have no fresh headline on {short} to go with that move.',
+    'Nothing new in our headlines on {short} explains it.',
+    "We've seen no new report on {short} that says why.",
+  ],
+};
