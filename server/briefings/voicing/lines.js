@@ -23,12 +23,11 @@ function joinPersonal(sentences) {
  */
 export function linesOf(segments, { cohosts, segmentsBefore }) {
   const lines = segments.flatMap((segment, index) => {
-    const { speaker, sentences, chapter, follows = 'remark', slower } = segment;
+    const { speaker, sentences, chapter, follows, slower } = segment;
     const { voice } = cohosts.find(({ id }) => id === speaker);
     const place = segmentsBefore + index;
     const startsChapter = place > 0 && chapter.index !== segments[index - 1]?.chapter.index;
     return joinPersonal(sentences).map((sentence, nth, all) => ({
-      greeting: !segment.follows && chapter.kind === 'opening',
       ...sentence,
       segment: place,
       voice: slower ? { ...voice, speed: voice.speed * SLOWER } : voice,
