@@ -1,5 +1,5 @@
 import { Refusal } from '#core/refusal.js';
-import { openRemoteModel } from './remote.js';
+import { chatServerAt } from './chat-server.js';
 import { TIMING, writeShow } from './write.js';
 
 async function* phrasebookShow(show) {
@@ -10,7 +10,7 @@ async function* phrasebookShow(show) {
  * `write(show, {signal})` yields a chapter's segments at a time, and throws a 502 Refusal when the
  * chat model fails. With no `writerUrl` the phrasebook words every chapter.
  */
-export function createWriter({ writerUrl, writerModel }, { timing = TIMING } = {}) {
+export function createWriter({ writerUrl, writerModel, writerKey }, { log, timing = TIMING } = {}) {
   if (writerModel && !writerUrl) {
     throw new Refusal(
       'invalid_setting',
@@ -19,11 +19,6 @@ export function createWriter({ writerUrl, writerModel }, { timing = TIMING } = {
     );
   }
   if (!writerUrl) return { write: phrasebookShow };
-  const model = openRemoteModel({ url: writerUrl, name: writerModel });
-  return { write: (show, { signal } = {}) => writeShow(show, { model, signal, timing }) };
+  const ask = chatServerAt({ url: writerUrl, model: writerModel, key: writerKey });
+  return { write: (show, { signal } = {}) => writeShow(show, { ask, signal, timing, log }) };
 }
-
-export const openWriter = async ({ url, model, timing }) => ({
-  ...createWriter({ writerUrl: url, writerModel: model }, { timing }),
-  close() {},
-});

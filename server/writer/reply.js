@@ -1,59 +1,44 @@
 import { z } from 'zod';
+import { HOST_LABELS } from '#core/briefing/dialogue/segments.js';
 
-const TALK_LINES = 2;
-const TALK_CHARACTERS = 100;
+const MOST_SEGMENTS = 12;
+const MOST_CHARACTERS = 240;
+
+/** A server with no reasoning parser leaves a model's thinking in its answer, even unfinished. */
+const THINKING = /^[^]*<\/think>|^\s*<think>[^]*/;
 
 /** The model answered, or failed to, in a way that a second try might mend. */
 export class ModelFault extends Error {}
 
-const optionIds = (offer) => offer.beats.flatMap(({ options }) => options.map(({ id }) => id));
+// The lengths only steer the model: too much talk is dropped, and is no reason to fail.
+const segmentSchema = z.object({
+  speaker: z.enum(HOST_LABELS),
+  text: z.string().meta({ maxLength: MOST_CHARACTERS }),
+});
+const replySchema = z.object({
+  segments: z.array(segmentSchema).min(1).meta({ maxItems: MOST_SEGMENTS }),
+});
 
-/**
- * A segment is the id of an offered line or, where `speakers` are given, talk of the model's own.
- * The lengths only steer the model: too much talk is for the guard to drop, and no reason to fail.
- */
-export function replySchema(offer, speakers) {
-  const id = z.enum(optionIds(offer));
-  const talk = z.object({
-    speaker: z.enum(speakers),
-    text: z.string().meta({ maxLength: TALK_CHARACTERS }),
-  });
-  const segments = z
-    .array(speakers.length > 0 ? z.union([id, talk]) : id)
-    .min(1)
-    .meta({ minItems: offer.beats.length, maxItems: offer.beats.length + TALK_LINES });
-  return z.object({ segments });
-}
+export const REPLY_JSON_SCHEMA = z.toJSONSchema(replySchema);
 
 function parseJson({ text, cutShort }) {
+  const answer = text.replace(THINKING, '').trim();
   try {
-    return JSON.parse(text);
+    return JSON.parse(answer);
   } catch {
+    if (!cutShort) throw new ModelFault('answered with something other than JSON');
     throw new ModelFault(
-      cutShort ? 'stopped in the middle of its JSON' : 'answered with something other than JSON',
+      answer ? 'stopped in the middle of its JSON' : 'spent its whole reply on thinking',
     );
   }
 }
 
-// The reason never quotes the reply, since it is shown to the listener.
-function faultOf(json, { path }) {
-  if (path.length < 2) return 'returned no segments';
-  const segment = json.segments[path[1]];
-  return typeof segment?.speaker === 'string' && typeof segment.text === 'string'
-    ? 'named a speaker who was not chosen'
-    : 'returned a line that was not offered';
-}
-
-/** The choice that a reply stands for, as `show.perform` takes it. */
-export function readReply(reply, schema) {
-  const json = parseJson(reply);
-  const { data, error } = schema.safeParse(json);
-  if (error) throw new ModelFault(faultOf(json, error.issues[0]));
-  return {
-    lines: data.segments.map((segment) =>
-      typeof segment === 'string'
-        ? { id: segment }
-        : { speaker: segment.speaker, talk: segment.text },
-    ),
-  };
+/** A reply's `{speaker, text}` segments. A fault never quotes it, since the listener is shown that. */
+export function readReply(reply) {
+  const { data, error } = replySchema.safeParse(parseJson(reply));
+  if (error) {
+    const stranger = error.issues[0].path.at(-1) === 'speaker';
+    throw new ModelFault(stranger ? 'named a speaker who was not chosen' : 'returned no segments');
+  }
+  return data.segments.slice(0, MOST_SEGMENTS).filter(({ text }) => text.length <= MOST_CHARACTERS);
 }

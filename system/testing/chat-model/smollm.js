@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { ensureModelFile } from '../../../server/models/download.js';
+import { defaultModelsDir } from '../../../server/models/folder.js';
 import { makeFileOnce } from '../../../server/models/once.js';
 import { convertToGguf } from './convert.js';
 
@@ -32,7 +33,8 @@ const FILES = {
 };
 
 /** The path of a small chat model as GGUF. The first call fetches it and converts it. */
-export function ensureSmolLm({ modelsDir }) {
+export function ensureSmolLm() {
+  const modelsDir = process.env.MODELS_DIR ?? defaultModelsDir();
   const fetchFile = (file) => ensureModelFile({ modelsDir, ...SMOLLM, file, ...FILES[file] });
   const fetchJson = async (file) => JSON.parse(await readFile(await fetchFile(file), 'utf8'));
 
