@@ -1,17 +1,17 @@
-import { createHash } from 'node:crypto';
-import { createReadStream, createWriteStream } from 'node:fs';
+import { createWriteStream } from 'node:fs';
 import { rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Refusal } from '#core/refusal.js';
+import { sha256Of } from './checksum.js';
 import { makeFileOnce } from './once.js';
+import { modelUnavailable, requireRuntime } from './platform.js';
 
 const HUB = 'https://huggingface.co';
 const FRUITLESS_TRIES = 3;
 const SILENCE_MS = 60_000;
 
-const unavailable = (message) => new Refusal('model_unavailable', message, { status: 503 });
+const firstCause = (error) => (error.cause && firstCause(error.cause)) || error.message;
 
 const sizeOf = (path) =>
   stat(path).then(
@@ -19,20 +19,19 @@ const sizeOf = (path) =>
     () => 0,
   );
 
-async function hasChecksum(path, sha256) {
-  const hash = createHash('sha256');
-  await pipeline(createReadStream(path, { highWaterMark: 1 << 20 }), hash);
-  return hash.digest('hex') === sha256;
-}
+const hasChecksum = async (path, sha256) => (await sha256Of(path)) === sha256;
 
 /** Appends to `partial` what it lacks, or starts it again if the server ignores the range. */
 async function fetchRest(url, partial, report) {
+  // Node's own fetch ignores HTTPS_PROXY. Most starts download nothing, and need not load this.
+  const { EnvHttpProxyAgent, fetch } = await import('undici');
+  const dispatcher = new EnvHttpProxyAgent();
   const silence = new AbortController();
   const timer = setTimeout(() => silence.abort(new Error('no reply for a minute')), SILENCE_MS);
   try {
     const held = await sizeOf(partial);
     const headers = held > 0 ? { range: `bytes=${held}-` } : {};
-    const response = await fetch(url, { headers, signal: silence.signal });
+    const response = await fetch(url, { dispatcher, headers, signal: silence.signal });
     if (!response.ok) throw new Error(`HTTP ${response.status}`);
     const resumed = response.status === 206;
     let done = resumed ? held : 0;
@@ -50,6 +49,7 @@ async function fetchRest(url, partial, report) {
     );
   } finally {
     clearTimeout(timer);
+    await dispatcher.destroy();
   }
 }
 
@@ -79,10 +79,11 @@ export async function ensureModelFile({
   sha256,
   bytes,
   onProgress = () => {},
-  hub = HUB,
+  hub = process.env.HF_ENDPOINT || HUB,
 }) {
+  requireRuntime();
   const path = join(modelsDir, repo, file);
-  const url = `${hub}/${repo}/resolve/${revision}/${file}`;
+  const url = `${hub.replace(/\/$/, '')}/${repo}/resolve/${revision}/${file}`;
   const label = `Downloading ${repo.split('/').at(-1)}`;
   let checked = false;
 
@@ -90,17 +91,21 @@ export async function ensureModelFile({
     await fetchWhole(url, partial, bytes, (done) =>
       onProgress({ label, done, total: bytes }),
     ).catch((error) => {
-      const cause = error.cause?.message || error.message;
-      throw unavailable(`Could not download ${url} (${cause}). Try again, or save it as ${path}.`);
+      const cause = firstCause(error);
+      throw modelUnavailable(
+        `Could not download ${url} (${cause}). Try again, or save it as ${path}.`,
+      );
     });
     checked = await hasChecksum(partial, sha256);
     if (checked) return;
     await rm(partial);
-    throw unavailable(`The download of ${url} failed its checksum and was discarded. Try again.`);
+    throw modelUnavailable(
+      `The download of ${url} failed its checksum and was discarded. Try again.`,
+    );
   });
 
   if (checked || (await hasChecksum(path, sha256))) return path;
-  throw unavailable(
+  throw modelUnavailable(
     `${path} is damaged or is another version. Delete it to have it fetched again.`,
   );
 }

@@ -3,13 +3,16 @@ import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, readdir, readFile, rm, utimes, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, utimes, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
-import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import test from 'node:test';
 import { promisify } from 'node:util';
 import { ensureModelFile } from './download.js';
+import { newFolder } from './testing/folder.js';
+
+// The hubs below are local, whatever proxy this machine has.
+process.env.no_proxy = '127.0.0.1';
 
 const CONTENT = Buffer.from(Array.from({ length: 50_000 }, (_, i) => (i * i) % 251));
 
@@ -28,11 +31,8 @@ async function setUp(t, serve = serveRange) {
     serve(request, response);
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
-  const modelsDir = await mkdtemp(join(tmpdir(), 'models-'));
-  t.after(() => {
-    server.close().closeAllConnections();
-    return rm(modelsDir, { recursive: true });
-  });
+  t.after(() => server.close().closeAllConnections());
+  const modelsDir = await newFolder(t);
   const path = join(modelsDir, 'maker/model/onnx/model.onnx');
   await mkdir(dirname(path), { recursive: true });
   const model = {
@@ -44,7 +44,13 @@ async function setUp(t, serve = serveRange) {
     sha256: createHash('sha256').update(CONTENT).digest('hex'),
     bytes: CONTENT.length,
   };
-  return { model, path, requests };
+  return { model, path, requests, server };
+}
+
+function ensureInChild(model, env = {}) {
+  const script = `import { ensureModelFile } from '${import.meta.resolve('./download.js')}';
+    await ensureModelFile(${JSON.stringify(model)});`;
+  return promisify(execFile)(process.execPath, ['--input-type=module', '-e', script], { env });
 }
 
 test('fetches the pinned revision, with progress, and leaves only the file', async (t) => {
@@ -109,10 +115,27 @@ test('a refusal by the hub says where the file may be put', async (t) => {
 test('processes that ask at once share one download', async (t) => {
   const slowly = (...call) => setTimeout(() => serveRange(...call), 700);
   const { model, path, requests } = await setUp(t, slowly);
-  const script = `import { ensureModelFile } from '${import.meta.resolve('./download.js')}';
-    await ensureModelFile(${JSON.stringify(model)});`;
-  const ask = () => promisify(execFile)(process.execPath, ['--input-type=module', '-e', script]);
-  await Promise.all([ask(), ask(), ask()]);
+  await Promise.all([1, 2, 3].map(() => ensureInChild(model)));
   assert.equal(requests.length, 1);
   assert.deepEqual(await readFile(path), CONTENT);
+});
+
+test('HF_ENDPOINT names a mirror', async (t) => {
+  const { model, requests } = await setUp(t);
+  await ensureInChild({ ...model, hub: undefined }, { HF_ENDPOINT: `${model.hub}/mirror/` });
+  assert.deepEqual(requests, ['/mirror/maker/model/resolve/abc123/onnx/model.onnx whole']);
+});
+
+test('HTTPS_PROXY is asked for a tunnel to the hub, and its refusal is named', async (t) => {
+  const { model, server: proxy } = await setUp(t);
+  const tunnels = new Set();
+  proxy.on('connect', (request, socket) => {
+    tunnels.add(`https://${request.url}`);
+    socket.on('error', () => {}).end('HTTP/1.1 407 Proxy Authentication Required\r\n\r\n');
+  });
+  const hub = model.hub.replace('http:', 'https:');
+  await assert.rejects(ensureInChild({ ...model, hub }, { HTTPS_PROXY: model.hub }), {
+    stderr: /Could not download .*Proxy.*407/,
+  });
+  assert.deepEqual([...tunnels], [hub]);
 });

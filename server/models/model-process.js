@@ -1,7 +1,8 @@
 import { fork } from 'node:child_process';
 import { getPriority, setPriority } from 'node:os';
+import { untilHung } from './hang-watch.js';
 
-const NICENESS = 10;
+const NICENESS = 5;
 const LOWEST_PRIORITY = 19;
 
 /** The process died or hung, as opposed to refusing a request. */
@@ -16,7 +17,7 @@ export function startModelProcess(script) {
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
-  // Requests for quotes must not wait behind a model.
+  // Requests for quotes must not wait behind a model, nor other programs starve it.
   if (child.pid) setPriority(child.pid, Math.min(LOWEST_PRIORITY, getPriority() + NICENESS));
 
   const stop = () => child.kill('SIGKILL');
@@ -38,19 +39,22 @@ export function startModelProcess(script) {
     reply.error ? waiting.reject(new Error(reply.error)) : waiting.resolve(reply),
   );
 
-  async function ask(request, timeoutMs) {
+  function endAsHung() {
+    loss = new ProcessLost("A model's process stopped answering.");
+    stop();
+  }
+
+  async function ask(request, patienceMs) {
     if (loss) throw loss;
-    const timer = setTimeout(() => {
-      loss = new ProcessLost("A model's process stopped answering.");
-      stop();
-    }, timeoutMs);
+    const watch = new AbortController();
+    untilHung(child.pid, patienceMs, watch.signal).then(endAsHung, () => {});
     try {
       return await new Promise((resolve, reject) => {
         waiting = { resolve, reject };
         child.send(request);
       });
     } finally {
-      clearTimeout(timer);
+      watch.abort();
     }
   }
 

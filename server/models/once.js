@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, rename } from 'node:fs/promises';
+import { mkdir, rename, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import lockfile from 'proper-lockfile';
@@ -24,16 +24,18 @@ async function waitForLock(path) {
 }
 
 /**
- * Makes `path` unless it exists. `make(partialPath)` runs in one process at a time, the others
- * wait for it, and the file appears under its name only when whole.
+ * Makes the file or folder `path` unless it `isWhole`, which by default is to exist.
+ * `make(partialPath)` runs in one process at a time, the others wait for it, and the result appears
+ * under its name only when it is finished.
  */
-export async function makeFileOnce(path, make) {
-  if (existsSync(path)) return path;
+export async function makeFileOnce(path, make, { isWhole = existsSync } = {}) {
+  if (await isWhole(path)) return path;
   await mkdir(dirname(path), { recursive: true });
   const release = await waitForLock(path);
   try {
-    if (existsSync(path)) return path;
+    if (await isWhole(path)) return path;
     await make(`${path}.partial`);
+    await rm(path, { recursive: true, force: true });
     await rename(`${path}.partial`, path);
     return path;
   } finally {
