@@ -4,6 +4,7 @@ import { processesThatFit } from './pool/host.js';
 import { openKeptLines } from './cache/kept-lines.js';
 import { KOKORO } from './model/kokoro.js';
 import { openLines } from './cache/lines.js';
+import { openRecentLines } from './cache/recent-lines.js';
 import { openPool } from './pool/pool.js';
 import { CHILD, prepareVoices } from './model/prepare.js';
 
@@ -22,11 +23,13 @@ export async function openVoices({
 } = {}) {
   const load = await prepareVoices({ modelsDir, onProgress });
   const pool = await openPool({ size: processes, script: CHILD, load, log });
+  const recent = await openRecentLines(modelsDir);
   const { speak, keep } = openLines({
     run: pool.run,
     kept: openKeptLines(join(modelsDir, 'lines')),
+    recent,
     edition: [KOKORO.revision, SOUND_VERSION],
     log,
   });
-  return { processes, speak, keep, pids: pool.pids, close: pool.close };
+  return { processes, speak, keep, pids: pool.pids, close: () => pool.close().then(recent.close) };
 }

@@ -1,23 +1,24 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { readFile, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { makeFileOnce } from '../../models/once.js';
 
-/** Voiced lines on disk, as raw 16-bit samples. The key carries the format's version. */
+const holdsSamples = (bytes) => bytes > 0 && bytes % Int16Array.BYTES_PER_ELEMENT === 0;
+
+/** The fixed lines on disk, as raw 16-bit samples. The key carries the format's version. */
 export function openKeptLines(folder) {
   const pathOf = (key) => join(folder, `${key}.pcm`);
 
+  const has = async (key) => holdsSamples((await stat(pathOf(key)).catch(() => null))?.size);
+
   async function read(key) {
     const bytes = await readFile(pathOf(key)).catch(() => null);
-    if (!bytes?.length || bytes.length % 2 !== 0) return null;
-    return new Int16Array(new Uint8Array(bytes).buffer);
+    return holdsSamples(bytes?.length) ? new Int16Array(new Uint8Array(bytes).buffer) : null;
   }
 
-  async function write(key, samples) {
-    const partial = `${pathOf(key)}.${randomUUID()}`;
-    await mkdir(folder, { recursive: true });
-    await writeFile(partial, samples, { flush: true });
-    await rename(partial, pathOf(key));
-  }
+  const write = (key, samples) =>
+    makeFileOnce(pathOf(key), (partial) => writeFile(partial, samples, { flush: true }), {
+      isWhole: () => has(key),
+    });
 
-  return { read, write };
+  return { has, read, write };
 }

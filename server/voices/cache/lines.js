@@ -1,22 +1,15 @@
 import { createHash } from 'node:crypto';
-import { LRUCache } from 'lru-cache';
 import { respell } from '#core/speech/pronunciation.js';
 import { createSharedWork } from '../../concurrency/shared-work.js';
 
-// About 45 minutes of speech.
-const CACHE_BYTES = 128 * 1024 * 1024;
-
 /**
- * Voices each line once. `edition` names all that shapes the sound apart from the line itself,
+ * Voices each public line once. `edition` names all that shapes the sound apart from the line itself,
  * so that nothing voiced by an earlier model is served. Callers get their own copy of the samples.
  */
-export function openLines({ run, kept, edition, log, cacheBytes = CACHE_BYTES }) {
-  const pinned = new Map();
-  const recent = new LRUCache({
-    maxSize: cacheBytes,
-    sizeCalculation: (samples) => samples.byteLength + 1,
-  });
+export function openLines({ run, kept, recent, edition, log }) {
+  const keptKeys = new Set();
   const inFlight = createSharedWork();
+  let hasWarned = false;
 
   function keyOf({ voice: { id, speed = 1, blend }, spoken }) {
     const second = blend ? [blend.id, blend.weight] : [];
@@ -25,7 +18,14 @@ export function openLines({ run, kept, edition, log, cacheBytes = CACHE_BYTES })
       .digest('hex');
   }
 
-  async function voiceForAll(key, line, { signal, callers }) {
+  function warnOnce({ code }) {
+    if (!hasWarned) log?.warn(`Voiced lines cannot be kept on disk (${code}).`);
+    hasWarned = true;
+  }
+
+  async function findOrVoice(key, line, { signal, callers }) {
+    const known = (keptKeys.has(key) && (await kept.read(key))) || (await recent.read(key));
+    if (known) return known;
     const samples = await run({
       line,
       signal,
@@ -33,7 +33,7 @@ export function openLines({ run, kept, edition, log, cacheBytes = CACHE_BYTES })
         return Math.min(...[...callers].map(({ startBy }) => startBy));
       },
     });
-    recent.set(key, samples);
+    await recent.write(key, samples).catch(warnOnce);
     return samples;
   }
 
@@ -41,27 +41,18 @@ export function openLines({ run, kept, edition, log, cacheBytes = CACHE_BYTES })
     const line = { voice, spoken };
     if (personal) return run({ line, startBy, signal });
     const key = keyOf(line);
-    const samples =
-      pinned.get(key) ??
-      recent.get(key) ??
-      (await inFlight.run(key, (work) => voiceForAll(key, line, work), { startBy, signal }));
-    return samples.slice();
+    const start = (work) => findOrVoice(key, line, work);
+    return (await inFlight.run(key, start, { startBy, signal })).slice();
   }
 
   async function keepOne({ voice, spoken }) {
     const key = keyOf({ voice, spoken });
-    let samples = await kept.read(key);
-    if (!samples) {
-      samples = await speak({ voice, spoken });
-      await kept
-        .write(key, samples)
-        .catch(({ code }) => log?.warn(`A voiced line could not be kept on disk (${code}).`));
-    }
-    pinned.set(key, samples);
-    recent.delete(key);
+    keptKeys.add(key);
+    if (await kept.has(key)) return;
+    await kept.write(key, await speak({ voice, spoken })).catch(warnOnce);
   }
 
-  /** Voices lines ahead, behind any that a listener waits for, and never evicts them. */
+  /** Voices lines ahead, behind any that a listener waits for, and keeps them across restarts. */
   async function keep(lines, { onProgress } = {}) {
     let done = 0;
     await Promise.all(

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '#core/refusal.js';
 import { ProcessLost, startModelProcess } from '../../models/model-process.js';
@@ -83,7 +84,7 @@ export async function openPool({ size, load, log, script, patienceMs = defaultPa
     for (const voice of idle) {
       if (waiting.size === 0) return;
       const next = [...waiting].reduce((a, b) => (b.job.startBy < a.job.startBy ? b : a));
-      // The writer and the mixer need a core too, and would take it from the urgent jobs.
+      // The mixer needs a core too, and would take it from the urgent jobs.
       if (idle.size === 1 && hurrying.size > 0 && msUntilUrgent(next) > 0) {
         lookAgain = setTimeout(dispatch, Math.min(msUntilUrgent(next), URGENT_MS)).unref();
         return;
@@ -94,19 +95,21 @@ export async function openPool({ size, load, log, script, patienceMs = defaultPa
     }
   }
 
-  function run(job) {
-    return new Promise((resolve, reject) => {
-      if (closed) throw voicingFailed('The voices are closed.');
-      job.signal?.throwIfAborted();
-      const entry = { job, line: job.line, tries: 0, resolve, reject };
-      job.signal?.addEventListener('abort', () => {
-        waiting.delete(entry);
-        reject(job.signal.reason);
-      });
-      waiting.add(entry);
-      // Lines come in bursts, and the most urgent is not always the first.
-      queueMicrotask(dispatch);
-    });
+  async function run(job) {
+    if (closed) throw voicingFailed('The voices are closed.');
+    job.signal?.throwIfAborted();
+    const entry = { job, line: job.line, tries: 0 };
+    const samples = new Promise((resolve, reject) => Object.assign(entry, { resolve, reject }));
+    function cancel() {
+      waiting.delete(entry);
+      entry.reject(job.signal.reason);
+    }
+    if (job.signal) setMaxListeners(0, job.signal);
+    job.signal?.addEventListener('abort', cancel);
+    waiting.add(entry);
+    // Lines come in bursts, and the most urgent is not always the first.
+    setImmediate(dispatch);
+    return samples.finally(() => job.signal?.removeEventListener('abort', cancel));
   }
 
   async function close() {

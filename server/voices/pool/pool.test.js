@@ -1,19 +1,21 @@
 import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
 import { getPriority, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import test from 'node:test';
+import { setImmediate as tick } from 'node:timers/promises';
+import { newFolder } from '../../models/testing/folder.js';
 import { openPool } from './pool.js';
 
 const script = new URL('./testing/child.js', import.meta.url);
 
 async function setUp(t, options) {
-  const folder = await mkdtemp(join(tmpdir(), 'pool-'));
+  const folder = await newFolder(t);
   const brokenIf = join(folder, 'broken');
   const pool = await openPool({ size: 1, script, load: { brokenIf }, ...options });
-  t.after(() => pool.close().then(() => rm(folder, { recursive: true })));
+  t.after(pool.close);
   const say = (spoken, { onlyOnce, ...job } = {}) =>
     pool.run({ line: { spoken, onlyOnce }, startBy: 0, ...job });
   return { pool, say, brokenIf, onlyOnce: join(folder, 'once') };
@@ -39,7 +41,7 @@ for (const [inMs, expected] of [
     const sayBy = (words, ms) =>
       say(words, { startBy: Date.now() + ms }).then(() => voiced.push(words));
     sayBy('hang', inMs).catch(() => {});
-    await null;
+    await tick();
     sayBy('later', 60_000).catch(() => {});
     await sayBy('nearly due', 2100);
     await sayBy('due', 0);
@@ -102,7 +104,7 @@ test('closing ends the processes and fails their lines', async (t) => {
   const [pid] = pool.pids();
   assert.ok(getPriority(pid) > getPriority() || getPriority() === 19);
   const results = Promise.allSettled([say('hang'), say('waiting')]);
-  await null;
+  await tick();
   await pool.close();
   assert.deepEqual(
     (await results).map(({ status }) => status),
