@@ -13,12 +13,13 @@ if (changedAt('node_modules/.package-lock.json') < changedAt('package-lock.json'
     stdio: 'inherit',
     env: {
       ...process.env,
-      NODE_LLAMA_CPP_SKIP_DOWNLOAD: 'true',
       ONNXRUNTIME_NODE_INSTALL_CUDA: 'skip',
       SKIP_WEB_BUILD: '1',
     },
   });
 }
+
+await import('./copy-voices.js');
 
 if (process.argv.includes('--web')) {
   execSync('node scripts/build-web.js', { cwd: root, stdio: 'inherit' });

@@ -14,7 +14,6 @@ const ROOT = join(import.meta.dirname, '..');
 const env = {
   ...Object.fromEntries(Object.entries(process.env).filter(([name]) => !/^npm_/.test(name))),
   ONNXRUNTIME_NODE_INSTALL_CUDA: 'skip',
-  NODE_LLAMA_CPP_SKIP_DOWNLOAD: 'true',
 };
 const run = (cwd, command, ...args) =>
   execFileSync(command, args, { cwd, env, encoding: 'utf8', stdio: 'pipe' });
