@@ -19,3 +19,6 @@ export const currencySchema = z
 
 /** An instrument is its type and its symbol together. */
 export const instrumentKey = ({ type, symbol }) => `${type}:${symbol}`;
+
+/** A full portfolio, and the indexes that it is set beside. */
+export const SYMBOLS_OF_A_BRIEFING = LIMITS.holdings + 5;

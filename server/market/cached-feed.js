@@ -1,3 +1,4 @@
+import { symbolSchema } from '#core/instruments.js';
 import { DAY_MS, SPANS, daysBefore } from '#core/market/history.js';
 import { createCache } from './cache.js';
 import { KINDS, cleanRecords } from './validation/clean.js';
@@ -97,8 +98,16 @@ export function unlessFailed({ records, failure }) {
   return records;
 }
 
-/** The records of `answerFor(key)` for each of `symbols`, in their order. */
-export async function forSymbols(symbols, answerFor) {
-  const keys = new Set(symbols.map((symbol) => symbol.trim().toUpperCase()));
-  return unlessFailed(merge(await Promise.all([...keys].map(answerFor))));
+export const keyOf = (symbol) => symbol.trim().toUpperCase();
+
+/**
+ * The records of `answerFor(key, type)` for each of `symbols` that is well formed, in their order.
+ * `types` is one type for all, a list with one for each, or undefined for any.
+ */
+export async function forSymbols(symbols, types, answerFor) {
+  const asked = symbols
+    .map((symbol, at) => [keyOf(symbol), Array.isArray(types) ? types[at] : types])
+    .filter(([key]) => symbolSchema.safeParse(key).success);
+  const unique = [...new Map(asked.map((pair) => [String(pair), pair])).values()];
+  return unlessFailed(merge(await Promise.all(unique.map((pair) => answerFor(...pair)))));
 }

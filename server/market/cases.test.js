@@ -106,3 +106,80 @@ test('a record that would not make a valid reply is dropped alone', async (t) =>
   const market = await marketOf(t, ...odd, { symbol: 'B', price: 1 });
   assert.deepEqual((await market.quotes(['A', 'B'])).length, 1);
 });
+
+test('a price of 40,000 digits is dropped, and a quote dated 2099 is stale', async (t) => {
+  const huge = { price: `${'1'.repeat(40_000)}x` };
+  const market = await marketOf(t, huge, { symbol: 'B', price: 1, asOf: '2099-01-01T00:00:00Z' });
+  const quotes = await market.quotes(['A', 'B']);
+  assert.deepEqual(
+    quotes.map(({ symbol, stale }) => [symbol, stale]),
+    [['B', true]],
+  );
+});
+
+test('history settles a previous close that is missing or far from the price', async (t) => {
+  const changeWith = async (quote, ...lastTwo) => {
+    const closes = lastTwo.map((close, at) => [`2025-02-2${4 + at}`, close]);
+    return (await (await marketOf(t, { ...quote, closes })).quotes(['A']))[0].changePct;
+  };
+  const crash = { type: 'crypto', price: 0.04, prevClose: 1 };
+  assert.deepEqual([await changeWith(crash), await changeWith(crash, 1, 0.04)], [-96, -96]);
+  assert.equal(await changeWith({ price: 51, prevClose: 1250 }, 50, 51), 2);
+  assert.equal(await changeWith({ price: 51 }, 50, 51), 2);
+  assert.equal(await changeWith({ price: 51 }, 49, 50), null);
+  assert.equal(await changeWith({ price: 51 }, 51, 51), null);
+});
+
+test('history is in pounds and in order, without gaps, unit errors or what is to come', async (t) => {
+  const closes = Object.entries({ 25: 250, 14: 230, 13: 229, 18: null, 19: 2.4, 20: '242', 30: 1 });
+  const market = await marketOf(t, {
+    price: 250,
+    currency: 'GBp',
+    closes: closes.map(([day, close]) => [`2025-02-${day}`, close]),
+    splits: [
+      ['2025-01-02', 3, 1],
+      ['2025-02-20', 2, 1],
+      ['2025-03-03', 5, 1],
+    ],
+    dividends: [['2025-02-20', 4.5], 'none'],
+  });
+  const [history] = await market.history(['a'], { from: '2025-02-16' });
+  assert.deepEqual(history, {
+    symbol: 'A',
+    type: 'stock',
+    currency: 'GBP',
+    closes: [
+      ['2025-02-14', 2.3],
+      ['2025-02-20', 2.42],
+      ['2025-02-25', 2.5],
+    ],
+    splits: [['2025-02-20', 2, 1]],
+    dividends: [['2025-02-20', 0.045]],
+  });
+});
+
+test("daily rates cross through the dollar, over one side's holiday but not its long gap", async (t) => {
+  const pair = (symbol, currency, byDay) => ({
+    type: 'forex',
+    symbol,
+    currency,
+    price: 1,
+    closes: Object.entries(byDay).map(([day, rate]) => [`2025-02-${day}`, rate]),
+  });
+  const market = await marketOf(
+    t,
+    pair('JPY=X', 'JPY', { 10: 160 }),
+    pair('EURUSD=X', 'USD', { 10: 1.25, 11: 1, 24: 1.1 }),
+  );
+  const [{ closes }] = await market.rateHistory(['JPY'], 'EUR');
+  assert.deepEqual(closes.flat(), ['2025-02-10', 0.005, '2025-02-11', 0.00625]);
+});
+
+test('an ISIN finds its instrument', async (t) => {
+  const market = await marketOf(t, { price: 1, isin: 'US0000000002' }, { symbol: 'B', isin: '?' });
+  const found = await market.search('stock', 'us0000000002');
+  assert.deepEqual(
+    found.map(({ symbol, isin }) => [symbol, isin]),
+    [['A', 'US0000000002']],
+  );
+});

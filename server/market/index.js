@@ -1,5 +1,5 @@
 import { symbolSchema } from '#core/instruments.js';
-import { cacheFeed, forSymbols, unlessFailed } from './cached-feed.js';
+import { cacheFeed, forSymbols, keyOf, unlessFailed } from './cached-feed.js';
 import { openFeed } from './feed.js';
 import { historyAnswer, periodOf } from './history.js';
 import { newsAnswer } from './news.js';
@@ -7,9 +7,13 @@ import { quotesAnswer } from './quotes.js';
 import { dailyRates, latestRates } from './rates.js';
 import { rankMatches } from './search.js';
 
-export const FUNDAMENTALS = ['marketCap', 'peRatio', 'week52High', 'week52Low'];
+const FUNDAMENTALS = ['marketCap', 'peRatio', 'week52High', 'week52Low'];
 
-const keyOf = (symbol) => symbol.trim().toUpperCase();
+/** Each figure from the first record that has it, or null. */
+export const joinFundamentals = (records) =>
+  Object.fromEntries(
+    FUNDAMENTALS.map((name) => [name, records.find((at) => at[name])?.[name] ?? null]),
+  );
 
 /** A feed's search may list only longer symbols than the one typed, or nothing. */
 function mayHideSymbol(results, key) {
@@ -27,26 +31,27 @@ export async function openMarket(options) {
   const { sample, endpoints } = await openFeed(options.feed, { now, env, log, clock });
   const feed = cacheFeed(endpoints, { clock, now, log });
 
-  const quotes = (symbols, type) =>
-    forSymbols(symbols, (key) => quotesAnswer(feed, key, { type, now, sample }));
+  const quotes = (symbols, types) =>
+    forSymbols(symbols, types, (key, type) => quotesAnswer(feed, key, { type, now, sample }));
 
-  const history = (symbols, { type, from } = {}) =>
-    forSymbols(symbols, (key) => historyAnswer(feed, key, { type, ...periodOf(from, now()) }));
+  const history = (symbols, { type: types, from } = {}) =>
+    forSymbols(symbols, types, (key, type) => historyAnswer(feed, key, { type, from, now: now() }));
 
   /** The best stories of one symbol, or of each in a list. With no editor there are none. */
-  const news = (symbols, type) =>
-    forSymbols(editor ? [symbols].flat() : [], (key) =>
+  const news = (symbols, types) =>
+    forSymbols(editor ? [symbols].flat() : [], types, (key, type) =>
       newsAnswer(feed, key, { type, editor, now }),
     );
 
-  /** Each figure comes from the first endpoint that has it, and is null if none can say. */
   async function fundamentals(symbol, type) {
     const { records } = await feed.all('fundamentals', keyOf(symbol), { type });
     const [first] = records;
     const own = records.filter((record) => type || record.type === first.type);
-    const figures = FUNDAMENTALS.map((name) => [name, own.find((at) => at[name])?.[name] ?? null]);
-    return { symbol, ...first, ...Object.fromEntries(figures), ...(type && { type }) };
+    return { symbol, ...first, ...joinFundamentals(own), ...(type && { type }) };
   }
+
+  const allFundamentals = (symbols, types) =>
+    forSymbols(symbols, types, async (key, type) => ({ records: [await fundamentals(key, type)] }));
 
   async function search(type, query) {
     const { records, failure } = await feed.all('search', query.trim(), { type });
@@ -64,5 +69,16 @@ export async function openMarket(options) {
   const rateHistory = (currencies, to, { from } = {}) =>
     dailyRates(feed, { currencies, to, ...periodOf(from, now()) });
 
-  return { sample, now, quotes, history, news, fundamentals, search, rates, rateHistory };
+  return {
+    sample,
+    now,
+    quotes,
+    history,
+    news,
+    fundamentals,
+    allFundamentals,
+    search,
+    rates,
+    rateHistory,
+  };
 }

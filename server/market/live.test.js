@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { EventEmitter, once } from 'node:events';
 import { test } from 'node:test';
+import { buildTestApp } from '../testing/app.js';
 import { createCache } from './cache.js';
 import { openMarket } from './index.js';
 import { passThrough, shippedFeed, startUpstream, writeFeed } from './testing/feeds.js';
@@ -26,7 +28,11 @@ async function liveMarket(t, settings = {}) {
     log: { warn: (...line) => feed.warnings.push(JSON.stringify(line)) },
     now,
   });
-  return Object.assign(feed, { asked, ask: async (...all) => names(await market.quotes(all)) });
+  return Object.assign(feed, {
+    asked,
+    market,
+    ask: async (...all) => names(await market.quotes(all)),
+  });
 }
 
 test('symbols go in batches, once for many askers, and again only after 30 s', async (t) => {
@@ -106,6 +112,51 @@ test('after a 429 nothing is sent until Retry-After, or for a pause that doubles
   assert.deepEqual(await feed.ask('A'), ['A']);
 });
 
+test('fundamentals outlast a short failure, and are unknown after a long one', async (t) => {
+  const feed = await liveMarket(t, { fundamentals: { url: '${FEED}/f/{symbol}' } });
+  const ratioAt = async (hours, reply) => {
+    Object.assign(feed, { time: hours * 3_600_000, answer: () => reply });
+    return (await feed.market.fundamentals('A')).peRatio;
+  };
+  assert.equal(await ratioAt(0, { body: { peRatio: 20 } }), 20);
+  assert.equal(await ratioAt(2, { status: 500 }), 20);
+  assert.equal(await ratioAt(20, { status: 404 }), 20);
+  assert.equal(await ratioAt(40, { status: 404 }), null);
+  assert.equal(await ratioAt(720, { status: 500 }), null);
+});
+
+test('search finds a symbol that the feed lists only longer ones for', async (t) => {
+  const feed = await liveMarket(t, { search: { url: '${FEED}/find?q={query}', types: ['stock'] } });
+  feed.answer = (url) => rowsFor(url.pathname === '/find' ? ['FDX', 'FOX'] : symbolsIn(url));
+  assert.deepEqual(names(await feed.market.search('stock', 'f')), ['F', 'FDX', 'FOX']);
+});
+
+test("unknown symbols on a slow feed hold up nobody else's quotes", async (t) => {
+  const quotes = { url: '${FEED}/q?s={symbol}', types: ['stock'] };
+  const feed = await liveMarket(t, { quotes, requestsAtOnce: 30, timeoutSeconds: 60 });
+  const app = await buildTestApp({ now, market: feed.market });
+  t.after(() => app.close());
+  const ask = (symbols, remoteAddress) =>
+    app.inject({ url: '/quotes', query: { symbols }, remoteAddress });
+
+  const slowFeed = new EventEmitter();
+  const unknown = once(slowFeed, 'answer').then(() => ({ status: 404 }));
+  feed.answer = (url) => {
+    slowFeed.emit('asked');
+    return url.search.includes('NOPE') ? unknown : rowsFor(symbolsIn(url));
+  };
+  const floods = Promise.all(
+    [...'WXYZ'].map((call) =>
+      ask(Array.from({ length: 100 }, (_, at) => `NOPE${call}${at}`).join(), '10.0.0.1'),
+    ),
+  );
+  await once(slowFeed, 'asked');
+  assert.deepEqual(names((await ask('A', '10.0.0.2')).json()), ['A']);
+  assert.deepEqual(names((await ask('B', '10.0.0.1')).json()), ['B']);
+  slowFeed.emit('answer');
+  await floods;
+});
+
 test('the cache forgets its least used key when it is full', async () => {
   const loaded = [];
   const load = async (keys) => new Map(keys.map((key) => [key, [loaded.push(key)]]));
@@ -138,6 +189,7 @@ test('a description that cannot work is refused at the start, naming its fault',
     [{ qoutes: {} }, /qoutes/],
     [{ quotes: {} }, /quotes\[0\].url: is missing/],
     [{ quotes: { url, map: 'a.{' } }, /map: is not valid JSONata/],
+    [{ quotes: { url, only: '(' } }, /only: is not a regular expression/],
     [{ quotes: { url: '${FEED}/q' } }, /needs the environment variable FEED/],
     [{ quotes: { url: 'http://{symbol}/q' } }, /an http or https address/],
     [{ quotes: { url, batchSize: 2 } }, /needs \{symbols\}/],

@@ -1,6 +1,6 @@
 import { instrumentKey } from '#core/instruments.js';
 import { IMPLAUSIBLE_RATIO, TOO_OLD_MS, isStale, isTooOld, ratioOf } from '#core/market/quotes.js';
-import { historyAnswer, periodOf } from './history.js';
+import { historyAnswer } from './history.js';
 import { withPrevClose } from './validation/clean.js';
 
 const SAME_PRICE = 1.0001;
@@ -14,13 +14,14 @@ const isDoubtful = ({ price, prevClose }) =>
  */
 async function checkedAgainstHistory(feed, quote, now) {
   const { symbol, type, price, prevClose, asOf } = quote;
-  const period = periodOf(undefined, now);
-  const { records } = await historyAnswer(feed, symbol.toUpperCase(), { type, ...period });
+  const { records } = await historyAnswer(feed, symbol.toUpperCase(), { type, now });
   const [before, last] = (records[0]?.closes.slice(-2) ?? [])
     .filter(([date]) => Math.abs(Date.parse(asOf) - Date.parse(date)) <= TOO_OLD_MS)
     .map(([, close]) => close);
   if (!last || [before, last].some((close) => ratioOf(close, prevClose) < 2)) return quote;
-  return withPrevClose(quote, ratioOf(last, price) < SAME_PRICE ? before : null);
+  // A feed may repeat a fund's last price under the next date, which is no unchanged day.
+  const isThisPrice = (close) => ratioOf(close, price) < SAME_PRICE;
+  return withPrevClose(quote, isThisPrice(last) && !isThisPrice(before) ? before : null);
 }
 
 export async function quotesAnswer(feed, key, { type, now, sample }) {

@@ -10,12 +10,14 @@ import { isoTime } from './validation/fields.js';
 /** Fewer than a float holds, which drops the error of multiplying a route's rates. */
 const DIGITS = 14;
 
+export const rateTypeOf = (currency) => (isIsoCurrency(currency) ? 'forex' : 'crypto');
+
 /** Asks for each currency of a conversion, and gives `convert(known, from)` of each source. */
 async function convertAll(feed, kind, { currencies, to, span }, convert) {
   const sources = [...new Set(currencies)].filter((currency) => currency !== to);
   if (sources.length === 0) return [];
   const asked = [...sources, to].map((currency) =>
-    feed.all(kind, currency, { type: isIsoCurrency(currency) ? 'forex' : 'crypto', span }),
+    feed.all(kind, currency, { type: rateTypeOf(currency), span }),
   );
   const { records, failure } = merge(await Promise.all(asked));
   const known = [...new Map(records.map((at) => [`${at.from} ${at.to} ${at.asOf}`, at])).values()];

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { currencySchema, symbolSchema, typeSchema } from '#core/instruments.js';
+import {
+  SYMBOLS_OF_A_BRIEFING,
+  currencySchema,
+  symbolSchema,
+  typeSchema,
+} from '#core/instruments.js';
 import { LIMITS } from '#core/limits.js';
 import {
   dateSchema,
@@ -12,8 +17,6 @@ import {
   searchResultSchema,
 } from '#core/market/schemas.js';
 import { onBehalfOf } from '../concurrency/client.js';
-
-const type = typeSchema.optional();
 
 const listOf = (item, what) =>
   z
@@ -33,20 +36,31 @@ const listOf = (item, what) =>
 
 const currency = z.string().toUpperCase().pipe(currencySchema);
 const currencies = listOf(currency, 'currencies');
-const isSymbol = (text) => symbolSchema.safeParse(text).success;
-const symbols = listOf(z.string(), 'symbols').transform((list) => list.filter(isSymbol));
+const symbols = listOf(z.string(), 'symbols');
 const from = dateSchema.optional();
 
-const oneOrMany = z
-  .object({ symbol: symbolSchema.optional(), symbols: symbols.optional(), type })
-  .refine((query) => Boolean(query.symbol) !== Boolean(query.symbols), {
-    path: ['symbol'],
-    error: 'give one symbol, or symbols separated by commas',
-  });
+/** A query about symbols, whose `type` is one for all of them, or one for each. */
+const about = (fields) =>
+  z
+    .object({
+      ...fields,
+      type: listOf(typeSchema, 'types')
+        .transform((types) => (types.length > 1 ? types : types[0]))
+        .optional(),
+    })
+    .refine(({ type, symbols }) => !Array.isArray(type) || type.length === symbols?.length, {
+      path: ['type'],
+      error: 'give one type, or one for each of the symbols',
+    });
+
+const oneOrMany = about({ symbol: symbolSchema.optional(), symbols: symbols.optional() }).refine(
+  (query) => Boolean(query.symbol) !== Boolean(query.symbols),
+  { path: ['symbol'], error: 'give one symbol, or symbols separated by commas' },
+);
 
 /** Calls for more than a portfolio wait apart, so as not to hold up a briefing from that address. */
 const shareOf = ({ client, query }) =>
-  query.symbols?.length > LIMITS.holdings ? `${client} in bulk` : client;
+  query.symbols?.length > SYMBOLS_OF_A_BRIEFING ? `${client} in bulk` : client;
 
 export default async function marketRoutes(app, { market }) {
   const get = (path, summary, querystring, reply, answer) =>
@@ -57,14 +71,14 @@ export default async function marketRoutes(app, { market }) {
   get(
     '/quotes',
     'Quotes in major units. A symbol that is unknown, malformed or unpriced is absent.',
-    z.object({ symbols, type }),
+    about({ symbols }),
     z.array(quoteSchema),
     (query) => market.quotes(query.symbols, query.type),
   );
   get(
     '/history',
     'Closes, splits and dividends since the last close on or before `from`, or for a year',
-    z.object({ symbols, type, from }),
+    about({ symbols, from }),
     z.array(historySchema),
     (query) => market.history(query.symbols, query),
   );
@@ -80,15 +94,16 @@ export default async function marketRoutes(app, { market }) {
     'Market cap, P/E ratio and 52-week range, each null when unknown. A list for `symbols`.',
     oneOrMany,
     z.union([fundamentalsSchema, z.array(fundamentalsSchema)]),
-    (query) => {
-      const load = (symbol) => market.fundamentals(symbol, query.type);
-      return query.symbols ? Promise.all(query.symbols.map(load)) : load(query.symbol);
-    },
+    ({ symbol, symbols, type }) =>
+      symbols ? market.allFundamentals(symbols, type) : market.fundamentals(symbol, type),
   );
   get(
     '/search',
     'Instruments by symbol, name or ISIN, the closest first',
-    z.object({ q: z.string({ error: 'give the text to search for' }).max(100), type }),
+    z.object({
+      q: z.string({ error: 'give the text to search for' }).max(100),
+      type: typeSchema.optional(),
+    }),
     z.array(searchResultSchema),
     (query) => market.search(query.type, query.q),
   );

@@ -31,6 +31,13 @@ test('quotes come in the order asked, in pounds, without the unknown or malforme
   assert.ok(quotes[0].currency === 'GBP' && quotes[0].price < 10);
 });
 
+test('each symbol may have its own type', async () => {
+  const query = { symbols: '<b>,AAPL,BTCUSDT,F', type: 'index,stock,crypto,index' };
+  for (const url of ['/quotes', '/history', '/news']) {
+    assert.deepEqual(symbolsOf(await get(url, query)), ['AAPL', 'BTCUSDT']);
+  }
+});
+
 test('search finds names, whatever the case, accents and punctuation', async () => {
   const first = async (type, q) => (await get('/search', { type, q }))[0]?.symbol;
   assert.equal(await first('stock', 'NESTLE'), 'NESN.SW');
@@ -99,6 +106,7 @@ test('bad input gets a 400 that names the cause', async () => {
     [`/quotes?symbols=${'A,'.repeat(101)}`, /at most 100 symbols/],
     ['/quotes?symbols=A&type=bond', /^type/],
     ['/news?symbol=%3Cb%3E', /^symbol/],
+    ['/quotes?symbols=A&type=stock,index', /one for each/],
     ['/news', /give one symbol/],
     ['/history?symbols=A&from=2025-02-30', /^from: expected a date/],
     ['/search?type=stock', /give the text/],

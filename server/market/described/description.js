@@ -9,20 +9,25 @@ import { badFeed, readFeedFile } from '../validation/feed-file.js';
 const text = z.string({ error: ({ input }) => (input == null ? 'is missing' : 'should be text') });
 
 /** JSON has no multi-line strings, so a long expression may be a list of lines. */
-const expression = z
-  .preprocess((source) => (Array.isArray(source) ? source.join('\n') : source), text)
-  .transform((source, context) => {
+const lines = z.preprocess((source) => (Array.isArray(source) ? source.join('\n') : source), text);
+
+/** Text that `compile` must accept. */
+const compiling = (schema, what, compile) =>
+  schema.superRefine((source, context) => {
     try {
-      return jsonata(source);
+      compile(source);
     } catch ({ message, position }) {
-      context.addIssue(`is not valid JSONata at character ${position}: ${message}`);
-      return z.NEVER;
+      context.addIssue(`is not ${what}${position ? ` at character ${position}` : ''}: ${message}`);
     }
   });
+
+const expression = compiling(lines, 'valid JSONata', jsonata);
+const definitions = compiling(lines, 'valid JSONata', (source) => jsonata(`(${source})`));
 
 const endpointSchema = z.strictObject({
   url: text,
   map: expression.optional(),
+  only: compiling(text, 'a regular expression', RegExp).default(''),
   format: z.enum(['json', 'xml', 'rss']).default('json'),
   types: z.array(typeSchema).min(1).default(INSTRUMENT_TYPES),
   batchSize: z.int().min(1).max(LIMITS.symbolsPerCall).default(1),
@@ -36,6 +41,7 @@ const endpoints = z.preprocess((given) => [given].flat(), z.array(endpointSchema
 const descriptionSchema = z.strictObject({
   version: z.literal(1, 'should be 1').default(1),
   about: text.optional(),
+  define: definitions.default(''),
   include: z.array(text).default([]),
   headers: z.record(z.string(), text).default({}),
   timeoutSeconds: z.number().positive().max(60).default(5),
@@ -58,6 +64,8 @@ export async function readDescription(file, includers = []) {
       ...endpoint,
       kind,
       file,
+      map: endpoint.map && jsonata(`(${data.define}\n${endpoint.map})`),
+      only: new RegExp(endpoint.only),
       headers: { ...data.headers, ...endpoint.headers },
       timeoutMs: data.timeoutSeconds * 1000,
       requestsAtOnce: data.requestsAtOnce,

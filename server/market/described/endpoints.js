@@ -1,3 +1,6 @@
+import dayjs from 'dayjs';
+import timezone from 'dayjs/plugin/timezone.js';
+import utc from 'dayjs/plugin/utc.js';
 import { KINDS } from '../validation/clean.js';
 import { FeedFailure } from '../validation/failure.js';
 import { badFeed } from '../validation/feed-file.js';
@@ -18,6 +21,12 @@ const CACHE_SECONDS = {
 /** A key of only dots would climb the URL's path. */
 const isAskable = (key) => /[\p{L}\p{N}]/u.test(key);
 
+dayjs.extend(utc);
+dayjs.extend(timezone);
+
+/** For maps, as `$zoned`: JSONata knows offsets, but not when a zone's clocks change. */
+const zoned = (text, zone) => text && dayjs.tz(text, zone).valueOf();
+
 async function mapped(map, reply, variables) {
   try {
     return [(map ? await map.evaluate(reply, variables) : reply) ?? []].flat();
@@ -35,11 +44,11 @@ function endpointFrom(described, { upstream, env, now }) {
   const ofOneType = types.length === 1 && { type: types[0] };
 
   async function load(asked, from) {
-    const keys = asked.filter(isAskable);
+    const keys = asked.filter((key) => isAskable(key) && described.only.test(key));
     if (keys.length === 0) return [];
     const variables = variablesFor(kind, keys, { from, now: now() });
     const reply = await upstream(urlFor(variables), options);
-    const records = await mapped(map, reply, { ...variables, clock: now() / 1000 });
+    const records = await mapped(map, reply, { ...variables, clock: now() / 1000, zoned });
     // A reply to one symbol's own URL is about that symbol, even if its records do not say so.
     const ofOneSymbol = url.includes('{symbol}') && { symbol: keys[0] };
     return records.map((record) => ({ ...ofOneType, ...ofOneSymbol, ...record }));

@@ -1,15 +1,16 @@
-import { DAY_MS, dateOf } from '#core/market/history.js';
+import { daysBefore } from '#core/market/history.js';
 import { badFeed } from '../validation/feed-file.js';
 
 const SETTING = /\$\{(\w+)\}/g;
 const PLACEHOLDER = /\{(\w+)\}/g;
 
+const RECENT_DAYS = 5;
 const ONE_OR_MANY = ['symbol', 'symbols'];
 const PERIOD = ['from', 'to', 'fromSeconds', 'toSeconds'];
 const PLACEHOLDERS = {
   quotes: ONE_OR_MANY,
   history: [...ONE_OR_MANY, ...PERIOD],
-  fundamentals: ONE_OR_MANY,
+  fundamentals: [...ONE_OR_MANY, ...PERIOD],
   news: ONE_OR_MANY,
   search: ['query'],
   rates: ['currency'],
@@ -17,8 +18,8 @@ const PLACEHOLDERS = {
 };
 
 /** What a URL's placeholders and a map's variables stand for, given the keys being asked for. */
-export function variablesFor(kind, keys, { from, now }) {
-  const to = dateOf(now + DAY_MS);
+export function variablesFor(kind, keys, { now, from = daysBefore(now, RECENT_DAYS) }) {
+  const to = daysBefore(now, -1);
   const [fromSeconds, toSeconds] = [from, to].map((date) => String(Date.parse(date) / 1000));
   const values = { symbols: keys, from, to, fromSeconds, toSeconds };
   return Object.fromEntries(PLACEHOLDERS[kind].map((name) => [name, values[name] ?? keys[0]]));

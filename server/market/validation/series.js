@@ -5,6 +5,8 @@ import { asNumber, asTime, expecting } from './fields.js';
 
 // A reply holds thousands of closes, so they are checked here and not by a schema each.
 
+const DATE = /^\d{4}-\d\d-\d\d$/;
+
 const formats = new Map();
 
 function formatIn(timeZone) {
@@ -25,7 +27,7 @@ const aZone = expecting('a time zone such as Europe/London');
 export const timeZone = z.string(aZone).refine(isTimeZone, aZone).default('UTC');
 
 function asDate(given, zone) {
-  if (typeof given === 'string' && z.regexes.date.test(given)) return given;
+  if (typeof given === 'string' && DATE.test(given)) return z.regexes.date.test(given) && given;
   const time = asTime(given);
   return time && formatIn(zone).format(time);
 }

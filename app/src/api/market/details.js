@@ -1,4 +1,3 @@
-import { LIMITS } from '#core/limits.js';
 import { DAY_MS } from '#core/market/history.js';
 import { queryClient } from '../queryClient';
 import { batched, cachedData } from './requests';
@@ -7,21 +6,21 @@ const MINUTE = 60_000;
 
 export const NEWS_FRESH_MS = 5 * MINUTE;
 
-const getNews = batched('/news', { most: LIMITS.holdings });
-const getFundamentals = batched('/fundamentals', { most: LIMITS.holdings });
+const getNews = batched('/news');
+const getFundamentals = batched('/fundamentals');
 
 const DETAILS = {
   news: { staleTime: NEWS_FRESH_MS, load: getNews },
   fundamentals: {
     staleTime: 15 * MINUTE,
-    load: async (symbol, params) => (await getFundamentals(symbol, params))[0] ?? { symbol },
+    load: async (item) => (await getFundamentals(item))[0] ?? item,
   },
 };
 
 /** Query options for an instrument's `news` or `fundamentals`. */
 export const detailQuery = (kind, { type, symbol }) => ({
   queryKey: ['detail', kind, type, symbol],
-  queryFn: () => DETAILS[kind].load(symbol, { type }),
+  queryFn: () => DETAILS[kind].load({ symbol, type }),
   staleTime: DETAILS[kind].staleTime,
 });
 

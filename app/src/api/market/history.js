@@ -2,30 +2,34 @@ import { daysBefore, since, spanOf } from '#core/market/history.js';
 import { queryClient } from '../queryClient';
 import { batched, cachedData } from './requests';
 
-const FRESH_MS = 15 * 60_000;
-const MOST_A_REQUEST = 25;
+const FRESH_MS = { known: 15 * 60_000, absent: 60_000 };
 
-const getHistory = batched('/history', { most: MOST_A_REQUEST });
+const getHistory = batched('/history');
 const getRateHistory = batched('/rates/history', {
-  list: 'currencies',
-  field: 'from',
-  most: MOST_A_REQUEST,
+  paramsOf: (currencies) => ({ currencies: currencies.join(',') }),
+  isFor: (currency, { from }) => from === currency,
 });
 
 /** A whole span is loaded and cached, so that every `from` within it shares one request. */
 function spanQuery(key, from, load) {
   const span = spanOf(from, Date.now());
+  const queryKey = ['history', ...key, span];
   return {
-    queryKey: ['history', ...key, span],
-    queryFn: async () => (await load(daysBefore(Date.now(), span)))[0] ?? null,
+    queryKey,
+    async queryFn() {
+      const [history = null] = await load(daysBefore(Date.now(), span));
+      // A feed that fails for one symbol leaves it out, which must not erase its splits.
+      if (!history && queryClient.getQueryData(queryKey)) throw new Error('No history was sent.');
+      return history;
+    },
     select: (history) => (history && from ? since(history, from) : history),
-    staleTime: FRESH_MS,
+    staleTime: ({ state }) => FRESH_MS[state.data ? 'known' : 'absent'],
   };
 }
 
 /** Query options for an instrument's history since the date `from`. Null if the feed has none. */
 export const historyQuery = ({ type, symbol }, { from } = {}) =>
-  spanQuery([type, symbol], from, (start) => getHistory(symbol, { type, from: start }));
+  spanQuery([type, symbol], from, (start) => getHistory({ symbol, type }, { from: start }));
 
 export const rateHistoryQuery = (currency, to, { from } = {}) =>
   spanQuery([currency, to], from, (start) => getRateHistory(currency, { to, from: start }));

@@ -1,9 +1,9 @@
-import { instrumentKey, INSTRUMENT_TYPES } from '#core/instruments.js';
+import { instrumentKey } from '#core/instruments.js';
 import { LIMITS } from '#core/limits.js';
 import { LATEST, queryClient } from '../queryClient';
 import { entryFor, NO_QUOTES, quotesIn, withFailure, withReply } from './quoteCache';
 import { RATES_KEY } from './rates';
-import { getShared, isWithin } from './requests';
+import { BY_INSTRUMENT, getShared, isWithin } from './requests';
 
 const FRESH_MS = 30_000;
 
@@ -12,16 +12,12 @@ export const QUOTES_KEY = [LATEST, 'quotes'];
 const listeners = new Set();
 const quoteCache = () => queryClient.getQueryData(QUOTES_KEY) ?? NO_QUOTES;
 
-/** One batch for each type, split at the server's limit. */
 function batchesOf(items) {
   const unique = [...new Map(items.map((item) => [instrumentKey(item), item])).values()];
-  return INSTRUMENT_TYPES.flatMap((type) => {
-    const ofType = unique.filter((item) => item.type === type);
-    const size = LIMITS.symbolsPerCall;
-    return Array.from({ length: Math.ceil(ofType.length / size) }, (_, index) =>
-      ofType.slice(index * size, (index + 1) * size),
-    );
-  });
+  const size = LIMITS.symbolsPerCall;
+  return Array.from({ length: Math.ceil(unique.length / size) }, (_, index) =>
+    unique.slice(index * size, (index + 1) * size),
+  );
 }
 
 /** Invented rates, headlines and history must not outlive the sample feed, nor real ones join it. */
@@ -35,8 +31,7 @@ function forgetOtherFeed() {
 
 async function refreshBatch(items) {
   try {
-    const symbols = items.map(({ symbol }) => symbol).join(',');
-    const quotes = await getShared('/quotes', { symbols, type: items[0].type });
+    const quotes = await getShared('/quotes', BY_INSTRUMENT.paramsOf(items));
     const before = quoteCache();
     const after = withReply(before, { items, quotes, now: Date.now() });
     queryClient.setQueryData(QUOTES_KEY, after);

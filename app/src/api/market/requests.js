@@ -1,4 +1,5 @@
 import DataLoader from 'dataloader';
+import { SYMBOLS_OF_A_BRIEFING } from '#core/instruments.js';
 import { client } from '../client';
 import { queryClient } from '../queryClient';
 
@@ -20,27 +21,40 @@ export const getShared = (path, params) =>
     gcTime: 0,
   });
 
-// A locked Android phone runs no timers, which is what the library would otherwise wait on.
-const batchScheduleFn = (send) => Promise.resolve().then(send);
+const BATCHING = {
+  maxBatchSize: SYMBOLS_OF_A_BRIEFING,
+  // A locked Android phone runs no timers, which is what the library would otherwise wait on.
+  batchScheduleFn: (send) => Promise.resolve().then(send),
+};
+
+/** How a request names instruments, and how a record of its reply is matched to one. */
+export const BY_INSTRUMENT = {
+  paramsOf(items) {
+    const types = items.map(({ type }) => type);
+    return {
+      symbols: items.map(({ symbol }) => symbol).join(','),
+      type: new Set(types).size > 1 ? types.join(',') : types[0],
+    };
+  },
+  isFor: (item, { symbol, type = item.type }) => symbol === item.symbol && type === item.type,
+};
 
 /**
- * Gives `load(key, params)`: the records of `path` whose `field` is `key`. Keys asked for in one
- * tick with the same `params` go in one request, as the parameter `list`, `most` at a time.
+ * Gives `load(key, params)`: the records of `path` for one key. Keys asked for in one tick with the
+ * same `params` share a request, since a phone makes only five or six requests at a time.
  */
-export function batched(path, { list = 'symbols', field = 'symbol', most }) {
+export function batched(path, { paramsOf, isFor } = BY_INSTRUMENT) {
   const loaders = new Map();
 
   const loadAll = (id, params) => async (keys) => {
     loaders.delete(id);
-    const records = await getList(path, { [list]: keys.join(','), ...params });
-    return keys.map((key) => records.filter((record) => record[field] === key));
+    const records = await getList(path, { ...paramsOf(keys), ...params });
+    return keys.map((key) => records.filter((record) => isFor(key, record)));
   };
 
   return (key, params) => {
     const id = JSON.stringify(params);
-    if (!loaders.has(id)) {
-      loaders.set(id, new DataLoader(loadAll(id, params), { batchScheduleFn, maxBatchSize: most }));
-    }
+    if (!loaders.has(id)) loaders.set(id, new DataLoader(loadAll(id, params), BATCHING));
     return loaders.get(id).load(key);
   };
 }
