@@ -11,7 +11,7 @@ export function useRates(quotes, to) {
     () => [...new Set(quotes.map(({ currency }) => currency))].filter((code) => code !== to).sort(),
     [quotes, to],
   );
-  const { data: book = NO_RATES } = useQuery({ queryKey: RATES_KEY, queryFn: skipToken });
+  const { data: cache = NO_RATES } = useQuery({ queryKey: RATES_KEY, queryFn: skipToken });
   const poll = useQuery({
     queryKey: ['poll', 'rates', to, currencies, quotes.some(({ sample }) => sample)],
     queryFn: () => loadRates(currencies, to),
@@ -19,6 +19,6 @@ export function useRates(quotes, to) {
     refetchInterval: REFRESH_MS,
     gcTime: 0,
   });
-  const rates = useMemo(() => ratesIn(book, currencies, to), [book, currencies, to]);
+  const rates = useMemo(() => ratesIn(cache, currencies, to), [cache, currencies, to]);
   return { rates, loading: poll.isLoading };
 }

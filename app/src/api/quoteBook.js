@@ -1,1 +1,0 @@
-export { NO_QUOTES as EMPTY_BOOK, quotesIn } from './market';
