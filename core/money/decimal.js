@@ -1,5 +1,5 @@
-// Exact decimals on BigInt. big.js works a digit at a time, which takes several frames to value a
-// full library of portfolios; exact.test.js holds these results against it.
+// Exact decimals on BigInt. Libraries that work on arrays of digits take several frames to value a
+// full library of portfolios.
 
 /** Quotients keep this many significant digits: all that a rate sent as a JSON number holds. */
 export const PRECISION = 15;
@@ -19,6 +19,7 @@ class Decimal {
 
   plus(operand) {
     const other = decimal(operand);
+    if (other.isZero()) return this;
     const places = Math.max(this.places, other.places);
     return new Decimal(unitsAt(this, places) + unitsAt(other, places), places);
   }
@@ -42,6 +43,10 @@ class Decimal {
     return Math.sign(Number(this.minus(operand).units));
   }
 
+  isZero() {
+    return this.units === 0n;
+  }
+
   /** The power of ten of the first digit: 2 for 120, and -2 for 0.05. */
   magnitude() {
     return this.units === 0n ? 0 : String(sizeOf(this.units)).length - 1 - this.places;
@@ -53,6 +58,7 @@ class Decimal {
 
   /** Never in exponent form, never "-0", and with no trailing zeros. */
   toString() {
+    if (this.isZero()) return '0';
     const digits = String(sizeOf(this.units)).padStart(this.places + 1, '0');
     const point = digits.length - this.places;
     let end = digits.length;
@@ -72,9 +78,11 @@ export function decimal(value) {
   return new Decimal(BigInt(whole + fraction), fraction.length - exponent);
 }
 
+export const ZERO = decimal(0);
+
 export const isPositive = (value) => value != null && Number(value) > 0;
 
-export const sum = (values) => values.reduce((total, value) => total.plus(value), decimal(0));
+export const sum = (values) => values.reduce((total, value) => total.plus(value), ZERO);
 
 export const asText = (value) => (value == null ? null : decimal(value).toString());
 

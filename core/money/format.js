@@ -63,6 +63,13 @@ export function formatPercent(pct, { locale, digits = 2, signed = true } = {}) {
   return withSign(pct, digits, signed, (size) => layOut(size.times('0.01'), locale, options));
 }
 
+/** A percentage as finely as it is spoken. A real move never rounds to zero. */
+export function roundPercent(pct) {
+  const size = decimal(pct).abs();
+  if (size.compare('0.1') < 0) return roundToDigits(pct, 1);
+  return roundTo(pct, size.compare(100) < 0 ? 1 : 0);
+}
+
 export function formatQuantity(quantity, { locale, digits } = {}) {
   if (quantity == null) return UNKNOWN;
   const most = digits ?? placesFor(quantity, PRECISION, 0);

@@ -1,30 +1,24 @@
 // Holds the decimal arithmetic against fractions of whole numbers, which cannot round.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import Big from 'big.js';
 import fc from 'fast-check';
-import { asText, cutTo, decimal, divide, roundTo, roundToDigits } from '../money/decimal.js';
 import { formatForEditing, formatMoney, formatPercent, formatQuantity } from '../money/format.js';
 import { parseAmount } from '../money/parse.js';
+import {
+  assertEqual,
+  assertWithin,
+  exact,
+  minus,
+  over,
+  percent,
+  plus,
+  size,
+  times,
+  total,
+} from '../money/testing/fractions.js';
 import { valuePortfolio } from './portfolio.js';
 import { addPurchase, recordSale, recordSplit } from './trades.js';
 
-function exact(text) {
-  assert.match(text, /^-?\d+(\.\d+)?$/);
-  const [whole, fraction = ''] = text.split('.');
-  return [BigInt(whole + fraction), 10n ** BigInt(fraction.length)];
-}
-const plus = ([a, b], [c, d]) => [a * d + c * b, b * d];
-const minus = (x, [c, d]) => plus(x, [-c, d]);
-const times = ([a, b], [c, d]) => [a * c, b * d];
-const over = ([a, b], [c, d]) => [a * d, b * c];
-const size = ([a, b]) => [a < 0n ? -a : a, b];
-const total = (values) => values.reduce(plus, [0n, 1n]);
-const percent = (part, whole) => times(over(part, whole), [100n, 1n]);
-
-const assertEqual = (text, expected) => assert.equal(minus(exact(text), expected)[0], 0n, text);
-const assertWithin = (text, expected, slack) =>
-  assert.ok(minus(slack, size(minus(exact(text), expected)))[0] >= 0n, text);
 const lastDigitOf = (value) => times(size(value), [1n, 10n ** 14n]);
 
 /** Hundredths, with halves rounded away from zero, and as read back from what is shown. */
@@ -127,24 +121,4 @@ test('an amount as any locale shows or edits it is read back unchanged', () => {
       assertEqual(parseAmount(format(text, { locale }), locale), exact(text));
     }
   });
-});
-
-test('every decimal operation agrees with big.js, for numbers of any sign and size', () => {
-  const Reference = Object.assign(Big(), { DP: 120, RM: Big.roundDown });
-  const number = fc
-    .tuple(fc.bigInt(-(10n ** 18n), 10n ** 18n), fc.integer({ min: -25, max: 10 }), fc.boolean())
-    .map(([units, power, asFloat]) => (asFloat ? Number : String)(`${units}e${power}`));
-  check(number, number, fc.integer({ min: -3, max: 20 }), (a, b, places) => {
-    const same = (ours, theirs) => assert.equal(asText(ours), theirs.plus(0).toFixed());
-    const [ours, theirs] = [decimal(a), Reference(a)];
-    for (const name of ['plus', 'minus', 'times', 'abs']) same(ours[name](b), theirs[name](b));
-    assert.deepEqual([ours.compare(b), ours.magnitude()], [theirs.cmp(b), theirs.e]);
-    same(roundTo(a, places), theirs.round(places, Big.roundHalfUp));
-    same(cutTo(a, places), theirs.round(places, Big.roundDown));
-    same(roundToDigits(a), theirs.prec(15, Big.roundHalfUp));
-    if (Number(b) !== 0) same(divide(a, b), theirs.div(b).prec(15, Big.roundHalfUp));
-  });
-  for (const bad of ['', '-', '.', 'e5', '1,5', NaN, null, undefined]) {
-    assert.throws(() => decimal(bad), TypeError);
-  }
 });

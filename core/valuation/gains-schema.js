@@ -60,13 +60,12 @@ export const gainsSchema = z.object({
   currency: currencySchema.optional(),
   converted: z.boolean().optional().describe('Gains were converted at the latest rate'),
   oldRates: listOf(
-    z.object({ currency: currencySchema, asOf: z.iso.datetime({ offset: true }) }),
+    z.object({ currency: currencySchema, asOf: z.iso.datetime({ offset: true }).max(40) }),
   ).describe('Rates in use that are over five days old'),
   total: total.optional(),
   positions: listOf(
     instrument.extend({
       ...figures,
-      dayPoints: amount,
       dayRank: z.int().positive().nullish().describe('1 for the position that moved most money'),
     }),
   ),

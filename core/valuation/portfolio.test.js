@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { briefingRequestSchema } from '../briefing/request.js';
+import { gainsSchema } from './gains-schema.js';
 import { gainsToSpeak } from './gains.js';
 import { allocationOf, valuePortfolio } from './portfolio.js';
 import { findRate } from './rates.js';
@@ -79,23 +79,26 @@ test('gains are spoken in the display currency, with what drove the day', () => 
   const gains = gainsToSpeak(value(), 'amounts');
   assert.deepEqual(gains.positions[1], {
     ...{ symbol: 'UK', type: 'stock', value: '480', gain: '-120', dayChange: '-120' },
-    ...{ gainPct: '-20', dayPoints: '-9.6774' },
+    ...{ gainPct: '-20', dayRank: 2, realised: '0', income: '0' },
   });
   assert.deepEqual(gains.positions[3], {
     symbol: 'COIN',
     type: 'crypto',
     gainPct: '200',
-    dayPoints: null,
+    dayRank: null,
   });
+  const { driver, drag } = gains.total;
+  assert.deepEqual([driver.symbol, driver.share, drag.symbol], ['US', 'all', 'UK']);
   assert.deepEqual([gains.currency, gains.converted, gains.total.gain], ['EUR', true, '280']);
-  assert.deepEqual(briefingRequestSchema.shape.gains.parse(gains), gains);
+  assert.deepEqual(gainsSchema.parse(gains), gains);
 });
 
 test('as percentages, a portfolio a thousand times the size sends exactly the same', () => {
   const gains = gainsToSpeak(value(), 'percentages');
-  assert.equal(gains.total.dayPct, '3.2258');
+  assert.deepEqual([gains.total.dayPct, gains.total.gainPct], ['3.2', '16.3']);
+  assert.doesNotMatch(JSON.stringify(gains), /\.\d\d/);
   assert.deepEqual(gainsToSpeak(value(1000), 'percentages'), gains);
-  assert.doesNotMatch(JSON.stringify(gains), /"(value|gain|dayChange|currency)"/);
+  assert.doesNotMatch(JSON.stringify(gains), /"(value|gain|dayChange|realised|income|currency)"/);
 });
 
 test('no gains are sent when they are off, not yet allowed, or there are none', () => {

@@ -1,23 +1,8 @@
 import { TOO_OLD_MS } from '../market/quotes.js';
+import { routesBetween } from '../market/rate-routes.js';
 import { PRECISION, decimal, divide, isPositive } from '../money/decimal.js';
 
-const MOST_LEGS = 3;
 const ONE = decimal(1);
-
-function legsFrom(rates, currency) {
-  return rates.flatMap(({ from, to, rate, asOf, oneWay }) => {
-    if (from === currency) return [{ to, rate, asOf, inverse: false }];
-    return to === currency && !oneWay ? [{ to: from, rate, asOf, inverse: true }] : [];
-  });
-}
-
-function routesBetween(rates, visited, target) {
-  return legsFrom(rates, visited.at(-1)).flatMap((leg) => {
-    if (leg.to === target) return [[leg]];
-    if (visited.length === MOST_LEGS || visited.includes(leg.to)) return [];
-    return routesBetween(rates, [...visited, leg.to], target).map((rest) => [leg, ...rest]);
-  });
-}
 
 const product = (legs) => legs.reduce((total, { rate }) => total.times(rate), ONE);
 
@@ -28,7 +13,7 @@ const product = (legs) => legs.reduce((total, { rate }) => total.times(rate), ON
  */
 export function findRate(rates, from, to) {
   const usable = rates.filter(({ rate }) => isPositive(rate));
-  const routes = routesBetween(usable, [from], to).map((legs) => ({
+  const routes = routesBetween(usable, from, to).map((legs) => ({
     legs,
     time: Math.min(...legs.map(({ asOf }) => Date.parse(asOf) || 0)),
   }));

@@ -1,0 +1,39 @@
+import { addDays, daysBetween, earliest } from '../ledger/dates.js';
+import { closeOn, dateOf } from '../market/history.js';
+
+/** A rate or a close older than this says nothing about a day. */
+export const USABLE_DAYS = 30;
+
+/** Daily `[date, value]` pairs that end with the latest value, which stands for its day and later. */
+export function withLatest(closes, value, time, today) {
+  const date = earliest([dateOf(time), today]);
+  return [...closes.filter(([day]) => day < date), [date, value]];
+}
+
+/** An instrument's closes in `currency`, ending with its quote. */
+export function pricesOf({ quote, history, currency }, today) {
+  const closes = history && history.currency === currency ? history.closes : [];
+  if (!quote || quote.currency !== currency) return closes;
+  return withLatest(closes, quote.price, Date.parse(quote.asOf), today);
+}
+
+/** The value in force on `date`, of pairs from `withLatest`. Undefined if there is none. */
+export function valueOn(pairs, date) {
+  const pair = closeOn(pairs, date);
+  const usable = pair && (pair === pairs.at(-1) || daysBetween(pair[0], date) <= USABLE_DAYS);
+  return usable ? pair[1] : undefined;
+}
+
+/** `valueOn` for each of a run of consecutive dates, in one pass. */
+export function valuesOn(pairs, dates) {
+  let next = pairs.indexOf(closeOn(pairs, dates[0])) + 1;
+  let age = next === 0 ? Infinity : daysBetween(pairs[next - 1][0], dates[0]) - 1;
+  return dates.map((date) => {
+    age += 1;
+    for (; next < pairs.length && pairs[next][0] <= date; next += 1) age = 0;
+    return age <= USABLE_DAYS || next === pairs.length ? pairs[next - 1][1] : undefined;
+  });
+}
+
+export const datesFrom = (from, to) =>
+  Array.from({ length: daysBetween(from, to) + 1 }, (_, days) => addDays(from, days));
