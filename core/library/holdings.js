@@ -1,25 +1,13 @@
+import { sayAsSchema } from '../cohosts.js';
 import { instrumentKey, symbolSchema, typeSchema } from '../instruments.js';
 import { LIMITS } from '../limits.js';
-import { checkAmount } from '../money/parse.js';
 import { Refusal } from '../refusal.js';
-import { findPortfolio } from './portfolios.js';
-import { nextStamp, revised, withRecords } from './records.js';
-import { groupHoldings } from './views.js';
-
-const DECIMAL = /^(\d+\.?\d*|\.\d+)(e[+-]?\d{1,2})?$/i;
-
-function checkField(amount, label) {
-  if (amount == null || amount === '') return null;
-  if (!DECIMAL.test(amount) || Number(amount) === 0) {
-    throw new Refusal('bad_position', `${label} must be a number greater than 0.`);
-  }
-  return checkAmount(amount);
-}
-
-const checkPosition = ({ quantity, avgCost }) => ({
-  quantity: checkField(quantity, 'Quantity'),
-  avgCost: checkField(avgCost, 'Average cost'),
-});
+import { parseOrRefuse } from '../validate.js';
+import { addBalance, changedFigures } from './entries.js';
+import { setFields } from './fields.js';
+import { nextStamp, withRecords } from './records.js';
+import { tombstoneOf } from './tombstones.js';
+import { findHolding, findPortfolio, groupHoldings, twinsOf } from './views.js';
 
 function checkInstrument({ type, symbol }) {
   const checked = symbolSchema.safeParse(symbol);
@@ -29,23 +17,45 @@ function checkInstrument({ type, symbol }) {
   return { type, symbol: checked.data };
 }
 
-const duplicate = () => new Refusal('duplicate_holding', 'Already in this portfolio');
+export const duplicate = () => new Refusal('duplicate_holding', 'Already in this portfolio');
 
-/** A merge may leave a portfolio over its limit. All of that is kept; only additions are refused. */
-export function assertCanAdd(library, portfolioId, instrument) {
+/**
+ * The type of an `unlisted` item, which no search found, is a guess: its symbol alone decides.
+ * A merge may leave a portfolio over its limit. All of that is kept; only additions are refused.
+ */
+export function assertCanAdd(library, portfolioId, item) {
   findPortfolio(library, portfolioId);
   const groups = groupHoldings(library, portfolioId);
-  if (groups.has(instrumentKey(instrument))) throw duplicate();
+  const sameSymbol = ([{ symbol }]) => symbol.toUpperCase() === item.symbol.toUpperCase();
+  if (groups.has(instrumentKey(item)) || (item.unlisted && [...groups.values()].some(sameSymbol))) {
+    throw duplicate();
+  }
   if (groups.size >= LIMITS.holdings) {
     const message = `A portfolio holds at most ${LIMITS.holdings} items. Remove one first.`;
     throw new Refusal('too_many_holdings', message);
   }
 }
 
-export function addHolding(library, portfolioId, item, { now, newId }) {
+/**
+ * What typing a quantity and an average cost makes: a balance of the figures that differ from
+ * those that the form had `shown`, so that the other one keeps what arrived meanwhile.
+ * `quoteCurrency` says which currency the cost is in, for an instrument that has changed its own.
+ */
+export function setPosition(library, id, { quoteCurrency, shown, ...typed }, context) {
+  const holding = findHolding(library, id);
+  const figures = changedFigures(typed, shown ?? holding, [null, undefined]);
+  const changed = Object.keys(figures).length > 0 || holding.conflict;
+  const saved = changed ? addBalance(library, holding, figures, context) : library;
+  return quoteCurrency
+    ? setFields(saved, 'holdings', holding.id, { quoteCurrency }, context.now)
+    : saved;
+}
+
+export function addHolding(library, portfolioId, item, context) {
+  const { now, newId } = context;
   const instrument = checkInstrument(item);
-  assertCanAdd(library, portfolioId, instrument);
-  // Rows are ordered by addedAt, so each addition comes after the last, even within a millisecond.
+  assertCanAdd(library, portfolioId, { ...instrument, unlisted: item.unlisted });
+  // Holdings are ordered by addedAt, so each comes after the last, even within a millisecond.
   const last = [...groupHoldings(library, portfolioId).values()].at(-1)?.[0];
   const holding = {
     id: newId(),
@@ -53,12 +63,13 @@ export function addHolding(library, portfolioId, item, { now, newId }) {
     ...instrument,
     displayName: item.displayName || instrument.symbol,
     quoteCurrency: item.quoteCurrency ?? null,
-    ...checkPosition(item),
     addedAt: nextStamp(last && { updatedAt: last.addedAt }, now),
     updatedAt: nextStamp(null, now),
     deleted: false,
   };
-  return withRecords(library, 'holdings', [holding]);
+  const { quantity, avgCost } = item;
+  const added = withRecords(library, 'holdings', [holding]);
+  return setPosition(added, holding.id, { quantity, avgCost }, context);
 }
 
 /** All or nothing. An item marked `replace` sets the position of a symbol that is already held. */
@@ -70,37 +81,30 @@ export const addHoldings = (library, portfolioId, items, context) =>
       : addHolding(current, portfolioId, item, context);
   }, library);
 
-/** The holding and its twins: an edit or a delete covers them all. */
-export function twinsOf(library, id) {
-  const holding = library.holdings[id];
-  const twins = holding && groupHoldings(library, holding.portfolioId).get(instrumentKey(holding));
-  if (!twins) throw new Refusal('holding_gone', 'This item has been removed.');
-  return twins;
+const changeTwins = (library, id, changes, now) =>
+  twinsOf(library, id).reduce(
+    (current, twin) => setFields(current, 'holdings', twin.id, changes, now),
+    library,
+  );
+
+/** How the cohosts say the holding's name. Blank text goes back to their own way. */
+export const setSayAs = (library, id, text, { now }) =>
+  changeTwins(library, id, { sayAs: text?.trim() ? parseOrRefuse(sayAsSchema, text) : null }, now);
+
+/** Takes the type and name from a quote. If that instrument is held already, the two are twins. */
+export function correctHolding(library, id, quote, { now }) {
+  const { symbol, quoteCurrency } = findHolding(library, id);
+  const changes = {
+    type: checkInstrument({ type: quote.type, symbol }).type,
+    displayName: quote.displayName || undefined,
+    quoteCurrency: quoteCurrency ?? quote.currency,
+  };
+  return changeTwins(library, id, changes, now);
 }
 
-const changeTwins = (library, id, changes, now) =>
+export const deleteHolding = (library, id, { now }) =>
   withRecords(
     library,
     'holdings',
-    twinsOf(library, id).map((twin) => revised(twin, changes, now)),
+    twinsOf(library, id).map((twin) => tombstoneOf(library, twin.id, now)),
   );
-
-/** `quoteCurrency` says which currency the cost is in, for an instrument that has changed its own. */
-export const setPosition = (library, id, { quoteCurrency, ...position }, { now }) =>
-  changeTwins(
-    library,
-    id,
-    { ...checkPosition(position), ...(quoteCurrency && { quoteCurrency }) },
-    now,
-  );
-
-export const deleteHolding = (library, id, { now }) =>
-  changeTwins(library, id, { deleted: true }, now);
-
-/** Undoes a delete, given `twinsOf` from before it. A tombstone is final, so the ids are new. */
-export function restoreHolding(library, twins, { newId }) {
-  const [{ portfolioId }] = twins;
-  if (groupHoldings(library, portfolioId).has(instrumentKey(twins[0]))) throw duplicate();
-  const copies = twins.map((twin) => ({ ...twin, id: newId() }));
-  return withRecords(library, 'holdings', copies);
-}

@@ -5,8 +5,9 @@ import { mergeLibraries } from '../sync/merge.js';
 import * as holdings from './holdings.js';
 import * as portfolios from './portfolios.js';
 import { readPreferences, setPreferences } from './preferences.js';
-import { shrinkTombstones } from './records.js';
 import { EMPTY_LIBRARY, librarySchema } from './schema.js';
+import { shrinkTombstones } from './tombstones.js';
+import { undoEdit, undoTokenOf } from './undo.js';
 import { listHoldings, listPortfolios } from './views.js';
 
 const NOW = Date.parse('2025-03-03T12:00:00Z');
@@ -22,7 +23,7 @@ const symbols = (library) => rows(library).map(({ symbol }) => symbol);
 const TECH = create(EMPTY_LIBRARY, 'Tech');
 
 test('a name is 1 to 40 characters once tidied, and there are at most 20 portfolios', () => {
-  for (const name of ['', ' \n ', 'x'.repeat(41)]) {
+  for (const name of ['', ' \n ', '\u200b', '\u3164 \ufe0f', 'x'.repeat(41)]) {
     assert.throws(() => create(EMPTY_LIBRARY, name), /1 to 40 characters/);
   }
   for (const [typed, name] of [
@@ -69,12 +70,12 @@ test('an import may replace a position, and records the currency of the new cost
 test('undo puts a row back in its place, even after the delete has synced', () => {
   const library = add(TECH, [stock('A', { quantity: '3' }), stock('B')]);
   const [{ id }] = rows(library);
-  const token = holdings.twinsOf(library, id);
   const deleted = holdings.deleteHolding(library, id, at());
-  const restored = mergeLibraries(deleted, holdings.restoreHolding(deleted, token, at()));
+  const token = undoTokenOf(library, deleted);
+  const restored = mergeLibraries(deleted, undoEdit(deleted, token, at()));
   assert.deepEqual(symbols(restored), ['A', 'B']);
   assert.equal(rows(restored)[0].quantity, '3');
-  assert.throws(() => holdings.restoreHolding(restored, token, at()), /Already in/);
+  assert.throws(() => undoEdit(restored, token, at()), /Already in/);
 });
 
 test('of twins the one with a position shows, and an edit settles a difference', () => {

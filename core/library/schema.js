@@ -1,52 +1,53 @@
 import { z } from 'zod';
-import { typeSchema } from '../instruments.js';
+import { ENTRY_FIGURES } from '../ledger/entries.js';
+import { byId, decimal, holding, id, portfolio, time } from './record-schemas.js';
+import { fromVersionOne } from './version-1.js';
 
-export const EMPTY_LIBRARY = Object.freeze({ portfolios: {}, holdings: {}, preferences: {} });
+export const REGISTER_TABLES = ['entries', 'fields', 'preferences', 'cohosts', 'shares'];
 
-const id = z.string().min(1);
-const time = z.iso.datetime();
-const decimal = z
-  .string()
-  .regex(/^\d+(\.\d+)?$/)
-  .nullable();
+export const EMPTY_LIBRARY = Object.freeze(
+  Object.fromEntries(['portfolios', 'holdings', ...REGISTER_TABLES].map((table) => [table, {}])),
+);
 
-// Records are loose, so that a field added by a later release survives a pass through this one.
-const portfolio = z.looseObject({
-  id,
-  name: z.string(),
-  sortIndex: z.int(),
-  themeTrackId: z.string().nullable(),
-  sharedFromCode: z.string().nullable(),
-  createdAt: time,
-  updatedAt: time,
-  deleted: z.boolean(),
-});
+function figureSchema(allowed) {
+  let figure = allowed.includes('0') ? decimal : decimal.regex(/[1-9]/);
+  if (allowed.includes(null)) figure = figure.nullable();
+  return allowed.includes(undefined) ? figure.optional() : figure;
+}
 
-const holding = z.looseObject({
-  id,
-  portfolioId: id,
-  type: typeSchema,
-  symbol: z.string(),
-  displayName: z.string(),
-  quoteCurrency: z.string().nullable(),
-  quantity: decimal,
-  avgCost: decimal,
-  addedAt: time,
-  updatedAt: time,
-  deleted: z.boolean(),
-});
+const entry = z.discriminatedUnion(
+  'kind',
+  Object.entries(ENTRY_FIGURES).map(([kind, figures]) =>
+    z.looseObject({
+      holdingId: id,
+      kind: z.literal(kind),
+      date: z.iso.date(),
+      order: z.number(),
+      ...Object.fromEntries(
+        Object.entries(figures).map(([name, allowed]) => [name, figureSchema(allowed)]),
+      ),
+    }),
+  ),
+);
 
-const bareTombstone = z.strictObject({ id, updatedAt: time, deleted: z.literal(true) });
-
-const byId = (record) =>
-  z
-    .record(id, z.union([record, bareTombstone]))
-    .refine((table) => Object.entries(table).every(([key, entry]) => key === entry.id));
+function registers(value) {
+  const version = z.looseObject({ value, updatedAt: time, seen: z.array(id).optional() });
+  const history = { replaced: z.array(z.string()).optional(), rivals: z.array(version).optional() };
+  return z.record(id, version.extend(history));
+}
 
 export const librarySchema = z.object({
   portfolios: byId(portfolio),
   holdings: byId(holding),
-  preferences: z.record(z.string(), z.object({ value: z.json(), updatedAt: time })),
+  entries: registers(entry.nullable()),
+  fields: registers(z.json()),
+  preferences: registers(z.json()),
+  cohosts: registers(z.json()),
+  shares: registers(z.json()),
 });
 
-export const LIBRARY_FORMAT = { version: 1, schema: librarySchema };
+export const LIBRARY_FORMAT = {
+  version: 2,
+  schema: librarySchema,
+  migrations: { 1: fromVersionOne },
+};

@@ -58,7 +58,10 @@ test('each upload has a fresh nonce, and one over the limit is never sent', asyn
   const remote = openRemote(secret, { send, randomBytes, now: Date.now });
   await remote.upload(library);
   await remote.upload(library);
-  await assert.rejects(remote.upload({ ...library, filler: 'x'.repeat(1.6e6) }), /limit of 2 MB/);
+  await assert.rejects(
+    remote.upload({ ...library, filler: randomBytes(1.6e6).toString('base64') }),
+    /limit of 2 MB/,
+  );
   assert.equal(sent.length, 2);
   assert.notEqual(sent[0].slice(0, 18), sent[1].slice(0, 18));
 });

@@ -1,50 +1,62 @@
-import { isBare, occupiedPortfolioIds } from '../library/records.js';
-
-const sortKeys = (_key, value) =>
-  value && typeof value === 'object' && !Array.isArray(value)
-    ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
-    : value;
+import { dequal } from 'dequal';
+import { canonicalText } from '../library/digest.js';
+import { isBare, withChanges } from '../library/records.js';
+import { mergeRegisters } from '../library/registers.js';
+import { REGISTER_TABLES } from '../library/schema.js';
+import { isHoldingShown, occupiedPortfolioIds, withoutOrphans } from '../library/tombstones.js';
 
 /** The last writer wins. A tie goes by content, so that every device settles it the same way. */
 function later(ours, theirs) {
-  if (ours === theirs) return ours;
   const lead = Date.parse(theirs.updatedAt) - Date.parse(ours.updatedAt);
   if (lead !== 0) return lead > 0 ? theirs : ours;
-  return JSON.stringify(theirs, sortKeys) > JSON.stringify(ours, sortKeys) ? theirs : ours;
+  return canonicalText(theirs) > canonicalText(ours) ? theirs : ours;
 }
 
 /**
- * A deletion is a record's last write: otherwise a fast clock, or merely reordering the list on a
- * device that has not heard of it, would undo it. A tombstone that has shrunk stays shrunk, unless
- * its portfolio is `shown` again and so needs its name.
+ * Only an undo outranks a deletion: otherwise a fast clock would revive the record. Two deletions
+ * together have seen what either saw.
  */
-function mergeRecord(ours, theirs, shown) {
-  if (ours.deleted !== theirs.deleted) {
-    const [tombstone, live] = ours.deleted ? [ours, theirs] : [theirs, ours];
-    return shown && isBare(tombstone) ? { ...live, ...tombstone } : tombstone;
-  }
-  if (isBare(ours) === isBare(theirs)) return later(ours, theirs);
-  const [bare, whole] = isBare(ours) ? [ours, theirs] : [theirs, ours];
-  return shown ? whole : bare;
+function lastWrite(ours, theirs) {
+  const lead = (theirs.restores ?? 0) - (ours.restores ?? 0) || theirs.deleted - ours.deleted;
+  if (lead !== 0) return lead > 0 ? theirs : ours;
+  const chosen =
+    isBare(ours) === isBare(theirs) ? later(ours, theirs) : [ours, theirs].find(isBare);
+  const seen = [...new Set([...(ours.seen ?? []), ...(theirs.seen ?? [])])].sort();
+  return seen.length > 0 ? { ...chosen, seen } : chosen;
 }
 
-function mergeTable(ours, theirs, choose) {
-  const changes = Object.entries(theirs)
-    .map(([key, record]) => [key, ours[key] ? choose(ours[key], record) : record])
-    .filter(([key, record]) => record !== ours[key]);
-  return changes.length > 0 ? { ...ours, ...Object.fromEntries(changes) } : ours;
+/** A tombstone that has shrunk stays shrunk, unless it is shown again and so needs its fields. */
+const mergeRecords = (isShown) => (ours, theirs) => {
+  if (dequal(ours, theirs)) return ours;
+  const record = lastWrite(ours, theirs);
+  const whole = [ours, theirs].find((side) => !isBare(side));
+  return isBare(record) && isShown(record) ? { ...whole, ...record } : record;
+};
+
+function mergeTable(ours, theirs, table, merge) {
+  const changes = Object.entries(theirs[table])
+    .map(([key, their]) => [key, ours[table][key] ? merge(ours[table][key], their) : their])
+    .filter(([key, merged]) => !dequal(merged, ours[table][key]));
+  return withChanges(ours, table, changes);
 }
 
 /** Absence never means deletion. Gives back `ours` itself when `theirs` adds nothing to it. */
 export function mergeLibraries(ours, theirs) {
-  const holdings = mergeTable(ours.holdings, theirs.holdings, (a, b) => mergeRecord(a, b, false));
-  const occupied = occupiedPortfolioIds(holdings);
-  const merged = {
-    portfolios: mergeTable(ours.portfolios, theirs.portfolios, (a, b) =>
-      mergeRecord(a, b, occupied.has(a.id)),
-    ),
-    holdings,
-    preferences: mergeTable(ours.preferences, theirs.preferences, later),
+  let merged = ours;
+  const take = (table, merge) => {
+    merged = mergeTable(merged, theirs, table, merge);
   };
-  return Object.keys(merged).every((table) => merged[table] === ours[table]) ? ours : merged;
+  for (const table of REGISTER_TABLES) take(table, mergeRegisters);
+  take(
+    'holdings',
+    mergeRecords((holding) => isHoldingShown(merged.entries, holding)),
+  );
+  const occupied = occupiedPortfolioIds(merged);
+  take(
+    'portfolios',
+    mergeRecords(({ id }) => occupied.has(id)),
+  );
+  if (merged === ours) return ours;
+  const pruned = withoutOrphans(merged);
+  return dequal(pruned, ours) ? ours : pruned;
 }

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { Unreadable } from '../library/formats.js';
-import { shrinkTombstones } from '../library/records.js';
+import { shrinkTombstones } from '../library/tombstones.js';
 import { Refusal } from '../refusal.js';
 import { withItem, withdraw, withoutItem } from './server-items.js';
 import { readSyncCode, writeSyncCode } from './code.js';

@@ -25,7 +25,7 @@ for (const [what, problem, spoil] of [
   ['an altered', 'damaged', flipOneCharacter],
   ['a truncated', 'damaged', (text) => text.slice(0, 102)],
   ['a meaningless', 'damaged', () => 'hello'],
-  ['a newer-format', 'newer', (text) => text.replace(/^1\./, '2.')],
+  ['a newer-format', 'newer', (text) => text.replace(/^\d+\./, '99.')],
 ]) {
   test(`the server returns ${what} blob: nothing local is lost, and it is never overwritten`, async (t) => {
     const { a, newDevice, blobs, replaceBlob } = await linkedPair(t);

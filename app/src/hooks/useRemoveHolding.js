@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 import { useSnackbar } from '../context/SnackbarContext';
-import { deleteHolding, restoreHolding } from '../services/library/edits';
+import { deleteHolding, undoEdit } from '../services/library/edits';
 import { attempt } from '../utils/attempt';
 
 /** Removes a holding at once, and offers to undo it. */
@@ -12,7 +12,7 @@ export function useRemoveHolding() {
     ({ id, symbol }) => {
       const { value: token, error } = attempt(() => dispatch(deleteHolding(id)));
       const undo = () => {
-        const { error: refusal } = attempt(() => dispatch(restoreHolding(token)));
+        const { error: refusal } = attempt(() => dispatch(undoEdit(token)));
         show(refusal ? { message: refusal } : null);
       };
       if (error) show({ message: error });

@@ -1,8 +1,6 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { liveHoldings } from '#core/library/records.js';
 import { FollowArt } from '../components/Art/FollowArt';
 import { NameDialog } from '../components/Portfolios/NameDialog';
 import { PortfolioTile } from '../components/Portfolios/PortfolioTile';
@@ -13,9 +11,7 @@ import { EnterShareCode } from '../components/Share/EnterShareCode';
 import { Button, EmptyState, IconButton, Screen } from '../components/ui';
 import { useMarket } from '../hooks/useMarket';
 import { createPortfolio } from '../services/library/edits';
-import { selectPortfolios } from '../store/librarySlice';
-
-const selectEveryHolding = createSelector([(state) => state.library.holdings], liveHoldings);
+import { selectEveryHolding, selectPortfolios } from '../store/librarySlice';
 
 export default function PortfoliosScreen({ navigation }) {
   const dispatch = useDispatch();

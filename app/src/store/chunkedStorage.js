@@ -1,7 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { base64 } from '@scure/base';
+import { compress, decompress } from '#core/library/compression.js';
 
 // Android cannot read back a row of over about 2 MB, and a UTF-16 unit takes up to three bytes.
 const ROW_LENGTH = 400_000;
+// It holds 6 MB in all, and a write needs room for the old text beside the new.
+const PLAIN_LENGTH = 1_500_000;
+const COMPRESSED = 'deflate:';
 const INDEX = /^parts:([ab]):(\d+)$/;
 
 const partKeys = (key, side, count) =>
@@ -23,7 +28,7 @@ function split(text) {
   return parts;
 }
 
-export async function readText(key) {
+async function readParts(key) {
   const head = await AsyncStorage.getItem(key);
   const keys = partKeysIn(key, head);
   if (keys.length === 0) return head;
@@ -31,7 +36,7 @@ export async function readText(key) {
 }
 
 /** Long text goes into rows beside the old ones, and one last write switches over to them. */
-export async function writeText(key, text) {
+async function writeParts(key, text) {
   const before = await AsyncStorage.getItem(key);
   let head = text;
   if (text.length > ROW_LENGTH) {
@@ -45,6 +50,20 @@ export async function writeText(key, text) {
   const unused = partKeysIn(key, before);
   if (unused.length > 0) await AsyncStorage.multiRemove(unused);
 }
+
+export async function readText(key) {
+  const text = await readParts(key);
+  if (!text?.startsWith(COMPRESSED)) return text;
+  try {
+    return decompress(base64.decode(text.slice(COMPRESSED.length)));
+  } catch {
+    // As it is, so that it is reported as damaged and can be set aside.
+    return text;
+  }
+}
+
+export const writeText = (key, text) =>
+  writeParts(key, text.length > PLAIN_LENGTH ? COMPRESSED + base64.encode(compress(text)) : text);
 
 export async function removeAllBut(kept) {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => !kept.includes(key));

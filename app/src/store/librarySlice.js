@@ -1,9 +1,14 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice, lruMemoize } from '@reduxjs/toolkit';
+import { dequal } from 'dequal';
+import { cached } from '#core/ledger/cache.js';
+import { listOwnCohosts } from '#core/library/cohosts.js';
 import * as holdings from '#core/library/holdings.js';
+import { listNotices } from '#core/library/notices.js';
 import * as preferences from '#core/library/preferences.js';
-import { shrinkTombstones } from '#core/library/records.js';
 import { EMPTY_LIBRARY, LIBRARY_FORMAT } from '#core/library/schema.js';
-import { listHoldings, listPortfolios } from '#core/library/views.js';
+import { listShares } from '#core/library/shares.js';
+import { shrinkTombstones } from '#core/library/tombstones.js';
+import { listEveryHolding, listHoldings, listPortfolios } from '#core/library/views.js';
 import { mergeLibraries } from '#core/sync/merge.js';
 
 const slice = createSlice({
@@ -24,23 +29,40 @@ export const format = {
 export const assertCanAdd = (state, portfolioId, instrument) =>
   holdings.assertCanAdd(state.library, portfolioId, instrument);
 
-const holdingsTable = (state) => state.library.holdings;
+const selectLibrary = (state) => state.library;
 
-export const selectPortfolios = createSelector(
-  [(state) => state.library.portfolios, holdingsTable],
-  (portfolioRecords, holdingRecords) =>
-    listPortfolios({ portfolios: portfolioRecords, holdings: holdingRecords }),
-);
+// An edit elsewhere in the library leaves an equal result, which must not redraw or refetch.
+const keepIfEqual = { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: dequal } };
+
+export const selectPortfolios = createSelector([selectLibrary], listPortfolios, keepIfEqual);
 
 export const selectPortfolio = (state, id) =>
   selectPortfolios(state).find((portfolio) => portfolio.id === id);
 
+export const selectEveryHolding = createSelector([selectLibrary], listEveryHolding, keepIfEqual);
+
+const NO_HOLDINGS = [];
+const sameListIfEqual = cached((_portfolio, list) => list);
+
 export const selectHoldings = createSelector(
-  [holdingsTable, (_state, portfolioId) => portfolioId],
-  (records, portfolioId) => listHoldings({ holdings: records }, portfolioId),
+  [selectLibrary, (_state, portfolioId) => portfolioId],
+  (library, id) =>
+    library.portfolios[id]
+      ? sameListIfEqual(library.portfolios[id], listHoldings(library, id))
+      : NO_HOLDINGS,
+);
+
+export const selectNotices = createSelector([selectLibrary], listNotices, keepIfEqual);
+
+export const selectOwnCohosts = createSelector([(state) => state.library.cohosts], listOwnCohosts);
+
+export const selectShares = createSelector(
+  [selectLibrary, (_state, now) => now],
+  listShares,
+  keepIfEqual,
 );
 
 export const selectPreferences = createSelector(
-  [(state) => state.library.preferences],
+  [(state) => state.library.preferences, selectOwnCohosts],
   preferences.readPreferences,
 );

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { readVersioned, Unreadable, writeVersioned } from '#core/library/formats.js';
 import { onSavedElsewhere } from './otherTabs';
 import { readText, removeAllBut, writeText } from './chunkedStorage.js';
+import { onChange } from './listeners.js';
 import { saveProblemChanged } from './savesSlice.js';
 
 const slicesReplaced = createAction('persistence/slicesReplaced');
@@ -14,8 +15,9 @@ export const withPersistence = (reducer) => (state, action) =>
 const keyOf = (name) => `store/${name}`;
 
 /**
- * Saves each slice named in `formats` (`{version, schema, restore?}`) whenever it changes. A slice
- * is written only after what was there has been read, so unreadable data is never overwritten.
+ * Saves each slice named in `formats` whenever it changes. A format is as `readVersioned` takes it,
+ * and may have `restore(saved, current)`.
+ * A slice is written only after what was there has been read, so unreadable data stays.
  */
 export function persist(store, formats) {
   const names = Object.keys(formats);
@@ -64,12 +66,7 @@ export function persist(store, formats) {
     );
 
   const initial = store.getState();
-  let seen = initial;
-  store.subscribe(() => {
-    const state = store.getState();
-    if (names.some((name) => state[name] !== seen[name])) flush();
-    seen = state;
-  });
+  for (const name of names) store.dispatch(onChange((state) => state[name], flush));
   onSavedElsewhere((key) => {
     const name = names.find((candidate) => keyOf(candidate) === key);
     if (name) serially(() => load(name, { fromOtherTab: true }));

@@ -48,9 +48,10 @@ test('storage written by version 1 still opens', async () => {
 });
 
 test.each([
-  ['newer', '{"version":2,"data":{"lists":[]}}'],
+  ['newer', '{"version":3,"data":{"lists":[]}}'],
   ['damaged', '{"version":1,"data":{"portfolios":{"p":{"id":"p"}},"holdings":{}}}'],
   ['damaged', '{"version":1,"da'],
+  ['damaged', 'deflate:AAAA'],
 ])('%s data is reported and never overwritten', async (problem, text) => {
   await AsyncStorage.setItem(KEY, text);
   const app = await launch();
@@ -105,4 +106,13 @@ test("text past Android's row limit is split, and a write cut short leaves the o
   await writeText('key', 'y'.repeat(900_000));
   await writeText('key', 'short');
   expect(await storedValues()).toEqual(['short']);
+});
+
+test("text that would fill Android's storage is compressed", async () => {
+  const long = JSON.stringify(
+    Array.from({ length: 200_000 }, (_, index) => ({ kind: 'buy 📈', index })),
+  );
+  await writeText('key', long);
+  expect((await storedValues()).join('').length).toBeLessThan(long.length / 4);
+  expect((await readText('key')) === long).toBe(true);
 });

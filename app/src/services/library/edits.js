@@ -1,25 +1,53 @@
+import * as cohosts from '#core/library/cohosts.js';
+import * as entries from '#core/library/entries.js';
 import * as holdings from '#core/library/holdings.js';
+import * as imports from '#core/library/imports.js';
 import * as portfolios from '#core/library/portfolios.js';
 import * as preferences from '#core/library/preferences.js';
+import * as settle from '#core/library/settle.js';
+import * as shares from '#core/library/shares.js';
+import * as undo from '#core/library/undo.js';
 import { libraryChanged, selectHoldings } from '../../store/librarySlice';
 import { newId } from '../platform/random';
 
-/** Turns a pure edit from core into a thunk, which throws the edit's Refusal. */
+/**
+ * Turns a pure edit from core into a thunk, which throws the edit's Refusal, and otherwise returns
+ * the token that `undoEdit` takes.
+ */
 const edit =
   (change) =>
   (...details) =>
   (dispatch, getState) => {
-    dispatch(libraryChanged(change(getState().library, ...details, { now: Date.now(), newId })));
+    const before = getState().library;
+    const after = change(before, ...details, { now: Date.now(), newId });
+    dispatch(libraryChanged(after));
+    return undo.undoTokenOf(before, after);
   };
 
 export const renamePortfolio = edit(portfolios.renamePortfolio);
 export const deletePortfolio = edit(portfolios.deletePortfolio);
 export const movePortfolio = edit(portfolios.movePortfolio);
 export const setPortfolioTheme = edit(portfolios.setPortfolioTheme);
+export const setCostMethod = edit(portfolios.setCostMethod);
+
 export const addHoldings = edit(holdings.addHoldings);
-export const setPosition = edit(holdings.setPosition);
-export const restoreHolding = edit(holdings.restoreHolding);
+export const importHoldings = edit(imports.importHoldings);
+export const correctHolding = edit(holdings.correctHolding);
+export const setSayAs = edit(holdings.setSayAs);
+export const deleteHolding = edit(holdings.deleteHolding);
+
+export const setPosition = edit(entries.setPosition);
+export const addEntry = edit(entries.addEntry);
+export const addReportedEntry = edit(entries.addReportedEntry);
+export const editEntry = edit(entries.editEntry);
+export const deleteEntry = edit(entries.deleteEntry);
+
 export const setPreferences = edit(preferences.setPreferences);
+export const deleteOwnCohost = edit(cohosts.deleteOwnCohost);
+export const saveShare = edit(shares.saveShare);
+export const deleteShare = edit(shares.deleteShare);
+export const settleNotice = edit(settle.settleNotice);
+export const undoEdit = edit(undo.undoEdit);
 
 const createWithItems = edit((library, { items = [], ...portfolio }, context) => {
   const created = portfolios.createPortfolio(library, portfolio, context);
@@ -37,9 +65,9 @@ export const addHolding = (portfolioId, item) => (dispatch, getState) => {
   return selectHoldings(getState(), portfolioId).at(-1).id;
 };
 
-/** Returns the token that `restoreHolding` takes. */
-export const deleteHolding = (id) => (dispatch, getState) => {
-  const token = holdings.twinsOf(getState().library, id);
-  dispatch(edit(holdings.deleteHolding)(id));
-  return token;
+/** Returns the cohost's id, which is new if it had none. */
+export const saveOwnCohost = (cohost) => (dispatch) => {
+  const id = cohost.id ?? newId();
+  dispatch(edit(cohosts.saveOwnCohost)({ ...cohost, id }));
+  return id;
 };
