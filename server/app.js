@@ -22,6 +22,7 @@ import briefingRoutes from './routes/briefing.js';
 import catalogRoutes from './routes/catalog.js';
 import healthRoutes from './routes/health.js';
 import marketRoutes from './routes/market.js';
+import musicRoutes from './routes/music.js';
 import previewRoutes from './routes/preview.js';
 import shareRoutes from './routes/share.js';
 import syncRoutes from './routes/sync.js';
@@ -34,6 +35,7 @@ const ROUTES = [
   marketRoutes,
   briefingRoutes,
   audioRoutes,
+  musicRoutes,
   previewRoutes,
   syncRoutes,
   shareRoutes,
@@ -54,7 +56,7 @@ export async function buildApp(services) {
     bodyLimit: 16 * 1024,
     trustProxy: config.trustProxy ?? false,
     // Long enough to upload music from a phone; a connection that falls silent is closed sooner.
-    requestTimeout: 300_000,
+    requestTimeout: 600_000,
     connectionTimeout: 120_000,
     routerOptions: { ignoreTrailingSlash: true },
     forceCloseConnections: 'idle',

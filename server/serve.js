@@ -7,6 +7,7 @@ import { startWorker } from './briefings/jobs/worker.js';
 import { openStore } from './briefings/open-store.js';
 import { warmPlanner } from './briefings/script/plan.js';
 import { isLoopback } from './config.js';
+import { openEditor } from './editor/index.js';
 import { openMarket } from './market/index.js';
 import { askWorkersForPreviews } from './previews/relay.js';
 import { voicePreview } from './previews/voice.js';
@@ -39,9 +40,11 @@ async function localWorker(parts) {
  */
 export async function serve({ config, env, now, log, onListening, onProgress, own, openVoices }) {
   const writer = createWriter(config, { log });
-  const market = await openMarket({ feed: feedFor(config), now, env, log });
+  const feed = feedFor(config);
+  const editor = own(openEditor({ modelsDir: config.modelsDir, onProgress, log }));
+  const market = await openMarket({ feed, now, env, log, editor });
   const parts = { config, now, log, ...(await openStore({ config, log, own })) };
-  const briefings = createBriefings({ ...parts, writer });
+  const briefings = createBriefings({ ...parts, editor, writer });
 
   const app = await buildApp({ ...parts, market, briefings });
   await app.listen({ host: config.host, port: config.port });
@@ -51,7 +54,8 @@ export async function serve({ config, env, now, log, onListening, onProgress, ow
   const [workers] = await Promise.all([
     config.databaseUrl
       ? remoteWorkers(parts)
-      : localWorker({ ...parts, onProgress, own, openVoices }),
+      : localWorker({ ...parts, sample: market.sample, onProgress, own, openVoices }),
+    editor.ready,
     warmPlanner(now()),
   ]);
   briefings.open(workers);

@@ -21,7 +21,7 @@ const notNow = (code, reason) =>
  * load: `{capacity(), preview(lines, signal)}`, for the one in this process or for all the others.
  */
 export function createBriefings(parts) {
-  const { storage, store, now, log } = parts;
+  const { storage, store, editor, now, log } = parts;
   const slots = createSlots(parts);
   const scripts = createScriptWriting(parts);
   let unavailable = notNow('starting', 'The server is still loading its voices.');
@@ -54,7 +54,7 @@ export function createBriefings(parts) {
       const capacity = await requireCapacity();
       // Planning is the costly part, so a server that is plainly full refuses before it.
       await slots.checkRoom(client, capacity);
-      const { show, plan } = planBriefing(request, now());
+      const { show, plan } = planBriefing(await editor.review(request, now()), now());
       const id = await slots.admit({ client, plan, clips: request.clips }, capacity);
       scripts.start(id, show);
       return id;

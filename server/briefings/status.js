@@ -8,7 +8,7 @@ export const canStream = ({ phase, audio }) =>
 export function timedSegments(script, lines) {
   return script.map(({ sentences, ...segment }, index) => {
     const own = lines.filter((line) => line.segment === index);
-    const voiced = own.at(-1)?.endsSegment ?? own.length === sentences.length;
+    const voiced = own.at(-1)?.endsSegment;
     return {
       ...segment,
       personal: sentences.some(({ personal }) => personal),

@@ -1,7 +1,7 @@
 import { PAUSE_SECONDS } from '#core/pauses.js';
 import { scaled, toSamples } from '../audio/format.js';
 import { levelled } from '../audio/level.js';
-import { openMp3Encoder } from '../audio/mp3.js';
+import { encodeMusic } from '../music/encode.js';
 
 const KILOBITS = 64;
 const LUFS = -16;
@@ -12,12 +12,12 @@ export async function voicePreview(voices, lines, signal) {
   const voiced = await Promise.all(
     lines.map((line) => voices.speak({ ...line, personal: true, startBy, signal })),
   );
-  const encoder = await openMp3Encoder(KILOBITS);
-  const pause = new Float32Array(toSamples(PAUSE_SECONDS.remark));
-  const parts = [];
+  const pause = toSamples(PAUSE_SECONDS.remark);
+  const whole = new Float32Array(voiced.reduce((sum, { length }) => sum + length + pause, 0));
+  let at = 0;
   for (const samples of voiced) {
-    const speech = await levelled(scaled(samples, 2 ** -15), LUFS);
-    parts.push(encoder.encode(speech), encoder.encode(pause));
+    whole.set(await levelled(scaled(samples, 2 ** -15), LUFS), at);
+    at += samples.length + pause;
   }
-  return Buffer.concat([...parts, encoder.finish()]);
+  return encodeMusic(whole, KILOBITS);
 }

@@ -3,9 +3,8 @@ import { test } from 'node:test';
 import { Refusal } from '#core/refusal.js';
 import { canStream } from '../briefings/status.js';
 import {
-  OPENING_LINES,
   REQUEST,
-  hasLines,
+  hasGreeted,
   isOver,
   openTestServer,
   standInVoices,
@@ -27,7 +26,7 @@ test('a plain POST answers with the whole script, before the voicing is done', a
 });
 
 test('the stream is offered while voicing goes on, and the MP3 when it is whole', async (t) => {
-  const voices = standInVoices({ free: OPENING_LINES });
+  const voices = standInVoices({ free: 0, extraSamples: 48_000 });
   const { app, start, statusWhen } = await openTestServer(t, { voices });
   const id = await start();
 
@@ -41,7 +40,6 @@ test('the stream is offered while voicing goes on, and the MP3 when it is whole'
 
   const later = app.inject(`/briefing/${id}?after=${early.version}`);
   const countPieces = ({ body }) => body.match(/^\d+\.ts$/gm).length;
-  await statusWhen(id, hasLines(OPENING_LINES));
   const known = countPieces(await app.inject(early.streamUrl));
   const grown = app.inject(`${early.streamUrl}?after=${known}`).then(countPieces);
   await app.inject('/health');
@@ -82,10 +80,10 @@ test('the MP3 honours Range', async (t) => {
 });
 
 test('DELETE stops the voicing and leaves nothing behind', async (t) => {
-  const voices = standInVoices({ free: OPENING_LINES });
+  const voices = standInVoices({ free: 0 });
   const { app, start, statusWhen } = await openTestServer(t, { voices });
   const id = await start();
-  await statusWhen(id, hasLines(OPENING_LINES));
+  await statusWhen(id, hasGreeted);
 
   const { signal } = voices.asked[0];
   const stopped = new Promise((resolve) => signal.addEventListener('abort', resolve));

@@ -2,6 +2,7 @@ import { buildApp } from '../app.js';
 import { createBriefings } from '../briefings/index.js';
 import { openStore } from '../briefings/open-store.js';
 import { readConfig } from '../config.js';
+import { fakeEditor } from '../editor/testing/fake.js';
 import { createLog } from '../log.js';
 import { openMarket } from '../market/index.js';
 import { createWriter } from '../writer/index.js';
@@ -11,8 +12,9 @@ export async function buildTestApp({ now = Date.now, market, env = {}, log, ...m
   log ??= createLog('silent');
   const config = { ...readConfig({ WEB_DIR: import.meta.dirname, ...env }), dataDir: env.DATA_DIR };
   const stored = await openStore({ config, log, own: (thing) => thing });
-  const briefings = createBriefings({ ...stored, writer: createWriter({}), now, log, ...more });
-  market ??= await openMarket({ feed: 'sample', now, env, log });
+  const [editor, writer] = [fakeEditor(), createWriter({})];
+  const briefings = createBriefings({ ...stored, editor, writer, now, log, ...more });
+  market ??= await openMarket({ feed: 'sample', now, env, log, editor });
 
   const services = { ...stored, config, log, now, market, briefings };
   const app = await buildApp(services);

@@ -43,15 +43,5 @@ export async function voiceAndSave({ id, owner, store, voices, signal, onChapter
   }
 
   const chapters = followScript({ id, store, signal, onChapter });
-  await save(
-    await voiceScript({
-      ...inputs,
-      chapters,
-      voices,
-      earlier,
-      earlierLines: earlier.lines,
-      signal,
-      onLine: save,
-    }),
-  );
+  await save(await voiceScript({ ...inputs, chapters, voices, earlier, signal, onLine: save }));
 }

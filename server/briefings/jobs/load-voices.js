@@ -1,19 +1,22 @@
 import { fixedLines } from '#core/briefing/wording/fixed-lines.js';
-import { cohostById } from '#core/cohosts.js';
+import { COHOSTS } from '#core/cohosts.js';
+import { DAY_MS } from '#core/market/history.js';
 import { warmMixer } from '../../audio/mix.js';
 import { openVoices as openKokoro } from '../../voices/index.js';
 
-/** Loads the voices, with every greeting voiced ahead so that a stream can start at once. */
-export async function loadVoices({ config, onProgress, log, own, openVoices = openKokoro }) {
+// Greetings name the weekday, and each call gives three days' worth.
+const linesForAWeek = (now, sample) =>
+  [0, 3, 5].flatMap((days) => fixedLines({ now: now + days * DAY_MS, sample }));
+
+/** Loads the voices, with the greetings voiced ahead so that a stream can start at once. */
+export async function loadVoices(parts) {
+  const { config, now = Date.now, sample, onProgress, log, own, openVoices = openKokoro } = parts;
   const { modelsDir, voiceProcesses: processes } = config;
-  const voices = own(await openVoices({ modelsDir, processes, onProgress, log }));
-  const fixed = fixedLines().map(({ cohostId, ...line }) => ({
-    ...line,
-    voice: cohostById(cohostId).voice,
-  }));
-  const greetings = fixed.filter(({ greeting }) => greeting);
-  await Promise.all([voices.keep(greetings, { onProgress }), warmMixer()]);
-  // The other fixed lines only help, so a briefing may go ahead of them or do without.
-  voices.keep(fixed.filter(({ greeting }) => !greeting)).catch(() => {});
+  const loading = openVoices({ modelsDir, processes, onProgress, log }).then(own);
+  const [voices] = await Promise.all([loading, warmMixer()]);
+  const lines = linesForAWeek(now(), sample);
+  await voices.keep(lines.slice(0, COHOSTS.length), { onProgress });
+  // The lines after today's only help, so a briefing may go ahead of them or do without.
+  voices.keep(lines.slice(COHOSTS.length)).catch(() => {});
   return voices;
 }

@@ -2,8 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
-  OPENING_LINES,
-  hasLines,
+  hasGreeted,
   hum,
   isOver,
   openTestServer,
@@ -16,10 +15,10 @@ const changeAll = (app, values) => app.db.updateTable('briefings').set(values).e
 
 test('another worker finishes an interrupted briefing and changes nothing that was heard', async (t) => {
   const { store, worker, addWorker, start, statusWhen } = await openTestServer(t, {
-    voices: standInVoices({ free: OPENING_LINES }),
+    voices: standInVoices({ free: 2 }),
   });
   const id = await start();
-  const { audio: before } = await store.waitFor(id, hasLines(OPENING_LINES));
+  const { audio: before } = await store.waitFor(id, hasGreeted);
   const firstPiece = await store.readPiece(id, 0);
   await worker.close();
 
@@ -32,10 +31,10 @@ test('another worker finishes an interrupted briefing and changes nothing that w
 });
 
 test('a lapsed lease has the job tried again, and its holder can save nothing more', async (t) => {
-  const voices = standInVoices({ free: 1 });
+  const voices = standInVoices({ free: 0 });
   const { app, briefings, store, start, statusWhen } = await openTestServer(t, { voices });
   const id = await start();
-  const { audio } = await store.waitFor(id, hasLines(1));
+  const { audio } = await store.waitFor(id, hasGreeted);
   await changeAll(app, { owner: 'dead', lease_until: 0 });
   await briefings.sweep();
 

@@ -19,6 +19,17 @@ async function splitMp3s(db) {
   }
 }
 
+async function markSegmentEnds(db) {
+  for (const row of await db.selectFrom('briefings').select(['id', 'audio']).execute()) {
+    const audio = JSON.parse(row.audio);
+    for (const [at, line] of audio.lines.entries()) {
+      line.endsSegment = audio.lines[at + 1]?.segment !== line.segment;
+    }
+    const update = db.updateTable('briefings').where('id', '=', row.id);
+    await update.set({ audio: JSON.stringify(audio) }).execute();
+  }
+}
+
 export async function up(db) {
   const alter = db.schema.alterTable('briefings');
   await alter.renameColumn('recording', 'audio').execute();
@@ -27,6 +38,7 @@ export async function up(db) {
     .addColumn('wanted_until', 'double precision', (column) => column.notNull().defaultTo(0))
     .execute();
   await splitMp3s(db);
+  await markSegmentEnds(db);
 
   // An unfinished briefing has no job in the new queue, and its plan lacks the voices.
   await db.updateTable('briefings').set({ owner: null }).execute();
