@@ -1,4 +1,5 @@
-import { factsOf, talkBudgetOf } from '#core/briefing/dialogue/merge.js';
+import { talkBudgetOf } from '#core/briefing/dialogue/budget.js';
+import { factsOf } from '#core/briefing/dialogue/merge.js';
 import { factReference, HOST_LABELS } from '#core/briefing/dialogue/segments.js';
 
 const RECENT_LINES = 10;
@@ -48,7 +49,7 @@ export function messagesFor({ show, chapter, draft, said }) {
     facts: factsOf(draft).map(shownAs),
     firstSpeaker: labelOf(draft[0]),
     lastSpeaker: labelOf(draft.at(-1)),
-    ownWords: talkBudgetOf(draft, show.talk),
+    ownWords: talkBudgetOf(draft, show),
     alreadySaid: [...said].slice(-RECENT_LINES),
   };
   return [

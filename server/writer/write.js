@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
+import { talkBudgetOf } from '#core/briefing/dialogue/budget.js';
 import { mergeDialogue } from '#core/briefing/dialogue/merge.js';
 import { Refusal } from '#core/refusal.js';
 import { messagesFor } from './prompt.js';
@@ -54,8 +55,15 @@ export async function* writeShow(
     return { chapter, draft, reply };
   });
 
-  const { cohosts, talk } = show;
-  const onFaults = (faults) => log?.info({ faults }, "some of the model's talk was dropped");
+  const linesOf = (chapter, draft, segments) =>
+    mergeDialogue(draft, segments, {
+      cohosts: show.cohosts,
+      name: chapter.name,
+      said,
+      mostWords: talkBudgetOf(draft, show),
+      onFaults: (faults) => log?.info({ faults }, "some of the model's talk was dropped"),
+    });
+
   let answered = false;
   try {
     for (const { chapter, draft, reply } of jobs) {
@@ -63,11 +71,7 @@ export async function* writeShow(
       signal.throwIfAborted();
       answered ||= Boolean(segments);
       if (reply && !answered) throw failure('model_timeout', 'did not answer within 30 seconds');
-      const context = { cohosts, talk, name: chapter.name, said, onFaults };
-      yield show.perform(
-        chapter.index,
-        segments ? mergeDialogue(draft, segments, context) : undefined,
-      );
+      yield show.perform(chapter.index, segments && linesOf(chapter, draft, segments));
     }
   } finally {
     limit.clearQueue();

@@ -61,6 +61,18 @@ for (const lie of ['It gained 47% overnight.', 'Just like Enron.', 'You should l
   });
 }
 
+test('a chattier show gives the model more words', async (t) => {
+  const budgets = [];
+  const { script } = await writerOver(
+    t,
+    (chapter) => (budgets.push(chapter.ownWords), goodReply(chapter)),
+  );
+  await script(sampleShow({ length: 'long', talk: 'numbers' }));
+  const plainest = Math.max(...budgets.splice(0));
+  await script(sampleShow({ length: 'long', talk: 'chatty' }));
+  assert.ok(Math.min(...budgets) > plainest);
+});
+
 test('a model that never answers fails at the deadline', async (t) => {
   const { script } = await writerOver(t, never, { timing: { deadlineMs: 50 } });
   await assert.rejects(script(), { status: 502, code: 'model_timeout' });

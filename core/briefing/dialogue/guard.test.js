@@ -20,6 +20,7 @@ const ACME = {
       source: 'Example Wire',
       text: 'Acme faces federal probe over battery recall.',
     },
+    { role: 'fact', text: 'Acme is at its lowest since April.' },
   ],
 };
 

@@ -1,22 +1,10 @@
 import { wordCount } from '../../speech/index.js';
 import { readSegments } from './segments.js';
 
-/** A model's words beyond the phrasebook's own talk, as a share of the chapter. */
-const EXTRA_TALK = { numbers: 0.05, balanced: 0.15, chatty: 0.25 };
-const ONE_QUESTION = 8;
-
 const isTalk = ({ role }) => role === 'talk';
 const isQuestion = ({ text }) => text.endsWith('?');
-const wordsIn = (lines) => lines.reduce((sum, { text }) => sum + wordCount(text), 0);
 
 export const factsOf = (draft) => draft.filter((line) => !isTalk(line));
-
-/** How many words of its own a model may give a chapter, so that the show keeps its length. */
-export const talkBudgetOf = (draft, talk = 'balanced') =>
-  Math.max(
-    ONE_QUESTION,
-    wordsIn(draft.filter(isTalk)) + Math.round(EXTRA_TALK[talk] * wordsIn(draft)),
-  );
 
 /** Every fact once and in its order, with the talk that the model put before it. */
 function inOrder(parts, facts) {
@@ -61,13 +49,17 @@ function startingWith(speaker, lines) {
  * talk. They start and end with the draft's speakers, so turns still alternate across chapters. If
  * no talk is left, the draft stands. `said` holds the show's talk so far, and gains this chapter's.
  */
-export function mergeDialogue(draft, segments, { cohosts, name, talk, said, onFaults }) {
+export function mergeDialogue(
+  draft,
+  segments,
+  { cohosts, name, said, mostWords = Infinity, onFaults },
+) {
   const facts = factsOf(draft);
   if (facts.length === 0) return draft;
   const { parts, faults } = readSegments(segments, { facts, cohosts, name });
   if (faults.length > 0) onFaults?.(faults);
 
-  const fitted = withinBudget(inOrder(parts, facts), talkBudgetOf(draft, talk), said);
+  const fitted = withinBudget(inOrder(parts, facts), mostWords, said);
   const [first, last] = [draft[0].speaker, draft.at(-1).speaker];
   const lines = startingWith(last, startingWith(first, fitted).reverse()).reverse();
   return lines.some(isTalk) && lines[0].speaker === first ? lines : draft;

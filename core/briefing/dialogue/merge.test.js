@@ -50,6 +50,8 @@ test('only a fact answers a question, and one with no answer is not asked', () =
 for (const [name, turns] of [
   ["a question about the week before the day's figure", ['{f1} And over the week?', '{f2} {f3}']],
   ['a story given as the reason for a move', ['{f1} {f2} What happened?', '{f3}']],
+  ['the same question with a word between', ['{f1} And over the week? Go on.', '{f2}']],
+  ["a question about the position before the stock's figure", ['And your position? {f1}']],
   ['words added to a fact', ['{f1} last year', '{f2} {f3}']],
   ['a cohost who addresses herself', ['{f1} Thanks, {A}.', '{f2} {f3}']],
   ['a fact that does not exist', ['{f1} Listen to this. {f9}', '{f2} {f3}']],
@@ -64,13 +66,13 @@ test('nothing is said twice in a show', () => {
   assert.equal(merged(turns, { said }), DRAFT);
 });
 
-test('the talk level limits how much is said', () => {
+test('talk past the chapter’s budget is dropped', () => {
   const turns = [
     "Let's take a quick look at the numbers. {f1} Let me make a note of that.",
     '{f2} {f3} That caught my eye.',
   ];
-  assert.ok(heard(turns, { talk: 'chatty' }).includes('That caught my eye.'));
-  assert.ok(!heard(turns, { talk: 'numbers' }).includes('That caught my eye.'));
+  assert.ok(heard(turns, { mostWords: 19 }).includes('That caught my eye.'));
+  assert.ok(!heard(turns, { mostWords: 18 }).includes('That caught my eye.'));
 });
 
 test('whatever a model writes, each fact is said once, in order, between the same speakers', () => {

@@ -69,12 +69,11 @@ export function readSegments(segments, chapter) {
     partsOf(segment, chapter).map((part) => ({ ...part, segment })),
   );
   const faults = new Map();
-  let lastFact;
-  parts.forEach(({ fact, talk, fault, segment }, at) => {
-    const nextFact = parts[at + 1]?.fact;
-    const found = fault ?? (talk && nextFact && faultBetween(lastFact, talk.text, nextFact));
+  parts.forEach(({ talk, fault, segment }, at) => {
+    const next = parts.slice(at).find(({ fact }) => fact)?.fact;
+    const previous = chapter.facts[chapter.facts.indexOf(next) - 1];
+    const found = fault ?? (talk && next && faultBetween(previous, talk.text, next));
     if (found) faults.set(segment, found);
-    lastFact = fact ?? lastFact;
   });
   return {
     parts: parts.filter(({ fact, segment }) => fact || !faults.has(segment)),

@@ -1,20 +1,29 @@
 import { anyOf } from '../../../untrusted-text.js';
 
 const PERIOD = /yesterday|(?:last )?(?:week|month|year)/g;
+const OWN_MONEY = anyOf(
+  "position|stake|pocket|wallet|(?:your|listener's) (?:own |)(?:money|holding)|(?:cost|make|leave) you",
+);
+const NEWS = anyOf('news|headlines?(?! number| figure)');
 const POINTS_BACK = anyOf(
   '(?:did|does|has|take|of|with) (?:that|this|it)|(?:that|this|which) (?:brings|takes|leads)',
 );
-const ASKS_FOR_A_REASON = anyOf('happen(?:ed|ing)|going on|explain|background|move');
+const ASKS_FOR_A_REASON = anyOf('happen(?:ed|ing)|going on|explain|background|(?:the|that) move');
 
 /**
  * A sentence that is harmless alone can still mislabel the fact after it, or make a story the
  * reason for a move. Gives that fault, or null.
  */
 export function faultBetween(before, sentence, after) {
-  const periods = sentence.toLowerCase().match(PERIOD) ?? [];
-  if (periods.some((period) => !after.text.toLowerCase().includes(period))) {
-    return 'another period than the fact has';
-  }
+  // A remark may be about the fact before it. A question is about its answer.
+  const neighbours = before && sentence.endsWith('.') ? [before, after] : [after];
+  const hasPeriod = (period) => neighbours.some(({ text }) => text.toLowerCase().includes(period));
+  const fits =
+    (sentence.toLowerCase().match(PERIOD) ?? []).every(hasPeriod) &&
+    (!OWN_MONEY.test(sentence) || neighbours.some(({ personal }) => personal)) &&
+    (!NEWS.test(sentence) || neighbours.some(({ role }) => role === 'story'));
+  if (!fits) return 'about something other than the next fact';
+
   const linked =
     after.role === 'story'
       ? ASKS_FOR_A_REASON.test(sentence)
