@@ -10,6 +10,9 @@ async function load(paths) {
   model = { ...weightsFrom(saved), encode: await loadEncoder(paths) };
 }
 
-answerRequests(async ({ paths, headline }) => ({
-  answer: await (paths ? load(paths) : judge(model, headline)),
-}));
+answerRequests(async ({ paths, headlines = [] }) => {
+  if (paths) await load(paths);
+  const answers = [];
+  for (const headline of headlines) answers.push(await judge(model, headline));
+  return { answers };
+});

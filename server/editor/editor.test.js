@@ -94,3 +94,16 @@ test('a dead editor leaves a briefing without news, and says so to others', asyn
   });
   await assert.rejects((await marketOf(t, editor, [acme], news)).news('ACME'), { status: 503 });
 });
+
+test('the biggest mover is read first, and a caller in a hurry gets what is ready', async (t) => {
+  const read = [];
+  const editor = fakeEditor(({ marked }) => {
+    const answer = { kind: 'event', score: 0.9, meaning: randomMeaning(marked) };
+    return new Promise((resolve) => read.push(marked) === 1 && resolve(answer));
+  });
+  const bolt = { ...acme, symbol: 'BOLT', displayName: 'Bolt', price: 120 };
+  const news = [itemOf('Acme opens a plant', 1), itemOf('Bolt wins a contract', 1, 'BOLT')];
+  const market = await marketOf(t, editor, [acme, bolt], news);
+  const ready = await market.news(['ACME', 'BOLT'], 'stock', { waitMs: 2000 });
+  assert.deepEqual(headlinesOf(ready), ['Bolt wins a contract']);
+});

@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import { currentClient } from '../concurrency/client.js';
 import { createFairQueue } from '../concurrency/fair-queue.js';
 import { startModelProcess } from '../models/model-process.js';
@@ -6,7 +7,15 @@ import { ensureEncoderFiles } from './model-files.js';
 const CHILD = new URL('child.js', import.meta.url);
 const TIMEOUT_MS = 60_000;
 const RETRY_MS = 60_000;
-const QUEUE = { what: 'headlines', running: 1, runningEach: 1, waiting: 12_000, waitingEach: 3000 };
+/** Enough to keep the model busy while this thread is, and few enough to let others in between. */
+const BATCH_SIZE = 8;
+const QUEUE = {
+  what: 'sets of headlines',
+  running: 1,
+  runningEach: 1,
+  waiting: 4000,
+  waitingEach: 1000,
+};
 
 /**
  * The model, in a process of its own. `read({marked, source})` gives `judge`'s answer.
@@ -35,14 +44,19 @@ export function openReader({ modelsDir, onProgress, log }) {
 
   const running = () => (started ??= start().catch(giveUpForNow));
 
-  async function read(headline) {
+  async function readAll(headlines) {
     await running();
-    return (await child.ask({ headline }, TIMEOUT_MS)).answer;
+    return (await child.ask({ headlines }, TIMEOUT_MS)).answers;
   }
+
+  const batches = new DataLoader(
+    (headlines) => queue.run(currentClient(), () => readAll(headlines)),
+    { maxBatchSize: BATCH_SIZE, cache: false },
+  );
 
   return {
     ready: running().catch(() => {}),
-    read: (headline) => queue.run(currentClient(), () => read(headline)),
+    read: (headline) => batches.load(headline),
     pid: () => child?.pid,
     async close() {
       closed = true;

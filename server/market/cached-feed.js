@@ -101,13 +101,18 @@ export function unlessFailed({ records, failure }) {
 export const keyOf = (symbol) => symbol.trim().toUpperCase();
 
 /**
- * The records of `answerFor(key, type)` for each of `symbols` that is well formed, in their order.
- * `types` is one type for all, a list with one for each, or undefined for any.
+ * `[key, type]` for each of `symbols` that is well formed, once each and in their order. `types` is
+ * one type for all, a list with one for each, or undefined for any.
  */
-export async function forSymbols(symbols, types, answerFor) {
+export function keysOf(symbols, types) {
   const asked = symbols
     .map((symbol, at) => [keyOf(symbol), Array.isArray(types) ? types[at] : types])
     .filter(([key]) => symbolSchema.safeParse(key).success);
-  const unique = [...new Map(asked.map((pair) => [String(pair), pair])).values()];
-  return unlessFailed(merge(await Promise.all(unique.map((pair) => answerFor(...pair)))));
+  return [...new Map(asked.map((pair) => [String(pair), pair])).values()];
+}
+
+/** The records of `answerFor(key, type)` for each of the symbols. */
+export async function forSymbols(symbols, types, answerFor) {
+  const answers = keysOf(symbols, types).map(([key, type]) => answerFor(key, type));
+  return unlessFailed(merge(await Promise.all(answers)));
 }

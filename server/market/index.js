@@ -1,8 +1,8 @@
 import { symbolSchema } from '#core/instruments.js';
-import { cacheFeed, forSymbols, keyOf, unlessFailed } from './cached-feed.js';
+import { cacheFeed, forSymbols, keyOf, keysOf, unlessFailed } from './cached-feed.js';
 import { openFeed } from './feed.js';
 import { historyAnswer, periodOf } from './history.js';
-import { newsAnswer } from './news.js';
+import { storiesOf } from './news.js';
 import { quotesAnswer } from './quotes.js';
 import { dailyRates, latestRates } from './rates.js';
 import { rankMatches } from './search.js';
@@ -38,10 +38,8 @@ export async function openMarket(options) {
     forSymbols(symbols, types, (key, type) => historyAnswer(feed, key, { type, from, now: now() }));
 
   /** The best stories of one symbol, or of each in a list. With no editor there are none. */
-  const news = (symbols, types) =>
-    forSymbols(editor ? [symbols].flat() : [], types, (key, type) =>
-      newsAnswer(feed, key, { type, editor, now }),
-    );
+  const news = async (symbols, types, { waitMs } = {}) =>
+    editor ? storiesOf(feed, keysOf([symbols].flat(), types), { editor, now, waitMs }) : [];
 
   async function fundamentals(symbol, type) {
     const { records } = await feed.all('fundamentals', keyOf(symbol), { type });

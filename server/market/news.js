@@ -1,5 +1,7 @@
+import { setTimeout } from 'node:timers/promises';
 import { marketOf } from '#core/briefing/news/markets.js';
-import { merge } from './cached-feed.js';
+import { sortedBy } from '#core/sorting.js';
+import { merge, unlessFailed } from './cached-feed.js';
 
 /** Feeds tag a market's story with some of its indexes and funds, and seldom with all of them. */
 function marketNews(feed, instrument) {
@@ -8,8 +10,8 @@ function marketNews(feed, instrument) {
   );
 }
 
-/** The editor's choice of a symbol's headlines. It needs the quote for the name and the day's move. */
-export async function newsAnswer(feed, key, { type, editor, now }) {
+/** A symbol's headlines, and its quote, which gives the editor its name and the day's move. */
+async function headlinesOf(feed, [key, type]) {
   const [tagged, quoted] = await Promise.all([
     feed.all('news', key, { type }),
     feed.first('quotes', key, { type }),
@@ -20,5 +22,24 @@ export async function newsAnswer(feed, key, { type, editor, now }) {
   const all = merge([tagged, ...(await Promise.all(marketNews(feed, instrument)))]);
   const own = { symbol: instrument.symbol, type: instrument.type };
   const items = all.records.map((item) => ({ ...item, ...own }));
-  return { failure: all.failure, ...(await editor.choose(items, instrument, now())) };
+  return { instrument, items, failure: all.failure };
+}
+
+/**
+ * The editor's choice for each of `keys`, in their order. With `waitMs`, only for those that are
+ * ready by then; the biggest movers are read first, since a briefing needs their stories most.
+ */
+export async function storiesOf(feed, keys, { editor, now, waitMs }) {
+  async function whenReady(promises) {
+    const deadline = waitMs ? [setTimeout(waitMs / 2, [])] : [];
+    return (await Promise.all(promises.map((one) => Promise.race([one, ...deadline])))).flat();
+  }
+  const found = await whenReady(keys.map((key) => headlinesOf(feed, key)));
+  const bySize = sortedBy(found, ({ instrument }) => -Math.abs(instrument.changePct ?? 0));
+  const choose = async ({ instrument, items, failure }) => ({
+    failure,
+    ...(await editor.choose(items, instrument, now())),
+  });
+  const chosen = new Map(bySize.map((symbol) => [symbol, choose(symbol)]));
+  return unlessFailed(merge(await whenReady(found.map((symbol) => chosen.get(symbol)))));
 }

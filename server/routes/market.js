@@ -53,10 +53,19 @@ const about = (fields) =>
       error: 'give one type, or one for each of the symbols',
     });
 
-const oneOrMany = about({ symbol: symbolSchema.optional(), symbols: symbols.optional() }).refine(
-  (query) => Boolean(query.symbol) !== Boolean(query.symbols),
-  { path: ['symbol'], error: 'give one symbol, or symbols separated by commas' },
-);
+const waitMs = z.coerce
+  .number()
+  .int()
+  .min(1)
+  .max(10_000)
+  .optional()
+  .describe('Leave out the symbols that are not ready after this long');
+
+const oneOrMany = (fields) =>
+  about({ symbol: symbolSchema.optional(), symbols: symbols.optional(), ...fields }).refine(
+    (query) => Boolean(query.symbol) !== Boolean(query.symbols),
+    { path: ['symbol'], error: 'give one symbol, or symbols separated by commas' },
+  );
 
 /** Calls for more than a portfolio wait apart, so as not to hold up a briefing from that address. */
 const shareOf = ({ client, query }) =>
@@ -85,14 +94,14 @@ export default async function marketRoutes(app, { market }) {
   get(
     '/news',
     `Each symbol's best ${LIMITS.headlinesPerSymbol} stories of the last ${LIMITS.newsHours} hours`,
-    oneOrMany,
+    oneOrMany({ waitMs }),
     z.array(newsItemSchema),
-    (query) => market.news(query.symbols ?? query.symbol, query.type),
+    (query) => market.news(query.symbols ?? query.symbol, query.type, query),
   );
   get(
     '/fundamentals',
     'Market cap, P/E ratio and 52-week range, each null when unknown. A list for `symbols`.',
-    oneOrMany,
+    oneOrMany(),
     z.union([fundamentalsSchema, z.array(fundamentalsSchema)]),
     ({ symbol, symbols, type }) =>
       symbols ? market.allFundamentals(symbols, type) : market.fundamentals(symbol, type),

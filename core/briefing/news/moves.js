@@ -13,7 +13,7 @@ const WAYS = {
     formsOf(`ris gain jump surg soar climb rall pop rebound advanc spik rocket skyrocket leap bounc
       recover add rip zoom`),
     oneOf('rose up higher lifted boosted supported best_day'),
-    `${REACHES}(?:highs?|records?|peak)`,
+    `${REACHES}(?:highs?|records?(?! low)|peak)`,
     'extends? (?:gains|rally)',
   ],
   down: [
@@ -26,9 +26,12 @@ const WAYS = {
   flat: [oneOf('flat steady mixed muted wavers? little_changed unchanged')],
 };
 
-const WAY = Object.entries(WAYS)
-  .map(([way, words]) => `(?<${way}>${words.join('|')})`)
-  .join('|');
+const WAY = new RegExp(
+  Object.entries(WAYS)
+    .map(([way, words]) => `\\b(?<${way}>${words.join('|')})\\b`)
+    .join('|'),
+  'gi',
+);
 const SHARES = oneOf('stocks? shares (?:share_|stock_)?price');
 const LINKS = `(?:${formsOf('edg mov end clos finish settl trad turn tick inch hold stay open drift')} |${oneOf('is are has have had just sharply slightly mostly its')} ){0,3}`;
 const OTHERS = `(?:,? (?:and |& )?(?<=[,&] |and )[\\w${MARK}&.'-]+(?: [\\w&.'-]+)??){0,4}?`;
@@ -38,16 +41,22 @@ const ROUGHLY = oneOf(
 );
 
 /** What follows a move, and not "drops lawsuit", "gains approval" or "falls short". */
-const NO_OBJECT = `(?= ?(?:$|[,.;:—\\d-]|${ROUGHLY}\\b|${oneOf(`as after on amid despite to towards?
-  following with while ahead in above below past again further sharply slightly from and but at for
-  even led late overnight pre-?market \\w+day`)}\\b))(?! [\\d,.]+ (?!percent|points))`;
+const NO_OBJECT = new RegExp(
+  `^(?! [\\d,.]+ (?!percent|points)) ?(?:$|[,.;:—\\d-]|(?:${ROUGHLY}|${oneOf(`as after on amid despite
+  to towards? following with while ahead in above below past again further sharply slightly from and
+  but at for even led late overnight pre-?market \\w+day`)})\\b)`,
+  'i',
+);
 
-const FORMS = [
-  `${MARK}${LEGAL}(?:'s?)?${OTHERS} ${SHARES} ${LINKS}(?:${WAY})\\b`,
-  `${MARK}${LEGAL}${OTHERS} ${LINKS}(?:${WAY})\\b${NO_OBJECT}`,
-  `(?:^|[.,;:—–-] ?|\\b(?:as|but|and|sends?|sending) )(?:the |its )?${SHARES} (?:of ${MARK} )?${LINKS}(?:${WAY})\\b`,
-  `${MARK}(?: ${SHARES})?'s? (?<before>[\\d.]+)% (?:${WAY})\\b`,
-].map((form) => new RegExp(form, 'gi'));
+const endingIn = (...forms) => new RegExp(`(?:${forms.join('|')}) ${LINKS}$`, 'i');
+
+/** What leads up to a move: "Acme shares", a clause's own "shares", "Acme's 9%", or just "Acme". */
+const BY_SHARES = endingIn(
+  `${MARK}${LEGAL}(?:'s?)?${OTHERS} ${SHARES}`,
+  `(?:^|[.,;:—–-] ?|\\b(?:as|but|and|sends?|sending) )(?:the |its )?${SHARES}(?: of ${MARK})?`,
+  `${MARK}(?: ${SHARES})?'s? (?<size>[\\d.]+)%`,
+);
+const BY_NAME = endingIn(`${MARK}${LEGAL}${OTHERS}`);
 
 const SIZE = new RegExp(
   `^(?:,? (?:${ROUGHLY}|up|down|to|close|end))* ([\\d,.]+) ?(%|percent|points)`,
@@ -65,10 +74,15 @@ const PAST = /ed$|^(?:rose|fell|sank|slid|lost)$/i;
  */
 export function movesIn(marked) {
   if (!marked.includes(MARK)) return [];
-  return FORMS.flatMap((form) => [...marked.matchAll(form)]).map((match) => {
+  return [...marked.matchAll(WAY)].flatMap((match) => {
+    const [lead, rest] = [
+      marked.slice(0, match.index),
+      marked.slice(match.index + match[0].length),
+    ];
+    const byShares = lead.match(BY_SHARES);
+    if (!byShares && !(BY_NAME.test(lead) && NO_OBJECT.test(rest))) return [];
     const way = Object.keys(WAYS).find((name) => match.groups[name]);
-    const rest = marked.slice(match.index + match[0].length);
-    const [, size = match.groups.before, unit] = rest.match(SIZE) ?? [];
+    const [, size = byShares?.groups.size, unit] = rest.match(SIZE) ?? [];
     return {
       way,
       [/points/i.test(unit) ? 'points' : 'pct']: size?.replaceAll(',', ''),

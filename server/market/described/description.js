@@ -45,7 +45,7 @@ const descriptionSchema = z.strictObject({
   include: z.array(text).default([]),
   headers: z.record(z.string(), text).default({}),
   timeoutSeconds: z.number().positive().max(60).default(5),
-  requestsAtOnce: z.int().min(1).max(1000).default(300),
+  requestsAtOnce: z.int().min(1).max(1000).default(500),
   ...Object.fromEntries(KINDS.map((kind) => [kind, endpoints])),
 });
 

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { mixesUnits } from '#core/market/quotes.js';
 import { LARGEST, SMALLEST } from '#core/market/schemas.js';
@@ -26,10 +27,16 @@ function isTimeZone(name) {
 const aZone = expecting('a time zone such as Europe/London');
 export const timeZone = z.string(aZone).refine(isTimeZone, aZone).default('UTC');
 
+/** Formatting is slow, and an exchange's symbols all have the same times. */
+const dates = new LRUCache({
+  max: 10_000,
+  memoMethod: (_key, _old, { context: [time, zone] }) => formatIn(zone).format(time),
+});
+
 function asDate(given, zone) {
   if (typeof given === 'string' && DATE.test(given)) return z.regexes.date.test(given) && given;
   const time = asTime(given);
-  return time && formatIn(zone).format(time);
+  return time && dates.memo(`${time} ${zone}`, { context: [time, zone] });
 }
 
 /** Some feeds keep 32-bit floats, and so write 119.03 as 119.02999877929688. */

@@ -6,7 +6,7 @@ const MINUTE = 60_000;
 
 export const NEWS_FRESH_MS = 5 * MINUTE;
 
-const getNews = batched('/news');
+export const getNews = batched('/news');
 const getFundamentals = batched('/fundamentals');
 
 const DETAILS = {

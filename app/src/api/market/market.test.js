@@ -112,10 +112,16 @@ test("a briefing's details take one request of each kind, and late ones are left
     'A,B',
   ]);
 
-  client.defaults.adapter = () => new Promise(() => {});
+  client.defaults.adapter = (config) =>
+    new Promise(
+      (resolve) => config.params.waitMs && resolve({ status: 200, data: [stock('READY')], config }),
+    );
   const source = briefingSource(Promise.resolve());
   expect(await source.history([A, GONE])).toEqual([historyOf('A', 2)]);
-  expect(await source.news(GONE)).toEqual([]);
+  expect(await Promise.all([GONE, stock('READY')].map(source.news))).toEqual([
+    [],
+    [stock('READY')],
+  ]);
 });
 
 test('periods within one span share a request, and each gets its own closes', async () => {
