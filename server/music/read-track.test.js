@@ -14,11 +14,14 @@ test('a file at another rate, with samples that are not numbers, reads as the sa
   assert.ok(likeness(song({ seconds: 3 }), await decoded(wavOf(samples, 44_100))) > 0.99);
 });
 
-test('a header with no audio after it, or an impossible rate, is called damaged', async () => {
-  const impossible = wavOf(song({ seconds: 1 }), 1);
-  for (const bytes of [file.subarray(0, 44), Buffer.from('fLaC'.padEnd(999)), impossible]) {
+test('a header with no audio after it is called damaged', async () => {
+  for (const bytes of [file.subarray(0, 44), Buffer.from('fLaC'.padEnd(999))]) {
     await assert.rejects(decoded(bytes), { code: 'damaged_audio' });
   }
+});
+
+test('a small file that plays for too long is refused', async () => {
+  await assert.rejects(decoded(wavOf(new Float32Array(6020), 10)), /limit of 10 minutes/);
 });
 
 test('a decoder that passes its time or its memory is stopped', async () => {

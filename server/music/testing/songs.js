@@ -1,5 +1,5 @@
 import { seededRandom } from '#core/random.js';
-import { SAMPLE_RATE } from '../../audio/format.js';
+import { SAMPLE_RATE, toSamples } from '../../audio/format.js';
 
 const SCALE = [0, 3, 5, 7, 10, 12, 15];
 
@@ -49,4 +49,13 @@ export function likeness(wanted, samples, at = 0) {
     other += sample * sample;
   }
   return both / Math.sqrt(own * other) || 0;
+}
+
+/** The likeness of the start of `wanted` to `samples`, at its best within 0.15 s of `seconds`. */
+export function bestLikeness(wanted, samples, seconds) {
+  const [start, reach] = [wanted.subarray(0, toSamples(0.7)), toSamples(0.15)];
+  const from = Math.max(0, toSamples(seconds) - reach);
+  return Math.max(
+    ...Array.from({ length: reach }, (_, i) => likeness(start, samples, from + 2 * i)),
+  );
 }
