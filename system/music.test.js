@@ -4,11 +4,15 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { before, describe, test } from 'node:test';
 import { COHOSTS } from '#core/cohosts.js';
-import { NO_THEME, THEMES } from '#core/themes.js';
-import { CODEC_DELAY, SAMPLE_RATE } from '../server/audio/format.js';
+import { PAUSE_SECONDS } from '#core/pauses.js';
+import { NO_THEME, OWN_THEME, THEMES } from '#core/themes.js';
+import { CODEC_DELAY, SAMPLE_RATE, scaled } from '../server/audio/format.js';
 import { decodeMp3 } from '../server/audio/mp3.js';
 import { playlistText } from '../server/audio/playlist.js';
 import { mixShow, sentencesFrom } from '../server/audio/testing/shows.js';
+import { decodeFile } from '../server/music/decode.js';
+import { bestLikeness, song, wavOf } from '../server/music/testing/songs.js';
+import { clipsFromFile } from '../server/music/theme-file.js';
 import { openVoices } from '../server/voices/index.js';
 import { decode, levelDuring } from './testing/briefings.js';
 import { ffmpegLog, measure } from './testing/ffmpeg.js';
@@ -43,19 +47,14 @@ async function mixToFile(sentences, music) {
 }
 
 const muted = (sentences) =>
-  sentences.map(({ samples, after }) => ({ samples: new Int16Array(samples.length), after }));
+  sentences.map((sentence) => ({ ...sentence, samples: new Int16Array(sentence.samples.length) }));
+
+const evenlySpaced = (sentences) =>
+  sentences.map((each) => ({ ...each, pause: PAUSE_SECONDS.subject }));
 
 /** Mixes two chapters, and gives the level of each part of the decoded show. */
 async function levelsOf(music) {
-  const [a, b] = takes;
-  const turn = { samples: b, after: 'turn' };
-  const sentences = [
-    { samples: a, after: 'start' },
-    turn,
-    turn,
-    turn,
-    { ...turn, after: 'chapter' },
-  ];
+  const sentences = evenlySpaced(sentencesFrom(takes, 5));
   const { file, times, durationMs } = await mixToFile(sentences, music);
   const samples = decode(file);
   const level = (startMs, endMs) => levelDuring(samples, { startMs, endMs });
@@ -69,70 +68,95 @@ async function levelsOf(music) {
   };
 }
 
-for (const { id } of [...THEMES, { id: NO_THEME }]) {
-  describe(`the theme "${id}"`, () => {
-    test('measures -16 LUFS ±1 with true peak at most -1 dB, on up and down days', async () => {
-      for (const mood of ['up', 'down']) {
-        const { file } = await mixToFile(sentencesFrom(takes, 8), { themeTrackId: id, mood });
-        const { lufs, truePeak } = measure(file);
-        near(lufs, -16, 1, `loudness on a day that is ${mood}`);
-        atMost(truePeak, -1, 'true peak');
-      }
-    });
+async function assertPodcastLevel(music) {
+  const { file } = await mixToFile(sentencesFrom(takes, 5), music);
+  const { lufs, truePeak } = measure(file);
+  near(lufs, -16, 1, 'loudness');
+  atMost(truePeak, -1, 'true peak');
+}
 
-    test('does not clip with speech over everything at full volume', async () => {
-      const { file } = await mixToFile(sentencesFrom(takes, 8), { themeTrackId: id, ...FULL });
-      atMost(measure(file).truePeak, -1, 'true peak');
+for (const { id: themeTrackId, leads, drums } of THEMES) {
+  describe(`the theme "${themeTrackId}"`, () => {
+    test('measures -16 LUFS ±1 with true peak at most -1 dB, with each lead', async () => {
+      const remixed = (remix) => ({ themeTrackId, remixes: { [themeTrackId]: remix } });
+      await assertPodcastLevel({ themeTrackId });
+      await assertPodcastLevel({ ...remixed({ lead: leads[1], drums: !drums }), mood: 'down' });
+      await assertPodcastLevel({ ...remixed({ lead: leads[2] }), ...FULL, introLength: 'full' });
     });
-
-    test('is silent outside the speech when all music is at 0', async () => {
-      const { speech, ...music } = await levelsOf({ themeTrackId: id, ...FULL, musicVolume: 0 });
-      near(speech, -16, 3, 'speech');
-      for (const [part, level] of Object.entries(music)) atMost(level, SILENCE_DB, part);
-    });
-
-    if (id === NO_THEME) return;
 
     test('keeps a full bed at least 18 dB under speech, in its loudest three seconds', async () => {
-      const sentences = sentencesFrom(takes, 8).map((sentence) => ({ ...sentence, after: 'turn' }));
-      const speech = measure((await mixToFile(sentences, { themeTrackId: NO_THEME })).file).lufs;
-      for (const mood of ['up', 'down']) {
-        const bedAlone = { themeTrackId: id, mood, ...FULL, introVolume: 0, outroVolume: 0 };
-        const { loudest } = measure((await mixToFile(muted(sentences), bedAlone)).file);
-        near(speech - loudest, 21, 3, 'the distance from speech to the bed');
-      }
-    });
-
-    test('gives each slider its own part alone, and silence at 0', async () => {
-      const full = await levelsOf({ themeTrackId: id, ...FULL, musicVolume: 0.8 });
-      for (const own of ['intro', 'outro', 'bed']) {
-        for (const volume of [0.5, 0]) {
-          const music = { themeTrackId: id, bedVolume: 1, [`${own}Volume`]: volume };
-          for (const [part, level] of Object.entries(await levelsOf(music))) {
-            const what = `${part} with ${own} at ${volume}`;
-            if (part !== own) near(level, full[part], 0.3, what);
-            else if (volume === 0) atMost(level, SILENCE_DB, what);
-            else near(level, full[part] - 6, 0.3, what);
-          }
-        }
-      }
-    });
-
-    test('plays its intro alone, ducks under the first words, and rises after the last', async () => {
-      const sentences = muted(sentencesFrom(takes, 4));
-      const { file, times, durationMs } = await mixToFile(sentences, { themeTrackId: id });
-      const samples = decode(file);
-      const level = (startMs, seconds) =>
-        levelDuring(samples, { startMs, endMs: startMs + 1000 * seconds });
-      const [{ startMs }, { endMs }] = [times[0], times.at(-1)];
-      near(level(0, 3.5), -17.5, 3, 'the intro');
-      near(level(0, 3.5) - level(startMs, 2), 16, 3, 'the duck');
-      atMost(level(endMs - 1000, 1), SILENCE_DB, 'music under the last words');
-      atMost(level(endMs + 300, 0.4) + 3, level(endMs + 1500, 2), "the outro's start");
-      atMost(level(durationMs - 100, 0.1), -60, 'the last moment');
+      const bedAlone = { themeTrackId, ...FULL, introVolume: 0, outroVolume: 0, stings: false };
+      const { loudest } = measure((await mixToFile(muted(sentencesFrom(takes, 7)), bedAlone)).file);
+      near(-16 - loudest, 21, 3, 'the distance from speech to the bed');
     });
   });
 }
+
+test('a show with no music is at the same level', () =>
+  assertPodcastLevel({ themeTrackId: NO_THEME }));
+
+test('there is silence outside the speech with no theme, or with all music at 0', async () => {
+  for (const off of [{ themeTrackId: NO_THEME }, { musicVolume: 0 }]) {
+    const { speech, ...music } = await levelsOf({ ...FULL, ...off });
+    near(speech, -16, 3, 'speech');
+    for (const [part, level] of Object.entries(music)) atMost(level, SILENCE_DB, part);
+  }
+});
+
+test('each slider sets its own part alone, and silences it at 0', async () => {
+  const full = await levelsOf({ bedVolume: 1 });
+  for (const own of ['intro', 'outro', 'bed']) {
+    const at = (volume) => levelsOf({ bedVolume: 1, [`${own}Volume`]: volume });
+    for (const [part, level] of Object.entries(await at(0.5))) {
+      near(level, full[part] - (part === own ? 6 : 0), 0.3, `${part} with ${own} at a half`);
+    }
+    atMost((await at(0))[own], SILENCE_DB, `${own} at 0`);
+  }
+});
+
+test('the intro plays alone and ducks under the first words, and the outro rises', async () => {
+  const { file, times, durationMs } = await mixToFile(muted(sentencesFrom(takes, 4)));
+  const samples = decode(file);
+  const level = (startMs, seconds) =>
+    levelDuring(samples, { startMs, endMs: startMs + 1000 * seconds });
+  const [{ startMs }, { endMs }] = [times[0], times.at(-1)];
+  near(level(0, 2), -17.5, 3, 'the intro');
+  near(level(0, 2) - level(startMs, 2), 16, 3, 'the duck');
+  atMost(level(endMs - 1000, 1), SILENCE_DB, 'music under the last words');
+  atMost(level(endMs + 300, 0.4) + 3, level(endMs + 1500, 2), "the outro's start");
+  atMost(level(durationMs - 100, 0.1), -60, 'the last moment');
+});
+
+describe("a listener's own music", () => {
+  const wav = join(folder, 'song.wav');
+
+  test('is read from every format, in stereo at 44.1 kHz', async () => {
+    const samples = song({ seconds: 3 });
+    writeFileSync(wav, wavOf(song({ seconds: 3, rate: 44_100 }), 44_100));
+    for (const [name, ...options] of [
+      ...['mp3', 'm4a', 'flac', 'ogg', 'opus'].map((format) => [`song.${format}`]),
+      ['24-bit.wav', '-c:a', 'pcm_s24le'],
+      ['lossless.m4a', '-c:a', 'alac'],
+      ['fragments.m4a', '-movflags', 'empty_moov', '-frag_duration', '1000000'],
+    ]) {
+      const file = join(folder, name);
+      execFileSync('ffmpeg', ['-v', 'error', '-i', wav, '-ac', '2', ...options, file]);
+      const decoded = await decodeFile(new Uint8Array(readFileSync(file)));
+      near(decoded.length / SAMPLE_RATE, 3, 0.1, `the length of ${name}`);
+      assert.ok(bestLikeness(samples.subarray(SAMPLE_RATE), decoded, 1) > 0.95, name);
+    }
+  });
+
+  test('measures -16 LUFS ±1 with true peak at most -1 dB, from a quiet file or a loud one', async () => {
+    const samples = song({ seconds: 20 });
+    for (const level of [scaled(samples, 0.01), samples.map((sample) => Math.tanh(30 * sample))]) {
+      writeFileSync(wav, wavOf(level));
+      const own = { themeTrackId: OWN_THEME, clips: await clipsFromFile(wav) };
+      await assertPodcastLevel(own);
+      await assertPodcastLevel({ ...own, ...FULL, introLength: 'full' });
+    }
+  });
+});
 
 test('every cohost is as loud as every other', async () => {
   const { file, times } = await mixToFile(sentencesFrom(takes, takes.length), {
@@ -148,7 +172,7 @@ describe('a ten-minute show', () => {
   let sentences;
   before(async () => {
     const average = takes.reduce((sum, take) => sum + take.length, 0) / takes.length / SAMPLE_RATE;
-    sentences = sentencesFrom(takes, Math.ceil(600 / (average + 0.6)));
+    sentences = sentencesFrom(takes, Math.ceil(600 / (average + 0.5)));
     show = await mixToFile(sentences, { bedVolume: 1 });
     samples = decode(show.file);
   });

@@ -1,20 +1,19 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import AxeBuilder from '@axe-core/playwright';
+import { isInApp, variantsOf } from '#core/music/built-in.js';
 import { DEFAULT_MUSIC, THEMES } from '#core/themes.js';
 import { gatherRequest, postBriefing } from './testing/briefings.js';
-import { launchBrowser, openApp } from './testing/browser.js';
+import { launchBrowser } from './testing/browser.js';
 import { startServer } from './testing/server.js';
+import { addItem, button, chooseOption, createPortfolio, tap } from './testing/steps.js';
 import {
-  addItem,
-  button,
-  chooseOption,
-  createPortfolio,
-  finishOnboarding,
-  goToSettings,
-  shown,
-  tap,
-} from './testing/steps.js';
+  assertAccessible,
+  card,
+  hears,
+  openListener,
+  openThemes,
+  slider,
+} from './testing/theme-steps.js';
 
 let server;
 let browser;
@@ -23,54 +22,7 @@ before(async () => {
 });
 after(() => Promise.all([browser.close(), server.stop()]));
 
-/** Runs in the page: keeps each audio element that is played, with the name of its file. */
-function watchSounds() {
-  const files = new Map();
-  const { blob } = Response.prototype;
-  Response.prototype.blob = async function () {
-    return Object.assign(await blob.call(this), { file: this.url });
-  };
-  const { createObjectURL } = URL;
-  URL.createObjectURL = (source) => {
-    const url = createObjectURL(source);
-    files.set(url, source.file);
-    return url;
-  };
-  window.sounds = [];
-  const { play } = HTMLMediaElement.prototype;
-  HTMLMediaElement.prototype.play = function () {
-    const name = /([\w-]+)\.(\w+\.)?mp3/.exec(files.get(this.src) ?? this.src)?.[1];
-    window.sounds.push({ name, audio: this });
-    return play.call(this);
-  };
-}
-
-async function newListener(t) {
-  const { context, page } = await openApp(browser, server.url);
-  t.after(() => context.close());
-  await finishOnboarding(page);
-  await page.evaluate(watchSounds);
-  return { context, page };
-}
-
-async function openThemes(page) {
-  await goToSettings(page);
-  await page.getByRole('button', { name: /^Theme music/ }).click();
-  await shown(page, 'Changes apply from the next briefing.').waitFor();
-}
-
-const card = (page, name) => page.getByRole('radio', { name: new RegExp(`^${name}\\.`) });
-const slider = (page, name) => page.getByRole('slider', { name });
-
-/** Waits until exactly these files are sounding, at these volumes. */
-const hears = (page, expected) =>
-  page.waitForFunction((volumes) => {
-    const live = window.sounds.filter(({ audio }) => !audio.paused && audio.currentTime > 0);
-    return (
-      live.length === Object.keys(volumes).length &&
-      live.every(({ name, audio }) => Math.abs(audio.volume - volumes[name]) < 0.002)
-    );
-  }, expected);
+const newListener = (t) => openListener(t, browser, server);
 
 /** Drags a slider's thumb, and keeps hold of it. */
 async function dragTo(page, name, share) {
@@ -80,27 +32,31 @@ async function dragTo(page, name, share) {
   await page.mouse.move(x + 10 + (width - 20) * share, y + height / 2, { steps: 4 });
 }
 
-test('every theme previews offline without being chosen, and stops on leaving', async (t) => {
+test('every theme and remix previews offline, and stops on leaving', async (t) => {
   const { context, page } = await newListener(t);
+  await page.evaluate(() => performance.setResourceTimingBufferSize(1000));
   await openThemes(page);
   await page.waitForFunction(
     (count) =>
       performance.getEntriesByType('resource').filter(({ name }) => name.endsWith('.mp3')).length >=
       count,
-    5 * THEMES.length,
+    THEMES.flatMap(variantsOf).filter(isInApp).length + 2,
   );
   await context.setOffline(true);
-  for (const { id, name } of THEMES) {
+  for (const { id, name, leads, drums } of THEMES) {
     await tap(page, `Preview ${name}`);
-    await hears(page, { [`${id}-intro`]: 0.8 });
+    await hears(page, { [`${id}-bright-intro-${leads[0]}${drums ? '-drums' : ''}`]: 0.8 });
   }
   assert.equal(await card(page, 'Newsroom').isChecked(), true);
   await tap(page, 'Hear a down day');
-  await hears(page, { 'newsroom-darkIntro': 0.8 });
-  assert.deepEqual(
-    (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations,
-    [],
-  );
+  await hears(page, { 'newsroom-dark-intro-brass-drums': 0.8 });
+
+  await card(page, 'Bossa nova').click();
+  await page.getByRole('radio', { name: 'Saxophone' }).click();
+  await hears(page, { 'bossa-bright-intro-saxophone-drums': 0.8 });
+  await page.getByRole('switch', { name: 'Drums' }).click();
+  await hears(page, { 'bossa-bright-intro-saxophone': 0.8 });
+  await assertAccessible(page);
   await tap(page, 'Back');
   await hears(page, {});
 });
@@ -110,10 +66,10 @@ test('each volume is heard while it moves, and choices outlast a restart', async
   await openThemes(page);
   await card(page, 'Jazz club').click();
   const moves = [
-    ['Intro volume', 0.75, { 'jazz-intro': 0.6 }],
-    ['Outro volume', 0.25, { 'jazz-outro': 0.2 }],
-    ['Bed volume', 1, { 'jazz-bed': 0.136 }],
-    ['All music', 0.4, { 'jazz-intro': 0.4 }],
+    ['Intro volume', 0.75, { 'jazz-bright-intro-saxophone-drums': 0.6 }],
+    ['Outro volume', 0.25, { 'jazz-bright-outro-saxophone-drums': 0.2 }],
+    ['Bed volume', 1, { 'jazz-bright-bed-drums': 0.136 }],
+    ['All music', 0.4, { 'jazz-bright-intro-saxophone-drums': 0.4 }],
   ];
   for (const [name, share, heard] of moves) {
     await dragTo(page, name, share);
@@ -121,9 +77,11 @@ test('each volume is heard while it moves, and choices outlast a restart', async
     await page.mouse.up();
   }
   await slider(page, 'All music').press('ArrowRight');
-  await hears(page, { 'jazz-intro': 0.45 });
+  await hears(page, { 'jazz-bright-intro-saxophone-drums': 0.45 });
   await page.getByRole('switch', { name: /^Stings/ }).click();
-  await page.waitForFunction(() => /"stings\\*":false/.test(Object.values(localStorage).join()));
+  await page.waitForFunction(() =>
+    /stings\W+(value\W+)?false/.test(Object.values(localStorage).join()),
+  );
 
   await page.goto(server.url);
   await openThemes(page);
@@ -137,15 +95,15 @@ test('"Hear it with my cohosts" plays a small show, ducking under their voices',
   const { page } = await newListener(t);
   await openThemes(page);
   await tap(page, 'Hear it with my cohosts');
-  await hears(page, { 'newsroom-intro': 0.8 });
-  await hears(page, { 'newsroom-intro': 0.16, nora: 1 });
+  await hears(page, { 'newsroom-bright-intro-brass-drums': 0.8 });
+  await hears(page, { 'newsroom-bright-intro-brass-drums': 0.16, nora: 1 });
   await button(page, 'Hear it with my cohosts').waitFor({ timeout: 90_000 });
   assert.deepEqual(await page.evaluate(() => window.sounds.map(({ name }) => name)), [
-    'newsroom-intro',
+    'newsroom-bright-intro-brass-drums',
     'nora',
-    'newsroom-sting',
+    'newsroom-bright-sting-brass-drums',
     'marcus',
-    'newsroom-outro',
+    'newsroom-bright-outro-brass-drums',
   ]);
 
   await card(page, 'None').click();

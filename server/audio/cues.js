@@ -35,9 +35,9 @@ export async function cueMusic({ timeline, music, clips, mood, firstWord }) {
   }
 
   if (gains.intro) {
-    // A jingle that would be over before the first word comes round again.
+    // An own jingle that would be over before the first word comes round again.
     const { length } = await load('intro');
-    const end = length && length * Math.ceil(firstWord / length);
+    const end = clips && length ? length * Math.ceil(firstWord / length) : length;
     await cue('intro', { start: 0, end, envelopes: [around(firstWord, ...DUCK)] });
   }
   if (gains.bed && !clips) {
