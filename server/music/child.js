@@ -5,7 +5,7 @@ import { limitMemory } from './memory-limit.js';
 import { trackOf } from './track.js';
 
 // The decoders print a line for each damaged frame, with which a file could flood the log.
-console.error = () => {};
+console.error = console.warn = () => {};
 
 answerRequests(async ({ bytes, memoryBytes }) => {
   await limitMemory(memoryBytes);
