@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { LENGTHS } from '#core/briefing/request.js';
 import { DEFAULT_COHOST_IDS, DEFAULT_TALK, TALK_LEVELS } from '#core/cohosts.js';
 import { INSTRUMENT_TYPES } from '#core/instruments.js';
+import { COST_METHODS } from '#core/ledger/fold.js';
 import { Refusal } from '#core/refusal.js';
 import { version } from '../version.js';
 
@@ -51,6 +52,7 @@ program
   .addOption(
     new Option('--talk <level>').choices(TALK_LEVELS.map(({ id }) => id)).default(DEFAULT_TALK),
   )
+  .addOption(new Option('--cost-method <method>').choices(COST_METHODS).default('average'))
   .option('--memory <file>', 'what was heard before: read if it exists, and written back')
   .option('--currency <code>', 'the currency of the totals', (code) => code.toUpperCase(), 'USD')
   .option('--script-only', 'print the script and make no audio')
