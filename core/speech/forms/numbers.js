@@ -1,5 +1,6 @@
 import { toCardinal, toOrdinal } from 'n2words/en-US';
-import { decimal, roundTo, roundToDigits } from '../../money/decimal.js';
+import { decimal, roundTo } from '../../money/decimal.js';
+import { roundPercent } from '../../money/format.js';
 
 /** Whether a value's size, whatever its sign, is less than `limit`. */
 export const isUnder = (value, limit) => decimal(value).abs().compare(limit) < 0;
@@ -49,11 +50,7 @@ const asPercent = (value) => ({
 });
 
 /** The size of a percentage, without its sign. A real move never rounds to zero. */
-export function sayPercent(pct) {
-  const size = decimal(pct).abs();
-  if (isUnder(size, '0.1')) return asPercent(roundToDigits(size, 1));
-  return asPercent(roundTo(size, isUnder(size, 100) ? 1 : 0));
-}
+export const sayPercent = (pct) => asPercent(roundPercent(pct).abs());
 
 /** A bond yield, to the basis point and with its sign. */
 export const sayYield = (level) => asPercent(roundTo(level, 2));
