@@ -20,7 +20,7 @@ export async function startLlamaServer(gguf, key) {
     '--api-key',
     key,
     '-t',
-    2,
+    1,
     '-c',
     8192,
   ];
