@@ -1,4 +1,4 @@
-import { earliest, latest } from '../ledger/dates.js';
+import { earliest, latest, localDate } from '../ledger/dates.js';
 import { isBalance } from '../ledger/entries.js';
 import { Refusal } from '../refusal.js';
 import { digest } from './digest.js';
@@ -23,17 +23,25 @@ function unlisted(library, entries, date) {
 }
 
 function editsFor(library, twins, entries, now) {
+  const today = localDate(now);
   const known = entryIdsOf(library, twins).map((id) => ({ ...library.entries[id].value, id }));
   const balancedUntil = latest(['', ...known.filter(isBalance).map(({ date }) => date)]);
   const firstOrder = known.reduce((most, { order }) => Math.max(most, order + 1), now);
   let unseen = unlisted(library, known, earliest(entries.map(({ date }) => date)));
+  let statedUntil = '';
+
+  /** A balance that another device makes today includes earlier days' history too. */
+  const canBeIncluded = (entry) =>
+    isBalance(entry)
+      ? entry.date < balancedUntil
+      : entry.date <= balancedUntil || (entry.date > statedUntil && entry.date < today);
 
   return entries.map(({ id, inLaterBalance, ...entry }, index) => {
     const value = { holdingId: twins[0].id, order: firstOrder + index, ...entry };
-    const included = isBalance(entry) ? entry.date < balancedUntil : entry.date <= balancedUntil;
-    if (inLaterBalance && included) value.inLaterBalance = true;
+    if (inLaterBalance && canBeIncluded(entry)) value.inLaterBalance = true;
     const changes = { value };
     if (isBalance(entry)) {
+      statedUntil = entry.date;
       changes.seen = unseen.filter(({ date }) => date <= entry.date).map((it) => it.id);
       unseen = unseen.filter(({ date }) => date > entry.date);
     }
@@ -45,7 +53,7 @@ function editsFor(library, twins, entries, now) {
 /**
  * Stores checked entries, given as `[{holdingId, entries}]`, each with its `id`. An entry gets its
  * `order` within its day, and a balance the list of what it has `seen`. One marked
- * `inLaterBalance` is history that a balance already here includes, if there is one.
+ * `inLaterBalance` is history that any balance dated after it includes.
  */
 export function appendEntries(library, additions, now) {
   const groups = additions

@@ -14,7 +14,9 @@ export const restored = ({ seen, ...record }, now) =>
 
 export function withChanges(library, table, pairs) {
   if (pairs.length === 0) return library;
-  const changed = { ...library[table] };
+  // Spreading a table of thousands of entries takes longer than this loop.
+  const changed = {};
+  for (const key of Object.keys(library[table])) changed[key] = library[table][key];
   for (const [key, value] of pairs) changed[key] = value;
   return { ...library, [table]: changed };
 }

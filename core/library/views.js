@@ -1,5 +1,6 @@
 import { instrumentKey } from '../instruments.js';
 import { cached } from '../ledger/cache.js';
+import { isBalance } from '../ledger/entries.js';
 import { foldEntries } from '../ledger/fold.js';
 import { arrangeEntries } from '../ledger/order.js';
 import { withoutRepeats } from '../ledger/repeats.js';
@@ -61,15 +62,18 @@ function describePosition({ quantity, avgCost }) {
 
 const [byDay, byOrder] = [compareBy('date'), compareBy('order', 'id')];
 
-/** Within a day, what a balance already includes comes before it. */
-const byDateAndOrder = (a, b) =>
-  byDay(a, b) || Boolean(b.inLaterBalance) - Boolean(a.inLaterBalance) || byOrder(a, b);
+/** On a balance's day, what it already includes comes before it. */
+function sortedByDate(entries) {
+  const balanceDays = new Set(entries.filter(isBalance).map(({ date }) => date));
+  const isEarly = ({ inLaterBalance, date }) => Boolean(inLaterBalance) && balanceDays.has(date);
+  return entries.sort((a, b) => byDay(a, b) || isEarly(b) - isEarly(a) || byOrder(a, b));
+}
 
 const holdingView = cached((_record, twins, groups, removedBalances, costMethod) => {
   const byId = new Map(
     groups.flatMap(({ ids, registers }) => ids.map((id, index) => [id, registers[index]])),
   );
-  const byDate = [...byId].map(([id, { value }]) => ({ ...value, id })).sort(byDateAndOrder);
+  const byDate = sortedByDate([...byId].map(([id, { value }]) => ({ ...value, id })));
   const seenBy = (id) => (byId.get(id) ?? removedBalances[id])?.seen ?? [];
   const { entries, conflict } = arrangeEntries(withoutRepeats(byDate), seenBy);
   const { quantity, avgCost } = foldEntries(entries, costMethod);

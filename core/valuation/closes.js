@@ -1,8 +1,8 @@
 import { addDays, daysBetween, earliest } from '../ledger/dates.js';
 import { closeOn, dateOf } from '../market/history.js';
 
-/** A rate or a close older than this says nothing about a day. */
-export const USABLE_DAYS = 30;
+/** How long a value stands for the days after it. No holiday shuts an exchange for longer. */
+export const USABLE_DAYS = { close: 12, rate: 30 };
 
 /** Daily `[date, value]` pairs that end with the latest value, which stands for its day and later. */
 export function withLatest(closes, value, time, today) {
@@ -18,20 +18,20 @@ export function pricesOf({ quote, history, currency }, today) {
 }
 
 /** The value in force on `date`, of pairs from `withLatest`. Undefined if there is none. */
-export function valueOn(pairs, date) {
+export function valueOn(pairs, date, usableDays = USABLE_DAYS.close) {
   const pair = closeOn(pairs, date);
-  const usable = pair && (pair === pairs.at(-1) || daysBetween(pair[0], date) <= USABLE_DAYS);
+  const usable = pair && (pair === pairs.at(-1) || daysBetween(pair[0], date) <= usableDays);
   return usable ? pair[1] : undefined;
 }
 
 /** `valueOn` for each of a run of consecutive dates, in one pass. */
-export function valuesOn(pairs, dates) {
+export function valuesOn(pairs, dates, usableDays = USABLE_DAYS.close) {
   let next = pairs.indexOf(closeOn(pairs, dates[0])) + 1;
   let age = next === 0 ? Infinity : daysBetween(pairs[next - 1][0], dates[0]) - 1;
   return dates.map((date) => {
     age += 1;
     for (; next < pairs.length && pairs[next][0] <= date; next += 1) age = 0;
-    return age <= USABLE_DAYS || next === pairs.length ? pairs[next - 1][1] : undefined;
+    return age <= usableDays || next === pairs.length ? pairs[next - 1]?.[1] : undefined;
   });
 }
 

@@ -15,7 +15,7 @@ const dailyRates = cached(withLatest);
  * rate, and each day's as `[date, rate]`. Null if there is none, as a rate is never assumed.
  */
 export const exchangesOf = cached((rates, rateHistory, target, now, today) => {
-  const usable = rates.filter(({ asOf }) => now - Date.parse(asOf) <= USABLE_DAYS * DAY_MS);
+  const usable = rates.filter(({ asOf }) => now - Date.parse(asOf) <= USABLE_DAYS.rate * DAY_MS);
   const found = new Map();
 
   function find(currency) {
@@ -46,7 +46,7 @@ export const currencyGainOf = cached(({ steps }, { rate, daily }) => {
     if (!putIn) return null;
     const added = putIn.minus(before);
     if (added.isZero()) continue;
-    const then = valueOn(daily, entry.date);
+    const then = valueOn(daily, entry.date, USABLE_DAYS.rate);
     if (!then) return null;
     gain = added.times(rate.minus(then)).plus(gain ?? ZERO);
     before = putIn;

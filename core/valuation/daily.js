@@ -1,7 +1,7 @@
 import { daysBetween } from '../ledger/dates.js';
 import { costOf, incomeOf, proceedsOf } from '../ledger/entries.js';
 import { ZERO } from '../money/decimal.js';
-import { pricesOf, valuesOn } from './closes.js';
+import { USABLE_DAYS, pricesOf, valuesOn } from './closes.js';
 import { convert } from './conversion.js';
 
 /** `[which, amount]`: the money that a change moved. Shares with no price move at the `close`. */
@@ -26,7 +26,7 @@ const asFloat = (amount) => amount?.toNumber() ?? NaN;
 export function dailyFigures(timeline, { exchange, ...priced }, dates) {
   const last = dates.length - 1;
   const closes = valuesOn(pricesOf(priced, dates[last]), dates);
-  const rates = exchange && valuesOn(exchange.daily, dates);
+  const rates = exchange && valuesOn(exchange.daily, dates, USABLE_DAYS.rate);
   const inDisplay = (amount, day) =>
     !rates || amount?.isZero() ? amount : rates[day] && convert(amount, rates[day]);
 

@@ -141,3 +141,12 @@ test('both import one file: no trade counts twice, and one undo or removal spare
     assert.equal(a.row('Tech', 'NVDA').quantity, '6');
   }
 });
+
+test('A types a position while B imports the history behind it: it is not doubled', async (t) => {
+  const { a, b, agreed } = await holders(t);
+  a.add('Tech', 'NVDA', { quantity: '15', avgCost: '100' });
+  const entries = [buy('2025-01-06', '20', '100'), sell('2025-02-03', '5', '150')];
+  b.edit(importHoldings, b.idOf('Tech'), [{ type: 'stock', symbol: 'NVDA', entries }]);
+  await agreed();
+  assert.equal(a.row('Tech', 'NVDA').quantity, '15');
+});
