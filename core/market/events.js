@@ -12,7 +12,7 @@ const SIGN_BYTES = 48;
 const MOST_WORDS = 18;
 
 /** Low, since an event told twice is worse than a related one left out. */
-const SAME_EVENT = 0.42;
+const SAME_EVENT = { oneCompany: 0.42, twoCompanies: 0.7 };
 
 export const EVENT_KEY_LENGTH = 120;
 
@@ -37,19 +37,32 @@ const stemsOf = (text) =>
     .filter((word) => !COMMON.has(word))
     .map((word) => word.replace(/s$/, '').slice(0, 5));
 
-const wordsOf = (text) => [
+const LARGE_SUM = /[$€£](\d+(?:\.\d+)?)[ -]?([mbt])/gi;
+
+/** What settles that two headlines about one company are one event: a topic, or a sum of money. */
+const decisiveIn = (text) => [
   ...Object.keys(TOPICS).filter((topic) => TOPICS[topic].test(text)),
-  ...new Set(stemsOf(text)),
+  ...[...text.matchAll(LARGE_SUM)].map(
+    ([, sum, scale]) => Number(sum).toPrecision(2) + scale.toLowerCase(),
+  ),
 ];
 
-const hash = (text) => Math.floor(seededRandom(text)() * 2 ** 16);
+const DECISIVE = 2 ** 15;
+const hash = (text) => Math.floor(seededRandom(text)() * DECISIVE);
 
 /** `mention` is the headline's name for `company`, and `rest` is the headline without it. */
 export function eventKey({ meaning, company, mention, rest }) {
   const signs = new Uint8Array(SIGN_BYTES);
   meaning.forEach((value, at) => (signs[at >> 3] |= (value > 0) << (at & 7)));
-  const words = [company, stemsOf(mention)[0], ...wordsOf(rest).slice(0, MOST_WORDS)];
-  const hashes = words.map(hash).flatMap((value) => [value >> 8, value & 255]);
+  const words = [
+    ...decisiveIn(rest).map((word) => DECISIVE + hash(word)),
+    ...stemsOf(rest).map(hash),
+  ];
+  const hashes = [
+    hash(company),
+    hash(stemsOf(mention)[0]),
+    ...new Set(words.slice(0, MOST_WORDS)),
+  ].flatMap((value) => [value >> 8, value & 255]);
   return base64.encode(Uint8Array.from([VERSION, ...signs, ...hashes]));
 }
 
@@ -82,15 +95,14 @@ function likeness(a, b) {
 const overlap = (a, b) =>
   a.filter((word) => b.includes(word)).length / Math.max(1, Math.sqrt(a.length * b.length));
 
-const TOPIC_WORDS = Object.keys(TOPICS).map(hash);
-const shareTopic = (a, b) => TOPIC_WORDS.some((at) => a.words.includes(at) && b.words.includes(at));
+const shareDecisive = (a, b) => a.words.some((word) => word >= DECISIVE && b.words.includes(word));
+const similarity = (a, b) => likeness(a, b) + overlap(a.words, b.words);
 
 function isSameEvent(a, b) {
-  const isOneCompany = a.company === b.company;
-  const crossMentions = a.words.includes(b.mention) + b.words.includes(a.mention);
-  if (!isOneCompany && crossMentions !== 1) return crossMentions === 2;
-  if (isOneCompany && shareTopic(a, b)) return true;
-  return likeness(a, b) + overlap(a.words, b.words) >= SAME_EVENT;
+  if (a.company === b.company)
+    return shareDecisive(a, b) || similarity(a, b) >= SAME_EVENT.oneCompany;
+  const mentions = a.words.includes(b.mention) + b.words.includes(a.mention);
+  return mentions === 2 || (mentions === 1 && similarity(a, b) >= SAME_EVENT.twoCompanies);
 }
 
 /** Gives `isNew(key)`, which is true once for each event that is not among the keys `known`. */

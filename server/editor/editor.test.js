@@ -63,7 +63,7 @@ test("an index gets the market's story from a fund that tracks it, and a gold fu
   const index = { ...session, type: 'index', symbol: '^GSPC', displayName: 'S&P 500' };
   const gold = { ...acme, symbol: 'GOLD', displayName: 'Example World Gold ETF' };
   const story = 'Wall Street falls as yields climb';
-  const news = [itemOf(story, 2, 'VOO'), itemOf('Acme opens a plant', 1, 'VOO')];
+  const news = [itemOf(story, 2, 'SPY'), itemOf('Acme opens a plant', 1, 'SPY')];
   const market = await marketOf(t, fakeEditor(), [index, gold], news);
   const found = await market.news(['^GSPC', 'GOLD']);
   assert.deepEqual(

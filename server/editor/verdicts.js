@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { explainsMarket, marketOf } from '#core/briefing/news/markets.js';
+import { marketOf, marketStoryText } from '#core/briefing/news/markets.js';
 import { markerFor, mentionIn } from '#core/briefing/news/mentions.js';
 import { MARK } from '#core/briefing/news/moves.js';
 import { readableText } from '#core/briefing/news/readable.js';
@@ -19,10 +19,8 @@ export function modelInput({ headline, source }, mark) {
 
 /** A market's story has so set a form that rules find it. */
 function marketVerdict({ headline }, market) {
-  const text = readableText(headline);
-  return text && explainsMarket(market, text)
-    ? { kind: 'market', score: MARKET_SCORE, text }
-    : undefined;
+  const text = marketStoryText(market, headline);
+  return text ? { kind: 'market', score: MARKET_SCORE, text } : undefined;
 }
 
 /**

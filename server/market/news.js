@@ -1,25 +1,28 @@
-import { setTimeout } from 'node:timers/promises';
-import { marketOf } from '#core/briefing/news/markets.js';
+import { setImmediate, setTimeout } from 'node:timers/promises';
+import { marketOf, marketStoryText } from '#core/briefing/news/markets.js';
 import { sortedBy } from '#core/sorting.js';
 import { merge, unlessFailed } from './cached-feed.js';
 
-/** Feeds tag a market's story with some of its indexes and funds, and seldom with all of them. */
-function marketNews(feed, instrument) {
-  return Object.entries(marketOf(instrument)?.symbols ?? {}).flatMap(([type, symbols]) =>
-    symbols.map((symbol) => feed.all('news', symbol, { type })),
-  );
+/** The stories of the market that an index or a fund follows, whatever they are tagged with. */
+async function marketNews(feed, instrument) {
+  const market = marketOf(instrument);
+  if (!market) return { records: [] };
+  const ask = (type) => (symbol) => feed.all('news', symbol, { type });
+  const asked = [...market.symbols.map(ask('index')), ...market.leaders.map(ask('stock'))];
+  const { records, failure } = merge(await Promise.all(asked));
+  return { records: records.filter(({ headline }) => marketStoryText(market, headline)), failure };
 }
 
 /** A symbol's headlines, and its quote, which gives the editor its name and the day's move. */
 async function headlinesOf(feed, [key, type]) {
-  const [tagged, quoted] = await Promise.all([
+  const [tagged, quoted, bySymbol] = await Promise.all([
     feed.all('news', key, { type }),
     feed.first('quotes', key, { type }),
     // Where the symbol alone names the market, its news need not wait for the quote.
-    ...marketNews(feed, { symbol: key, type }),
+    marketOf({ symbol: key, type }) && marketNews(feed, { symbol: key, type }),
   ]);
   const [instrument = { symbol: key, type }] = quoted.records;
-  const all = merge([tagged, ...(await Promise.all(marketNews(feed, instrument)))]);
+  const all = merge([tagged, bySymbol ?? (await marketNews(feed, instrument))]);
   const own = { symbol: instrument.symbol, type: instrument.type };
   const items = all.records.map((item) => ({ ...item, ...own }));
   return { instrument, items, failure: all.failure };
@@ -40,6 +43,10 @@ export async function storiesOf(feed, keys, { editor, now, waitMs }) {
     failure,
     ...(await editor.choose(items, instrument, now())),
   });
-  const chosen = new Map(bySize.map((symbol) => [symbol, choose(symbol)]));
+  const chosen = new Map();
+  for (const symbol of bySize) {
+    chosen.set(symbol, choose(symbol));
+    await setImmediate();
+  }
   return unlessFailed(merge(await whenReady(found.map((symbol) => chosen.get(symbol)))));
 }

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { closeOn, since } from '#core/market/history.js';
 import { TOO_OLD_MS } from '#core/market/quotes.js';
 import { routesBetween } from '#core/market/rate-routes.js';
@@ -21,7 +22,9 @@ async function convertAll(feed, kind, { currencies, to, span }, convert) {
   );
   const { records, failure } = merge(await Promise.all(asked));
   const known = [...new Map(records.map((at) => [`${at.from} ${at.to} ${at.asOf}`, at])).values()];
-  return unlessFailed({ records: sources.flatMap((from) => convert(known, from) ?? []), failure });
+  const converted = [];
+  for (const from of sources) converted.push(await setImmediate(convert(known, from) ?? []));
+  return unlessFailed({ records: converted.flat(), failure });
 }
 
 export const latestRates = (feed, { currencies, to, now }) =>

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import { INSTRUMENT_TYPES } from '#core/instruments.js';
 import { baseCurrencyOf } from '#core/market/pairs.js';
 import { isIsoCurrency } from '#core/money/currencies.js';
@@ -39,20 +41,27 @@ function matching(instruments, query) {
 
 /** The endpoints of a feed held whole in memory. `read()` gives `{instruments, news}`. */
 export function recordsEndpoints(read, historyOf = (instrument) => instrument) {
-  const endpoint = (pick, batchSize = Infinity) => [
+  const endpoint = (pick, settings) => [
     {
       types: INSTRUMENT_TYPES,
-      batchSize,
+      batchSize: Infinity,
       freshMs: 0,
       load: async (keys, from) => pick(await read(), keys, from),
+      ...settings,
     },
   ];
   const instrumentsOf = ({ instruments }, keys) => withSymbols(instruments, keys);
+
+  // Years of closes take a while to check, so other requests are let in between symbols.
+  const oneAtATime = pLimit(1);
+  const historiesOf = (records, keys, from) =>
+    oneAtATime(setImmediate).then(() =>
+      instrumentsOf(records, keys).map((at) => historyOf(at, from)),
+    );
+
   return {
     quotes: endpoint(instrumentsOf),
-    history: endpoint((records, keys, from) =>
-      instrumentsOf(records, keys).map((instrument) => historyOf(instrument, from)),
-    ),
+    history: endpoint(historiesOf, { batchSize: 1 }),
     fundamentals: endpoint(instrumentsOf),
     news: endpoint(({ news }, keys) => withSymbols(news, keys)),
     search: endpoint(({ instruments }, [query]) => matching(instruments, query), 1),

@@ -1,11 +1,13 @@
 import { kindOf } from '../../market/kinds.js';
 import { MARK, movesIn } from './moves.js';
+import { readableText } from './readable.js';
 
 const SHARES = '(?:stocks|shares|equities|(?:equity |stock )?(?:markets?|indexes))';
 
 /**
  * `follows` tells from its name whether an index or a fund moves with the market. Headlines call the
- * market by its `indexes`, or start with one of its `names`. Feeds tag them with its `symbols`.
+ * market by its `indexes`, or start with one of its `names`. Feeds tag them with those indexes'
+ * `symbols` or, as often, with the funds and companies that are its `leaders`.
  */
 const MARKETS = [
   {
@@ -14,7 +16,8 @@ const MARKETS = [
       /S&P 500|500 Index|Nasdaq|Dow Jones|QQQ|Russell|Total (?:US )?Stock|(?:Growth|Value) (?:ETF|Index)|World/i,
     indexes: 'S&P ?500|Nasdaq(?: Composite|[ -]100)?|Dow(?: Jones)?',
     names: `Wall St(?:reet)?|(?:US |U\\.S\\. )?${SHARES}`,
-    symbols: { index: ['^GSPC', '^IXIC', '^DJI'], stock: ['SPY', 'VOO', 'QQQ'] },
+    symbols: ['^GSPC', '^IXIC', '^DJI'],
+    leaders: ['SPY', 'QQQ', 'AAPL', 'MSFT', 'NVDA', 'AMZN', 'GOOGL', 'META'],
   },
   ...[
     ['uk', '^FTSE', 'FTSE(?: 100| 250)', 'UK|London'],
@@ -34,7 +37,8 @@ const MARKETS = [
     follows: new RegExp(`\\b(?:${indexes})\\b`, 'i'),
     indexes,
     names: `(?:${places}) ${SHARES}`,
-    symbols: { index: [symbol] },
+    symbols: [symbol],
+    leaders: [],
   })),
 ];
 
@@ -42,11 +46,11 @@ const MOVES_APART = /short|inverse|bear|ultra|\dx\b|volatility|vix|bond|gold/i;
 
 /** The stock market that an index or a fund follows, if any. */
 export function marketOf(instrument) {
-  const { symbol, type, displayName } = instrument;
+  const { symbol, displayName } = instrument;
   if (!['index', 'fund'].includes(kindOf(instrument)) || MOVES_APART.test(displayName))
     return undefined;
   return MARKETS.find(
-    ({ follows, symbols }) => symbols[type]?.includes(symbol) || follows.test(displayName),
+    ({ follows, symbols }) => symbols.includes(symbol) || follows.test(displayName),
   );
 }
 
@@ -55,12 +59,12 @@ export const markMarket = ({ indexes, names }, text) =>
 
 const NOT_THE_SESSION = /\b(?:futures|pre-?bell|weekly|this week)\b/i;
 
-/** Whether a headline starts with the market's move, and gives a reason for it. */
-export function explainsMarket(market, text) {
+/** What would be read of a headline that starts with the market's move and gives a reason. Or null. */
+export function marketStoryText(market, headline) {
+  const text = readableText(headline);
+  if (!text || NOT_THE_SESSION.test(text)) return null;
   const marked = markMarket(market, text);
-  return (
-    marked.startsWith(MARK) &&
-    !NOT_THE_SESSION.test(text) &&
-    movesIn(marked).some(({ hasReason }) => hasReason)
-  );
+  return marked.startsWith(MARK) && movesIn(marked).some(({ hasReason }) => hasReason)
+    ? text
+    : null;
 }

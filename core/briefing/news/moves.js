@@ -19,7 +19,9 @@ const WAYS = {
   down: [
     formsOf(`fall drop slid slip sink tumbl plung plummet slump div dip declin retreat crash tank
       los shed skid sag eas crater stumbl falter`),
-    oneOf('fell sank lost down lower dragged pressured sells?_off pulls?_back worst_day'),
+    oneOf(
+      'fell sank lost down lower dragged pressured under_pressure sells?_off pulls?_back worst_day',
+    ),
     `${REACHES}lows?`,
     'extends? (?:losses|slide|declines?)',
   ],
@@ -33,7 +35,7 @@ const WAY = new RegExp(
   'gi',
 );
 const SHARES = oneOf('stocks? shares (?:share_|stock_)?price');
-const LINKS = `(?:${formsOf('edg mov end clos finish settl trad turn tick inch hold stay open drift')} |${oneOf('is are has have had just sharply slightly mostly its')} ){0,3}`;
+const LINKS = `(?:${formsOf('edg mov end clos finish settl trad turn tick inch hold stay open drift')} |${oneOf('is are has have had just sharply slightly marginally mostly its')} ){0,3}`;
 const OTHERS = `(?:,? (?:and |& )?(?<=[,&] |and )[\\w${MARK}&.'-]+(?: [\\w&.'-]+)??){0,4}?`;
 const LEGAL = '(?:,? (?:Inc|Corp|Corporation|Incorporated|plc)\\.?)?';
 const ROUGHLY = oneOf(
@@ -44,7 +46,7 @@ const ROUGHLY = oneOf(
 const NO_OBJECT = new RegExp(
   `^(?! [\\d,.]+ (?!percent|points)) ?(?:$|[,.;:—\\d-]|(?:${ROUGHLY}|${oneOf(`as after on amid despite
   to towards? following with while ahead in above below past again further sharply slightly from and
-  but at for even led late overnight pre-?market \\w+day`)})\\b)`,
+  but at for even led late intraday overnight pre-?market \\w+day`)})\\b)`,
   'i',
 );
 
@@ -62,8 +64,7 @@ const SIZE = new RegExp(
   `^(?:,? (?:${ROUGHLY}|up|down|to|close|end))* ([\\d,.]+) ?(%|percent|points)`,
   'i',
 );
-const REASON =
-  /\b(?:as|after|on(?! \w+day)|amid|following|despite|(?<!\d% )by(?! \d)|thanks to)\b/i;
+const REASON = /\b(?:as|after|on(?! \w+day)|amid|following|(?<!\d% )by(?! \d)|thanks to)\b/i;
 const PERIOD =
   /\b(?:(?:this|last|past|the|in a|in \d+|in (?:two|three|six)) (?:week|month|year|day)s?|year[ -]to[ -]date|ytd|in 20\d\d|weekly|from (?:its|the|a))\b/i;
 const PAST = /ed$|^(?:rose|fell|sank|slid|lost)$/i;
@@ -93,7 +94,9 @@ export function movesIn(marked) {
   });
 }
 
+/** A headline may call a change flat up to the first, and give it a direction from the second. */
 const FLAT_PCT = 0.3;
+const LEAST_MOVE_PCT = 0.05;
 
 /** Whether a move agrees with the day's change in percent, to the digits that the headline gives. */
 export function agreesWith({ way, pct, points, isOverPeriod }, changePct) {
@@ -101,5 +104,5 @@ export function agreesWith({ way, pct, points, isOverPeriod }, changePct) {
   if (way === 'flat') return Math.abs(changePct) < FLAT_PCT;
   const tolerance = pct?.includes('.') ? 0.06 : 0.5;
   const sameSize = !pct || Math.abs(Math.abs(changePct) - pct) <= tolerance;
-  return sameSize && Math.sign(changePct) === (way === 'up' ? 1 : -1);
+  return sameSize && changePct * (way === 'up' ? 1 : -1) >= LEAST_MOVE_PCT;
 }

@@ -5,7 +5,18 @@ import { markerFor } from './mentions.js';
 import { agreesWith, movesIn } from './moves.js';
 import { isAboutSession, timingOf } from './session.js';
 
-const WORTH = { reason: 1, market: 0.9, after: 0.8, session: 0.75, earlier: 0.4, none: 0.2 };
+const WORTH = {
+  reason: 1,
+  market: 0.9,
+  after: 0.8,
+  session: 0.75,
+  earlier: 0.4,
+  small: 0.35,
+  none: 0.2,
+};
+
+/** A story about a smaller move than this has little to explain. */
+const SMALL_MOVE_PCT = 1;
 
 /** Of two market stories the later is the better, as it knows more of the day. */
 const MARKET_LOSS_AN_HOUR = 0.01;
@@ -29,20 +40,28 @@ export function rankNews(items, quote, now) {
   if (passed.length === 0) return [];
   const movesOf = moveReader(quote);
 
-  function kindOfStory(item) {
-    const moves = movesOf(item.verdict.text);
+  const hardlyMoved = Math.abs(changeOf(quote)?.pct) < SMALL_MOVE_PCT;
+
+  function kindOfStory(item, moves) {
     if (moves.length === 0) return item.verdict.kind === 'event' ? 'event' : null;
     if (!allAgree(moves, quote) || !isAboutSession(item, moves, quote, passed)) return null;
-    return item.verdict.kind === 'market' ? 'market' : 'reason';
+    if (item.verdict.kind === 'market') return 'market';
+    return moves.some(({ hasReason }) => hasReason) ? 'reason' : 'event';
+  }
+
+  function worthOf({ publishedAt }, kind, moves, timing) {
+    if (!kind) return WORTH.none;
+    if (moves.length === 0) return WORTH[timing];
+    const hours = Math.max(0, now - Date.parse(publishedAt)) / 3_600_000;
+    if (kind === 'market') return WORTH.market - MARKET_LOSS_AN_HOUR * hours;
+    return kind === 'reason' && !hardlyMoved ? WORTH.reason : WORTH.small;
   }
 
   const ranked = passed.map((item) => {
-    const kind = kindOfStory(item);
-    const timing = kind === 'event' ? timingOf(item, quote) : 'session';
-    const hours = Math.max(0, now - Date.parse(item.publishedAt)) / 3_600_000;
-    const freshness = kind === 'market' ? 1 - MARKET_LOSS_AN_HOUR * hours : 1;
-    const worth = WORTH[kind === 'event' ? timing : (kind ?? 'none')];
-    return { item, kind, timing, weight: item.verdict.score * worth * freshness };
+    const moves = movesOf(item.verdict.text);
+    const kind = kindOfStory(item, moves);
+    const timing = moves.length === 0 ? timingOf(item, quote) : 'session';
+    return { item, kind, timing, weight: item.verdict.score * worthOf(item, kind, moves, timing) };
   });
   return sortedBy(ranked, ({ weight }) => -weight);
 }

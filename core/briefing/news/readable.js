@@ -35,6 +35,8 @@ const TEASE = [
   /\bI(?:'\w+| [a-z])/,
   anyOf(
     "you|your|you're|my|here's|here (?:is|are)|(?:this|these)(?! (?:year|quarter|month|week))",
+    'stark|bold|blunt|surprising|stunning|shocking|alarming|game.chang\\w+|hidden|something',
+    'mistake|problem|(?:sends|has|delivers) (?:\\w+ ){0,2}(?:message|signal)|might|poised',
     'what (?:it|that|to|comes|we|investors)|to know|to watch|in focus|live (?:coverage|updates|blog)',
     'markets? (?:today|wrap)|weekly review|transcript|highlights:|earnings call(?: highlights| summary|$)',
   ),

@@ -11,8 +11,8 @@ import { allAgree, moveReader, rankNews } from './ranking.js';
 
 const MOST_SPOKEN_WORDS = 32;
 
-/** The editor must be this sure, but for the best story of a price that moved this much. */
-const SURE = 0.8;
+/** How sure the editor must be. A big move's story is worth more risk, and a second story less. */
+const LEAST_SCORE = { bigMove: 0.6, first: 0.8, further: 0.9 };
 const BIG_MOVE_PCT = 2;
 
 function wordingOf({ verdict: { text }, source }, quote) {
@@ -60,11 +60,11 @@ export function storiesFor({ quotes, news, now, timeZone, heard = [] }) {
   return quotes.flatMap((quote) => {
     const { symbol, type } = quote;
     const own = news.filter((item) => item.symbol === symbol && (item.type ?? type) === type);
-    const isBigMove = Math.abs(changeOf(quote)?.pct) >= BIG_MOVE_PCT;
+    const place = Math.abs(changeOf(quote)?.pct) >= BIG_MOVE_PCT ? 'bigMove' : 'first';
     const stories = [];
     for (const { item, ...rank } of rankNews(own, quote, now)) {
       const { headline, publishedAt, verdict } = item;
-      const isSure = verdict.score >= SURE || (isBigMove && stories.length === 0);
+      const isSure = verdict.score >= LEAST_SCORE[stories.length > 0 ? 'further' : place];
       const wording = rank.kind && isSure && agreesWithAll(verdict.text) && wordingOf(item, quote);
       if (!wording) continue;
       // A market has one story a session, however it is worded.

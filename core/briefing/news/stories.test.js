@@ -91,7 +91,11 @@ test('an event is told once, across outlets, symbols and days', () => {
   assert.deepEqual(again, []);
   assert.ok(told.event.length <= EVENT_KEY_LENGTH);
 
-  const next = [itemOf('Acme seals $2 billion Bolt purchase'), itemOf('Acme recalls a toaster')];
+  const next = [
+    itemOf('Acme agrees to buy rival Bolt'),
+    itemOf('Acme shareholders question its $2B outlay'),
+    itemOf('Acme recalls a toaster'),
+  ];
   const headlines = stories(quotes, next, ['not a key', '', told.event]).map((at) => at.headline);
   assert.deepEqual(headlines, ['Acme recalls a toaster']);
 });
