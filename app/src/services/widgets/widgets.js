@@ -5,9 +5,10 @@ import {
   widgetSnapshot,
 } from '#core/widget/snapshot.js';
 import { scheme } from '../../../config/widgets.json';
-import { cachedQuotes, loadQuotes, onQuotesRefreshed } from '../../api/market.js';
+import { cachedQuotes, loadQuotes, onQuotesRefreshed } from '../../api/market';
 import { setDevice } from '../../store/deviceSlice.js';
 import { selectHoldings, selectPortfolios } from '../../store/librarySlice.js';
+import { onChange } from '../../store/listeners.js';
 import { locale, timeZone } from '../../utils/locale.js';
 import { showSnapshot } from './homeScreen';
 
@@ -33,14 +34,10 @@ export function startWidgets(store) {
     shown = text;
     showSnapshot(snapshot).catch(() => (shown = undefined));
   }
-  let seen = store.getState();
   const stops = [
     onQuotesRefreshed(redraw),
-    store.subscribe(() => {
-      const before = seen;
-      seen = store.getState();
-      if (seen.library !== before.library || seen.device !== before.device) redraw();
-    }),
+    store.dispatch(onChange((state) => state.library, redraw)),
+    store.dispatch(onChange((state) => state.device, redraw)),
   ];
   redraw();
   return () => stops.forEach((stop) => stop());

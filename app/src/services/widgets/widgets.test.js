@@ -4,7 +4,7 @@ import { defineTask } from 'expo-task-manager';
 import { AppRegistry } from 'react-native';
 import { AndroidWidget } from 'react-native-android-widget/lib/commonjs/AndroidWidget';
 import { client } from '../../api/client.js';
-import { refreshQuotes } from '../../api/market.js';
+import { refreshQuotes } from '../../api/market';
 import { setDevice } from '../../store/deviceSlice.js';
 import { createPortfolio } from '../library/edits';
 import { store } from '../../store/store.js';
