@@ -46,6 +46,7 @@ module.exports = {
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-font',
     'expo-localization',
+    require('./config/briefing-backup.config'),
     require('./config/share-links.config'),
     ...widgets.plugins,
   ],

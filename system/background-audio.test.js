@@ -4,10 +4,17 @@ import { join } from 'node:path';
 import test from 'node:test';
 import { prebuild } from './testing/prebuild.js';
 
-test('check 10: the native projects may play while locked, and ask for no microphone', async () => {
-  const folder = await prebuild();
-  const read = (path) => readFileSync(join(folder, path), 'utf8');
+const folder = await prebuild();
+const read = (path) => readFileSync(join(folder, path), 'utf8');
 
+test('saved briefings are marked at launch to stay out of iCloud backups', () => {
+  assert.match(
+    read('ios/PortfolioPodcast/AppDelegate.swift'),
+    /didFinishLaunching.*"briefings".*isExcludedFromBackup = true.*return super/s,
+  );
+});
+
+test('check 10: the native projects may play while locked, and ask for no microphone', () => {
   const plist = read('ios/PortfolioPodcast/Info.plist');
   const [, modes] = plist.match(/<key>UIBackgroundModes<\/key>\s*<array>(.*?)<\/array>/s);
   assert.match(modes, /<string>audio<\/string>/);
