@@ -14,8 +14,7 @@ const REPLIES = {
   '/quotes': [
     { ...apple, price: 120, prevClose: 118, currency: 'USD', asOf: new Date().toISOString() },
   ],
-  '/fundamentals': { week52Low: 90, week52High: 130 },
-  '/news': [],
+  '/fundamentals': [{ ...apple, week52Low: 90, week52High: 130 }],
 };
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
@@ -23,7 +22,11 @@ const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label),
 
 test('the phone’s screens lead from first launch to a gain, and a screen reader can remove it', async () => {
   jest.useFakeTimers();
-  client.defaults.adapter = async (config) => ({ status: 200, data: REPLIES[config.url], config });
+  client.defaults.adapter = async (config) => ({
+    status: 200,
+    data: REPLIES[config.url] ?? [],
+    config,
+  });
   render(<App />);
   for (const name of ['Skip', 'Get started', 'Create your first portfolio']) await press(name);
   type('Portfolio name', 'Tech');

@@ -23,7 +23,10 @@ module.exports = {
   moduleNameMapper: {
     '^#core/(.*)$': '<rootDir>/../core/$1',
   },
-  transform: { '\\.m?js$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }] },
+  transform: {
+    '\\.mp3$': '<rootDir>/testing/soundTransformer.js',
+    '\\.m?js$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }],
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${transformed.join('|')})`,
     '/node_modules/react-native-reanimated/plugin/',

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import test from 'node:test';
 import { expectTexts, restartAfterSaving, setUpApp } from './testing/app-rig.js';
 import { auditScreen } from './testing/audit.js';
-import { until } from './testing/briefings.js';
 import {
+  announces,
   audioEvents,
   audioState,
   briefingsKept,
@@ -11,7 +11,7 @@ import {
   statusShows,
 } from './testing/listening.js';
 import { APPLE, setUpListener } from './testing/player-steps.js';
-import { openPortfolio, tap } from './testing/steps.js';
+import { button, openPortfolio, shown, tap } from './testing/steps.js';
 
 const app = setUpApp({ waitForVoices: true });
 const NAME = 'Retirement savings and the college fund';
@@ -48,17 +48,17 @@ test('a briefing survives what a drive does to it', async (t) => {
     await playsPast(page, 1);
   });
 
-  await t.test('a dropped connection resumes at the same place', async () => {
+  await t.test('a dropped connection is said aloud, and it resumes at the same place', async () => {
     await page.context().setOffline(true);
     await page.route('**/*.ts', (route) => route.abort());
     await statusShows(page, 'Reconnecting');
-    await until(async () =>
-      (await audioEvents(page)).some((e) => e.type === 'waiting' && e.seconds > 1),
-    );
+    await announces(page, 'signalLost');
+    await tap(page, 'Retry');
+    await shown(page, 'Still no connection').waitFor();
     await audit('Reconnecting');
     const before = await audioEvents(page);
     const stoppedAt = before.findLast(
-      ({ type, seconds }) => type === 'waiting' && seconds > 1,
+      ({ type, seconds, bridge }) => type === 'waiting' && seconds > 1 && !bridge,
     ).seconds;
 
     await page.unroute('**/*.ts');
@@ -67,7 +67,7 @@ test('a briefing survives what a drive does to it', async (t) => {
     await playsPast(page, stoppedAt + 1);
     const resumed = (await audioEvents(page))
       .slice(before.length)
-      .find(({ type }) => type === 'playing');
+      .find(({ type, bridge }) => type === 'playing' && !bridge);
     assert.ok(
       Math.abs(resumed.seconds - stoppedAt) < 0.5,
       `${stoppedAt} s, then ${resumed.seconds} s`,
@@ -90,7 +90,7 @@ test('a briefing survives what a drive does to it', async (t) => {
   await t.test(
     'a restart before the server has answered fails, and offers the last one',
     async () => {
-      await hold(page, '**/briefing');
+      const answer = await hold(page, '**/briefing');
       await openPortfolio(page, NAME);
       await tap(page, 'Generate briefing');
       await restartAfterSaving(page, '"status":"generating"');
@@ -98,6 +98,37 @@ test('a briefing survives what a drive does to it', async (t) => {
       await tap(page, 'Open player');
       await tap(page, 'Play the last briefing');
       await playsPast(page, 1);
+      answer();
+    },
+  );
+
+  await t.test(
+    'when the server goes away part-way, the last whole briefing is on offer',
+    async () => {
+      const release = await hold(page, '**/audio.mp3');
+      await openPortfolio(page, NAME);
+      await tap(page, 'Generate briefing');
+      await page.waitForResponse(/\.ts$/, { timeout: 120_000 });
+      await playsPast(page, 1);
+      await page.route('**/briefing/**', (route) => route.abort());
+      await page.context().setOffline(true);
+      release();
+      await button(page, 'Retry').waitFor();
+      await page.context().setOffline(false);
+      await button(page, 'Play the last briefing').waitFor();
+      await audit('Server gone');
+      await tap(page, 'Back');
+      await page.getByRole('button', { name: /^Resume last briefing/ }).click();
+      await statusShows(page, 'Playing');
+
+      await page.unroute('**/briefing/**');
+      await briefingsKept(page, 2);
+      await tap(page, 'Recent briefings');
+      await audit('Recent briefings');
+      assert.equal(
+        await page.getByRole('dialog').getByRole('button', { name: /day, / }).count(),
+        2,
+      );
     },
   );
 });

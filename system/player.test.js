@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import test from 'node:test';
+import NodeID3 from 'node-id3';
 import { expectTexts, restartAfterSaving, setUpApp } from './testing/app-rig.js';
 import { auditScreen } from './testing/audit.js';
 import { getJson, until } from './testing/briefings.js';
@@ -7,6 +9,7 @@ import {
   audioState,
   briefingsKept,
   playsPast,
+  pressOnLockScreen,
   statusShows,
   transcriptOf,
 } from './testing/listening.js';
@@ -37,10 +40,13 @@ async function spokenLineInView(page) {
 
 test('a briefing, from Generate to offline replay', async (t) => {
   const page = await app.newDevice(t);
+  // As on a page served over plain HTTP.
+  await page.evaluate(() => delete Crypto.prototype.randomUUID);
   await setUpListener(page, { Tech: HOLDINGS });
   await page.getByRole('radio', { name: /^As amounts/ }).click();
   const audit = async (name) => assert.deepEqual(await auditScreen(page, name), []);
   let address, segments;
+  const chapterStart = (index) => segments.find(({ chapter }) => chapter.index === index);
 
   await t.test(
     'check 5: it plays while being voiced, names each symbol and alternates',
@@ -87,6 +93,13 @@ test('a briefing, from Generate to offline replay', async (t) => {
     await tap(page, 'Previous segment');
     await landsOn(page, segments[3]);
 
+    await lines(page).first().click();
+    await tap(page, 'Next chapter');
+    await tap(page, 'Next chapter');
+    await landsOn(page, chapterStart(2));
+    await tap(page, 'Previous chapter');
+    await landsOn(page, chapterStart(1));
+
     const mover = segments.find(({ chapter }) => chapter.symbol === 'MSFT');
     await tap(page, 'Chapters');
     await audit('Chapters');
@@ -118,6 +131,15 @@ test('a briefing, from Generate to offline replay', async (t) => {
     await page.getByRole('img', { name: 'Nora, speaking' }).waitFor();
     await chooseSpeed(page, 1.5);
     await tap(page, 'Pause');
+  });
+
+  await t.test('"Save audio" gives the MP3 with its title, artwork and chapters', async () => {
+    const [saved] = await Promise.all([page.waitForEvent('download'), tap(page, 'Save audio')]);
+    assert.match(saved.suggestedFilename(), /^Tech \d{4}-\d\d-\d\d \d\d\.\d\d\.mp3$/);
+    const { title, image, chapter } = NodeID3.read(readFileSync(await saved.path()));
+    assert.match(title, /Tech/);
+    assert.ok(image.imageBuffer.length > 0);
+    assert.equal(chapter.length, new Set(segments.map((each) => each.chapter.index)).size);
   });
 
   await t.test('"hide amounts" covers the gains in the transcript', async () => {
@@ -155,4 +177,23 @@ test('a briefing, from Generate to offline replay', async (t) => {
       assert.equal(await lines(page).count(), segments.length);
     },
   );
+
+  await t.test('the lock screen pauses, seeks, skips by chapter and plays', async () => {
+    const shows = await page.evaluate(() => {
+      const { title, artist, artwork } = navigator.mediaSession.metadata;
+      return [title, artist, artwork.length];
+    });
+    assert.deepEqual(shows, ['Tech', 'Nora and Marcus', 1]);
+    await pressOnLockScreen(page, 'pause');
+    await statusShows(page, 'Paused');
+    await pressOnLockScreen(page, 'seekto', { seekTime: 11 });
+    await pressOnLockScreen(page, 'seekbackward');
+    await landsOn(page, { startMs: 1000 });
+    await pressOnLockScreen(page, 'nexttrack');
+    await landsOn(page, chapterStart(1));
+    await pressOnLockScreen(page, 'previoustrack');
+    await landsOn(page, { startMs: 0 });
+    await pressOnLockScreen(page, 'play');
+    await playsPast(page, 1);
+  });
 });

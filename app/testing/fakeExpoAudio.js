@@ -1,117 +1,42 @@
 /**
- * A stand-in for expo-audio 57 and the phone around it. Each behaviour follows the native source:
- * AudioModule.swift, AudioPlayer.swift and MediaController.swift on iOS; AudioModule.kt and
- * BaseAudioPlayer.kt on Android. Status events arrive later, as they do from native code.
+ * A stand-in for expo-audio 58 and the phone around it. The classes in players/ follow its
+ * native source; this file is its JavaScript interface, and what a test does to the phone.
  */
 import { Platform } from 'react-native';
-
-const onIos = () => Platform.OS === 'ios';
-const session = {};
-
-class FakePlayer {
-  constructor(source, options) {
-    Object.assign(this, { options, source: null, loop: false, volume: 1, currentTime: 0 });
-    Object.assign(this, { playing: false, isLoaded: false, isBuffering: false });
-    Object.assign(this, { chosenRate: 1, rate: 1, lockScreen: null, activations: 0 });
-    this.listeners = new Set();
-    if (source) this.replace(source);
-  }
-
-  get currentStatus() {
-    const { playing, isLoaded, isBuffering, currentTime } = this;
-    return { playing, isLoaded, isBuffering, currentTime, didJustFinish: false, error: null };
-  }
-
-  addListener(_name, listener) {
-    this.listeners.add(listener);
-    return { remove: () => this.listeners.delete(listener) };
-  }
-
-  emit(extra) {
-    const status = { ...this.currentStatus, ...extra };
-    Promise.resolve().then(() => this.listeners.forEach((listener) => listener(status)));
-  }
-
-  setPlaying(playing) {
-    if (this.playing === playing) return;
-    this.playing = playing;
-    if (!playing && !onIos()) session.focus = false;
-    this.emit();
-  }
-
-  replace(source) {
-    Object.assign(this, { source, isLoaded: false, currentTime: 0 });
-    Promise.resolve().then(() => {
-      this.isLoaded = true;
-      this.emit();
-    });
-  }
-
-  play() {
-    if (onIos() && session.inCall) throw new Error('Session activation failed');
-    session.focus = true;
-    this.rate = this.chosenRate;
-    this.setPlaying(true);
-  }
-
-  pause() {
-    this.setPlaying(false);
-  }
-
-  async seekTo(seconds, before, after) {
-    // AVPlayer's default tolerance is infinite.
-    const exact = !onIos() || (before === 0 && after === 0);
-    this.currentTime = exact ? seconds : Math.floor(seconds / 10) * 10;
-    await null;
-    this.emit();
-  }
-
-  setPlaybackRate(rate) {
-    this.chosenRate = rate;
-    if (this.playing || !onIos()) this.rate = rate;
-  }
-
-  setActiveForLockScreen(active, metadata, options) {
-    this.lockScreen = active ? { metadata, options } : null;
-    if (active) this.activations += 1;
-  }
-
-  updateLockScreenMetadata(metadata) {
-    if (this.lockScreen) this.lockScreen.metadata = metadata;
-  }
-
-  release() {
-    session.players = session.players.filter((player) => player !== this);
-  }
-}
+import { AndroidPlayer } from './players/AndroidPlayer';
+import { IosPlayer } from './players/IosPlayer';
+import { session } from './players/Player';
 
 export function createAudioPlayer(source, options = {}) {
-  session.players.push(new FakePlayer(source, options));
-  return session.players.at(-1);
+  const Player = Platform.OS === 'ios' ? IosPlayer : AndroidPlayer;
+  const player = new Player(options);
+  session.players.push(player);
+  if (source) Object.assign(player, { source, state: 'ready', itemIsReady: true });
+  return player;
 }
 
 export async function setAudioModeAsync(mode) {
   session.mode = mode;
 }
 
-export async function setIsAudioActiveAsync(active) {
-  if (!active) session.players.forEach((player) => player.pause());
-}
-
 const sounding = () => session.players.filter((player) => player.playing);
+const onLockScreen = () => session.players.find(({ lockScreen }) => lockScreen);
 
-/** What a test does to the phone. */
+/** The first player is the briefing's. */
 export const phone = {
   reset() {
-    Object.assign(session, { players: [], interrupted: [], mode: {}, focus: false, inCall: false });
+    Object.assign(session, { players: [], mode: {}, hasFocus: false, inCall: false });
+    Object.assign(session, { offline: false, lockScreenFails: false });
   },
   get players() {
     return session.players;
   },
+  /** Takes `offline` and `lockScreenFails`. */
+  set: (conditions) => Object.assign(session, conditions),
   lock() {
     const { shouldPlayInBackground, interruptionMode } = session.mode;
-    const allowed = shouldPlayInBackground && interruptionMode === 'doNotMix';
-    for (const player of sounding()) if (!allowed || !player.lockScreen) player.pause();
+    const allowed = shouldPlayInBackground && interruptionMode?.startsWith('doNotMix');
+    for (const player of sounding()) if (!allowed || !player.lockScreen) player.stop();
   },
   pass(seconds) {
     for (const player of sounding()) {
@@ -120,38 +45,29 @@ export const phone = {
     }
   },
   finishTrack() {
-    for (const player of sounding()) {
-      player.playing = false;
-      player.emit({ didJustFinish: true });
-    }
+    for (const player of sounding()) if (!player.loop) player.finish();
   },
-  breakTrack() {
-    const [player] = session.players;
-    Object.assign(player, { playing: false, isLoaded: false });
-    player.emit({ error: 'Source error' });
-  },
-  /** A call or a spoken prompt. Android tells only the holder of audio focus. */
+  runDry: () => session.players[0].change({ state: 'buffering' }),
+  refill: () => session.players[0].change({ state: 'ready' }),
+  breakTrack: () => session.players[0].fail(),
+  /** A call or a spoken prompt. */
   interrupt() {
     session.inCall = true;
-    session.interrupted = onIos() || session.focus ? sounding() : [];
-    session.interrupted.forEach((player) => player.pause());
+    session.players.forEach((player) => player.onCallBegan());
   },
   endInterruption() {
     session.inCall = false;
-    for (const player of session.interrupted.splice(0)) {
-      // iOS resumes with AVPlayer.play(), which is always at 1×.
-      if (onIos()) player.rate = 1;
-      session.focus = true;
-      player.setPlaying(true);
-    }
+    session.players.forEach((player) => player.onCallEnded());
   },
-  /** The lock screen's button drives the native player, and on Android takes no audio focus. */
+  /** iOS's `oldDeviceUnavailable`, and ExoPlayer's `setHandleAudioBecomingNoisy`. */
+  dropBluetooth: () => session.players.forEach((player) => player.stop()),
+  /** The lock screen drives the native player, and JavaScript only hears of it afterwards. */
   pressLockScreenButton() {
-    const player = session.players.find(({ lockScreen }) => lockScreen);
-    // iOS gains another handler on each activation.
-    const presses = onIos() ? player.activations : 1;
-    for (let i = 0; i < presses; i += 1) player.setPlaying(!player.playing);
+    const player = onLockScreen();
+    if (player.playing) player.stop();
+    else player.play();
   },
+  seekOnLockScreen: (seconds) => onLockScreen().seekTo(seconds, 0, 0),
 };
 
 phone.reset();

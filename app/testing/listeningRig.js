@@ -1,56 +1,98 @@
 import { fakeServer } from './fakeServer';
 
 jest.mock('expo-audio', () => require('./fakeExpoAudio'));
+jest.mock('expo-asset', () => require('./fakeExpoAsset'));
 jest.mock('../src/services/briefing/files', () => require('./fakeBriefingFiles'));
-jest.mock('expo-asset', () => ({
-  Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///bundled' }) }) },
-}));
+
+// Each launch loads the app afresh. These hold no state, and are most of the time that it takes.
+for (const name of ['zod', 'axios', '@reduxjs/toolkit', '@react-navigation/native']) {
+  const library = require(name);
+  jest.doMock(name, () => library);
+}
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] }));
 
 /** Lets promises and native events run. No timer fires, as on a locked Android phone. */
-export const settle = () => new Promise(setImmediate);
+const settle = () => new Promise(setImmediate);
 
-/** Launches the app's listening services. Given an `earlier` rig, it is that phone restarting. */
-export async function launchRig({ os = 'ios', earlier } = {}) {
+export const describeOnPhones = (tests) => describe.each(['ios', 'android'])('on %s', tests);
+
+/**
+ * Launches the app's listening services, as a release build. Given an `earlier` rig, it is that
+ * phone restarting; otherwise it starts with `stored` pairs of key and text, and with `files`.
+ */
+export async function launchRig({
+  earlier,
+  os = earlier?.os ?? 'ios',
+  stored = [],
+  files = [],
+} = {}) {
   const now = Date.now();
   jest.clearAllTimers();
   jest.setSystemTime(now);
   earlier?.server.hangUp();
-  const saved = earlier && (await earlier.storage.multiGet(await earlier.storage.getAllKeys()));
+  const saved = earlier
+    ? await earlier.storage.multiGet(await earlier.storage.getAllKeys())
+    : stored;
   jest.resetModules();
   require('react-native').Platform.OS = os;
   const storage = require('@react-native-async-storage/async-storage');
   const { disk } = require('./fakeBriefingFiles');
-  if (earlier) {
-    await storage.multiSet(saved);
-    disk.files = earlier.disk.files;
-  }
+  await storage.multiSet(saved);
+  disk.files = new Map(earlier?.disk.files ?? files);
   const server = earlier?.server ?? fakeServer();
   require('../src/api/client').client.defaults.adapter = server.adapter;
-  const { store, restoreStore } = require('../src/store/store');
+  const { store, restoreStore, select } = require('../src/store/store');
   const { phone } = require('./fakeExpoAudio');
   const library = require('../src/services/library/edits');
   const briefings = require('../src/services/playback/commands');
+  phone.set({ offline: server.offline });
   await restoreStore();
-  require('../src/services/listening').startListening(store);
+  require('../src/services/listening').startListening();
   await settle();
+  const [native] = phone.players;
 
   async function act(action) {
     await action();
     await settle();
   }
 
+  async function eachSecond(seconds, moveClock) {
+    for (let second = 0; second < seconds; second += 1) {
+      await moveClock();
+      await act(() => [server.tick(), phone.pass(1)]);
+    }
+  }
+
+  const jump = (ms) => jest.setSystemTime(Date.now() + ms);
+
   return {
-    ...{ storage, disk, server, store, phone, library, briefings, act },
-    native: phone.players[0],
-    playback: require('../src/services/playback/playback'),
+    ...{ os, storage, disk, server, store, select, phone, native, library, briefings, act, jump },
+    controls: require('../src/services/playback/controls'),
     position: require('../src/services/playback/playhead').playhead.get,
-    status: () => require('../src/store/nowPlaying').selectPlayerStatus(store.getState()),
-    current: () => require('../src/store/briefingsSlice').selectCurrentBriefing(store.getState()),
+    status: () => select(require('../src/store/nowPlaying').selectPlayerStatus),
+    current: () => select(require('../src/store/briefingsSlice').selectCurrentBriefing),
+    content: () => select(require('../src/store/contentsSlice').selectCurrentContent),
     setDevice: (patch) => store.dispatch(require('../src/store/deviceSlice').setDevice(patch)),
-    wait: (ms) => act(() => jest.advanceTimersByTimeAsync(ms)),
-    hear: (seconds) => act(() => phone.pass(seconds)),
+    prefer: (patch) => act(() => store.dispatch(library.setPreferences(patch))),
+
+    /** Lets time pass with the phone locked, so that no timer fires. */
+    hear: (seconds) => eachSecond(seconds, () => jump(1000)),
+    /** Lets time pass with the app on screen. */
+    wait: (seconds) => eachSecond(seconds, () => jest.advanceTimersByTimeAsync(1000)),
+
+    /** What comes out of the speaker: 'stream', 'file', a bundled sound's name, or null. */
+    sounding() {
+      if (!native.playing) return null;
+      const { uri } = native.source;
+      return uri.startsWith('file:///briefings/') ? 'file' : uri.match(/([^/]+)\.\w+$/)[1];
+    },
+
+    setOffline: (offline) =>
+      act(() => {
+        [server, phone].forEach((each) => each.set({ offline }));
+        require('@tanstack/react-query').onlineManager.setOnline(!offline);
+      }),
 
     addPortfolio(name, symbols = ['AAPL']) {
       const id = store.dispatch(library.createPortfolio({ name }));

@@ -2,15 +2,40 @@
 
 function recordAudio() {
   window.heard = [];
+  // The app plays bundled sounds from memory, so each is traced back to the address it came from.
+  const origins = new Map();
+  const [{ blob }, { createObjectURL }] = [Response.prototype, URL];
+  Response.prototype.blob = async function () {
+    const body = await blob.call(this);
+    origins.set(body, this.url);
+    return body;
+  };
+  URL.createObjectURL = (body) => {
+    const address = createObjectURL(body);
+    origins.set(address, origins.get(body));
+    return address;
+  };
+  window.announcementIn = ({ currentSrc }) =>
+    (origins.get(currentSrc) ?? currentSrc)?.match(/announcements\/(\w+)/)?.[1];
+
   const record = ({ type, target }) => {
     if (type !== 'click' && target.id !== 'briefing-audio') return;
-    const { currentTime: seconds, seeking, loop: bridge } = target;
-    window.heard.push({ type, at: performance.now(), seconds, seeking, bridge });
+    const { currentTime: seconds, seeking, loop } = target;
+    const announcement = window.announcementIn(target);
+    const bridge = loop || Boolean(announcement);
+    window.heard.push({ type, at: performance.now(), seconds, seeking, bridge, announcement });
   };
   // Media events do not bubble, but they can be captured.
   for (const type of ['click', 'playing', 'waiting', 'ended', 'emptied']) {
     document.addEventListener(type, record, true);
   }
+
+  window.lockScreenButtons = {};
+  const setHandler = navigator.mediaSession.setActionHandler.bind(navigator.mediaSession);
+  navigator.mediaSession.setActionHandler = (action, handler) => {
+    setHandler(action, handler);
+    window.lockScreenButtons[action] = handler;
+  };
 
   window.marginSeconds = Infinity;
   setInterval(() => {
@@ -39,16 +64,32 @@ export const audioState = (page) =>
     rate: audio.playbackRate,
   }));
 
-/** Waits until a briefing (not Radio Mode's bridge) is playing, past `seconds`. */
+/** Waits until a briefing (not the waiting music or an announcement) is playing, past `seconds`. */
 export const playsPast = (page, seconds, timeout = 120_000) =>
   page.waitForFunction(
     (mark) => {
       const audio = document.getElementById('briefing-audio');
-      return !audio.paused && !audio.loop && !audio.seeking && audio.currentTime > mark;
+      const isBriefing = !audio.loop && !window.announcementIn?.(audio);
+      return isBriefing && !audio.paused && !audio.seeking && audio.currentTime > mark;
     },
     seconds,
     { timeout, polling: 50 },
   );
+
+export const announces = (page, name) =>
+  page.waitForFunction(
+    (wanted) =>
+      window.heard.some((each) => each.type === 'playing' && each.announcement === wanted),
+    name,
+    { timeout: 120_000, polling: 100 },
+  );
+
+/** Calls the app's Media Session handler, on a page that was loaded after `watchAudio`. */
+export const pressOnLockScreen = (page, action, details) =>
+  page.evaluate((press) => void window.lockScreenButtons[press.action](press), {
+    action,
+    ...details,
+  });
 
 /** From the last tap before the first sound, to that sound. */
 export function tapToSoundMs(events) {
@@ -68,9 +109,9 @@ export function stallsIn(events) {
 
 /** The wait from the end of each briefing to the sound of the next. */
 export function gapsBetweenBriefingsMs(events) {
-  return events.flatMap(({ type, at }, index) => {
+  return events.flatMap(({ type, at, bridge }, index) => {
     const next = events.slice(index).find((later) => later.type === 'playing' && !later.bridge);
-    return type === 'ended' && next ? next.at - at : [];
+    return type === 'ended' && !bridge && next ? next.at - at : [];
   });
 }
 

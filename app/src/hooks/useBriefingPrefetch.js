@@ -1,24 +1,22 @@
 import { useQuery } from '@tanstack/react-query';
+import { useSelector } from 'react-redux';
 import { instrumentKey } from '#core/instruments.js';
-import { loadFundamentals, loadNews, NEWS_FRESH_MS } from '../api/market';
+import { prefetchRequest } from '../services/briefing/request';
+import { selectHoldings, selectPreferences } from '../store/librarySlice';
 import { useOnline } from './useOnline';
 
-/** One instrument at a time, which leaves the other connections free for what the listener does. */
-async function prefetch(quotes, signal) {
-  for (const quote of quotes) {
-    if (signal.aborted) break;
-    await Promise.all([loadNews(quote), loadFundamentals(quote)]);
-  }
-  return null;
-}
+const CHECK_EVERY_MS = 60_000;
 
-/** Loads a briefing's news and fundamentals ahead, so that Generate waits for none of them. */
-export function useBriefingPrefetch(quotes) {
+/** Keeps a portfolio's briefing data at hand, so that the tap waits for none of it. */
+export function useBriefingPrefetch(portfolioId, { enabled = true } = {}) {
+  const holdings = useSelector((state) => selectHoldings(state, portfolioId));
+  const preferences = useSelector(selectPreferences);
+  const { speakGains, currency } = preferences;
   useQuery({
-    queryKey: ['poll', 'details', quotes.map(instrumentKey).join()],
-    queryFn: ({ signal }) => prefetch(quotes, signal),
-    enabled: useOnline(),
-    refetchInterval: NEWS_FRESH_MS,
+    queryKey: ['poll', 'briefing', holdings.map(instrumentKey).join(), speakGains, currency],
+    queryFn: () => prefetchRequest(holdings, preferences).then(() => null),
+    enabled: useOnline() && enabled,
+    refetchInterval: CHECK_EVERY_MS,
     gcTime: 0,
   });
 }

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { useSelector } from 'react-redux';
 import { playhead } from '../services/playback/playhead';
-import { selectSegments } from '../store/playerSlice';
+import { selectSegments } from '../store/contentsSlice';
 import { segmentIndexAt } from '../utils/timeline';
 
 /** Redraws only when `pick(positionMs)` gives a new value. */

@@ -10,7 +10,6 @@ import { AppText, Button, Icon, Notice } from '../components/ui/index.js';
 import { useRestorePurchase } from '../hooks/useRestorePurchase';
 import { buyRadioMode } from '../services/radio/subscription';
 import { selectPreferences } from '../store/librarySlice';
-import { selectRadio } from '../store/radioSlice';
 import { space } from '../theme/index.js';
 
 const BENEFITS = [
@@ -21,17 +20,19 @@ const BENEFITS = [
 
 export default function PaywallScreen({ navigation, route }) {
   const { cohostIds } = useSelector(selectPreferences);
-  const ranOut = useSelector((state) => selectRadio(state).phase === 'locked');
+  const { thenRadio, lockedAt } = route.params ?? {};
+  const ranOut = lockedAt !== undefined;
   const { restore, outcome, setOutcome } = useRestorePurchase();
   const [buying, setBuying] = useState(false);
 
   function goOn(entitled) {
     if (!entitled) return;
-    if (route.params?.thenRadio) navigation.replace('Radio');
+    if (thenRadio) navigation.replace('Radio', { lockedAt });
     else navigation.goBack();
   }
 
   async function buy() {
+    setOutcome(null);
     setBuying(true);
     const entitled = await buyRadioMode().catch(() => false);
     setBuying(false);

@@ -9,10 +9,12 @@ import { Button, Icon } from '../components/ui/index.js';
 import { useNow } from '../hooks/useNow';
 import { cancelBriefing } from '../services/playback/commands';
 import { selectCurrentBriefing } from '../store/briefingsSlice';
+import { selectTitle } from '../store/nowPlaying';
 import { describeMoment } from '../utils/words';
 
 export default function PlayerScreen({ navigation }) {
   const briefing = useSelector(selectCurrentBriefing);
+  const title = useSelector(selectTitle);
   const now = useNow();
   const leave = () => navigation.goBack();
 
@@ -35,7 +37,7 @@ export default function PlayerScreen({ navigation }) {
     );
   }
 
-  const { id, title, status, cohostIds, createdAt } = briefing;
+  const { id, status, createdAt } = briefing;
   return (
     <NightScreen
       title={title}
@@ -43,7 +45,7 @@ export default function PlayerScreen({ navigation }) {
       onClose={leave}
     >
       {status === 'generating' && <GeneratingView briefing={briefing} onCancel={cancel} />}
-      {status === 'ready' && <ListeningView key={id} cohostIds={cohostIds} />}
+      {status === 'ready' && <ListeningView key={id} briefing={briefing} />}
       {status === 'failed' && <FailedView briefing={briefing} />}
     </NightScreen>
   );

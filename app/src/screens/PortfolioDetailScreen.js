@@ -10,7 +10,6 @@ import { ShareButton } from '../components/Share/ShareButton';
 import { Button, EmptyState, Screen, Section } from '../components/ui';
 import { useSnackbar } from '../context/SnackbarContext';
 import { withPortfolio } from '../guards/PortfolioGuard';
-import { useBriefingPrefetch } from '../hooks/useBriefingPrefetch';
 import { useValuation } from '../hooks/useValuation';
 import { exportHoldings } from '../services/holdings/exportHoldings';
 
@@ -18,7 +17,6 @@ function PortfolioDetailScreen({ portfolio, navigation }) {
   const portfolioId = portfolio.id;
   const { holdings, rows, total, loading, pending, ...status } = useValuation(portfolioId);
   const show = useSnackbar();
-  useBriefingPrefetch(status.quotes);
 
   const open = (screen, params) => navigation.navigate(screen, { portfolioId, ...params });
   const addItem = { label: 'Add item', icon: 'add', onPress: () => open('AddItem') };

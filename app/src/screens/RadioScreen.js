@@ -8,13 +8,14 @@ import { RadioGuard } from '../guards/RadioGuard';
 import { closeBriefing } from '../services/playback/commands';
 import { startRadio } from '../services/radio/radio';
 import { selectCurrentBriefing } from '../store/briefingsSlice';
-import { selectRadio } from '../store/radioSlice';
+import { selectRadio, selectRadioIsOn } from '../store/radioSlice';
 
-function Station({ onLeave }) {
-  const { phase, reached } = useSelector(selectRadio);
+function Station({ lockedAt, onLeave }) {
+  const { phase } = useSelector(selectRadio);
+  const isOn = useSelector(selectRadioIsOn);
   const briefing = useSelector(selectCurrentBriefing);
   const store = useStore();
-  useEffect(startRadio, []);
+  useEffect(() => startRadio({ lockedAt }), [lockedAt]);
   // Coming back from the player or the paywall, the radio may have been stopped there.
   useFocusEffect(
     useCallback(() => {
@@ -28,16 +29,15 @@ function Station({ onLeave }) {
   }
 
   if (phase === 'finished') return <SignOff onDone={stop} />;
-  const onAir = phase === 'on' && reached.length > 0 && briefing;
-  return onAir ? <OnAir briefing={briefing} onStop={stop} /> : null;
+  return isOn && briefing ? <OnAir briefing={briefing} onStop={stop} /> : null;
 }
 
-export default function RadioScreen({ navigation }) {
+export default function RadioScreen({ navigation, route }) {
   const leave = useCallback(() => navigation.goBack(), [navigation]);
   return (
     <NightScreen title="Radio Mode" onClose={leave}>
       <RadioGuard>
-        <Station onLeave={leave} />
+        <Station lockedAt={route.params?.lockedAt} onLeave={leave} />
       </RadioGuard>
     </NightScreen>
   );

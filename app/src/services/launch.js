@@ -14,6 +14,6 @@ export async function launch() {
   await Promise.all([restoreStore(), restoreMarketCache()]);
   // A browser redraws its text when a font arrives; a phone does not.
   if (Platform.OS !== 'web') await fonts;
-  startListening(store);
+  startListening();
   startBackground(store);
 }

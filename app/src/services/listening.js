@@ -1,64 +1,67 @@
 import { onOnlineChange } from '../api/online';
-import { selectBriefing, selectBriefings } from '../store/briefingsSlice';
-import { selectDevice } from '../store/deviceSlice';
-import { selectCurrentContent, selectSound, selectWantsSound } from '../store/playerSlice';
-import { selectRadio } from '../store/radioSlice';
-import { watch } from '../store/watch';
-import { removeStrayFiles, tidyBriefings } from './briefing/cache';
+import { selectBriefing, selectBriefings, selectCurrentBriefing } from '../store/briefingsSlice';
+import { onChange, whenever } from '../store/listeners';
+import { selectPlayer, selectWantsSound } from '../store/playerSlice';
+import { selectRadio, selectRadioIsOn } from '../store/radioSlice';
+import { select, store } from '../store/store';
+import { cacheListeners, matchFilesToList, sendDeletes } from './briefing/cache';
 import { resumeJob } from './briefing/jobs';
-import { restoreTranscript } from './briefing/transcripts';
-import {
-  applySpeed,
-  cue,
-  followBriefing,
-  hideControls,
-  openPlayback,
-  reloadIfStuck,
-} from './playback/playback';
-import { wakeSleepers } from './platform/sleep';
+import { retryNow } from './platform/sleep';
+import { cue, nextChapter, pause, play, previousChapter, seekTo } from './playback/controls';
+import { lockScreenListeners } from './playback/lockScreenInfo';
+import { openOutput } from './playback/output';
+import { onOutputReport, playbackListeners } from './playback/playback';
+import { playhead } from './playback/playhead';
+import { recoveryListeners } from './playback/recovery';
 import { stopPreviews } from './previews/preview';
-import { advanceRadio, watchRadio } from './radio/radio';
+import { prepareNext } from './radio/prepare';
+import { playNextPortfolio, radioListeners } from './radio/radio';
 import { checkRadioMode } from './radio/subscription';
 
-function restore(state) {
-  for (const { id, kept, status } of selectBriefings(state)) {
-    if (!kept && status !== 'failed') resumeJob(id);
-  }
-  const current = selectBriefing(state, state.briefings.lastCuedId);
-  if (!current) return;
-  cue(current.id, { play: false, startMs: current.positionMs });
-  restoreTranscript(current.id);
+const LOCK_SCREEN_BUTTONS = {
+  play,
+  pause,
+  seekTo,
+  seekBy: (ms) => seekTo(playhead.get() + ms),
+  previous: previousChapter,
+  next: () => nextChapter() || (select(selectRadio).phase === 'on' && playNextPortfolio()),
+};
+
+/** As when its portfolio is deleted. */
+const selectCurrentIsGone = (state) =>
+  selectPlayer(state).currentId !== null && !selectCurrentBriefing(state);
+
+const emptyPlayer = () => cue(null, { play: select(selectRadioIsOn) && select(selectWantsSound) });
+
+function onConnected() {
+  retryNow();
+  sendDeletes();
 }
 
 /** Starts playback, Radio Mode and the briefing cache, once the store is restored. */
-export function startListening(store) {
-  openPlayback();
-  restore(store.getState());
+export function startListening() {
+  const output = openOutput(onOutputReport, LOCK_SCREEN_BUTTONS);
+  const { lastCuedId } = store.getState().briefings;
+  if (select(selectBriefing, lastCuedId)) cue(lastCuedId);
 
-  const onRadio = () => selectRadio(store.getState()).phase === 'on';
-
-  // Deleting a portfolio takes its briefing out of the player.
-  function onCurrentGone(id) {
-    if (id !== null) return;
-    cue(null, { play: false });
-    if (onRadio()) advanceRadio();
-  }
-
-  const undo = [
-    store.subscribe(followBriefing),
-    store.subscribe(tidyBriefings),
-    ...watchRadio(),
-    watch((state) => state.player.currentId, onCurrentGone),
-    watch((state) => selectDevice(state).speed, applySpeed),
-    watch(selectSound, (sound) => sound === 'ended' && !onRadio() && hideControls()),
-    watch(selectWantsSound, (wanted) => wanted && stopPreviews()),
-    watch(
-      (state) => selectCurrentContent(state).reconnecting,
-      (lost) => lost || reloadIfStuck(),
-    ),
-    onOnlineChange((online) => online && wakeSleepers(Infinity)),
+  // They run in this order after each action.
+  const listeners = [
+    ...recoveryListeners,
+    ...playbackListeners(output),
+    ...lockScreenListeners(output.lockScreen),
+    ...cacheListeners,
+    whenever(selectCurrentIsGone, emptyPlayer),
+    ...radioListeners,
+    onChange(selectWantsSound, (wanted) => wanted && stopPreviews()),
   ];
-  removeStrayFiles().catch(() => {});
+  listeners.forEach(store.dispatch);
+  playhead.subscribe(prepareNext);
+  onOnlineChange((online) => online && onConnected());
+
+  for (const briefing of select(selectBriefings)) {
+    if (!briefing.kept && briefing.status !== 'failed') resumeJob(briefing);
+  }
+  matchFilesToList().catch(() => {});
+  sendDeletes();
   checkRadioMode();
-  return () => undo.forEach((stop) => stop());
 }

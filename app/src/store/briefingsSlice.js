@@ -1,78 +1,88 @@
-import { createSlice } from '@reduxjs/toolkit';
-import { z } from 'zod';
-import { typeSchema } from '#core/instruments.js';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { briefingCued } from './playerSlice';
 
-const sharedItemSchema = z.object({
-  type: typeSchema,
-  symbol: z.string(),
-  displayName: z.string().nullish(),
-});
+// Far more than can be made in the hour for which the server keeps each.
+const MOST_PENDING_DELETES = 200;
 
-/** Transcripts are files beside the audio, since AsyncStorage on Android holds only 6 MB. */
-const briefingSchema = z.object({
-  id: z.string(),
-  portfolioId: z.string().nullable().describe("Null for a shared portfolio's briefing"),
-  shared: z
-    .object({ code: z.string(), name: z.string(), items: z.array(sharedItemSchema) })
-    .nullable(),
-  title: z.string(),
-  cohostIds: z.array(z.string()),
-  length: z.string(),
-  status: z.enum(['generating', 'ready', 'failed']),
-  error: z.string().nullable(),
-  createdAt: z.string(),
-  quotesAsOf: z.string().nullable(),
-  serverId: z.string().nullable().describe('Set while the server holds a copy'),
-  kept: z.boolean().describe('The MP3 is on this device'),
-  durationMs: z.number().nullable(),
-  positionMs: z.number(),
-});
+const byId = (list, id) => list.find((briefing) => briefing.id === id);
 
-export const format = {
-  version: 1,
-  schema: z.object({ list: z.array(briefingSchema), lastCuedId: z.string().nullable() }),
-};
+function queueDelete(state, serverId) {
+  state.pendingDeletes = [...state.pendingDeletes, serverId].slice(-MOST_PENDING_DELETES);
+}
 
-/** `list` is oldest first. */
+/** briefingsFormat.js says what this holds. */
 const briefingsSlice = createSlice({
   name: 'briefings',
-  initialState: { list: [], lastCuedId: null },
+  initialState: { list: [], lastCuedId: null, pendingDeletes: [] },
   reducers: {
     briefingAdded(state, { payload }) {
       state.list.push(payload);
     },
     briefingChanged(state, { payload }) {
-      const briefing = state.list.find(({ id }) => id === payload.id);
+      const briefing = byId(state.list, payload.id);
       if (briefing) Object.assign(briefing, payload);
     },
+    /** The server's answer may come after the briefing was cancelled or given up on. */
+    briefingAccepted(state, { payload: { id, serverId } }) {
+      const briefing = byId(state.list, id);
+      if (briefing) briefing.serverId = serverId;
+      else queueDelete(state, serverId);
+    },
     briefingsDropped(state, { payload: ids }) {
+      for (const { id, serverId } of state.list) {
+        if (serverId && ids.includes(id)) queueDelete(state, serverId);
+      }
       state.list = state.list.filter(({ id }) => !ids.includes(id));
     },
-    briefingCued(state, { payload: id }) {
-      state.lastCuedId = id;
+    serverCopyUnneeded(state, { payload: id }) {
+      const briefing = byId(state.list, id);
+      queueDelete(state, briefing.serverId);
+      briefing.serverId = null;
+    },
+    serverCopyDeleted(state, { payload: serverId }) {
+      state.pendingDeletes = state.pendingDeletes.filter((each) => each !== serverId);
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(briefingCued, (state, { payload: { id } }) => {
+      state.lastCuedId = id;
+    }),
 });
 
-export const { briefingAdded, briefingChanged, briefingsDropped, briefingCued } =
-  briefingsSlice.actions;
+export const {
+  briefingAdded,
+  briefingChanged,
+  briefingAccepted,
+  briefingsDropped,
+  serverCopyUnneeded,
+  serverCopyDeleted,
+} = briefingsSlice.actions;
 
 export const selectBriefings = (state) => state.briefings.list;
 
-export const selectBriefing = (state, id) =>
-  selectBriefings(state).find((briefing) => briefing.id === id);
+export const selectBriefing = (state, id) => byId(selectBriefings(state), id);
 
 export const selectCurrentBriefing = (state) => selectBriefing(state, state.player.currentId);
 
-const latestWhere = (matches) => (state, portfolioId) =>
-  selectBriefings(state).findLast((each) => each.portfolioId === portfolioId && matches(each));
-
-export const selectNewestBriefing = latestWhere(() => true);
-export const selectKeptBriefing = latestWhere(({ kept }) => kept);
-export const selectPlayableBriefing = latestWhere(({ status }) => status === 'ready');
+/** A portfolio's briefings that play without a connection, newest first. */
+export const selectKeptBriefings = createSelector(
+  [selectBriefings, (_state, portfolioId) => portfolioId],
+  (list, portfolioId) =>
+    list.filter((each) => each.kept && each.portfolioId === portfolioId).reverse(),
+);
 
 /** An ISO time, or null when the portfolio has nothing to play. */
 export const selectLastBriefingAt = (state, portfolioId) =>
-  selectPlayableBriefing(state, portfolioId)?.createdAt ?? null;
+  selectBriefings(state).findLast(
+    (each) => each.portfolioId === portfolioId && each.status === 'ready',
+  )?.createdAt ?? null;
+
+export const selectPendingDeletes = (state) => state.briefings.pendingDeletes;
+
+/** `[{path}]` for every briefing of this device that the server may still hold. */
+export const selectBriefingsOnServer = (state) =>
+  [...selectBriefings(state).map(({ serverId }) => serverId), ...selectPendingDeletes(state)]
+    .filter(Boolean)
+    .map((serverId) => ({ path: `/briefing/${serverId}` }));
 
 export default briefingsSlice.reducer;

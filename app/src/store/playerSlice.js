@@ -1,59 +1,84 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { briefingCued, briefingsDropped } from './briefingsSlice';
-
-const NO_CONTENT = Object.freeze({
-  segments: [],
-  quotes: [],
-
-  streamUrl: null,
-  scriptDone: true,
-  queued: false,
-  reconnecting: false,
-  unsaved: false,
-});
-
-const sameSegment = (a, b) => a?.text === b.text && a.startMs === b.startMs && a.endMs === b.endMs;
 
 /**
- * `sound` is 'paused', 'waiting' (for audio that the listener wants), 'playing' or 'ended'.
- * `streamingId` is the briefing whose stream the player is reading. The playhead changes several
- * times a second, so it lives outside the store, in services/playback/playhead.js.
+ * The player's state.
+ * - `currentId`: the briefing in the player, or null.
+ * - `sound`: that briefing is 'paused', 'waiting' (wanted, but not to be heard yet), 'playing' or
+ *   'ended'.
+ * - `announcement`: the name of one to be said before the briefing goes on, or null.
+ * - `source`: what the output holds, or null. Its `kind` is the briefing's 'stream' or 'file', the
+ *   waiting 'music' or the 'announcement'. Its `phase` is 'loading', 'loaded', 'stalled' (it has
+ *   run out of audio) or 'broken'.
+ *
+ * The playhead changes several times a second, so it is in services/playback/playhead.js.
  */
+const initialState = { currentId: null, sound: 'paused', announcement: null, source: null };
+
+const isBriefing = (source) => ['stream', 'file'].includes(source?.kind);
+
 const playerSlice = createSlice({
   name: 'player',
-  initialState: { currentId: null, sound: 'paused', streamingId: null, contents: {} },
+  initialState,
   reducers: {
-    playerChanged(state, { payload }) {
-      Object.assign(state, payload);
+    briefingCued: (_state, { payload: { id, play, announcement = null } }) => ({
+      currentId: id,
+      sound: play ? 'waiting' : 'paused',
+      announcement,
+      source: null,
+    }),
+    playRequested(state) {
+      state.sound = 'waiting';
     },
-    contentChanged(state, { payload: { id, segments, ...rest } }) {
-      state.contents[id] ??= { ...NO_CONTENT, segments: [] };
-      const content = Object.assign(state.contents[id], rest);
-      if (!segments) return;
-      // Unchanged segments keep their identity, so that their lines are not drawn again.
-      segments.forEach((segment, index) => {
-        if (!sameSegment(content.segments[index], segment)) content.segments[index] = segment;
-      });
-      content.segments.splice(segments.length);
+    pauseRequested(state) {
+      state.sound = 'paused';
+    },
+    seekRequested(state) {
+      if (state.sound === 'ended') state.sound = 'paused';
+    },
+    announced(state, { payload: name }) {
+      state.announcement = name;
+    },
+    sourceChosen(state, { payload: kind }) {
+      state.source = kind && { kind, phase: 'loading' };
+      if (state.sound === 'playing') state.sound = 'waiting';
+    },
+    sourceLoaded(state) {
+      state.source.phase = 'loaded';
+    },
+    /** The payload is one of the reports that services/playback/output.js lists. */
+    outputReported(state, { payload: report }) {
+      const { source } = state;
+      if (source.kind === 'announcement' && ['ended', 'broken'].includes(report)) {
+        Object.assign(state, { announcement: null, source: null });
+      } else if (['stalled', 'broken'].includes(report)) {
+        source.phase = report;
+        if (state.sound === 'playing') state.sound = 'waiting';
+      } else {
+        if (report === 'playing') source.phase = 'loaded';
+        state.sound = isBriefing(source) || report === 'paused' ? report : 'waiting';
+      }
     },
   },
-  extraReducers: (builder) =>
-    builder
-      .addCase(briefingCued, (state, { payload: id }) => {
-        state.currentId = id;
-      })
-      .addCase(briefingsDropped, (state, { payload: ids }) => {
-        if (ids.includes(state.currentId)) state.currentId = null;
-        for (const id of ids) delete state.contents[id];
-      }),
 });
 
-export const { playerChanged, contentChanged } = playerSlice.actions;
+export const {
+  briefingCued,
+  playRequested,
+  pauseRequested,
+  seekRequested,
+  announced,
+  sourceChosen,
+  sourceLoaded,
+  outputReported,
+} = playerSlice.actions;
 
+export const selectPlayer = (state) => state.player;
 export const selectSound = (state) => state.player.sound;
 export const selectWantsSound = (state) => ['waiting', 'playing'].includes(selectSound(state));
-export const selectContent = (state, id) => state.player.contents[id] ?? NO_CONTENT;
-export const selectCurrentContent = (state) => selectContent(state, state.player.currentId);
-export const selectSegments = (state) => selectCurrentContent(state).segments;
+export const selectSourceKind = (state) => state.player.source?.kind ?? null;
+export const selectSourcePhase = (state) => state.player.source?.phase ?? null;
+
+/** Whether the output holds the briefing itself, and not music or an announcement. */
+export const selectHoldsBriefing = (state) => isBriefing(state.player.source);
 
 export default playerSlice.reducer;

@@ -2,37 +2,48 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { selectHoldings, selectPortfolios } from './librarySlice';
 
 /**
- * `phase` is 'off', 'on', 'locked' (the entitlement ran out part-way) or 'finished'.
- * `reached` has an entry for each portfolio reached so far, the one on air last:
- * `{portfolioId, outcome: 'fresh' | 'cached' | 'skipped'}`.
+ * Radio Mode's state.
+ * - `phase`: 'off', 'advancing' (checking the entitlement between two briefings), 'on', 'locked'
+ *   (the entitlement ran out part-way) or 'finished'.
+ * - `reached`: `{portfolioId, outcome: 'fresh' | 'saved' | 'skipped'}` for each portfolio so far,
+ *   the one on air last.
+ * - `preparedId`: the briefing that is being made for the next portfolio, or null.
  */
-const initialState = { phase: 'off', reached: [] };
+const initialState = { phase: 'off', reached: [], preparedId: null };
 
 const radioSlice = createSlice({
   name: 'radio',
   initialState,
   reducers: {
-    radioStarted: (state) => ({
-      phase: 'on',
-      reached: state.phase === 'locked' ? state.reached : [],
-    }),
-    radioStopped: () => initialState,
-    radioEnded(state, { payload: phase }) {
-      state.phase = phase;
+    radioReset: () => initialState,
+    radioAdvancing(state) {
+      state.phase = 'advancing';
     },
     portfolioReached(state, { payload: portfolioId }) {
+      state.phase = 'on';
       state.reached.push({ portfolioId, outcome: 'fresh' });
     },
-    portfolioFellBack(state, { payload: outcome }) {
+    outcomeChanged(state, { payload: outcome }) {
       state.reached.at(-1).outcome = outcome;
     },
+    preparedChanged(state, { payload: id }) {
+      state.preparedId = id;
+    },
+    radioEnded: (state, { payload: phase }) => ({ ...state, phase, preparedId: null }),
   },
 });
 
-export const { radioStarted, radioStopped, radioEnded, portfolioReached, portfolioFellBack } =
-  radioSlice.actions;
+export const {
+  radioReset,
+  radioAdvancing,
+  portfolioReached,
+  outcomeChanged,
+  preparedChanged,
+  radioEnded,
+} = radioSlice.actions;
 
 export const selectRadio = (state) => state.radio;
+export const selectRadioIsOn = (state) => ['advancing', 'on'].includes(state.radio.phase);
 
 /** Portfolios still to be played, in list order. Worked out afresh, so edits take effect. */
 export const selectUpNext = createSelector(

@@ -1,8 +1,11 @@
 import { combineReducers, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
-import briefings, { format as briefingsFormat } from './briefingsSlice.js';
+import { format as briefingsFormat } from './briefingsFormat.js';
+import briefings from './briefingsSlice.js';
+import contents from './contentsSlice.js';
 import device, { format as deviceFormat } from './deviceSlice.js';
 import entitlement, { format as entitlementFormat } from './entitlementSlice.js';
 import library, { format as libraryFormat } from './librarySlice.js';
+import memory, { format as memoryFormat } from './memorySlice.js';
 import ownMusic, { format as ownMusicFormat } from './ownMusicSlice.js';
 import { persist, withPersistence } from './persistence.js';
 import player from './playerSlice.js';
@@ -16,6 +19,7 @@ export const FORMATS = {
   ownMusic: ownMusicFormat,
   sync: syncFormat,
   briefings: briefingsFormat,
+  memory: memoryFormat,
   entitlement: entitlementFormat,
 };
 
@@ -27,6 +31,8 @@ const reducer = withPersistence(
     sync,
     saves,
     briefings,
+    contents,
+    memory,
     entitlement,
     player,
     radio,
@@ -46,3 +52,5 @@ export const createAppStore = () =>
 export const store = createAppStore();
 export const persistence = persist(store, FORMATS);
 export const restoreStore = persistence.restore;
+
+export const select = (selector, ...details) => selector(store.getState(), ...details);

@@ -19,7 +19,7 @@ export function nextStartMs(segments, ms) {
   return segments[segmentIndexAt(segments, ms) + 1]?.startMs ?? null;
 }
 
-/** "Back" restarts the segment, or goes to the one before when this one has only just begun. */
+/** "Back" restarts a segment or a chapter, or goes to the one before if it has only just begun. */
 export function previousStartMs(segments, ms) {
   const index = segmentIndexAt(segments, ms);
   if (index < 0) return 0;
@@ -60,3 +60,13 @@ export function clockText(ms) {
 
 /** The chapter at `ms`, among `timelineOf`'s. The opening music belongs to the first. */
 export const chapterIndexAt = (chapters, ms) => Math.max(0, segmentIndexAt(chapters, ms));
+
+/** Where "next chapter" goes, or null when that is not voiced yet or there is none. */
+export function nextChapterMs(chapters, ms) {
+  const next = chapters[chapterIndexAt(chapters, ms) + 1];
+  return next?.voiced ? next.startMs : null;
+}
+
+/** A briefing's "4:10", or "1:05 left" once it is begun. Null until it is whole. */
+export const lengthText = ({ durationMs, positionMs }) =>
+  durationMs && `${clockText(durationMs - positionMs)}${positionMs > 0 ? ' left' : ''}`;

@@ -1,19 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useBriefingPrefetch } from '../../hooks/useBriefingPrefetch';
 import { useOnline } from '../../hooks/useOnline';
 import { useNow } from '../../hooks/useNow';
 import { generateBriefing, openPlayer, resumeBriefing } from '../../services/playback/commands';
-import { selectPlayableBriefing } from '../../store/briefingsSlice';
+import { selectKeptBriefings } from '../../store/briefingsSlice';
 import { selectHoldings } from '../../store/librarySlice';
+import { selectBriefingToReplay } from '../../store/nowPlaying';
 import { space } from '../../theme/index.js';
 import { describeMoment } from '../../utils/words';
-import { clockText } from '../../utils/timeline';
-import { AppText, Button, Icon, Touchable } from '../ui/index.js';
+import { lengthText } from '../../utils/timeline';
+import { AppText, Button, Icon, IconButton, Touchable } from '../ui/index.js';
+import { RecentBriefingsButton } from './RecentBriefingsButton';
 
-function LastBriefing({ briefing: { id, createdAt, durationMs, positionMs } }) {
+function LastBriefing({ briefing }) {
+  const { id, createdAt, positionMs } = briefing;
   const now = useNow();
   const begun = positionMs > 0;
-  const length = durationMs && `${clockText(durationMs - positionMs)}${begun ? ' left' : ''}`;
   function listen() {
     resumeBriefing(id);
     openPlayer();
@@ -26,7 +29,7 @@ function LastBriefing({ briefing: { id, createdAt, durationMs, positionMs } }) {
           {begun ? 'Resume' : 'Play'} last briefing
         </AppText>
         <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
-          {[describeMoment(createdAt, now), length].filter(Boolean).join(' · ')}
+          {[describeMoment(createdAt, now), lengthText(briefing)].filter(Boolean).join(' · ')}
         </AppText>
       </View>
     </Touchable>
@@ -37,8 +40,10 @@ function LastBriefing({ briefing: { id, createdAt, durationMs, positionMs } }) {
 export function BriefingActions({ portfolioId }) {
   const online = useOnline();
   const holdings = useSelector((state) => selectHoldings(state, portfolioId));
-  const last = useSelector((state) => selectPlayableBriefing(state, portfolioId));
+  const last = useSelector((state) => selectBriefingToReplay(state, portfolioId, online));
+  const keptCount = useSelector((state) => selectKeptBriefings(state, portfolioId).length);
   const currentId = useSelector((state) => state.player.currentId);
+  useBriefingPrefetch(portfolioId);
 
   function generate() {
     generateBriefing({ portfolioId });
@@ -47,7 +52,14 @@ export function BriefingActions({ portfolioId }) {
 
   return (
     <>
-      {last && last.id !== currentId && <LastBriefing briefing={last} />}
+      {last && last.id !== currentId && (
+        <View style={styles.replay}>
+          <LastBriefing briefing={last} />
+          {keptCount > 1 && (
+            <RecentBriefingsButton portfolioId={portfolioId} Trigger={IconButton} />
+          )}
+        </View>
+      )}
       <Button
         block
         icon={online ? 'mic' : 'cloud-offline-outline'}
@@ -61,7 +73,8 @@ export function BriefingActions({ portfolioId }) {
 }
 
 const styles = StyleSheet.create({
-  last: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  replay: { flexDirection: 'row', alignItems: 'center' },
+  last: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: {
     flex: 1,
     flexDirection: 'row',

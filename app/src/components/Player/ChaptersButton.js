@@ -1,11 +1,11 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { usePlayhead } from '../../hooks/usePlayhead';
-import { seekTo } from '../../services/playback/playback';
+import { seekTo } from '../../services/playback/controls';
 import { selectTimeline } from '../../store/nowPlaying';
 import { chapterIndexAt, clockText } from '../../utils/timeline';
-import { Dialog, IconButton, Row } from '../ui/index.js';
+import { Row } from '../ui/index.js';
+import { ListButton } from './ListButton';
+import { ToolButton } from './ToolButton';
 
 function ChapterRows({ onChosen }) {
   const { chapters } = useSelector(selectTimeline);
@@ -28,32 +28,9 @@ function ChapterRows({ onChosen }) {
 }
 
 export function ChaptersButton() {
-  const [open, setOpen] = useState(false);
-  const close = () => setOpen(false);
   return (
-    <>
-      <IconButton
-        icon="list"
-        size={24}
-        color="onBrand"
-        label="Chapters"
-        onPress={() => setOpen(true)}
-        style={styles.button}
-      />
-      <Dialog
-        visible={open}
-        title="Chapters"
-        onClose={close}
-        actions={[{ label: 'Close', variant: 'secondary', onPress: close }]}
-      >
-        <View>
-          <ChapterRows onChosen={close} />
-        </View>
-      </Dialog>
-    </>
+    <ListButton title="Chapters" icon="list" Trigger={ToolButton}>
+      {(close) => <ChapterRows onChosen={close} />}
+    </ListButton>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { minWidth: 52 },
-});

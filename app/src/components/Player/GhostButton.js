@@ -4,9 +4,9 @@ import { night } from '../../theme/night';
 import { AppText, Touchable } from '../ui/index.js';
 
 /** The lesser action on the indigo gradient. */
-export function GhostButton({ label, ...touchable }) {
+export function GhostButton({ label, style, ...touchable }) {
   return (
-    <Touchable style={styles.button} {...touchable}>
+    <Touchable style={[styles.button, style]} {...touchable}>
       <AppText variant="label" color="onBrand" align="center">
         {label}
       </AppText>

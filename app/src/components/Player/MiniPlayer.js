@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useElapsedMs, useSpokenSegment } from '../../hooks/usePlayhead';
-import { navigationRef } from '../../services/platform/navigation';
-import { closeBriefing } from '../../services/playback/commands';
+import { closeBriefing, openOnAir } from '../../services/playback/commands';
 import { selectCurrentBriefing } from '../../store/briefingsSlice';
-import { selectTimeline } from '../../store/nowPlaying';
-import { selectRadio } from '../../store/radioSlice';
+import { selectCohosts, selectTimeline, selectTitle } from '../../store/nowPlaying';
+import { selectRadioIsOn } from '../../store/radioSlice';
 import { colors, column, radius, space } from '../../theme/index.js';
 import { Portrait } from '../Cohosts/Portrait';
 import { AppText, IconButton, Touchable } from '../ui/index.js';
@@ -25,18 +24,21 @@ function Played() {
 
 function Bar({ briefing }) {
   const segment = useSpokenSegment();
-  const onRadio = useSelector((state) => selectRadio(state).phase === 'on');
+  const onRadio = useSelector(selectRadioIsOn);
+  const title = useSelector(selectTitle);
+  const cohosts = useSelector(selectCohosts);
+  const cohost = cohosts.find(({ id }) => id === segment?.speaker) ?? cohosts[0];
   return (
     <View style={styles.margin}>
       <View role="region" aria-label="Mini-player" style={styles.bar}>
         <View style={styles.row}>
           <Touchable
             label="Open player"
-            accessibilityHint={briefing.title}
-            onPress={() => navigationRef.navigate(onRadio ? 'Radio' : 'Player')}
+            accessibilityHint={title}
+            onPress={openOnAir}
             style={styles.open}
           >
-            <Portrait cohostId={segment?.speaker ?? briefing.cohostIds[0]} size={40} />
+            <Portrait cohost={cohost} cohostId={cohost.id} size={40} />
             <View style={styles.words}>
               <AppText
                 variant="label"
@@ -44,7 +46,7 @@ function Bar({ briefing }) {
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.3}
               >
-                {briefing.title}
+                {title}
               </AppText>
               <StatusLine detail={onRadio ? 'Radio Mode' : segment?.chapter.title} />
             </View>

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { pause, play } from '../../services/playback/playback';
-import { selectSound } from '../../store/playerSlice';
+import { pause, play } from '../../services/playback/controls';
+import { selectSound, selectSourceKind } from '../../store/playerSlice';
 import { colors, radius } from '../../theme/index.js';
 import { Icon, Touchable } from '../ui/index.js';
 
@@ -31,7 +31,8 @@ function useLongWait(waiting) {
 
 export function PlayButton({ size }) {
   const sound = useSelector(selectSound);
-  const spinning = useLongWait(sound === 'waiting');
+  const silent = !['music', 'announcement'].includes(useSelector(selectSourceKind));
+  const spinning = useLongWait(sound === 'waiting' && silent);
   const { label, icon, onPress } = FACES[sound];
   // A triangle's weight lies to the left of its box.
   const nudge = icon === 'play' && { marginLeft: size / 18 };

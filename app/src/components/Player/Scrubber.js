@@ -3,9 +3,8 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useElapsedMs } from '../../hooks/usePlayhead';
-import { seekTo } from '../../services/playback/playback';
+import { seekTo } from '../../services/playback/controls';
 import { selectScriptDone, selectTimeline } from '../../store/nowPlaying';
-
 import { colors, TARGET } from '../../theme/index.js';
 import { night } from '../../theme/night';
 import { chapterIndexAt, clockText } from '../../utils/timeline';
@@ -34,14 +33,13 @@ function captionsOf({ totalMs, reachMs, shownMs, scriptDone }) {
 /** A bar for each chapter, under a slider. What is voiced but not yet played shows paler. */
 export function Scrubber() {
   const { chapters, totalMs, reachMs } = useSelector(selectTimeline);
-
   const scriptDone = useSelector(selectScriptDone);
   const elapsedMs = useElapsedMs();
   const [drag, setDrag] = useState(null);
   const dragging = useRef(false);
   const shownMs = drag?.toMs ?? elapsedMs;
   const [note, end] = captionsOf({ totalMs, reachMs, shownMs, scriptDone });
-  const seek = (ms) => seekTo(Math.max(0, Math.min(ms, reachMs)));
+  const valueText = `${clockText(shownMs)} of ${clockText(totalMs)}`;
   const dragged = drag && chapters[chapterIndexAt(chapters, drag.toMs)]?.title;
 
   function grab() {
@@ -50,11 +48,11 @@ export function Scrubber() {
   }
 
   // A screen reader moves the slider without a drag.
-  const move = (toMs) => (dragging.current ? setDrag((now) => ({ ...now, toMs })) : seek(toMs));
+  const move = (toMs) => (dragging.current ? setDrag((now) => ({ ...now, toMs })) : seekTo(toMs));
 
   function drop(ms) {
     dragging.current = false;
-    seek(ms);
+    seekTo(ms);
     setDrag(null);
   }
 
@@ -72,11 +70,13 @@ export function Scrubber() {
           ))}
         </View>
         <Slider
-          aria-label="Position"
+          // The native slider does not read `aria-*`.
+          accessibilityLabel="Position"
+          accessibilityValue={{ text: valueText }}
           aria-valuemin={0}
           aria-valuemax={Math.round(totalMs / 1000)}
           aria-valuenow={Math.round(shownMs / 1000)}
-          aria-valuetext={`${clockText(shownMs)} of ${clockText(totalMs)}`}
+          aria-valuetext={valueText}
           tabIndex={0}
           tapToSeek
           value={drag?.fromMs ?? elapsedMs}
@@ -87,7 +87,7 @@ export function Scrubber() {
           onSlidingStart={grab}
           onValueChange={move}
           onSlidingComplete={drop}
-          onKeyDown={({ key }) => KEY_STEPS_MS[key] && seek(elapsedMs + KEY_STEPS_MS[key])}
+          onKeyDown={({ key }) => KEY_STEPS_MS[key] && seekTo(elapsedMs + KEY_STEPS_MS[key])}
           style={styles.slider}
         />
       </View>

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
-import { cohostById } from '#core/cohosts.js';
 import { useSpokenSegment } from '../../hooks/usePlayhead';
+import { selectCohosts } from '../../store/nowPlaying';
 import { selectSound } from '../../store/playerSlice';
 import { colors, radius, space } from '../../theme/index.js';
 import { night } from '../../theme/night';
 import { Portrait } from '../Cohosts/Portrait';
-import { AppText } from '../ui/index.js';
+import { OneLine } from './OneLine';
 import { VoiceBars } from './VoiceBars';
 
 const spotlight = (dimmed) => ({
@@ -17,8 +17,8 @@ const spotlight = (dimmed) => ({
   transitionDuration: 250,
 });
 
-function Host({ cohostId, size, lit, dimmed, beside }) {
-  const { name } = cohostById(cohostId);
+function Host({ cohost, size, lit, dimmed, beside }) {
+  const { name } = cohost;
   return (
     <View
       accessible
@@ -27,34 +27,35 @@ function Host({ cohostId, size, lit, dimmed, beside }) {
       style={[styles.host, beside && styles.beside]}
     >
       <Animated.View style={[styles.ring, lit && styles.lit, spotlight(dimmed)]}>
-        <Portrait cohostId={cohostId} size={size} />
+        <Portrait cohost={cohost} cohostId={cohost.id} size={size} />
         {lit && (
           <View style={styles.badge}>
             <VoiceBars color={colors.brand} />
           </View>
         )}
       </Animated.View>
-      <AppText variant="label" color={dimmed ? night.dim : 'onBrand'} maxFontSizeMultiplier={1.2}>
+      <OneLine variant="label" color={dimmed ? night.dim : 'onBrand'} style={styles.name}>
         {name}
-      </AppText>
+      </OneLine>
     </View>
   );
 }
 
 /** Both cohosts, with the speaker lit. Small portraits have their names beside them. */
-export function SpeakingCohosts({ cohostIds, size }) {
+export function SpeakingCohosts({ size }) {
+  const cohosts = useSelector(selectCohosts);
   const speaker = useSpokenSegment()?.speaker;
   const playing = useSelector((state) => selectSound(state) === 'playing');
   return (
     <View style={styles.pair}>
-      {cohostIds.map((id) => (
+      {cohosts.map((cohost) => (
         <Host
-          key={id}
-          cohostId={id}
+          key={cohost.id}
+          cohost={cohost}
           size={size}
           beside={size < 60}
-          lit={playing && speaker === id}
-          dimmed={playing && speaker !== undefined && speaker !== id}
+          lit={playing && speaker === cohost.id}
+          dimmed={playing && speaker !== undefined && speaker !== cohost.id}
         />
       ))}
     </View>
@@ -62,8 +63,9 @@ export function SpeakingCohosts({ cohostIds, size }) {
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', justifyContent: 'center', gap: space.xl },
-  host: { alignItems: 'center', gap: space.sm },
+  pair: { flexDirection: 'row', justifyContent: 'center', gap: space.xl, maxWidth: '100%' },
+  host: { flexShrink: 1, alignItems: 'center', gap: space.sm },
+  name: { flexShrink: 1, maxWidth: '100%' },
   beside: { flexDirection: 'row' },
   ring: { padding: 3, borderWidth: 2, borderColor: 'transparent', borderRadius: radius.pill },
   lit: { borderColor: colors.onBrand, boxShadow: `0 0 32px 8px ${night.glow}` },

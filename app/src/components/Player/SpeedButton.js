@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectDevice, setDevice } from '../../store/deviceSlice';
 import { colors, TARGET } from '../../theme/index.js';
-import { AppText, Dialog, Segments, Touchable } from '../ui/index.js';
+import { AppText, Dialog, Segments } from '../ui/index.js';
+import { ToolButton } from './ToolButton';
 
 const PRESETS = [1, 1.25, 1.5, 2].map((value) => ({ value, label: `${value}×` }));
 const SLOWEST = 0.75;
@@ -18,11 +19,12 @@ export function SpeedButton() {
   const setSpeed = (value) => dispatch(setDevice({ speed: Number(value.toFixed(2)) }));
   return (
     <>
-      <Touchable label={`Speed, ${speed}×`} onPress={() => setOpen(true)} style={styles.button}>
-        <AppText variant="label" color="onBrand" maxFontSizeMultiplier={1.2}>
-          {speed}×
-        </AppText>
-      </Touchable>
+      <ToolButton
+        icon="speedometer-outline"
+        caption={`${speed}×`}
+        label={`Speed, ${speed}×`}
+        onPress={() => setOpen(true)}
+      />
       <Dialog
         visible={open}
         title="Speed"
@@ -33,7 +35,8 @@ export function SpeedButton() {
           {speed}×
         </AppText>
         <Slider
-          aria-label="Speed"
+          accessibilityLabel="Speed"
+          accessibilityValue={{ text: `${speed}×` }}
           aria-valuemin={SLOWEST}
           aria-valuemax={FASTEST}
           aria-valuenow={speed}
@@ -54,6 +57,5 @@ export function SpeedButton() {
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', justifyContent: 'center', minWidth: 52 },
   slider: { minHeight: TARGET },
 });

@@ -4,7 +4,7 @@ import { changeOf } from '#core/market/quotes.js';
 import { formatPercent, formatPrice, toneOf } from '#core/money/format.js';
 import { usePlayhead } from '../../hooks/usePlayhead';
 import { selectTimeline } from '../../store/nowPlaying';
-import { selectCurrentContent } from '../../store/playerSlice';
+import { selectCurrentContent } from '../../store/contentsSlice';
 import { radius, space } from '../../theme/index.js';
 import { night } from '../../theme/night';
 import { locale } from '../../utils/locale';

@@ -4,8 +4,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { usePlayhead } from '../../hooks/usePlayhead';
+import { selectSegments } from '../../store/contentsSlice';
 import { selectDevice } from '../../store/deviceSlice';
-import { selectSegments } from '../../store/playerSlice';
+import { selectCohosts } from '../../store/nowPlaying';
 import { colors, shadow, space } from '../../theme/index.js';
 import { segmentIndexAt } from '../../utils/timeline';
 import { Button } from '../ui/index.js';
@@ -26,6 +27,7 @@ function shareSpoken(segment, ms) {
 export function Transcript() {
   // Deferred, so that drawing a long transcript never holds up the start of the sound.
   const segments = useDeferredValue(useSelector(selectSegments), NO_LINES);
+  const cohosts = useSelector(selectCohosts);
   const hideAmounts = useSelector((state) => selectDevice(state).hideAmounts);
   const index = usePlayhead((ms) => segmentIndexAt(segments, ms));
   const share = usePlayhead((ms) => shareSpoken(segments[index], ms));
@@ -68,6 +70,7 @@ export function Transcript() {
               key={i}
               ref={i === index ? spokenLine : null}
               segment={segment}
+              speakerName={cohosts.find(({ id }) => id === segment.speaker)?.name}
               opensChapter={i > 0 && segment.chapter.index !== segments[i - 1].chapter.index}
               spoken={i === index}
               hideAmounts={hideAmounts}

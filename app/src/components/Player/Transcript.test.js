@@ -1,14 +1,13 @@
 import { act, render } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { playhead } from '../../services/playback/playhead';
-import { briefingCued } from '../../store/briefingsSlice';
+import { contentChanged } from '../../store/contentsSlice';
 import { setDevice } from '../../store/deviceSlice';
-import { contentChanged } from '../../store/playerSlice';
+import { briefingCued } from '../../store/playerSlice';
 import { store } from '../../store/store';
 import { maskAmounts } from '../../utils/maskAmounts';
 import { Transcript } from './Transcript';
 
-jest.mock('expo-audio', () => require('../../../testing/fakeExpoAudio'));
 // With amounts hidden each line passes through this as it is drawn, which shows what is drawn.
 jest.mock('../../utils/maskAmounts', () => ({ maskAmounts: jest.fn((text) => text) }));
 
@@ -27,7 +26,7 @@ function linesDrawnBy(change) {
 test('playback and a growing script redraw only the lines that change', () => {
   const receive = (count) => store.dispatch(contentChanged({ id: 'a', segments: script(count) }));
   store.dispatch(setDevice({ hideAmounts: true }));
-  store.dispatch(briefingCued('a'));
+  store.dispatch(briefingCued({ id: 'a' }));
   receive(30);
   render(
     <Provider store={store}>

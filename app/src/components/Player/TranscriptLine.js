@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { cohostById } from '#core/cohosts.js';
-import { seekTo } from '../../services/playback/playback';
+import { seekTo } from '../../services/playback/controls';
 import { fonts, space, textSize } from '../../theme/index.js';
 import { night } from '../../theme/night';
 import { maskAmounts } from '../../utils/maskAmounts';
@@ -9,8 +8,8 @@ import { AppText, Touchable } from '../ui/index.js';
 
 /** One turn. Only its colour changes as it is spoken, so the lines around it never move. */
 export const TranscriptLine = memo(function TranscriptLine(props) {
-  const { segment, opensChapter, spoken, hideAmounts, onSeek, ref } = props;
-  const { speaker, text, personal, chapter, startMs } = segment;
+  const { segment, speakerName, opensChapter, spoken, hideAmounts, onSeek, ref } = props;
+  const { text, personal, chapter, startMs } = segment;
   const voiced = startMs != null;
   function playFromHere() {
     if (!voiced) return;
@@ -43,7 +42,7 @@ export const TranscriptLine = memo(function TranscriptLine(props) {
         style={styles.line}
       >
         <AppText variant="captionStrong" color={spoken ? night.warning : night.dim}>
-          {cohostById(speaker).name}
+          {speakerName}
         </AppText>
         <AppText color={spoken ? 'onBrand' : night.dim} style={styles.words}>
           {hideAmounts && personal ? maskAmounts(text) : text}

@@ -7,6 +7,7 @@ import { selectLastBriefingAt } from '../../store/briefingsSlice';
 
 import { colors, radius, space, TARGET } from '../../theme';
 import { countOf, describeMoment } from '../../utils/words';
+import { PlayPortfolioButton } from '../Player/PlayPortfolioButton';
 import { Breadth } from '../Portfolio/Breadth';
 import { BigFigure } from '../Position/BigFigure';
 import { Gain } from '../Position/Gain';
@@ -66,6 +67,9 @@ export function PortfolioTile({ portfolio, market, loading, onOpen }) {
           </AppText>
         </View>
       </Touchable>
+      <View style={styles.play}>
+        <PlayPortfolioButton portfolio={portfolio} />
+      </View>
       <View style={styles.options}>
         <PortfolioMenu portfolio={portfolio} />
       </View>
@@ -95,10 +99,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
+    minHeight: 58,
     paddingTop: space.sm,
+    paddingRight: 56,
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
   shrink: { flexShrink: 1 },
+  play: { position: 'absolute', right: space.md, bottom: space.sm },
   options: { position: 'absolute', top: space.xs, right: 0 },
 });

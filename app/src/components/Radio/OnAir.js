@@ -4,8 +4,8 @@ import { useNow } from '../../hooks/useNow';
 import { useElapsedMs } from '../../hooks/usePlayhead';
 import { usePortraitSize } from '../../hooks/usePortraitSize';
 import { openPlayer } from '../../services/playback/commands';
-import { advanceRadio } from '../../services/radio/radio';
-import { selectTimeline } from '../../store/nowPlaying';
+import { playNextPortfolio } from '../../services/radio/radio';
+import { selectTimeline, selectTitle } from '../../store/nowPlaying';
 import { selectRadio, selectUpNext } from '../../store/radioSlice';
 import { radius, space } from '../../theme/index.js';
 import { night } from '../../theme/night';
@@ -27,13 +27,14 @@ const Side = (props) => <IconButton size={30} color="onBrand" style={styles.side
 
 export function OnAir({ briefing, onStop }) {
   const [next] = useSelector(selectUpNext);
-  const cached = useSelector((state) => selectRadio(state).reached.at(-1)?.outcome === 'cached');
+  const title = useSelector(selectTitle);
+  const saved = useSelector((state) => selectRadio(state).reached.at(-1)?.outcome === 'saved');
   const now = useNow();
   const size = usePortraitSize();
   return (
     <>
       <ScrollView tabIndex={0} contentContainerStyle={[styles.page, size < 60 && styles.tight]}>
-        <SpeakingCohosts cohostIds={briefing.cohostIds} size={size} />
+        <SpeakingCohosts size={size} />
         <View role="group" aria-label="Now playing" style={styles.now}>
           <AppText
             variant="display"
@@ -43,11 +44,9 @@ export function OnAir({ briefing, onStop }) {
             maxFontSizeMultiplier={1.3}
             style={styles.title}
           >
-            {briefing.title}
+            {title}
           </AppText>
-          <StatusLine
-            detail={cached && `saved briefing from ${describeMoment(briefing.createdAt, now)}`}
-          />
+          <StatusLine detail={saved && `saved ${describeMoment(briefing.createdAt, now)}`} />
         </View>
         <Played />
         <SubjectCard />
@@ -66,7 +65,7 @@ export function OnAir({ briefing, onStop }) {
             icon="play-skip-forward"
             label="Next portfolio"
             disabled={!next}
-            onPress={advanceRadio}
+            onPress={playNextPortfolio}
           />
         </View>
         <Button block variant="tonal" icon="stop" label="Stop" onPress={onStop} />

@@ -1,59 +1,78 @@
-import { deleteBriefing } from '../../api/briefing';
+import pLimit from 'p-limit';
+import { deleteBriefing, isOutage } from '../../api/briefing';
 import {
-  briefingChanged,
   briefingsDropped,
   selectBriefings,
-  selectKeptBriefing,
-  selectNewestBriefing,
+  selectPendingDeletes,
+  serverCopyDeleted,
+  serverCopyUnneeded,
 } from '../../store/briefingsSlice';
-import { selectPortfolio } from '../../store/librarySlice';
-import { store } from '../../store/store';
-import { keepOnly } from './files';
+import { onChange, whenever } from '../../store/listeners';
+import { selectSourceKind } from '../../store/playerSlice';
+import { select, store } from '../../store/store';
+import { selectSurplusIds } from './bounds';
+import { listFiles, removeFiles } from './files';
 import { cancelJob } from './jobs';
 
-export const removeStrayFiles = () => keepOnly(selectBriefings(store.getState()).map((b) => b.id));
+const serially = pLimit(1);
+
+/** Works off the pending deletes, as far as the server can be reached. Never rejects. */
+export const sendDeletes = () =>
+  serially(async () => {
+    for (const serverId of select(selectPendingDeletes)) {
+      const failure = await deleteBriefing(serverId).then(() => false, isOutage);
+      if (failure) return;
+      store.dispatch(serverCopyDeleted(serverId));
+    }
+  });
+
+async function removeStrayFiles() {
+  const names = await listFiles();
+  const ids = select(selectBriefings).map(({ id }) => id);
+  await removeFiles(names.filter((name) => !ids.includes(name.split('.')[0])));
+}
 
 /** Stops these briefings' work and removes them from the device and the server. */
-export async function dropBriefings(briefings) {
-  for (const { id, serverId } of briefings) {
-    cancelJob(id);
-    if (serverId) deleteBriefing(serverId);
-  }
-  store.dispatch(briefingsDropped(briefings.map(({ id }) => id)));
+export function dropBriefings(ids) {
+  ids.forEach(cancelJob);
+  store.dispatch(briefingsDropped(ids));
+  // A file that cannot be removed now is a stray at the next launch.
+  removeFiles(ids.flatMap((id) => [`${id}.mp3`, `${id}.json`])).catch(() => {});
+}
+
+export function dropAllBriefings() {
+  dropBriefings(select(selectBriefings).map(({ id }) => id));
+  return removeStrayFiles();
+}
+
+/** While either could not be read from storage, nothing can be told to be unwanted. */
+const isStoreWhole = ({ saves }) =>
+  [saves.library, saves.briefings].every((problem) => !problem || problem === 'unsaved');
+
+/** A phone restored from a backup has the list of briefings without their audio. */
+export async function matchFilesToList() {
+  if (!select(isStoreWhole)) return;
+  const keptIds = select(selectBriefings).flatMap(({ id, kept }) => (kept ? id : []));
+  const names = await listFiles();
+  const missing = keptIds.filter((id) => !names.includes(`${id}.mp3`));
+  if (missing.length > 0) dropBriefings(missing);
   await removeStrayFiles();
 }
 
-/** For when nobody waits on it: a file that cannot be removed now is swept at the next launch. */
-export const discardBriefings = (briefings) => dropBriefings(briefings).catch(() => {});
-
-/**
- * The cache's bound: for each portfolio, and for shared ones together, the last whole briefing
- * and a newer attempt. Whatever is in the player stays until it is left.
- */
-function isWorthKeeping(state, briefing) {
-  const { id, portfolioId } = briefing;
-  if (portfolioId !== null && !selectPortfolio(state, portfolioId)) return false;
-  return (
-    id === state.player.currentId ||
-    briefing === selectNewestBriefing(state, portfolioId) ||
-    briefing === selectKeptBriefing(state, portfolioId)
-  );
+function selectIdsToDrop(state) {
+  const ids = selectSurplusIds(state);
+  return ids.length > 0 && isStoreWhole(state) && ids;
 }
 
-/** Applies the bound, and takes off the server whatever the device no longer needs from it. */
-export function tidyBriefings() {
-  const state = store.getState();
-  const briefings = selectBriefings(state);
-  const unwanted = briefings.filter((briefing) => !isWorthKeeping(state, briefing));
-  if (unwanted.length > 0) {
-    discardBriefings(unwanted);
-    return;
-  }
-  const done = briefings.find(
-    ({ id, serverId, kept, status }) =>
-      serverId && (kept || status === 'failed') && id !== state.player.streamingId,
-  );
-  if (!done) return;
-  deleteBriefing(done.serverId);
-  store.dispatch(briefingChanged({ id: done.id, serverId: null }));
-}
+/** A briefing that is kept or has failed, and whose stream the player is not reading. */
+const selectIdDoneOnServer = (state) =>
+  selectBriefings(state).find(({ id, serverId, kept, status }) => {
+    const isStreaming = id === state.player.currentId && selectSourceKind(state) === 'stream';
+    return serverId && (kept || status === 'failed') && !isStreaming;
+  })?.id;
+
+export const cacheListeners = [
+  whenever(selectIdsToDrop, dropBriefings),
+  whenever(selectIdDoneOnServer, (id) => store.dispatch(serverCopyUnneeded(id))),
+  onChange((state) => selectPendingDeletes(state).at(-1), sendDeletes),
+];

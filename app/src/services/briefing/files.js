@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 // The document folder, since the system may empty the cache folder just before a flight.
+// config/briefing-backup.config.js keeps it out of iCloud.
 function folder() {
   const directory = new Directory(Paths.document, 'briefings');
   directory.create({ idempotent: true });
@@ -10,20 +11,26 @@ function folder() {
 const audioFile = (id) => new File(folder(), `${id}.mp3`);
 const transcriptFile = (id) => new File(folder(), `${id}.json`);
 
-export async function keepAudio(id, url) {
-  await File.downloadFileAsync(url, audioFile(id), { idempotent: true });
+/** Resolves to the file's size in bytes. */
+export async function keepAudio(id, url, signal) {
+  await File.downloadFileAsync(url, audioFile(id), { idempotent: true, signal });
+  return audioFile(id).size;
 }
 
 export const audioUri = async (id) => audioFile(id).uri;
+
+export const readAudio = (id) => audioFile(id).bytes();
 
 export const writeTranscript = async (id, transcript) =>
   transcriptFile(id).write(JSON.stringify(transcript));
 
 export const readTranscript = async (id) => JSON.parse(await transcriptFile(id).text());
 
-/** Removes every file that belongs to none of `ids`. */
-export async function keepOnly(ids) {
-  for (const file of folder().list()) {
-    if (!ids.includes(file.name.split('.')[0])) file.delete();
-  }
+export const listFiles = async () =>
+  folder()
+    .list()
+    .map(({ name }) => name);
+
+export async function removeFiles(names) {
+  for (const file of folder().list()) if (names.includes(file.name)) file.delete();
 }

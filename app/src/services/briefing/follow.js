@@ -1,61 +1,72 @@
 import { Refusal } from '#core/refusal.js';
-import { pollBriefing } from '../../api/briefing';
+import { isOutage, pollBriefing } from '../../api/briefing';
 import { serverUrl } from '../../api/client';
 import { briefingChanged } from '../../store/briefingsSlice';
-import { contentChanged } from '../../store/playerSlice';
+import { contentChanged } from '../../store/contentsSlice';
 import { store } from '../../store/store';
-import { sleep } from '../platform/sleep';
+import { sleepUntilRetry, wakeSleepers } from '../platform/sleep';
+import { withinTimeLimit } from './timeLimit';
 import { keepAudio } from './files';
 import { saveTranscript } from './transcripts';
 
-const RETRY_MS = 1000;
 const SAVE_ATTEMPTS = 3;
-// Before any sound, a lost connection soon fails. After, it is waited out while the server
-// still holds the briefing.
-const GIVE_UP_MS = { generating: 15_000, ready: 60 * 60 * 1000 };
+const SERVER_KEEPS_MS = 60 * 60 * 1000;
 
-const isPassing = ({ status }) => !status || status === 429 || status >= 500;
+const retryDelayMs = (failures) => Math.min(500 * failures, 5000);
 
-async function pollThroughOutage(id, serverId, last, signal) {
-  let after = last?.version;
-  let lostAt;
-  for (;;) {
+async function pollThroughOutage({ id, serverId, signal }, version) {
+  const giveUpAt = Date.now() + SERVER_KEEPS_MS;
+  for (let failures = 0; ; failures += 1) {
     try {
-      return await pollBriefing(serverId, { after, signal });
+      return await pollBriefing(serverId, { after: failures ? undefined : version, signal });
     } catch (error) {
       if (error.status === 404) {
         throw new Refusal('gone', 'The server no longer has this briefing.');
       }
-      lostAt ??= Date.now();
-      const tooLong = Date.now() - lostAt > GIVE_UP_MS[last?.status ?? 'generating'];
-      if (signal.aborted || tooLong || !isPassing(error)) throw error;
-      store.dispatch(contentChanged({ id, reconnecting: true }));
-      after = undefined;
-      await sleep(RETRY_MS);
+      if (!isOutage(error) || Date.now() > giveUpAt) throw error;
     }
+    // One failure may be no more than a change from Wi-Fi to mobile data.
+    if (failures === 0) continue;
+    store.dispatch(contentChanged({ id, reconnecting: true }));
+    await sleepUntilRetry(retryDelayMs(failures));
   }
 }
 
-/** Mirrors the server's work on a briefing until its MP3 is kept. Throws why it failed. */
-export async function followUntilKept(id, serverId, signal) {
-  let reply;
+async function keep({ id, signal }, audioUrl) {
+  try {
+    await saveTranscript(id);
+    const bytes = await keepAudio(id, serverUrl(audioUrl), signal);
+    store.dispatch(briefingChanged({ id, kept: true, bytes }));
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/**
+ * Mirrors the server's work on `job`, `{id, serverId, signal}`, until its MP3 is kept. Throws why
+ * it failed. A lost connection is waited out, unless the listener `isWaiting` for the first sound.
+ */
+export async function followUntilKept(job, { isWaiting }) {
+  const { id } = job;
+  let version;
+  let begun = false;
   let attempts = 0;
   while (attempts < SAVE_ATTEMPTS) {
-    reply = await pollThroughOutage(id, serverId, reply, signal);
+    const poll = pollThroughOutage(job, version);
+    const reply = await (isWaiting && !begun ? withinTimeLimit(poll) : poll);
     const { status, error, segments, scriptDone, streamUrl, audioUrl, durationMs } = reply;
     if (status === 'failed') throw new Refusal('failed', error);
     store.dispatch(contentChanged({ id, segments, scriptDone, streamUrl, reconnecting: false }));
     store.dispatch(briefingChanged({ id, status, durationMs }));
-    if (!audioUrl) continue;
-    try {
-      await Promise.all([keepAudio(id, serverUrl(audioUrl)), saveTranscript(id)]);
-      store.dispatch(briefingChanged({ id, kept: true }));
-      return;
-    } catch {
-      // The next poll waits out a lost connection, so attempts are spent on a full disk.
-      attempts += 1;
-      reply = { status };
-    }
+    wakeSleepers();
+    if (audioUrl && (await keep(job, audioUrl))) return;
+    // Saved early for a restart part-way; a full disk is reported when the audio is kept.
+    if (!audioUrl && !begun && status === 'ready') await saveTranscript(id).catch(() => {});
+    begun = status === 'ready';
+    // The next poll waits out a lost connection, so attempts are spent on a full disk.
+    if (audioUrl) attempts += 1;
+    version = audioUrl ? undefined : reply.version;
   }
   store.dispatch(contentChanged({ id, unsaved: true }));
 }

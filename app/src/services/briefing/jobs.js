@@ -1,102 +1,118 @@
-import { randomUUID } from 'expo-crypto';
-import { Refusal } from '#core/refusal.js';
-import { deleteBriefing, postBriefing } from '../../api/briefing';
-import { briefingAdded, briefingChanged, selectBriefing } from '../../store/briefingsSlice';
-import { selectPortfolio, selectPreferences } from '../../store/librarySlice';
-import { contentChanged } from '../../store/playerSlice';
-import { store } from '../../store/store';
+import { postBriefing } from '../../api/briefing';
+import { briefingAccepted, briefingAdded, briefingChanged } from '../../store/briefingsSlice';
+import { contentChanged } from '../../store/contentsSlice';
+import { selectOwnCohosts, selectPortfolio, selectPreferences } from '../../store/librarySlice';
+import { select, store } from '../../store/store';
+import { newId } from '../platform/random';
 import { sleep } from '../platform/sleep';
 import { followUntilKept } from './follow';
-import { restoreTranscript, saveTranscript } from './transcripts';
 import { buildRequest } from './request';
+import { withinTimeLimit } from './timeLimit';
+import { restoreTranscript } from './transcripts';
 
-/** How long news and fundamentals may take while the listener waits for sound. */
-const PATIENCE_MS = 400;
-const QUEUE_MS = 30_000;
+// Short of the time limit, so that a full server's own words are the reason that is shown.
+const QUEUE_MS = 28_000;
 
-const running = new Map();
-
-const fail = (id, error) => store.dispatch(briefingChanged({ id, status: 'failed', error }));
+const controllers = new Map();
+const postsInFlight = new Set();
 
 async function run(id, work) {
   const controller = new AbortController();
-  running.set(id, controller);
-  try {
-    await work(controller.signal);
-  } catch (error) {
-    fail(id, error.message);
-  } finally {
-    running.delete(id);
-  }
+  controllers.set(id, controller);
+  const failure = await work(controller.signal).catch((error) => error);
+  controllers.delete(id);
+  if (controller.signal.aborted) return;
+  // Whatever outlasted the time limit stops here.
+  controller.abort();
+  if (failure) store.dispatch(briefingChanged({ id, status: 'failed', error: failure.message }));
+  store.dispatch(contentChanged({ id, reconnecting: false }));
+}
+
+async function post(id, request) {
+  const serverId = await postBriefing(request);
+  store.dispatch(briefingAccepted({ id, serverId }));
+  return serverId;
 }
 
 /** A server that is full, or still loading its voices, is asked again for a while. */
 async function postWhenThereIsRoom(id, request, signal) {
   const giveUpAt = Date.now() + QUEUE_MS;
-  for (;;) {
-    if (signal.aborted) throw new Refusal('cancelled', 'The briefing was cancelled.');
+  while (!signal.aborted) {
+    const posting = post(id, request).finally(() => postsInFlight.delete(posting));
+    postsInFlight.add(posting);
     try {
-      return await postBriefing(request);
+      return await posting;
     } catch (error) {
       const waitMs = (error.retryAfterSeconds ?? 2) * 1000;
-      if (![429, 503].includes(error.status) || Date.now() + waitMs > giveUpAt) throw error;
+      const isFull = [429, 503].includes(error.status);
+      if (!isFull || signal.aborted || Date.now() + waitMs > giveUpAt) throw error;
       store.dispatch(contentChanged({ id, queued: true }));
       await sleep(waitMs);
     }
   }
 }
 
-async function generate(briefing, patienceMs, signal) {
+async function submit(briefing, options, signal) {
   const { id } = briefing;
-  const request = await buildRequest(store.getState(), briefing, { patienceMs });
-  const serverId = await postWhenThereIsRoom(id, request, signal);
-  if (signal.aborted) return deleteBriefing(serverId);
-  const { quotes } = request;
-  const quotesAsOf = new Date(Math.max(...quotes.map(({ asOf }) => Date.parse(asOf) || 0)));
-  store.dispatch(briefingChanged({ id, serverId, quotesAsOf: quotesAsOf.toISOString() }));
-  store.dispatch(contentChanged({ id, quotes, queued: false }));
-  // Saved early for a restart part-way; a full disk is reported when the audio is kept.
-  saveTranscript(id).catch(() => {});
-  await followUntilKept(id, serverId, signal);
+  const { request, notice } = await buildRequest(store.getState(), briefing, options);
+  if (signal.aborted) return;
+  const { quotes, gains } = request;
+  const latest = new Date(Math.max(...quotes.map(({ asOf }) => Date.parse(asOf) || 0)));
+  const speaksGains = gains ? briefing.speaksGains : 'off';
+  store.dispatch(briefingChanged({ id, quotesAsOf: latest.toISOString(), speaksGains }));
+  store.dispatch(contentChanged({ id, quotes, notice }));
+  return postWhenThereIsRoom(id, request, signal);
 }
 
-/** Starts a briefing for `{portfolioId}` or `{shared: {code, name, items}}`, and returns its id. */
-export function startJob({ portfolioId = null, shared = null }, { patienceMs = PATIENCE_MS } = {}) {
-  const state = store.getState();
-  const { cohostIds, length } = selectPreferences(state);
-  const briefing = {
-    id: randomUUID(),
+function newBriefing({ portfolioId = null, shared = null }) {
+  const { cohostIds, length, speakGains } = select(selectPreferences);
+  return {
+    id: newId(),
     portfolioId,
     shared,
-    title: (shared ?? selectPortfolio(state, portfolioId)).name,
+    title: (shared ?? select(selectPortfolio, portfolioId)).name,
     cohostIds,
+    ownCohosts: select(selectOwnCohosts).filter(({ id }) => cohostIds.includes(id)),
     length,
+    speaksGains: (!shared && speakGains) || 'off',
     status: 'generating',
     error: null,
     createdAt: new Date().toISOString(),
     quotesAsOf: null,
     serverId: null,
     kept: false,
+    bytes: 0,
     durationMs: null,
     positionMs: 0,
   };
+}
+
+/**
+ * Starts a briefing for `{portfolioId}` or `{shared: {code, name, items}}`, and returns its id.
+ * `options` are `buildRequest`'s.
+ */
+export function startJob(subject, options) {
+  const briefing = newBriefing(subject);
+  const { id } = briefing;
   store.dispatch(briefingAdded(briefing));
-  run(briefing.id, (signal) => generate(briefing, patienceMs, signal));
-  return briefing.id;
+  run(id, async (signal) => {
+    const serverId = await withinTimeLimit(submit(briefing, options, signal));
+    if (!signal.aborted) await followUntilKept({ id, serverId, signal }, { isWaiting: true });
+  });
+  return id;
 }
 
 /** Picks up a briefing that closing the app cut off. */
-export function resumeJob(id) {
-  const { serverId } = selectBriefing(store.getState(), id);
-  if (!serverId) {
-    fail(id, 'The app was closed before this briefing could start.');
-    return;
-  }
-  store.dispatch(briefingChanged({ id, status: 'generating' }));
+export const resumeJob = ({ id, serverId }) =>
   run(id, async (signal) => {
+    if (!serverId) throw new Error('The app was closed before this briefing could start.');
     await restoreTranscript(id);
-    await followUntilKept(id, serverId, signal);
+    await followUntilKept({ id, serverId, signal }, { isWaiting: false });
   });
-}
 
-export const cancelJob = (id) => running.get(id)?.abort();
+export const hasJob = (id) => controllers.has(id);
+
+export const cancelJob = (id) => controllers.get(id)?.abort();
+
+/** Resolves when every briefing that the server may have been sent has its id in the store. */
+export const postsAnswered = () => Promise.allSettled(postsInFlight);

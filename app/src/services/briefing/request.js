@@ -1,68 +1,68 @@
+import { marketIndexesFor } from '#core/briefing/market-index.js';
+import { remember } from '#core/briefing/memory.js';
 import { requestFor } from '#core/briefing/request.js';
-import { gainsToSpeak } from '#core/valuation/gains.js';
-import { valuePortfolio } from '#core/valuation/portfolio.js';
 import { Refusal } from '#core/refusal.js';
-import { musicFor } from '#core/themes.js';
-import { detailQuery, loadFundamentals, loadNews, loadQuotes, loadRates } from '../../api/market';
-import { queryClient } from '../../api/queryClient';
-import { selectHoldings, selectPortfolio, selectPreferences } from '../../store/librarySlice';
+import { briefingSource, cachedQuotes, loadQuotes, prefetchBriefing } from '../../api/market';
+import { selectHoldings, selectPreferences } from '../../store/librarySlice';
+import { selectMemory } from '../../store/memorySlice';
 import { timeZone } from '../../utils/locale';
+import { musicForBriefing } from '../music/briefingMusic';
 import { sleep } from '../platform/sleep';
+import { gainsFor, prefetchGains } from './gains';
 
-const STILL_TRUE_MS = 6 * 60 * 60 * 1000;
+/** How long fresh data may take while the listener waits for sound. */
+const PATIENCE_MS = 300;
+// The screens refresh their quotes each minute.
+const RECENT_QUOTES_MS = 2 * 60_000;
+// What was asked for beside the quotes tends to arrive just after them.
+const AFTER_QUOTES_MS = 100;
 
-function lastSeen(kind, item) {
-  const { data, dataUpdatedAt } = queryClient.getQueryState(detailQuery(kind, item).queryKey) ?? {};
-  return Date.now() - dataUpdatedAt < STILL_TRUE_MS ? data : [];
-}
-
-/** News and fundamentals that are not in by `deadline` give way to recent ones, or to none. */
-function sourceUntil(deadline) {
-  const bounded = (kind, load) => async (item) => {
-    await Promise.race([load(item), deadline]);
-    return lastSeen(kind, item);
-  };
-  return {
-    news: bounded('news', loadNews),
-    fundamentals: bounded('fundamentals', loadFundamentals),
-  };
-}
-
-async function gainsFor(holdings, quotes, { currency, speakGains }) {
-  const held = holdings.some(({ quantity }) => quantity != null);
-  if (!held || !speakGains || speakGains === 'off') return undefined;
-  const rates = await loadRates(
-    quotes.map((quote) => quote.currency),
-    currency,
+/** Loads all that a briefing of `items` needs beside their own quotes. Never rejects. */
+export function prefetchRequest(items, preferences) {
+  const priced = items.map(
+    (item) => cachedQuotes([item])[0] ?? { ...item, currency: item.quoteCurrency },
   );
-  const valuation = valuePortfolio({ holdings, quotes, rates, currency, now: Date.now() });
-  return gainsToSpeak(valuation, speakGains);
+  const indexes = marketIndexesFor(priced);
+  const currencies = priced.map(({ currency }) => currency);
+  return Promise.all([
+    loadQuotes(indexes),
+    prefetchBriefing([...items, ...indexes]),
+    prefetchGains(items, currencies, preferences),
+  ]);
 }
 
-/** A briefing's request, from fresh market data. A shared portfolio has no positions to speak. */
-export async function buildRequest(state, briefing, { patienceMs }) {
-  const { portfolioId, shared, title, cohostIds, length } = briefing;
+/**
+ * A briefing's `request`, and any `notice` about its music. `stillToHear` are the segments that
+ * will have played by the time that it starts. A shared portfolio's items have no positions.
+ */
+export async function buildRequest(state, briefing, options = {}) {
+  const { patienceMs = PATIENCE_MS, stillToHear = [] } = options;
+  const { portfolioId, shared, title, cohostIds, ownCohosts, length } = briefing;
   const preferences = selectPreferences(state);
   const items = shared?.items ?? selectHoldings(state, portfolioId);
   if (items.length === 0) throw new Refusal('empty', 'Add an item to this portfolio first.');
 
-  const quotes = await loadQuotes(items, { force: true });
+  const patience = sleep(patienceMs);
+  const fresh = loadQuotes(items, { force: true });
+  prefetchRequest(items, preferences);
+  const quotes =
+    (await Promise.race([fresh, patience])) ??
+    (await Promise.race([fresh, loadQuotes(items, { maxAgeMs: RECENT_QUOTES_MS })]));
   if (quotes.length === 0) {
     throw new Refusal('no_quotes', 'No prices could be loaded. Check your connection.');
   }
+
+  const deadline = Promise.all([patience, sleep(AFTER_QUOTES_MS)]);
+  const { notice, ...music } = musicForBriefing(state, portfolioId);
+  const now = Date.now();
   const [request, gains] = await Promise.all([
     requestFor({
-      items,
-      quotes,
-      source: sourceUntil(sleep(patienceMs)),
-      now: Date.now(),
-      title,
-      cohostIds,
-      length,
-      timeZone,
-      music: musicFor(preferences.music, selectPortfolio(state, portfolioId)),
+      ...{ items, quotes, now, title, cohostIds, ownCohosts, length, timeZone, ...music },
+      source: briefingSource(deadline),
+      talk: preferences.talk,
+      memory: remember(selectMemory(state), stillToHear, now),
     }),
-    shared ? undefined : gainsFor(items, quotes, preferences),
+    gainsFor({ holdings: items, quotes, preferences, deadline }),
   ]);
-  return { ...request, gains };
+  return { request: { ...request, gains }, notice };
 }

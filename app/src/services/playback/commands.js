@@ -1,31 +1,59 @@
+import { pollBriefing } from '../../api/briefing';
+import { isOnline } from '../../api/online';
+import { selectBriefingsOnServer, selectCurrentBriefing } from '../../store/briefingsSlice';
+import { selectBriefingToReplay } from '../../store/nowPlaying';
+import { radioReset, selectRadioIsOn } from '../../store/radioSlice';
+import { select, store } from '../../store/store';
+import { isStillCurrent } from '../briefing/bounds';
+import { dropAllBriefings, dropBriefings, sendDeletes } from '../briefing/cache';
+import { postsAnswered, startJob } from '../briefing/jobs';
 import { navigationRef } from '../platform/navigation';
-import { selectBriefing, selectBriefings, selectCurrentBriefing } from '../../store/briefingsSlice';
-import { radioStopped } from '../../store/radioSlice';
-import { store } from '../../store/store';
-import { discardBriefings, dropBriefings } from '../briefing/cache';
-import { startJob } from '../briefing/jobs';
-import { restoreTranscript } from '../briefing/transcripts';
-import { cue, play } from './playback';
+import { retryNow } from '../platform/sleep';
+import { cue, play } from './controls';
 
-const current = () => selectCurrentBriefing(store.getState());
+/** Choosing what to hear takes the player back from Radio Mode. */
+function choose(id, options) {
+  store.dispatch(radioReset());
+  cue(id, options);
+}
 
 export const openPlayer = () => navigationRef.navigate('Player');
 
+/** Opens the screen of whatever is on air. */
+export const openOnAir = () => navigationRef.navigate(select(selectRadioIsOn) ? 'Radio' : 'Player');
+
 /** Starts a fresh briefing for `{portfolioId}` or `{shared}`. It plays as soon as it can. */
-export function generateBriefing(subject) {
-  store.dispatch(radioStopped());
-  cue(startJob(subject), { play: true });
-}
+export const generateBriefing = (subject) => choose(startJob(subject), { play: true });
 
 /** Plays a briefing from where it was left. */
 export function resumeBriefing(id) {
-  if (current()?.id === id) return play();
-  store.dispatch(radioStopped());
-  cue(id, { play: true, startMs: selectBriefing(store.getState(), id).positionMs });
-  restoreTranscript(id);
+  if (select(selectCurrentBriefing)?.id === id) play();
+  else choose(id, { play: true });
 }
 
-export const retryBriefing = () => generateBriefing(current());
+/** One tap: goes on with a briefing begun a moment ago, or makes one; offline, plays the last. */
+export function playPortfolio(portfolioId) {
+  const last = select(selectBriefingToReplay, portfolioId, isOnline());
+  const isUnderWay = last?.positionMs > 0 && isStillCurrent(last.createdAt);
+  if (isUnderWay || (last && !isOnline())) resumeBriefing(last.id);
+  else generateBriefing({ portfolioId });
+}
+
+/**
+ * Goes on with the current briefing if the server still has it, and otherwise makes it afresh.
+ * Rejects when the server cannot be reached to tell.
+ */
+export async function retryBriefing() {
+  const briefing = select(selectCurrentBriefing);
+  if (briefing.status === 'failed') return generateBriefing(briefing);
+  const { status } = await pollBriefing(briefing.serverId).catch((error) =>
+    error.status === 404 ? { status: 'failed' } : Promise.reject(error),
+  );
+  if (select(selectCurrentBriefing)?.id !== briefing.id) return;
+  if (status === 'failed') return generateBriefing(briefing);
+  retryNow();
+  play();
+}
 
 export function listenToShared({ code, name, items }) {
   generateBriefing({ shared: { code, name, items } });
@@ -33,18 +61,19 @@ export function listenToShared({ code, name, items }) {
 }
 
 /** Empties the player. A briefing that is still being made goes on, to be played later. */
-export function closeBriefing() {
-  store.dispatch(radioStopped());
-  cue(null, { play: false });
-}
+export const closeBriefing = () => choose(null);
 
 export function cancelBriefing() {
-  const briefing = current();
+  const { id } = select(selectCurrentBriefing);
   closeBriefing();
-  discardBriefings([briefing]);
+  dropBriefings([id]);
 }
 
-export function eraseBriefings() {
+/** Stops and removes every briefing. Resolves to `[{path}]` for those still on the server. */
+export async function eraseBriefings() {
   closeBriefing();
-  return dropBriefings(selectBriefings(store.getState()));
+  await dropAllBriefings();
+  await postsAnswered();
+  await sendDeletes();
+  return select(selectBriefingsOnServer);
 }

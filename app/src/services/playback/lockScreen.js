@@ -1,11 +1,9 @@
-import { setIsAudioActiveAsync } from 'expo-audio';
-import { Platform } from 'react-native';
-
 const OPTIONS = { showSeekBackward: true, showSeekForward: true, isLiveStream: false };
 
 /**
- * The lock-screen controls of an expo-audio player. On Android they also hold the foreground
- * service that keeps a locked phone playing.
+ * The lock-screen controls of an expo-audio player, which drive it directly. On Android they also
+ * hold the foreground service that keeps a locked phone playing. Only a playlist can have next and
+ * previous there, and a briefing is one track.
  */
 export function lockScreenOf(player) {
   let active = false;
@@ -17,14 +15,10 @@ export function lockScreenOf(player) {
     },
     hide() {
       if (!active) return;
-      if (Platform.OS === 'ios') {
-        // expo-audio adds its iOS handlers again on each activation, after which a headset's
-        // play/pause button fires twice. So the controls stay, and the session is given up.
-        setIsAudioActiveAsync(false).catch(() => {});
-        return;
-      }
-      player.setActiveForLockScreen(false);
       active = false;
+      player.clearLockScreenControls();
+      // The system resumes whatever a call paused, so nothing is left for it to resume.
+      player.replace(null);
     },
   };
 }

@@ -1,107 +1,132 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 import { lockScreenOf } from './lockScreen';
 
 const REWIND_MS = 2000;
 
 /**
- * The phone's one long-lived player. `report(state, positionMs)` hears 'playing', 'waiting',
- * 'paused', 'ended' and 'broken', whether the app, the lock screen or a call brought it about.
+ * The phone's one long-lived player. `report(state, positionMs)` hears 'waiting' (to start),
+ * 'playing', 'stalled' (it ran out of audio), 'paused', 'ended' and 'broken', whether the app, the
+ * lock screen or a call brought it about.
  */
 export function openOutput(report) {
   setAudioModeAsync({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
-    interruptionMode: 'doNotMix',
+    interruptionMode: 'doNotMixPersistent',
   });
+  // On Android this option also holds the audio focus through a seek, a stall and a new track.
   const player = createAudioPlayer(null, { updateInterval: 200, keepAudioSessionActive: true });
-  const lockScreen = lockScreenOf(player);
+  /**
+   * `startMs` is null once the track has been sent there, and `seeks` counts those under way. It
+   * has `sounded` since it was last started, is `flowing` since the last seek, has `buffered` since
+   * it last asked for audio focus, and is `interrupted` when something else has paused it.
+   */
   let track = null;
   let wanted = false;
-  let sounded = false;
   let rate = 1;
 
   function start() {
-    sounded = false;
-    try {
-      player.setPlaybackRate(rate, 'medium');
-      player.play();
-    } catch {
-      // iOS refuses the audio session while a call is going on.
-      wanted = false;
-      report('paused');
-    }
+    track.sounded = false;
+    player.setPlaybackRate(rate, 'medium');
+    player.play();
   }
-
-  async function seek(ms) {
-    const seeking = track;
-    seeking.seeks += 1;
-    // Without the two zeros iOS may land seconds away.
-    await player.seekTo(ms / 1000, 0, 0);
-    seeking.seeks -= 1;
-  }
-
-  async function settle(loading) {
-    const { startMs } = loading;
-    loading.startMs = null;
-    await seek(startMs);
-    if (track === loading && wanted) start();
-  }
-
-  function resumedFromOutside(positionMs) {
-    wanted = true;
-    const fromMs = Math.max(0, positionMs - (track.interrupted ? REWIND_MS : 0));
-    if (track.interrupted) seek(fromMs);
-    track.interrupted = false;
-    // Android's lock screen resumes without audio focus, and iOS resumes after a call at 1×.
-    start();
-    sounded = true;
-    if (wanted) report('playing', fromMs);
-  }
-
-  player.addListener('playbackStatusUpdate', ({ error, didJustFinish }) => {
-    // Events queue up, so one may describe a moment before the last command. Ask the player.
-    const { playing, isBuffering, isLoaded, currentTime } = player.currentStatus;
-    const sounding = playing && !isBuffering;
-    const positionMs = currentTime * 1000;
-    if (!track) {
-      // The system resumes whatever a call paused, even if it was closed in the meantime.
-      if (sounding) player.pause();
-    } else if (error) {
-      report('broken');
-    } else if (track.startMs !== null) {
-      if (isLoaded) settle(track);
-    } else if (didJustFinish) {
-      wanted = false;
-      report('ended');
-    } else if (track.seeks > 0) {
-      // The old position would be reported until the seek lands.
-    } else if (sounding && !wanted) {
-      resumedFromOutside(positionMs);
-    } else if (sounding) {
-      sounded = true;
-      report('playing', positionMs);
-    } else if (wanted && sounded && !isBuffering) {
-      wanted = false;
-      track.interrupted = true;
-      report('paused', positionMs);
-    } else {
-      report(wanted ? 'waiting' : 'paused', positionMs);
-    }
-  });
 
   function pause() {
     wanted = false;
     player.pause();
   }
 
+  async function seek(ms) {
+    const seeking = Object.assign(track, { flowing: false, interrupted: false });
+    seeking.seeks += 1;
+    // Without the two zeros iOS may land seconds away.
+    await player.seekTo(ms / 1000, 0, 0);
+    seeking.seeks -= 1;
+  }
+
+  async function goToStart(loading) {
+    const { startMs } = loading;
+    loading.startMs = null;
+    await seek(startMs);
+    if (track === loading && wanted) start();
+  }
+
+  function reportPlaying(positionMs) {
+    // iOS resumes after a call at 1×.
+    if (!track.sounded) player.setPlaybackRate(rate, 'medium');
+    track.sounded = true;
+    report('playing', positionMs);
+  }
+
+  function resumedFromOutside(positionMs) {
+    wanted = true;
+    track.sounded = false;
+    const fromMs = Math.max(0, positionMs - (track.interrupted ? REWIND_MS : 0));
+    if (track.interrupted) seek(fromMs);
+    reportPlaying(fromMs);
+  }
+
+  /** Android does not pause a buffering player for a call. Starting afresh makes it wait its turn. */
+  function askForFocusAgain() {
+    track.buffered = false;
+    player.pause();
+    start();
+  }
+
+  function reportProgress({ playing, isBuffering, currentTime }) {
+    const positionMs = currentTime * 1000;
+    const sounding = playing && !isBuffering;
+    if (!wanted) {
+      if (sounding) resumedFromOutside(positionMs);
+      else report('paused', positionMs);
+    } else if (isBuffering) {
+      track.buffered = Platform.OS === 'android';
+      report(track.flowing ? 'stalled' : 'waiting', positionMs);
+    } else if (sounding && track.buffered) {
+      askForFocusAgain();
+    } else if (sounding) {
+      track.flowing = true;
+      reportPlaying(positionMs);
+    } else if (track.sounded) {
+      wanted = false;
+      track.interrupted = true;
+      report('paused', positionMs);
+    } else {
+      report('waiting', positionMs);
+    }
+  }
+
+  player.addListener('playbackStatusUpdate', ({ error, didJustFinish }) => {
+    // Events queue up, so one may describe a moment before the last command. Ask the player.
+    const status = player.currentStatus;
+    if (!track) {
+      if (status.playing) player.pause();
+    } else if (error) {
+      report('broken');
+    } else if (track.startMs !== null) {
+      if (status.isLoaded) goToStart(track);
+    } else if (didJustFinish) {
+      // Android would start the next track by itself, before it has been sent to its place.
+      pause();
+      report('ended');
+    } else if (track.seeks === 0) {
+      reportProgress(status);
+    }
+  });
+
   return {
-    load({ uri, startMs, loop, play, metadata }) {
-      player.pause();
-      track = { startMs, seeks: 0, interrupted: false };
+    lockScreen: lockScreenOf(player),
+    load({ uri, startMs, loop, volume, play }) {
+      track = { startMs, seeks: 0 };
       wanted = play;
-      player.loop = loop;
+      Object.assign(player, { loop, volume });
       player.replace({ uri });
-      lockScreen.show(metadata);
+    },
+    unload() {
+      track = null;
+      // Pausing what a call has paused would stop Android from resuming afterwards.
+      if (wanted) pause();
     },
     play() {
       wanted = true;
@@ -109,7 +134,6 @@ export function openOutput(report) {
     },
     pause,
     seek(ms) {
-      track.interrupted = false;
       if (track.startMs === null) seek(ms);
       else track.startMs = ms;
     },
@@ -117,10 +141,5 @@ export function openOutput(report) {
       rate = next;
       player.setPlaybackRate(rate, 'medium');
     },
-    unload() {
-      track = null;
-      pause();
-    },
-    hideControls: lockScreen.hide,
   };
 }

@@ -1,18 +1,8 @@
 import { attachStream, loadHls } from './liveStream.web';
-
-const SKIP_SECONDS = 10;
-
-function showControls(audio, { title, artist, albumTitle, artworkUrl }) {
-  const session = navigator.mediaSession;
-  if (!session) return;
-  const artwork = artworkUrl ? [{ src: artworkUrl }] : [];
-  session.metadata = new MediaMetadata({ title, artist, album: albumTitle, artwork });
-  session.setActionHandler('seekbackward', () => (audio.currentTime -= SKIP_SECONDS));
-  session.setActionHandler('seekforward', () => (audio.currentTime += SKIP_SECONDS));
-}
+import { lockScreenOf } from './lockScreen';
 
 /** The browser's twin of output.js: one audio element, since expo-audio's cannot take hls.js. */
-export function openOutput(report) {
+export function openOutput(report, lockScreenButtons) {
   const audio = document.body.appendChild(document.createElement('audio'));
   audio.id = 'briefing-audio';
   let track = null;
@@ -29,15 +19,18 @@ export function openOutput(report) {
 
   function stateNow() {
     if (audio.paused) return 'paused';
-    return audio.readyState >= audio.HAVE_FUTURE_DATA ? 'playing' : 'waiting';
+    if (audio.readyState >= audio.HAVE_FUTURE_DATA) return 'playing';
+    if (track.failing) return 'broken';
+    return track.flowing ? 'stalled' : 'waiting';
   }
 
   function update() {
     if (!track?.attached || audio.readyState === audio.HAVE_NOTHING || audio.ended) return;
     if (audio.seeking) return;
     wanted = !audio.paused;
-    if (track.failing && stateNow() === 'waiting') report('broken');
-    else report(stateNow(), audio.currentTime * 1000);
+    const state = stateNow();
+    track.flowing ||= state === 'playing';
+    report(state, audio.currentTime * 1000);
   }
   for (const name of ['playing', 'pause', 'waiting', 'timeupdate', 'seeked']) {
     audio.addEventListener(name, update);
@@ -73,13 +66,13 @@ export function openOutput(report) {
   }
 
   return {
-    load({ startMs, loop, play, metadata, ...source }) {
-      unload();
-      const loading = { startMs, attached: false, failing: false };
+    lockScreen: lockScreenOf(audio, lockScreenButtons),
+    load({ startMs, loop, volume, play, ...source }) {
+      const loading = { startMs, attached: false, flowing: false, failing: false };
       track = loading;
       wanted = play;
-      audio.loop = loop;
-      showControls(audio, metadata);
+      // An iPhone's browser ignores `volume`, but not `muted`.
+      Object.assign(audio, { loop, volume, muted: volume === 0 });
       attach(loading, source).catch(() => track === loading && report('broken'));
     },
     play() {
@@ -91,7 +84,7 @@ export function openOutput(report) {
       audio.pause();
     },
     seek(ms) {
-      track.startMs = ms;
+      Object.assign(track, { startMs: ms, flowing: false });
       if (!track.attached) return;
       audio.currentTime = ms / 1000;
       if (track.failing) report('broken');
@@ -102,8 +95,5 @@ export function openOutput(report) {
       audio.playbackRate = rate;
     },
     unload,
-    hideControls() {
-      if (navigator.mediaSession) navigator.mediaSession.metadata = null;
-    },
   };
 }

@@ -1,12 +1,12 @@
-import { startClip } from '../playback/clip';
-import { pause as pauseBriefing } from '../playback/playback';
+import { pause as pauseBriefing } from '../playback/controls';
+import { startClip } from './clip';
 
 const layers = new Map();
 
 export const stopPreviews = () => [...layers.values()].forEach(({ stop }) => stop());
 
 /**
- * Plays a bundled sound, pausing any briefing. Each `layer` holds one sound at a time, so a
+ * Plays a bundled sound or a `{uri}`, pausing any briefing. Each `layer` holds one sound, so a
  * 'voice' can speak over the 'main' one. `onEnd(finished)` is called once, however it ends.
  */
 export function playPreview(asset, options = {}) {

@@ -1,126 +1,132 @@
 import { StackActions } from '@react-navigation/native';
-import { navigationRef } from '../platform/navigation';
+import { addListener } from '@reduxjs/toolkit';
+import { selectCurrentBriefing, selectKeptBriefings } from '../../store/briefingsSlice';
+import { selectCurrentContent } from '../../store/contentsSlice';
+import { onChange, whenever } from '../../store/listeners';
 import {
-  selectBriefing,
-  selectCurrentBriefing,
-  selectKeptBriefing,
-} from '../../store/briefingsSlice';
-import { selectDevice } from '../../store/deviceSlice';
-import { selectSound, selectWantsSound } from '../../store/playerSlice';
+  playRequested,
+  selectPlayer,
+  selectSound,
+  selectWantsSound,
+} from '../../store/playerSlice';
 import {
-  radioEnded,
-  radioStarted,
-  selectRadio,
-  selectUpNext,
+  outcomeChanged,
   portfolioReached,
-  portfolioFellBack,
+  radioAdvancing,
+  radioEnded,
+  radioReset,
+  selectRadio,
+  selectRadioIsOn,
+  selectUpNext,
 } from '../../store/radioSlice';
-import { store } from '../../store/store';
-import { watch } from '../../store/watch';
-import { discardBriefings } from '../briefing/cache';
+import { select, store } from '../../store/store';
+import { isStillCurrent } from '../briefing/bounds';
 import { startJob } from '../briefing/jobs';
-import { restoreTranscript } from '../briefing/transcripts';
-import { cue } from '../playback/playback';
-import { playhead } from '../playback/playhead';
+import { navigationRef } from '../platform/navigation';
+import { cue } from '../playback/controls';
+import { onceItLasts } from '../playback/onceItLasts';
+import { signalLost } from '../playback/recovery';
+import { briefingFor, mayPlayUnasked, withdrawOnStop } from './prepare';
 import { checkRadioMode } from './subscription';
 
-// Late enough for fresh prices, early enough for the next briefing to be waiting.
-const PREPARE_AHEAD_MS = 60_000;
-const PREPARED_PATIENCE_MS = 8000;
-const PREPARED_KEEPS_MS = 15 * 60_000;
+const UNANSWERED_MS = 8000;
 
-let preparedId = null;
-let advancing = false;
+const outcomes = () => select(selectRadio).reached.map(({ outcome }) => outcome);
 
-const read = (selector, ...args) => selector(store.getState(), ...args);
-const isOn = () => read(selectRadio).phase === 'on';
-
-function prepareNext(positionMs) {
-  if (!isOn() || preparedId || advancing) return;
-  const durationMs = read(selectCurrentBriefing)?.durationMs;
-  const [next] = read(selectUpNext);
-  if (!next || !durationMs) return;
-  if ((durationMs - positionMs) / read(selectDevice).speed > PREPARE_AHEAD_MS) return;
-  preparedId = startJob({ portfolioId: next.id }, { patienceMs: PREPARED_PATIENCE_MS });
+function finish() {
+  const all = outcomes();
+  const announcement = ['saved', 'skipped'].find((outcome) => all.includes(outcome));
+  const play = Boolean(announcement) && select(selectWantsSound);
+  cue(null, play ? { play, announcement: `${announcement}Ending` } : {});
+  store.dispatch(radioEnded('finished'));
 }
 
-function takePrepared() {
-  const prepared = read(selectBriefing, preparedId);
-  preparedId = null;
-  return prepared;
-}
-
-function discard(prepared) {
-  if (prepared && !prepared.kept) discardBriefings([prepared]);
-}
-
-/** The prepared briefing, unless it failed, the list changed, or a long pause made it old. */
-function briefingFor(portfolioId) {
-  const prepared = takePrepared();
-  const usable =
-    prepared?.portfolioId === portfolioId &&
-    prepared.status !== 'failed' &&
-    Date.now() - Date.parse(prepared.createdAt) < PREPARED_KEEPS_MS;
-  if (usable) return prepared.id;
-  discard(prepared);
-  return startJob({ portfolioId });
-}
-
-function end(phase) {
-  store.dispatch(radioEnded(phase));
-  cue(null, { play: false });
-  if (phase !== 'locked' || !navigationRef.isReady()) return;
+function lock() {
+  cue(null);
+  store.dispatch(radioEnded('locked'));
+  if (!navigationRef.isReady()) return;
   const open = navigationRef.getCurrentRoute().name === 'Radio' ? 'replace' : 'push';
-  navigationRef.dispatch(StackActions[open]('Paywall', { thenRadio: true }));
+  navigationRef.dispatch(StackActions[open]('Paywall', { thenRadio: true, lockedAt: Date.now() }));
 }
 
-/** Goes on to the next portfolio, if the entitlement still holds. */
-export async function advanceRadio({ play = true } = {}) {
-  if (advancing) return;
-  advancing = true;
+/** Goes on to the next portfolio, if the entitlement still holds. A pause or a call carries over. */
+async function advance() {
+  store.dispatch(radioAdvancing());
   const entitled = await checkRadioMode();
-  advancing = false;
-  if (!isOn()) return;
-  const [next] = read(selectUpNext);
-  if (!entitled) return end('locked');
-  if (!next) return end('finished');
+  if (select(selectRadio).phase !== 'advancing') return;
+  const [next] = select(selectUpNext);
+  if (!entitled) return lock();
+  if (!next) return finish();
+  const announcement = outcomes().at(-1) === 'skipped' ? 'skipped' : null;
+  cue(briefingFor(next.id), { play: select(selectWantsSound), announcement });
   store.dispatch(portfolioReached(next.id));
-  cue(briefingFor(next.id), { play, bridge: true });
 }
+
+export function playNextPortfolio() {
+  advance();
+  store.dispatch(playRequested());
+}
+
+/** Starts from the top, unless the listener has renewed straight after an expiry at `lockedAt`. */
+export function startRadio({ lockedAt } = {}) {
+  if (select(selectRadioIsOn)) return;
+  if (!isStillCurrent(lockedAt)) store.dispatch(radioReset());
+  cue(null);
+  playNextPortfolio();
+}
+
+/** The latest kept briefing of the portfolio on air that may stand in for a new one. */
+const selectStandIn = (state) =>
+  selectKeptBriefings(state, selectCurrentBriefing(state).portfolioId).find((briefing) =>
+    mayPlayUnasked(state, briefing),
+  );
 
 function fallBack() {
-  const cached = read(selectKeptBriefing, read(selectCurrentBriefing).portfolioId);
-  store.dispatch(portfolioFellBack(cached ? 'cached' : 'skipped'));
-  // A failure must not start sound during a call or a pause.
-  const play = read(selectWantsSound);
-  if (!cached) return advanceRadio({ play });
-  cue(cached.id, { play });
-  restoreTranscript(cached.id);
+  const saved = select(selectStandIn);
+  if (saved) {
+    // Its cohosts will say "today", so each saved briefing is announced as one.
+    const announcement = outcomes().at(-2) === 'saved' ? 'anotherSaved' : 'saved';
+    cue(saved.id, { play: select(selectWantsSound), announcement, startMs: 0 });
+  } else {
+    advance();
+  }
+  store.dispatch(outcomeChanged(saved ? 'saved' : 'skipped'));
 }
 
-export function startRadio() {
-  if (isOn()) return;
-  store.dispatch(radioStarted());
-  advanceRadio();
+function remake({ portfolioId }) {
+  cue(startJob({ portfolioId }), { play: select(selectWantsSound) });
+  store.dispatch(outcomeChanged('fresh'));
 }
+
+/** Makes a selector for the id of the briefing on air, while `matches(briefing, state)` holds. */
+const onAirAnd = (matches) => (state) => {
+  const briefing = selectRadio(state).phase === 'on' && selectCurrentBriefing(state);
+  return briefing && matches(briefing, state) ? briefing.id : null;
+};
+
+const selectEnded = onAirAnd((_briefing, state) => selectSound(state) === 'ended');
+const selectFailed = onAirAnd(({ status }) => status === 'failed');
+const selectSaysTooMuch = onAirAnd((briefing, state) => !mayPlayUnasked(state, briefing));
+const selectUnanswered = onAirAnd(
+  ({ status, serverId }, state) =>
+    status === 'generating' &&
+    !serverId &&
+    !selectCurrentContent(state).queued &&
+    selectStandIn(state),
+);
+const selectEmptied = (state) =>
+  selectRadio(state).phase === 'on' && selectPlayer(state).currentId === null;
 
 /** Radio Mode moves by player and network events alone: timers stop on a locked Android phone. */
-export function watchRadio() {
-  const failedId = (state) => {
-    const briefing = selectCurrentBriefing(state);
-    return briefing?.status === 'failed' ? briefing.id : null;
-  };
-  const whileOn = (react) => (value) => isOn() && react(value);
-  return [
-    playhead.subscribe(prepareNext),
-    watch(
-      selectSound,
-      whileOn((sound) => sound === 'ended' && advanceRadio()),
-    ),
-    watch(
-      failedId,
-      whileOn((id) => id && fallBack()),
-    ),
-    watch(isOn, (on) => on || discard(takePrepared())),
-  ];
-}
+export const radioListeners = [
+  whenever(selectEnded, playNextPortfolio),
+  whenever(selectEmptied, advance),
+  whenever(selectFailed, fallBack),
+  addListener({
+    actionCreator: signalLost,
+    effect: () => select(selectRadio).phase === 'on' && fallBack(),
+  }),
+  onceItLasts(selectUnanswered, UNANSWERED_MS, fallBack),
+  onChange(selectSaysTooMuch, (id) => id && remake(select(selectCurrentBriefing))),
+  withdrawOnStop,
+];

@@ -1,0 +1,23 @@
+import { createAudioPlayer } from 'expo-audio';
+
+/** Starts a sound on a player of its own. `onOver(finished)` is never called at once. */
+export function startClip(sound, { volume, loop, onProgress, onOver }) {
+  const player = createAudioPlayer(sound, { updateInterval: 100 });
+  const subscription = player.addListener('playbackStatusUpdate', (status) => {
+    if (status.didJustFinish || status.error) onOver(!status.error);
+    else if (status.playing) onProgress?.(status.currentTime, status.duration);
+  });
+  Object.assign(player, { volume, loop });
+  player.play();
+
+  return {
+    setVolume(next) {
+      player.volume = next;
+    },
+    release() {
+      subscription.remove();
+      player.pause();
+      player.release();
+    },
+  };
+}
