@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { normalizeIP } from '@fastify/rate-limit';
 import { Refusal } from '#core/refusal.js';
+import { onBehalfOf } from '../concurrency/client.js';
 
 // What a provider commonly gives one home.
 const IPV6_PREFIX_BITS = 56;
@@ -35,4 +36,5 @@ export function identifyClients(app) {
     request.client = clientOf(request.ip);
     request.closed = closedSignal(request, reply);
   });
+  app.addHook('preHandler', (request, _reply, proceed) => onBehalfOf(request.client, proceed));
 }

@@ -1,7 +1,10 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { CompiledQuery, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
-import pLimit from 'p-limit';
+import { currentClient } from '../concurrency/client.js';
+import { createFairQueue } from '../concurrency/fair-queue.js';
+
+const QUERIES = { what: 'queries', running: 1, runningEach: 1, waiting: 50_000, waitingEach: 5000 };
 
 // SQLite can roll a change of schema back, so an upgrade that is cut short leaves no half.
 class TransactionalAdapter extends SqliteAdapter {
@@ -25,11 +28,12 @@ function createDriver({ file, errorFor }) {
     return result;
   }
 
-  const serially = pLimit(1);
+  const queue = createFairQueue(QUERIES);
   const acquireConnection = () =>
-    new Promise((resolve) =>
-      serially(() => new Promise((release) => resolve({ executeQuery, release }))),
-    );
+    new Promise((resolve, reject) => {
+      const untilReleased = () => new Promise((release) => resolve({ executeQuery, release }));
+      queue.run(currentClient(), untilReleased).catch(reject);
+    });
   const run = (connection, sql) => connection.executeQuery(CompiledQuery.raw(sql));
 
   return {

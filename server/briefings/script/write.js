@@ -1,3 +1,5 @@
+import { setImmediate as nextLoop } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import { Refusal } from '#core/refusal.js';
 import { logFailure } from '../../concurrency/repeat.js';
 import { PATIENCE_MS } from '../store/timing.js';
@@ -11,12 +13,17 @@ export function createScriptWriting({ store, writer, log, patienceMs = PATIENCE_
 
   async function writeAndSave(id, show, { signal }) {
     const script = [];
+    const serially = pLimit(1);
+    const save = (isDone) => serially(() => store.saveScript(id, script, isDone));
     try {
       for await (const segments of writer.write(show, { signal })) {
         script.push(...segments);
-        await store.saveScript(id, script, false);
+        // Chapters that come while one is being saved are saved together.
+        if (serially.pendingCount === 0) save(false).catch(logFailure(log));
+        await nextLoop();
       }
-      await store.saveScript(id, script, true);
+      serially.clearQueue();
+      await save(true);
     } catch (thrown) {
       const err = signal.reason ?? thrown;
       const reason = err instanceof Refusal ? err.message : 'The script could not be written.';
