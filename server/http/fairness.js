@@ -25,7 +25,9 @@ function limitConnections(server) {
 function interleaveRequests(app) {
   const queue = createFairQueue(REQUESTS);
   app.decorateRequest('yieldToOthers', function () {
-    return queue.run(this.client, nextLoop, { signal: this.closed });
+    return new Promise((proceed, reject) => {
+      queue.run(this.client, () => nextLoop(proceed()), { signal: this.closed }).catch(reject);
+    });
   });
   app.addHook('preValidation', async (request) => request.yieldToOthers());
 }
