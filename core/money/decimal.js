@@ -53,7 +53,9 @@ class Decimal {
   }
 
   toNumber() {
-    return Number(this.toString());
+    // Both are exact as floats, so the quotient rounds just as the written number would.
+    const [units, scale] = [Number(this.units), Number(tenTo(this.places))];
+    return Number.isSafeInteger(units) && scale <= 1e22 ? units / scale : Number(this.toString());
   }
 
   /** Never in exponent form, never "-0", and with no trailing zeros. */

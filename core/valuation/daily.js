@@ -62,7 +62,7 @@ export function dailyFigures(timeline, { exchange, ...priced }, dates) {
   const valueOn = (day) =>
     value[day] === 0 ? ZERO : inDisplay(quantities[day].times(closes[day]), day);
 
-  function gainSince(start) {
+  function exactGain(start) {
     if (Number.isNaN(value[start] + value[last])) return null;
     return returned
       .filter(({ day }) => day > start)
@@ -72,5 +72,7 @@ export function dailyFigures(timeline, { exchange, ...priced }, dates) {
       );
   }
 
+  const gains = {};
+  const gainSince = (start) => (gains[start] ??= exactGain(start));
   return { value, carried, ...flows, gainSince, assumedUntil: timeline.opening?.date ?? '' };
 }
