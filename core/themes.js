@@ -22,9 +22,6 @@ export function themeName(id) {
 export const readingFor = ({ followMarket }, mood) =>
   followMarket && mood === 'down' ? 'dark' : 'bright';
 
-/** Silence before a sentence, by what it follows. */
-const PAUSE_SECONDS = Object.freeze({ sentence: 0.28, turn: 0.4, chapter: 0.8 });
-
 /** How the intro or a sting ducks: `[seconds from the first word, gain]`. */
 export const DUCK = [
   [-0.35, 1],
@@ -50,14 +47,13 @@ export const introSeconds = ({ themeTrackId, introLength }) =>
 
 /**
  * The show's clock, for the mixer and for the rundown: seconds before the first word, between
- * sentences, turns and chapters, and after the last word. A muted part leaves no dead air.
+ * chapters, and after the last word. A muted part leaves no dead air.
  */
 export function gapsFor(music) {
   const { intro, sting, outro } = gainsFor(music);
   return {
-    ...PAUSE_SECONDS,
     start: intro ? introSeconds(music) : 0.25,
-    chapter: sting ? 1.6 : PAUSE_SECONDS.chapter,
+    chapter: sting ? 1.6 : 0.8,
     end: outro ? 7 : 1.2,
   };
 }

@@ -12,8 +12,8 @@ export const CLIP_PARTS = Object.keys(CLIP_SECONDS);
 export const CLIP_KILOBITS = 64;
 export const FRAME = Object.freeze({ seconds: 0.036, characters: 384 });
 
-/** `//tYx` is such a frame's header. */
-const WHOLE_FRAMES = /^(?:\/\/tYx[A-Za-z0-9+/]{379})+$/;
+/** Each frame must open with the same 32 bits, which bounds the work that a clip can cause. */
+const WHOLE_FRAMES = /^(?:\/\/tYx[A-P][A-Za-z0-9+/]{378})+$/;
 
 /** For the frames that a codec needs on either side of the sound. */
 const SPARE_SECONDS = 0.5;

@@ -38,14 +38,20 @@ export function useThemeCuts(track) {
 
   return {
     cuts,
+    moved: cuts !== track.proposal,
     loading,
     error,
     /** Calls `onClips` with the clips of `parts`, or of all parts. */
     withClips: (key, onClips, parts) => request(key, () => loadClips(track, cuts, parts), onClips),
     move(part, beat, onClips) {
-      const moved = { ...cuts, [part]: beat };
-      setCuts(moved);
-      request(part, () => loadClips(track, moved, [part]), onClips, SETTLE_MS);
+      const next = { ...cuts, [part]: beat };
+      setCuts(next);
+      request(part, () => loadClips(track, next, [part]), onClips, SETTLE_MS);
+    },
+    reset() {
+      drop();
+      setStatus({});
+      setCuts(track.proposal);
     },
   };
 }

@@ -3,7 +3,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { resolveCohosts } from '#core/cohosts.js';
 import { DEFAULT_MUSIC } from '#core/themes.js';
 import { musicForBriefing } from '../services/music/briefingMusic';
-import { selectPreferences } from '../store/librarySlice';
+import { selectOwnCohosts, selectPreferences } from '../store/librarySlice';
 
 const isSameTheme = (a, b) =>
   a.clips === b.clips && a.notice === b.notice && shallowEqual(a.music, b.music);
@@ -12,7 +12,8 @@ const isSameTheme = (a, b) =>
 export function useThemeMusic(portfolioId) {
   const theme = useSelector((state) => musicForBriefing(state, portfolioId), isSameTheme);
   const { cohostIds } = useSelector(selectPreferences);
-  const cohosts = useMemo(() => resolveCohosts(cohostIds), [cohostIds]);
+  const ownCohosts = useSelector(selectOwnCohosts);
+  const cohosts = useMemo(() => resolveCohosts(cohostIds, ownCohosts), [cohostIds, ownCohosts]);
   // A preview that was asked for is heard even while all music is off.
   return { theme, cohosts, previewVolume: theme.music.musicVolume || DEFAULT_MUSIC.musicVolume };
 }

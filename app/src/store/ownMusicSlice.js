@@ -18,4 +18,4 @@ const slice = createSlice({
 export default slice.reducer;
 export const { setOwnMusic } = slice.actions;
 export const format = { version: 1, schema };
-export const selectOwnMusic = (state) => state.ownMusic?.saved;
+export const selectOwnMusic = (state) => state.ownMusic.saved;

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CLIP_SECONDS } from '#core/music/clips.js';
 import { cutAt, heightsOf, lastBeatFor, WAVEFORM_BARS_PER_SECOND } from '#core/music/cuts.js';
 import { colors, radius } from '../../theme';
@@ -18,6 +18,7 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
  */
 export function CloseUp({ track, part, beat, start, played, onStep, onDrag, onDrop, onCancel }) {
   const { name, color } = PART_LOOKS[part];
+  const height = Math.max(76, Math.min(0.25 * useWindowDimensions().height - 66, 160));
   const cut = cutAt(track, part, beat);
   const span = CLIP_SECONDS[part] + 2 * MARGIN_SECONDS;
   const left = start - MARGIN_SECONDS;
@@ -54,7 +55,7 @@ export function CloseUp({ track, part, beat, start, played, onStep, onDrag, onDr
         <View style={spanning(drawn)}>
           <Waveform
             heights={heightsOf(track, { start: first, end: first + count * step }, count)}
-            height={76}
+            height={height}
             color={night.voiced}
             marks={[{ from: within(frame.from), to: within(frame.to), color }]}
           />
@@ -71,11 +72,11 @@ export function CloseUp({ track, part, beat, start, played, onStep, onDrag, onDr
 }
 
 const styles = StyleSheet.create({
-  window: { height: 108, paddingTop: 10, overflow: 'hidden' },
+  window: { paddingTop: 10, paddingBottom: 22, overflow: 'hidden' },
   frame: {
     position: 'absolute',
     top: 0,
-    height: 96,
+    bottom: 12,
     borderWidth: 2,
     borderRadius: radius.input,
     backgroundColor: night.glass,
@@ -89,5 +90,5 @@ const styles = StyleSheet.create({
     borderRadius: 2,
     backgroundColor: night.dim,
   },
-  playhead: { position: 'absolute', top: 4, width: 2, height: 88, backgroundColor: colors.onBrand },
+  playhead: { position: 'absolute', top: 4, bottom: 16, width: 2, backgroundColor: colors.onBrand },
 });

@@ -5,10 +5,12 @@ import { OWN_THEME } from '#core/themes.js';
 import { useThemeCuts } from '../../hooks/useThemeCuts';
 import { useThemeMusic } from '../../hooks/useThemeMusic';
 import { AUDITION, useThemeSounds } from '../../hooks/useThemeSounds';
+import { setPreferences } from '../../services/library/edits';
 import { chooseTheme, saveOwnMusic } from '../../services/music/ownMusic';
 import { Button, Dialog, IconButton, Notice, Screen } from '../ui';
 import { AuditionButton } from './AuditionButton';
 import { Cutter } from './Cutter';
+import { IntroChoice } from './RemixControls';
 
 /** The screen on which a track's three clips are placed, heard and kept. */
 export function EditMusic({ track, portfolioId, onPickAnother }) {
@@ -20,16 +22,13 @@ export function EditMusic({ track, portfolioId, onPickAnother }) {
   const [saved, setSaved] = useState(false);
   const [leaving, setLeaving] = useState(null);
 
-  usePreventRemove(!saved && cutting.cuts !== track.proposal, ({ data }) => setLeaving(data));
+  usePreventRemove(!saved && cutting.moved, ({ data }) => setLeaving(data));
   useEffect(() => {
     if (saved) navigation.goBack();
   }, [saved, navigation]);
 
-  const audition = (clips) =>
-    sounds.audition(
-      { music: { ...theme.music, themeTrackId: OWN_THEME, musicVolume: previewVolume }, clips },
-      cohosts,
-    );
+  const music = { ...theme.music, themeTrackId: OWN_THEME, musicVolume: previewVolume };
+  const audition = (clips) => sounds.audition({ music, clips }, cohosts);
 
   function save(clips) {
     dispatch(saveOwnMusic(track, cutting.cuts, clips));
@@ -37,8 +36,18 @@ export function EditMusic({ track, portfolioId, onPickAnother }) {
     setSaved(true);
   }
 
-  const another = (
-    <IconButton icon="folder-open-outline" label="Choose another file" onPress={onPickAnother} />
+  function reset() {
+    sounds.stop();
+    cutting.reset();
+  }
+
+  const actions = (
+    <>
+      {cutting.moved && (
+        <IconButton icon="arrow-undo-outline" label="Undo all moves" onPress={reset} />
+      )}
+      <IconButton icon="folder-open-outline" label="Choose another file" onPress={onPickAnother} />
+    </>
   );
   const footer = (
     <>
@@ -53,7 +62,7 @@ export function EditMusic({ track, portfolioId, onPickAnother }) {
   );
 
   return (
-    <Screen title="My music" onBack={navigation.goBack} actions={another} footer={footer}>
+    <Screen title="My music" onBack={navigation.goBack} actions={actions} footer={footer}>
       <Cutter track={track} cutting={cutting} sounds={sounds} volume={previewVolume} />
       <AuditionButton
         variant="tonal"
@@ -61,6 +70,7 @@ export function EditMusic({ track, portfolioId, onPickAnother }) {
         busy={cutting.loading === AUDITION}
         onStart={() => cutting.withClips(AUDITION, audition)}
       />
+      <IntroChoice music={music} onChange={(patch) => dispatch(setPreferences({ music: patch }))} />
       <Dialog
         visible={leaving !== null}
         title="Leave without this music?"
