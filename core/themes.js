@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { themeById, THEMES } from './music/built-in.js';
+import { themeById, THEMES } from './built-in-themes.js';
 
 export { THEMES };
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { remixOf, themeById } from './music/built-in.js';
+import { remixOf, themeById } from './built-in-themes.js';
 import { DEFAULT_MUSIC, gainsFor, gapsFor, musicFor, musicSchema, readingFor } from './themes.js';
 
 const refusalOf = (music) => musicSchema.safeParse(music).error.issues[0].message;

@@ -9,7 +9,7 @@ import {
   remixOf,
   THEMES,
   variantsOf,
-} from '#core/music/built-in.js';
+} from '#core/built-in-themes.js';
 import { toSamples } from '../server/audio/format.js';
 import { faded } from '../server/audio/level.js';
 import { loadRecording, LOOP_START, RECORDINGS } from '../server/audio/recordings.js';

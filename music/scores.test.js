@@ -11,7 +11,7 @@ import {
   themeById,
   THEMES,
   variantsOf,
-} from '#core/music/built-in.js';
+} from '#core/built-in-themes.js';
 import { CLIP_SECONDS } from '#core/music/clips.js';
 import { toSamples } from '../server/audio/format.js';
 import { loadRecording, RECORDINGS, writtenLength } from '../server/audio/recordings.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { isInApp, variantsOf } from '#core/music/built-in.js';
+import { isInApp, variantsOf } from '#core/built-in-themes.js';
 import { DEFAULT_MUSIC, THEMES } from '#core/themes.js';
 import { gatherRequest, postBriefing } from './testing/briefings.js';
 import { launchBrowser } from './testing/browser.js';

@@ -1,4 +1,4 @@
-import { remixOf } from '#core/music/built-in.js';
+import { remixOf } from '#core/built-in-themes.js';
 import { builtInTheme, DUCK, gainsFor, readingFor } from '#core/themes.js';
 import { toSamples } from './format.js';
 import { levelled, MUSIC_LUFS } from './level.js';

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import resample from '@audio/resample-polyphase';
 import { LRUCache } from 'lru-cache';
-import { recordingName } from '#core/music/built-in.js';
+import { recordingName } from '#core/built-in-themes.js';
 import { FILE_RATE, SAMPLE_RATE, toSamples } from './format.js';
 import { faded } from './level.js';
 import { decodeMp3 } from './mp3.js';

@@ -1,4 +1,4 @@
-import { remixOf } from '#core/music/built-in.js';
+import { remixOf } from '#core/built-in-themes.js';
 import { introSeconds } from '#core/themes.js';
 import { AppText, Segments, SwitchRow } from '../ui';
 

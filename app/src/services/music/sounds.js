@@ -1,5 +1,5 @@
 import { COHOSTS } from '#core/cohosts.js';
-import { recordingName, remixOf, THEMES } from '#core/music/built-in.js';
+import { recordingName, remixOf, THEMES } from '#core/built-in-themes.js';
 import { builtInTheme } from '#core/themes.js';
 import { PREVIEWS } from '../../../assets/previews';
 import { THEME_RECORDINGS } from '../../../assets/themes';
