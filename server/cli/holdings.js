@@ -4,6 +4,7 @@ import { matchHoldings, symbolsToQuote } from '#core/holdings-file/match.js';
 import { readHoldingsFile } from '#core/holdings-file/read.js';
 import { currencySchema, instrumentKey } from '#core/instruments.js';
 import { LIMITS } from '#core/limits.js';
+import { historyNeeded } from '#core/valuation/periods.js';
 import { valuePortfolio } from '#core/valuation/portfolio.js';
 import { Refusal } from '#core/refusal.js';
 import { parseOrRefuse } from '#core/validate.js';
@@ -42,7 +43,16 @@ export async function valueHoldingsFile(file, market, { currency, now }) {
   const held = new Set(holdings.map(instrumentKey));
   const quotes = found.filter((quote) => held.has(instrumentKey(quote)));
   const currencies = quotes.map((quote) => quote.currency);
-  const rates = await market.rates(currencies, currency).catch(() => []);
-  const valuation = valuePortfolio({ holdings, quotes, rates, currency, now: now() });
+  const from = historyNeeded(holdings, now());
+  const symbols = quotes.map(({ symbol }) => symbol);
+  const [rates, history, rateHistory] = await Promise.all(
+    [
+      market.rates(currencies, currency),
+      market.history(symbols, { type: quotes.map(({ type }) => type), from }),
+      market.rateHistory(currencies, currency, { from }),
+    ].map((loading) => loading.catch(() => [])),
+  );
+  const prices = { quotes, rates, history, rateHistory };
+  const valuation = valuePortfolio({ holdings, ...prices, currency, now: now() });
   return { holdings, quotes, valuation };
 }
