@@ -6,12 +6,15 @@
 //      script through voicing/, saving the stream's pieces and at last the MP3.
 //   5. status.js tells the listener how far it is, and jobs/sweep.js removes it after an hour.
 import { Refusal } from '#core/refusal.js';
+import { createFairQueue } from '../concurrency/fair-queue.js';
 import { logFailure, repeat } from '../concurrency/repeat.js';
 import { createSlots } from './jobs/slots.js';
 import { sweepBriefings } from './jobs/sweep.js';
 import { planBriefing } from './script/plan.js';
 import { createScriptWriting } from './script/write.js';
 import { HEARTBEAT_MS } from './store/timing.js';
+
+const STARTS = { what: 'briefings', running: 16, runningEach: 1, waiting: 500, waitingEach: 100 };
 
 const notNow = (code, reason) =>
   new Refusal(code, `${reason} Try again shortly.`, { status: 503, retryAfterSeconds: 10 });
@@ -24,6 +27,7 @@ export function createBriefings(parts) {
   const { storage, store, editor, now, log } = parts;
   const slots = createSlots(parts);
   const scripts = createScriptWriting(parts);
+  const starts = createFairQueue(STARTS);
   let unavailable = notNow('starting', 'The server is still loading its voices.');
   let workers;
   let sweeping;
@@ -33,6 +37,16 @@ export function createBriefings(parts) {
     const capacity = await workers.capacity();
     if (capacity === 0) throw notNow('no_voices', 'No voices are running on the server.');
     return capacity;
+  }
+
+  async function start(request, client) {
+    const capacity = await requireCapacity();
+    // Planning is the costly part, so a server that is plainly full refuses before it.
+    await slots.checkRoom(client, capacity);
+    const { show, plan } = planBriefing(await editor.review(request, now()), now());
+    const id = await slots.admit({ client, plan, clips: request.clips }, capacity);
+    scripts.start(id, show);
+    return id;
   }
 
   async function sweep() {
@@ -50,15 +64,7 @@ export function createBriefings(parts) {
     },
 
     /** The id of a new briefing, which is written and voiced from here on. */
-    async start(request, client) {
-      const capacity = await requireCapacity();
-      // Planning is the costly part, so a server that is plainly full refuses before it.
-      await slots.checkRoom(client, capacity);
-      const { show, plan } = planBriefing(await editor.review(request, now()), now());
-      const id = await slots.admit({ client, plan, clips: request.clips }, capacity);
-      scripts.start(id, show);
-      return id;
-    },
+    start: (request, client) => starts.run(client, () => start(request, client)),
 
     preview: (lines, signal) => requireCapacity().then(() => workers.preview(lines, signal)),
 

@@ -17,9 +17,8 @@ export function startLifetime() {
   const close = async () => {
     while (closers.length > 0) await closers.pop()();
   };
-  const onExit = (closer) => closers.push(closer);
   const own = (thing) => {
-    onExit(() => thing.close());
+    closers.push(() => thing.close());
     return thing;
   };
 
@@ -29,5 +28,5 @@ export function startLifetime() {
       return close();
     });
 
-  return { config, log, onProgress, onExit, own, close, closeOnSignal };
+  return { config, log, onProgress, own, close, closeOnSignal };
 }
