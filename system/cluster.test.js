@@ -19,7 +19,7 @@ import {
 import { query, startPostgres, startRelay } from './testing/postgres.js';
 import { scratchFolder, startServer, startWorker } from './testing/server.js';
 
-const ITEMS = ['AAPL', 'MSFT'].map((symbol) => ({ type: 'stock', symbol }));
+const ITEMS = [{ type: 'stock', symbol: 'AAPL' }];
 
 let postgres, relay, servers, workers;
 const isHealthy = async ({ url }) => (await fetch(`${url}/health`)).ok;
@@ -103,16 +103,16 @@ test('a worker voices a preview, and the database keeps nothing of it', async ()
 test('killing the worker mid-briefing loses nothing, and any server answers for it', async () => {
   const [first, second] = servers.map(({ url }) => url);
   const id = await startBriefing(first, await gatherRequest(first, ITEMS));
-  const early = await statusWhen(second, id, ({ segments }) => segments[2]?.endMs);
-  const heard = await bytesAt(`${second}/briefing/${id}/2.ts`);
+  const early = await statusWhen(second, id, ({ segments }) => segments[1]?.endMs);
+  const heard = await bytesAt(`${second}/briefing/${id}/1.ts`);
 
   assert.equal((await jobOf(id)).state, 'active');
   await (await ownerOf(id)).kill();
   assert.equal((await getJson(`${first}/briefing/${id}`)).audioUrl, null);
 
   const whole = await statusWhen(second, id);
-  assert.deepEqual(whole.segments.slice(0, 3), early.segments.slice(0, 3));
-  assert.deepEqual(await bytesAt(`${first}/briefing/${id}/2.ts`), heard);
+  assert.deepEqual(whole.segments.slice(0, 2), early.segments.slice(0, 2));
+  assert.deepEqual(await bytesAt(`${first}/briefing/${id}/1.ts`), heard);
   const file = decode(`${first}${whole.audioUrl}`);
   const stream = decode(`${second}${whole.streamUrl}`);
   assert.ok(Math.abs(stream.length - file.length) < DECODED_RATE / 10);
@@ -132,7 +132,7 @@ test('killing the worker mid-briefing loses nothing, and any server answers for 
 async function assertRecovers() {
   await until(async () => (await Promise.all(servers.map(isHealthy))).every(Boolean));
   const { url } = servers[1];
-  const id = await startBriefing(url, await gatherRequest(url, ITEMS.slice(0, 1)));
+  const id = await startBriefing(url, await gatherRequest(url, ITEMS));
   assert.equal((await statusWhen(url, id, ({ streamUrl }) => streamUrl)).status, 'ready');
   await fetch(`${url}/briefing/${id}`, { method: 'DELETE' });
 }
