@@ -4,6 +4,7 @@ import { anyOf, isHostile, tidy } from '../../untrusted-text.js';
 // the model thinks, and spare it about half of its work.
 
 const WORDS = { least: 3, most: 26 };
+const MOST_BREAKS = 5;
 
 const BROKERS = `Goldman|Morgan Stanley|JP ?Morgan|BofA|Bank of America|Citi|UBS|RBC|HSBC|Barclays|
   Jefferies|Wedbush|Bernstein|Wells Fargo|Deutsche Bank|Mizuho|Stifel|Evercore|Oppenheimer|Piper|
@@ -53,7 +54,10 @@ const matches = (signs, text) => signs.some((sign) => sign.test(text));
 
 /** Up to the first part that teases. */
 function withoutTail(text) {
-  const ends = [...[...text.matchAll(BREAK)].map(({ index }) => index), text.length];
+  const ends = [
+    ...[...text.matchAll(BREAK)].slice(0, MOST_BREAKS).map(({ index }) => index),
+    text.length,
+  ];
   const end = ends.filter((index) => !matches(TEASE, text.slice(0, index))).pop();
   return text.slice(0, end ?? 0).replace(/[.,;: ]+$/, '');
 }

@@ -33,10 +33,20 @@ function dayNamer({ now, timeZone }) {
   return (asOf) => (fromYesterday({ asOf }) === 'today' ? 'yesterday' : fromToday({ asOf }));
 }
 
-/** Gives a test that a headline gives none of the listener's companies a move that it did not make. */
+/**
+ * Gives a test that a headline gives none of the `quotes` a move that it did not make. Indexes of one
+ * market may go different ways, so for them only a percentage counts.
+ */
 function agreementTest(quotes) {
-  const readers = quotes.filter((quote) => !marketOf(quote)).map((at) => [at, moveReader(at)]);
-  return (text) => readers.every(([quote, movesOf]) => allAgree(movesOf(text), quote));
+  const tests = quotes.map((quote) => {
+    const [movesOf, market] = [moveReader(quote), marketOf(quote)];
+    return (text) =>
+      allAgree(
+        movesOf(text).filter(({ pct }) => pct || !market),
+        quote,
+      );
+  });
+  return (text) => tests.every((agrees) => agrees(text));
 }
 
 /**

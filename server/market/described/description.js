@@ -45,7 +45,7 @@ const descriptionSchema = z.strictObject({
   include: z.array(text).default([]),
   headers: z.record(z.string(), text).default({}),
   timeoutSeconds: z.number().positive().max(60).default(5),
-  requestsAtOnce: z.int().min(1).max(1000).default(500),
+  requestsAtOnce: z.int().min(1).max(500).default(500),
   ...Object.fromEntries(KINDS.map((kind) => [kind, endpoints])),
 });
 
@@ -68,11 +68,13 @@ export async function readDescription(file, includers = []) {
       only: new RegExp(endpoint.only),
       headers: { ...data.headers, ...endpoint.headers },
       timeoutMs: data.timeoutSeconds * 1000,
-      requestsAtOnce: data.requestsAtOnce,
     })),
   );
   const included = await Promise.all(
     data.include.map((name) => readDescription(resolve(dirname(path), name), [...includers, path])),
   );
-  return [...own, ...included.flat()];
+  return [...own, ...included.flat()].map((endpoint) => ({
+    ...endpoint,
+    requestsAtOnce: Math.min(endpoint.requestsAtOnce ?? Infinity, data.requestsAtOnce),
+  }));
 }

@@ -6,8 +6,8 @@ const WORDINGS = {
     '{name} to open a research lab in Lisbon',
     '{name} signs a solar power deal for its offices',
     '{name} launches an apprenticeship program with 200 places',
-    '{name} appoints a new head of design',
-    '{name} announces the date of its annual shareholder meeting',
+    '{name} appoints a chief design officer',
+    '{name} sets date for annual shareholder meeting',
     '{name} partners with a Denver university on robotics',
     '{name} unveils a redesigned mobile app',
     '{name} expands customer support to five more languages',
@@ -18,7 +18,7 @@ const WORDINGS = {
     '{name} launches a recycling pilot for packaging',
     '{name} extends paid parental leave for its staff',
     '{name} wins approval to build a visitor center',
-    '{name} agrees to fund the planting of a million trees',
+    '{name} to plant 50,000 trees in Scotland',
     '{name} adds 300 engineering jobs in Toronto',
   ],
   crypto: [
@@ -28,7 +28,7 @@ const WORDINGS = {
     '{name} community approves Oslo as host of its conference',
     '{name} project translates its manuals into five languages',
     '{name} test network resumes after planned maintenance',
-    '{name} foundation appoints treasurer',
+    '{name} fund manager appoints chief accountant',
     '{name} payments expand to museum shops in Osaka',
   ],
 };
@@ -36,7 +36,9 @@ const SECTORS = ['technology', 'bank', 'energy', 'retail', 'health care', 'airli
 
 function marketHeadline({ priceOn }, day) {
   const sector = SECTORS.at(day % SECTORS.length);
-  return priceOn(day) > priceOn(day - 1)
+  const change = priceOn(day) / priceOn(day - 1) - 1;
+  if (Math.abs(change) < 0.002) return `Wall Street holds steady as ${sector} shares drift`;
+  return change > 0
     ? `Wall Street rises as ${sector} shares gain`
     : `Wall Street slips as ${sector} shares fall`;
 }
