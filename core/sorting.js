@@ -5,6 +5,9 @@ export const sortedBy = (items, score) =>
     .sort((a, b) => a.score - b.score)
     .map(({ item }) => item);
 
-export const leastBy = (items, score) => sortedBy(items, score)[0];
+export function leastBy(items, score) {
+  const scores = items.map((item) => score(item));
+  return items[scores.reduce((least, each, at) => (each < scores[least] ? at : least), 0)];
+}
 
 export const mostBy = (items, score) => leastBy(items, (item) => -score(item));

@@ -1,8 +1,8 @@
-import dayjs from 'dayjs';
 import { z } from 'zod';
 import { symbolSchema, typeSchema } from '../instruments.js';
 import { closeOn, DAY_MS, dateOf } from '../market/history.js';
 import { leastBy, mostBy } from '../sorting.js';
+import { periodStarts } from '../valuation/periods.js';
 
 /** Longer than this between two closes, and sessions are missing. */
 const LONGEST_BREAK_DAYS = 6;
@@ -24,6 +24,10 @@ export const historySummarySchema = z.object({
   peak: datedClose.optional().describe("The past year's highest close before this session"),
   trough: datedClose.optional(),
   usualPct: z.number().min(0).max(1e4).optional().describe('The average size of a daily move'),
+  worstDay: z
+    .tuple([date, z.number().min(-100).max(0)])
+    .optional()
+    .describe('With its change in percent'),
   dividend: price.optional().describe('Per share, if this session is its ex-dividend day'),
   dividendsYear: price.optional(),
   split: z
@@ -40,13 +44,6 @@ export const historySummarySchema = z.object({
     })
     .optional(),
 });
-
-function periodStarts(now) {
-  const today = dayjs(dateOf(now));
-  const ago = (unit) => today.subtract(1, unit).format('YYYY-MM-DD');
-  const ytd = `${today.year() - 1}-12-31`;
-  return { week: ago('week'), month: ago('month'), ytd, year: ago('year') };
-}
 
 const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
@@ -67,8 +64,9 @@ function sessionOf(quote, closes) {
 
 /** The daily moves, as `[date, fraction]`, since the last break in the closes. */
 function unbrokenMoves(closes) {
-  const start = closes.findLastIndex(
-    ([day], at) => at === 0 || daysBetween(closes[at - 1][0], day) > LONGEST_BREAK_DAYS,
+  const days = closes.map(([day]) => Date.parse(day) / DAY_MS);
+  const start = days.findLastIndex(
+    (day, at) => at === 0 || day - days[at - 1] > LONGEST_BREAK_DAYS,
   );
   return closes
     .slice(start + 1)
@@ -88,6 +86,11 @@ function dailyOf(quote, before, moves) {
     lastBigger: moves.findLast(([, each]) => each * sign >= move * sign)?.[0],
     lastBeyond: before.findLast(([, close]) => close * sign >= quote.price * sign)?.[0],
   };
+}
+
+function worstOf(moves) {
+  const [day, move] = leastBy(moves, ([, each]) => each);
+  return move < 0 ? [day, rounded(100 * move)] : undefined;
 }
 
 function usualPctOf(moves) {
@@ -129,6 +132,7 @@ export function summariseHistory(history, quote, { now, heardOn }) {
     ...(closeNear(starts.year) && {
       peak: mostBy(before.filter(inYear), ([, close]) => close),
       trough: leastBy(before.filter(inYear), ([, close]) => close),
+      worstDay: moves.length === before.length - 1 ? worstOf(moves) : undefined,
       dividendsYear: rounded(dividends.filter(inYear).reduce((sum, [, paid]) => sum + paid, 0)),
     }),
   };

@@ -27,7 +27,7 @@ function runTopic(subject, kind, sessions) {
   return topicOn(subject, kind, {
     traits: [subject.way, sessions >= 5 && 'long', subject.kind === 'pair' && 'neutral'],
     slots: { ...waySlots(subject.way), count: countOf(sessions), nth: sayOrdinal(sessions) },
-    interest: Math.min(90, 42 + 18 * (sessions - LEAST_STREAK)),
+    interest: Math.min(90, 26 + 26 * (sessions - LEAST_STREAK)),
   });
 }
 

@@ -1,8 +1,8 @@
 import { baseCurrencyOf } from '../../market/pairs.js';
 import { changeOf } from '../../market/quotes.js';
 import { sayMoney } from '../../speech/index.js';
-import { changeSlots } from './phrases.js';
-import { hasMoved, isPriced, isRanked, sayLevel } from './subjects.js';
+import { changeSlots, countOf, waySlots } from './phrases.js';
+import { going, hasMoved, isPriced, isRanked, sayLevel } from './subjects.js';
 import { dayNumber, memoryKey } from './told.js';
 import { topicOn } from './topic.js';
 
@@ -41,6 +41,17 @@ export function moveTopic(kind, subject, { when, traits = [], interest }) {
     bad: way === 'down' && isLarge(subject) && takesSides(subject),
     told: pricesTold([subject]),
     interest,
+  });
+}
+
+/** The one that went its own way, on a list long enough for that to be striking. */
+export function aloneTopic(subject, subjects) {
+  const [only, another] = going(subjects, subject.way);
+  if (!hasMoved(subject) || only !== subject || another) return null;
+  if (subjects.length < 5 || !subjects.every(isRanked)) return null;
+  return topicOn(subject, 'alone', {
+    slots: { ...waySlots(subject.way), total: countOf(subjects.length) },
+    interest: 80,
   });
 }
 

@@ -1,5 +1,5 @@
-import { sayMoney, sayMonth, sayPercent, sayPrice } from '../../speech/index.js';
-import { daysAgo } from './days.js';
+import { sayMoney } from '../../speech/index.js';
+import { isLarge } from './moves.js';
 import { areOpposite, changeSlots, plain, wayOf, waySlots } from './phrases.js';
 import { isPriced } from './subjects.js';
 import { topicOn } from './topic.js';
@@ -11,7 +11,9 @@ export const PERIODS = {
   ytd: { over: plain('so far this year'), sessions: 125, restDays: 10 },
   year: { over: plain('over the past year'), sessions: 250, restDays: 14 },
 };
-const LEAST_PCT = { change: 0.1, gap: 3, fromPeak: 8, fromTrough: 15 };
+/** A period's change is dull below this share of what is usual over it. */
+const LEAST_SURPRISE = 0.6;
+const LEAST_PCT = { change: 0.1, notable: 12, gap: 3 };
 
 /** The percent change from an earlier close. Null if there is none, or no change worth a word. */
 export function changeSince(close, subject) {
@@ -28,10 +30,12 @@ function periodTopic(subject, period) {
   if (!pct || subject.past.starts[period] === Number(subject.quote.prevClose)) return null;
   const { over, sessions, restDays } = PERIODS[period];
   const surprise = Math.abs(pct) / (subject.usualPct * Math.sqrt(sessions));
-  const against = subject.size !== 'small' && areOpposite(subject.way, wayOf(pct));
+  if (surprise < LEAST_SURPRISE && Math.abs(pct) < LEAST_PCT.notable) return null;
+  const against = isLarge(subject) && areOpposite(subject.way, wayOf(pct));
   return topicOn(subject, isRecent(period) ? 'recent' : 'longRun', {
     traits: [period, wayOf(pct), against && 'against'],
     slots: { ...changeSlots(pct), over, dayMove: waySlots(subject.way)?.rise },
+    variant: period,
     group: isRecent(period) ? 'recent' : 'longRun',
     interest: (period === 'year' ? 8 : 14) + 22 * Math.min(1.8, surprise) + (against ? 6 : 0),
     restDays,
@@ -54,6 +58,7 @@ function versusTopic(subject, market, period) {
       indexWay: index.way,
       indexPct: index.pct,
     },
+    variant: period,
     group: isRecent(period) ? 'recent' : 'longRun',
     interest: 20 + Math.min(18, (6 * Math.abs(pct - indexPct)) / Math.sqrt(sessions)),
     restDays: 7,
@@ -75,47 +80,9 @@ function hundredTopic(subject) {
   });
 }
 
-function distanceTopic(subject, kind, [date, close] = [], now) {
-  const pct = changeSince(close, subject) * (kind === 'fromPeak' ? -1 : 1);
-  if (pct < LEAST_PCT[kind]) return null;
-  return topicOn(subject, kind, {
-    traits: [pct >= 30 && 'far', daysAgo(date, now) < 31 ? 'lately' : 'dated'],
-    slots: { pct: sayPercent(pct), month: sayMonth(date, { now }) },
-    group: 'level',
-    interest: 18 + Math.min(26, (pct / LEAST_PCT[kind]) * 4),
-    restDays: 10,
-  });
-}
-
-function dividendsTopic(subject) {
-  const { past, quote } = subject;
-  const pct = (100 * past.dividendsYear) / quote.price;
-  if (!(pct >= 1.2 && pct < 50)) return null;
-  return topicOn(subject, 'dividends', {
-    slots: { amount: sayPrice(past.dividendsYear, quote), pct: sayPercent(pct) },
-    interest: 12 + Math.min(30, 8 * pct),
-    restDays: 14,
-  });
-}
-
-function swingsTopic(subject) {
-  const { usualPct } = subject.past;
-  if (!(usualPct >= 0.1)) return null;
-  return topicOn(subject, 'swings', {
-    slots: { usual: sayPercent(usualPct) },
-    group: 'size',
-    interest: 8 + Math.min(28, 9 * usualPct),
-    restDays: 14,
-  });
-}
-
-/** What history says of a subject whatever the day. Each names it, so it can be said anywhere. */
-export const periodTopics = (subject, { market, now }) => [
+/** How a subject has done over the week, the month and the year. */
+export const periodTopics = (subject, market) => [
   ...Object.keys(PERIODS).map((period) => periodTopic(subject, period)),
   ...['month', 'ytd'].map((period) => versusTopic(subject, market, period)),
   hundredTopic(subject),
-  distanceTopic(subject, 'fromPeak', subject.past.peak, now),
-  distanceTopic(subject, 'fromTrough', subject.past.trough, now),
-  dividendsTopic(subject),
-  isPriced(subject) && swingsTopic(subject),
 ];

@@ -2,6 +2,7 @@ import { roundTo } from '../../money/decimal.js';
 import { leastBy, mostBy } from '../../sorting.js';
 import { sayPercent } from '../../speech/index.js';
 import { dayGainOf, gainFacts, heldIn, money } from './amounts.js';
+import { isLarge } from './moves.js';
 import { areOpposite, wayOf, waySlots } from './phrases.js';
 import { belongsTo, hasMoved } from './subjects.js';
 import { topicOn } from './topic.js';
@@ -83,7 +84,7 @@ function gainTopic(subject, { subjects, gains }) {
   const sign = way === 'up' ? 1 : -1;
   const isExtreme =
     gainPct && others.length > 1 && others.every((pct) => sign * pct < sign * gainPct);
-  const against = subject.size !== 'small' && areOpposite(way, subject.way);
+  const against = isLarge(subject) && areOpposite(way, subject.way);
   return topicOn(subject, 'position', {
     traits: [
       way,

@@ -5,7 +5,7 @@
  * - `subject` is the instrument that it is about, if it is about one.
  * - `interest`, from 0 to about 100, marks it as optional; one without is always said.
  * - `group`: of a subject's topics in one group, only one is said, since they make the same point.
- * - `restDays` is how long it stays off air after it was heard.
+ * - `restDays` is how long it stays off air after it was heard; each `variant` rests apart.
  * - `term` is a word in it to explain once, `bad` marks bad news, and `personal` the listener's money.
  * - `told` is what hearing it adds to the memory, beside its own rest.
  */
@@ -21,6 +21,12 @@ export const topicOn = (subject, kind, { traits = [], slots, ...details }) =>
   topic(kind, {
     subject,
     traits: [subject.kind, subject.live ? 'live' : 'closed', ...traits],
-    slots: { name: subject.name, short: subject.short, it: subject.it, ...slots },
+    slots: {
+      name: subject.name,
+      short: subject.short,
+      it: subject.it,
+      subject: subject.short,
+      ...slots,
+    },
     ...details,
   });

@@ -21,6 +21,7 @@ export function ownPeriodTopic(period, gains) {
     traits: [period, way, assumed && 'assumed', surprise > 1.2 && 'large'],
     slots: { ...slots, over },
     variant: period,
+    group: sessions < PERIODS.ytd.sessions ? 'recent' : 'longRun',
     interest: (period === 'year' ? 40 : 48) + 14 * surprise,
     // A week that is running away is news again each day.
     restDays: period === 'week' && surprise > 2 ? 1 : restDays,

@@ -37,9 +37,11 @@ test('no line holds a figure, a sign, a cause, a forecast or a tip', () => {
 
 test('a line is given only when its traits hold, its slots are filled and its manner is the speaker’s', () => {
   const countFor = (traits, slots, manner) =>
-    linesFor('story.ask', { traits: new Set(traits), slots }, manner).length;
-  assert.equal(countFor(['event', 'after'], { short: 'Alder' }), 2);
-  assert.equal(countFor(['event', 'after'], {}), 0);
-  assert.equal(countFor(['event', 'after'], {}, 'dry'), 2);
-  assert.equal(countFor(['event', 'after', 'further'], {}, 'dry'), 0);
+    linesFor('move.ask', { traits: new Set(traits), slots }, manner).length;
+  const common = countFor(['leads'], {});
+  assert.ok(common > 0);
+  assert.equal(countFor([], {}), 0);
+  assert.equal(countFor(['leads', 'driver'], {}), common);
+  assert.equal(countFor(['leads'], { weekday: 'Monday' }), common + 1);
+  assert.equal(countFor(['leads'], {}, 'dry'), common + 2);
 });

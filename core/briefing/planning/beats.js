@@ -5,7 +5,7 @@ const KINDS = {
   explainer: ['perShare', 'hundred', 'buys'],
   records: ['streak', 'streakEnded', 'extreme', 'biggest', 'recent'],
   valuation: ['earnings', 'size', 'range', 'valueMoved'],
-  risk: ['swings', 'unusual', 'ordinary', 'stake', 'topThree'],
+  risk: ['swings', 'worstDay', 'unusual', 'ordinary', 'stake', 'topThree'],
   comebacks: ['fromPeak', 'fromTrough'],
   market: ['versus'],
 };

@@ -1,9 +1,34 @@
 /**
- * What each length holds: its seconds, how many subjects may have a chapter, how many background
- * facts a subject, a cohost's own chapter and the portfolio may have, and the dullest fact that airs.
+ * What each length holds at most: its seconds, the subjects with a chapter, the stories about other
+ * subjects, and the background facts for a subject, for a cohost's own chapter and for the totals.
+ * Nothing airs that scores under `leastScore`.
  */
 export const LENGTH_RULES = {
-  short: { seconds: 120, featured: 4, perSubject: 2, perCohost: 0, totals: 2, leastScore: 20 },
-  standard: { seconds: 300, featured: 8, perSubject: 3, perCohost: 4, totals: 5, leastScore: 12 },
-  long: { seconds: 600, featured: 16, perSubject: 5, perCohost: 5, totals: 9, leastScore: 5 },
+  short: {
+    seconds: 120,
+    featured: 4,
+    otherStories: 0,
+    perSubject: 2,
+    perCohost: 0,
+    totals: 2,
+    leastScore: 10,
+  },
+  standard: {
+    seconds: 300,
+    featured: 8,
+    otherStories: 2,
+    perSubject: 3,
+    perCohost: 4,
+    totals: 5,
+    leastScore: 5,
+  },
+  long: {
+    seconds: 600,
+    featured: 16,
+    otherStories: 4,
+    perSubject: 5,
+    perCohost: 5,
+    totals: 9,
+    leastScore: 0.5,
+  },
 };

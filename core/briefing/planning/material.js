@@ -3,7 +3,8 @@ import { sortedBy } from '../../sorting.js';
 import { caveatTopics } from '../facts/caveats.js';
 import { fundamentalTopics, valueMovedTopic } from '../facts/fundamentals.js';
 import { milestonesOf } from '../facts/milestones.js';
-import { buysTopic, moveTopic, perShareTopic } from '../facts/moves.js';
+import { aloneTopic, buysTopic, moveTopic, perShareTopic } from '../facts/moves.js';
+import { pastYearTopics } from '../facts/past-year.js';
 import { PERIODS, periodTopics } from '../facts/periods.js';
 import { moneyMovers, positionDayTopic, positionTopics } from '../facts/positions.js';
 import { resultTopic, tallyTopic, verdictTopic } from '../facts/result.js';
@@ -30,7 +31,6 @@ function coverageOf(subject, context) {
   const { ofMove, payouts } = milestonesOf(subject, now);
   const stories = storiesOf(subject);
   const isReason = ({ traits }) => traits.has('reason');
-  const withPrice = request.length === 'long' || ranked.length <= 8;
   const surprise = Math.min(2, Math.abs(subject.change) / subject.usualPct);
   return {
     subject,
@@ -39,12 +39,15 @@ function coverageOf(subject, context) {
       when,
       traits: [leads && 'leads', movers.roleOf(subject)],
     }),
-    mention: moveTopic(inOpening ? 'price' : withPrice ? 'move' : 'change', subject, {
+    mention: moveTopic(inOpening ? 'price' : 'move', subject, {
       when,
       traits: ['passing'],
-      interest: (ranked.length <= 8 ? 100 : 16) + (inOpening ? 0 : 30 * surprise),
+      interest:
+        (ranked.length <= 8 ? 100 : 6) +
+        (inOpening || subject.size === 'small' ? 0 : 14 + 30 * surprise),
     }),
     today: present([
+      aloneTopic(subject, context.subjects),
       ...ofMove,
       perShareTopic(subject),
       valueMovedTopic(subject),
@@ -56,7 +59,8 @@ function coverageOf(subject, context) {
     ]),
     background: present([
       buysTopic(subject),
-      ...periodTopics(subject, context),
+      ...periodTopics(subject, market),
+      ...pastYearTopics(subject, now),
       ...fundamentalTopics(subject),
       ...positionTopics(subject, context),
     ]),

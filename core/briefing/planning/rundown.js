@@ -45,9 +45,7 @@ function rollTopics(rest, granted, { timing, tally, rollEnd }) {
 const beatChapters = (topics, cohosts) =>
   cohosts.flatMap((cohost) => {
     const own = topics.filter((each) => specialistIn(each, cohosts) === cohost);
-    return own.length > 1 || own[0]?.kind === 'story'
-      ? chapter('beat', beatById(cohost.beat).name, own)
-      : [];
+    return own.length > 1 ? chapter('beat', beatById(cohost.beat).name, own) : [];
   });
 
 /** The chapters, `{kind, title, topics, symbol?, type?, name?}`, of a show that says `wanted`. */
@@ -69,7 +67,15 @@ export function rundownOf(material, { featured, wanted }, { cohosts, weekday }) 
     chapter('catchUp', 'Since you last listened', said(material.catchUp)),
     ...others,
     chapter('roll', 'The rest of the list', rollTopics(listed, granted, material)),
-    ...beatChapters(rest.flatMap(detailsOf), cohosts),
+    chapter(
+      'news',
+      'Also in the news',
+      rest.flatMap(({ today }) => said(today)),
+    ),
+    ...beatChapters(
+      rest.flatMap(({ background }) => said(background)),
+      cohosts,
+    ),
     chapter('week', 'The week', said(material.week)),
     chapter('totals', 'Where you stand', said(material.totals)),
     chapter('closing', 'Sign-off', [topic('disclaimer', { slots: { weekday: plain(weekday) } })]),

@@ -24,7 +24,7 @@ export const helloOf = (cohost) => fixedLine('hello', cohost);
  * The lines that can open a show around `now`, in any time zone, to be voiced before anyone asks
  * for them. Today's come first. `sample` says whether prices are samples, if that is known.
  */
-export function fixedLines({ now = Date.now(), sample } = {}) {
+export function fixedLines({ now, sample }) {
   const forEach = (lineOf) =>
     COHOSTS.map((each) => ({ cohostId: each.id, voice: each.voice, spoken: lineOf(each).spoken }));
   const greetings = (days) =>

@@ -1,4 +1,5 @@
 import { wordCount } from '../../speech/index.js';
+import { plain } from '../facts/phrases.js';
 import { dayNumber, restKey } from '../facts/told.js';
 import { wordFresh, wordShared } from './choose-line.js';
 import { greetingOf, helloOf } from './fixed-lines.js';
@@ -16,6 +17,24 @@ const GISTS = {
   ownPeriod: 'how the portfolio has done over a longer period',
   other: "a further fact about the listener's holdings",
 };
+
+/** These bring in something else that "it" could mean. */
+const NAME_OTHERS = ['story', 'versus'];
+
+/** Straight after a plain fact about the same subject, "it" is clear. Later, "the fund" will do. */
+function withPronoun(topic, at, topics) {
+  const previous = topics[at - 1];
+  if (!topic.subject || previous?.subject !== topic.subject) return topic;
+  const isClear = !previous.personal && !NAME_OTHERS.includes(previous.kind);
+  return {
+    ...topic,
+    slots: {
+      ...topic.slots,
+      short: topic.slots.it,
+      subject: isClear ? plain('it') : topic.slots.it,
+    },
+  };
+}
 
 /** A cue is a line whose speaker is not yet known, so it has `wordings` for either cohost. */
 function factCue(topic, setting) {
@@ -51,7 +70,12 @@ function cuesOf(topics, { facts, talk }, first = []) {
   const talkAt = (topic, side) =>
     talk
       .filter((each) => each.topic === topic && each.side === side)
-      .map(({ wordings }) => ({ wordings, side, fields: { role: 'talk' } }));
+      .map(({ wordings, kind }) => ({
+        wordings,
+        fields: { role: 'talk' },
+        // A cohost introduces their own chapter.
+        ...(kind === 'beat.open' ? { preference: facts.get(topic).preference } : { side }),
+      }));
   const cues = [
     ...first,
     ...topics.flatMap((each) => [
@@ -74,7 +98,10 @@ function cuesOf(topics, { facts, talk }, first = []) {
 export function wordShow(rundown, showSetting) {
   const setting = { ...showSetting, used: [] };
   const { cohosts } = setting;
-  const chapters = withTerms(rundown, setting);
+  const chapters = withTerms(rundown, setting).map((chapter) => ({
+    ...chapter,
+    topics: chapter.topics.map(withPronoun),
+  }));
   const topics = chapters.flatMap((chapter) => chapter.topics);
   const facts = new Map(topics.map((topic) => [topic, factCue(topic, setting)]));
   const talk = talkFor(chapters, (topic) => wordCount(facts.get(topic).wordings[0].text), setting);

@@ -2,8 +2,8 @@ import { seededRandom } from '../../random.js';
 import { leastBy, mostBy } from '../../sorting.js';
 import { specialistIn } from '../planning/beats.js';
 
-/** What it costs to give a fact to the other cohost, and to let one cohost carry on. */
-const COST = { beat: 5, main: 3, context: 1.5, carryingOn: 1.3 };
+/** What it costs to give a fact to the other cohost, and to carry on, for each line so far. */
+const COST = { beat: 6, main: 3, context: 1, carryingOn: 1.4 };
 const MAIN_KINDS = ['move', 'change', 'price', 'market', 'yield', 'story'];
 
 /**
@@ -12,7 +12,8 @@ const MAIN_KINDS = ['move', 'change', 'price', 'market', 'yield', 'story'];
  */
 export function preferenceFor(topic, cohosts) {
   const specialist = specialistIn(topic, cohosts);
-  if (specialist) return { cohost: specialist, cost: COST.beat };
+  if (specialist)
+    return { cohost: specialist, cost: topic.kind === 'story' ? COST.main : COST.beat };
   if (!topic.subject || topic.personal) return null;
   const order = ({ id }) => seededRandom(topic.subject.symbol, id)();
   return MAIN_KINDS.includes(topic.kind)
@@ -20,8 +21,10 @@ export function preferenceFor(topic, cohosts) {
     : { cohost: mostBy(cohosts, order), cost: COST.context };
 }
 
+const runOf = (speakers) => speakers.length - 1 - speakers.lastIndexOf(1 - speakers.at(-1));
+
 /**
- * Gives each of `cues`, `{preference, changesSpeaker}`, to cohost 0 or 1 at the least total cost.
+ * Gives each of `cues`, `{preference, changesSpeaker}`, to cohost 0 or 1 at a low total cost.
  * The first goes to cohost 0.
  */
 export function speakersOf([, ...cues], cohosts) {
@@ -31,10 +34,10 @@ export function speakersOf([, ...cues], cohosts) {
       const own = preference && preference.cohost !== cohost ? preference.cost : 0;
       const carryingOn = changesSpeaker ? Infinity : COST.carryingOn;
       const costAfter = (way) =>
-        way.cost + own + (way.speakers.at(-1) === speaker ? carryingOn : 0);
-      const before = best.reduce((a, b) => (costAfter(b) < costAfter(a) ? b : a));
+        way.cost + own + (way.speakers.at(-1) === speaker ? carryingOn * runOf(way.speakers) : 0);
+      const before = leastBy(best, costAfter);
       return { cost: costAfter(before), speakers: [...before.speakers, speaker] };
     });
   }
-  return best.reduce((a, b) => (b.cost < a.cost ? b : a)).speakers;
+  return leastBy(best, ({ cost }) => cost).speakers;
 }

@@ -12,7 +12,8 @@ export function changeIn({ price, prevClose, asOf }, now) {
 export const directionOf = (quote, now) => Math.sign(Number(changeIn(quote, now).toFixed(2)));
 
 export function periodStart(period, now) {
-  const [year, month, day] = isoDate(now).split('-').map(Number);
+  const today = new Date(now);
+  const [year, month, day] = [today.getFullYear(), today.getMonth() + 1, today.getDate()];
   const dates = {
     week: [year, month - 1, day - 7],
     month: [year, month - 2, day],

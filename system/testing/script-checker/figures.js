@@ -38,7 +38,8 @@ export function instrumentFigures(sentence, quote, data, chapter) {
   const { price, prevClose } = quote;
   const sessions = sessionsOf(quote, data);
   const [{ date: today }] = sessions;
-  const inYear = (date) => date > periodStart('year', now) && date <= today;
+  const yearAgo = periodStart('year', now);
+  const inYear = (date) => date > yearAgo && date <= today;
   const year = sessions.filter(({ date }) => inYear(date)).map(({ close }) => close);
   const paid = dividends.filter(([date]) => inYear(date)).reduce((sum, [, each]) => sum + each, 0);
   const from = (level) => (price / level - 1) * 100;
@@ -57,6 +58,15 @@ export function instrumentFigures(sentence, quote, data, chapter) {
     [
       /of (?:the portfolio|your money|the whole)/,
       () => [amount(position.value), percent((100 * position.value) / request.gains.total.value)],
+    ],
+    [
+      /roughest/,
+      () => [
+        percent(
+          Math.min(...sessions.filter(({ date }) => inYear(date)).map(({ move }) => move)),
+          true,
+        ),
+      ],
     ],
     [/peak/, () => [percent(from(Math.max(...year)), true)]],
     [/low point/, () => [percent(from(Math.min(...year)), true)]],

@@ -95,6 +95,7 @@ export function faultsIn(segments, { request, histories, now }) {
   const opening = segments.filter(({ chapter }) => chapter.index === 0).map(({ text }) => text);
   const market = named(mark(opening.join(' '))).find(({ type }) => type === 'index');
   const faults = [];
+  let about = [];
 
   for (const { text, chapter } of segments) {
     const unquoted = text
@@ -111,7 +112,11 @@ export function faultsIn(segments, { request, histories, now }) {
       const subject =
         quotes.find(({ symbol }) => symbol === chapter.symbol) ??
         (chapter.kind === 'market' && market);
-      const about = [...new Set([...named(sentence), subject || []].flat())];
+      const here = [...new Set([...named(sentence), subject || []].flat())];
+      const carriesOn = chapter.kind === 'beat' && here.every(({ type }) => type === 'index');
+      if (/buys about|traveller/.test(sentence))
+        about = quotes.filter(({ type }) => type === 'forex');
+      about = carriesOn ? [...here, ...about] : here;
       faults.push(
         ...faultsInSentence(sentence, { about, chapter }, { request, histories, market, now }),
       );

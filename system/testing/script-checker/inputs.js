@@ -55,7 +55,7 @@ export async function randomBriefing(days, seed) {
   const random = seededRandom('request', seed);
   const pick = (choices) => choices[Math.floor(random() * choices.length)];
   const { now, instruments } = pick(days);
-  const quotes = sortedBy(instruments, random).slice(0, pick([1, 2, 3, 5, 8, 12, 18, 25, 40]));
+  const quotes = sortedBy(instruments, random).slice(0, pick([1, 2, 3, 3, 5, 5, 8, 12, 18, 30]));
   const holdings = quotes
     .filter(() => random() < 0.7)
     .map(({ symbol, type, price }) => ({

@@ -22,9 +22,8 @@ const runLength = (sessions, sign) => sessions.findIndex(({ move }) => Math.sign
 
 /** "…since April" names the month of the last session that `matches`; "…in a year", that none does. */
 function isLastMatch({ sentence, sessions, now }, matches) {
-  const last = sessions
-    .slice(1)
-    .find((each) => each.date > periodStart('year', now) && matches(each));
+  const yearAgo = periodStart('year', now);
+  const last = sessions.slice(1).find((each) => each.date > yearAgo && matches(each));
   return /\byear\b/.test(sentence)
     ? !last
     : sentence.includes(monthOf((last ?? sessions.slice(1).find(matches)).date));
@@ -36,12 +35,12 @@ const isMost = (figure, figures) =>
 /** Statements without a digit to trace: what gives each away, and whether it is true. */
 const STATEMENTS = [
   [
-    /ends a run|Before that, |comes after/,
+    /ends a run|Before that, |comes after|It follows/,
     ({ sentence, sessions, sign }) =>
       countsIn(sentence)[0] === runLength(sessions.slice(1), sign) && sign * sessions[0].move < 0,
   ],
   [
-    /in a row|sessions running|straight (?:rise|fall)|the run of/,
+    /in a row|sessions running|straight (?:rise|fall)|Its run of/,
     ({ sentence, sessions, sign }) => countsIn(sentence)[0] === runLength(sessions, sign),
   ],
   [
@@ -49,8 +48,15 @@ const STATEMENTS = [
     (said) => isLastMatch(said, ({ move }) => said.sign * move >= Math.abs(said.sessions[0].move)),
   ],
   [
-    /this (?:high|low)\b|(?:highest|lowest) close|last time .* (?:higher|lower)|every close/,
+    /this (?:high|low)\b|(?:highest|lowest) close|every close/,
     (said) => isLastMatch(said, ({ close }) => said.sign * (close - said.sessions[0].close) >= 0),
+  ],
+  [
+    /only one of your|nothing else|the only (?:rise|fall)/,
+    ({ quote, request, now, sign }) =>
+      request.quotes
+        .filter((each) => directionOf(each, now) === sign)
+        .every((each) => each === quote) && directionOf(quote, now) === sign,
   ],
   [
     /about [a-z-]+ times/,

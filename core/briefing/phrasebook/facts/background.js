@@ -1,15 +1,15 @@
-/** What is true of a subject whatever the day. Each line names it, so that it can stand anywhere. */
+/** What is true of a subject whatever the day. {subject} is its name, or "it" where that is clear. */
 const OVER_A_PERIOD = [
-  '{short} is {way} {pct} {over}.',
-  '{over}, {short} has {gained} {pct}.',
-  '{short} has {risen} {pct} {over}.',
-  '{over}, {short} is {pct} {higher}.',
-  '{short} shows a {gain} of {pct} {over}.',
+  '{subject} is {way} {pct} {over}.',
+  '{over}, {subject} has {gained} {pct}.',
+  '{subject} has {risen} {pct} {over}.',
+  '{over}, {subject} is {pct} {higher}.',
+  '{subject} shows a {gain} of {pct} {over}.',
 ];
 const AGAINST_THE_DAY = [
-  'Despite the latest {dayMove}, {short} is {way} {pct} {over}.',
-  '{short} is still {way} {pct} {over}, even after this {dayMove}.',
-  'Even counting its latest {dayMove}, {short} has {gained} {pct} {over}.',
+  'Despite the latest {dayMove}, {subject} is {way} {pct} {over}.',
+  '{subject} is still {way} {pct} {over}, even after this {dayMove}.',
+  'Even counting its latest {dayMove}, {subject} has {gained} {pct} {over}.',
 ];
 
 export default {
@@ -19,13 +19,13 @@ export default {
   'longRun against': AGAINST_THE_DAY,
 
   versus: [
-    '{over}, {short} is {way} {pct}, while {index} is {indexWay} {indexPct}.',
-    '{short} has {gained} {pct} {over}, with {index} {indexWay} {indexPct}.',
+    '{over}, {subject} is {way} {pct}, while {index} is {indexWay} {indexPct}.',
+    '{subject} has {gained} {pct} {over}, with {index} {indexWay} {indexPct}.',
   ],
   'versus ahead':
-    '{short} is beating {index} {over}: {way} {pct}, with the index {indexWay} {indexPct}.',
+    '{subject} is beating {index} {over}: {way} {pct}, with the index {indexWay} {indexPct}.',
   'versus behind':
-    '{short} trails {index} {over}: {way} {pct}, with the index {indexWay} {indexPct}.',
+    '{subject} trails {index} {over}: {way} {pct}, with the index {indexWay} {indexPct}.',
 
   hundred: [
     '{sum} of {short} at the start of the year is worth {become} now.',
@@ -37,45 +37,49 @@ export default {
   ],
 
   'fromPeak dated': [
-    '{short} is {pct} below the peak it reached in {month}.',
-    'Since its peak in {month}, {short} has lost {pct}.',
-    '{short} peaked in {month}, and is now {pct} below that.',
+    '{subject} is {pct} below the peak it reached in {month}.',
+    'Since its peak in {month}, {subject} has lost {pct}.',
+    '{subject} peaked in {month}, and is now {pct} below that.',
   ],
-  fromPeak: '{short} stands {pct} below its peak of the past year.',
+  fromPeak: '{subject} stands {pct} below its peak of the past year.',
   'fromTrough dated': [
-    '{short} has climbed {pct} from its low point in {month}.',
-    'Since its low point in {month}, {short} is up {pct}.',
-    '{short} hit a low point in {month}, and has gained {pct} since.',
+    '{subject} has climbed {pct} from its low point in {month}.',
+    'Since its low point in {month}, {subject} is up {pct}.',
+    '{subject} hit a low point in {month}, and has gained {pct} since.',
   ],
-  fromTrough: '{short} stands {pct} above its low point of the past year.',
+  fromTrough: '{subject} stands {pct} above its low point of the past year.',
 
   dividends: [
     "A year of dividends from {short} came to {amount} a share, or {pct} of today's price.",
-    '{short} yields {pct}, going by the dividends of the past year.',
+    '{subject} yields {pct}, going by the dividends of the past year.',
     "Over the past year, dividends from {short} were worth {pct} of today's price.",
   ],
   swings: [
-    'On an average day lately, {short} moves {usual}, one way or the other.',
-    '{short} has been swinging about {usual} on a typical day.',
+    'On an average day lately, {subject} moves {usual}, one way or the other.',
+    '{subject} has been swinging about {usual} on a typical day.',
     'A usual day for {short} is a move of {usual}, in either direction.',
   ],
+  worstDay: [
+    'On its roughest day of the last twelve months, in {month}, {subject} lost {pct}.',
+    '{subject} once fell {pct} in a day, in {month}, its roughest in twelve months.',
+  ],
 
-  'range at': '{short} is at its 52-week {high}.',
+  'range at': '{subject} is at its 52-week {high}.',
   'range near': [
-    '{short} is within {gap} of its 52-week {high}.',
-    '{short} is only {gap} from its 52-week {high}.',
+    '{subject} is within {gap} of its 52-week {high}.',
+    '{subject} is only {gap} from its 52-week {high}.',
   ],
   'range between': [
-    'Over 52 weeks, {short} has traded between {bottom} and {top}.',
+    'Over 52 weeks, {subject} has traded between {bottom} and {top}.',
     'The 52-week range for {short} runs from {bottom} to {top}.',
   ],
   size: [
-    '{short} has a market cap of {cap}.',
+    '{subject} has a market cap of {cap}.',
     'The market cap of {short} now stands at {cap}.',
-    'By market cap, {short} is worth {cap}.',
+    'By market cap, {subject} is worth {cap}.',
   ],
   earnings: [
-    '{short} trades at {ratio} times earnings.',
+    '{subject} trades at {ratio} times earnings.',
     'The market values {short} at {ratio} times earnings.',
     'A share of {short} costs {ratio} times its earnings.',
   ],

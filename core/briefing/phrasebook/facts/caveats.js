@@ -33,5 +33,5 @@ export default {
   'oldRate one': 'Our exchange rate for the {currency} is from {date}.',
   'oldRate many': '{count} of our exchange rates are old, the oldest from {date}.',
 
-  disclaimer: 'This is information, not investment advice.',
+  disclaimer: 'Thanks for listening: this was information, not investment advice.',
 };

@@ -66,9 +66,9 @@ export default {
     'Your {gain} on {short} since you bought it is {size}.',
   ],
   'position against': [
-    "Even after the {dayMove}, you're {way} {size} on what you paid for {short}.",
+    "You're still {way} {size} on what you paid for {short}.",
     'Since you bought {short}, you still have a {gain} of {size}.',
-    'The {dayMove} leaves {short} {way} {size} on what you paid.',
+    'The {dayMove} leaves you {way} {size} on what you paid for {short}.',
   ],
   'position extreme': [
     'By percentage, {short} is your {best} holding, {way} {size} on what you paid.',

@@ -3,8 +3,8 @@ export default {
   'story reason': [
     '{source} puts it this way: {headline}.',
     "Here's how {source} explains it: {headline}.",
-    'The explanation from {source}: {headline}.',
-    '{source} offers a reason: {headline}.',
+    '{source} has this on the move: {headline}.',
+    "Here's the account from {source}: {headline}.",
     'This is how {source} tells it: {headline}.',
   ],
   'story !reason session !further': [

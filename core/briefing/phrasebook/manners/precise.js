@@ -55,6 +55,6 @@ export default {
   'closing.open': [
     'That completes the figures.',
     "That's the full set, from {other} and me.",
-    'All figures accounted for. Thank you for listening.',
+    'All figures accounted for.',
   ],
 };

@@ -52,6 +52,6 @@ export default {
   'closing.open': [
     "That's everything from {other} and me. Take care.",
     "You're all caught up. Go gently.",
-    "That's it from us. Thanks for having us along.",
+    "That's it from us. Enjoy the rest of your day.",
   ],
 };
