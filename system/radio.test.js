@@ -52,6 +52,7 @@ test('Radio Mode', async (t) => {
       for (const { seconds } of endings)
         assert.ok(seconds > 10, `a briefing ended at ${seconds} s`);
       await audit('Radio Mode finished');
+      assert.match(await page.evaluate(() => localStorage['store/memory']), /AAPL.*BTCUSDT/);
     },
   );
 

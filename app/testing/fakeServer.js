@@ -22,7 +22,8 @@ const refusal = (status, message, headers = {}) => ({
 
 /**
  * The server's market and briefing routes as an axios adapter. A test moves each briefing on.
- * Requests that match `silent`, a pattern for "get /news" and the like, wait until it changes.
+ * Requests that match `silent`, a pattern for "get /news" and the like, wait until it changes,
+ * unless they ask only for what is ready.
  */
 export function fakeServer() {
   const server = { briefings: [], offline: false, silent: null, refusals: [], splits: [] };
@@ -56,7 +57,7 @@ export function fakeServer() {
   /** The reply, or undefined while there is none yet. A poll is held for up to 10 s. */
   function replyTo({ method, url, params, data }, waitedMs) {
     if (server.offline) throw { code: 'ERR_NETWORK' };
-    if (server.silent?.test(`${method} ${url}`)) return undefined;
+    if (server.silent?.test(`${method} ${url}`)) return params?.waitMs && [];
     if (MARKET_ROUTES[url]) return MARKET_ROUTES[url](params, server);
     if (method === 'post') return create(JSON.parse(data));
     const briefing = server.briefings[url.split('/')[2]];

@@ -21,8 +21,9 @@ export const audioUri = async (id) => audioFile(id).uri;
 
 export const readAudio = (id) => audioFile(id).bytes();
 
+// Written at once, so that it cannot land after its briefing has been deleted.
 export const writeTranscript = async (id, transcript) =>
-  transcriptFile(id).write(JSON.stringify(transcript));
+  transcriptFile(id).writeSync(JSON.stringify(transcript));
 
 export const readTranscript = async (id) => JSON.parse(await transcriptFile(id).text());
 

@@ -54,7 +54,10 @@ async function postWhenThereIsRoom(id, request, signal) {
 
 async function submit(briefing, options, signal) {
   const { id } = briefing;
-  const { request, notice } = await buildRequest(store.getState(), briefing, options);
+  const { request, notice } = await buildRequest(store.getState(), briefing, {
+    ...options,
+    signal,
+  });
   if (signal.aborted) return;
   const { quotes, gains } = request;
   const latest = new Date(Math.max(...quotes.map(({ asOf }) => Date.parse(asOf) || 0)));

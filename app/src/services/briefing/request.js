@@ -35,8 +35,8 @@ export function prefetchRequest(items, preferences) {
  * A briefing's `request`, and any `notice` about its music. `stillToHear` are the segments that
  * will have played by the time that it starts. A shared portfolio's items have no positions.
  */
-export async function buildRequest(state, briefing, options = {}) {
-  const { patienceMs = PATIENCE_MS, stillToHear = [] } = options;
+export async function buildRequest(state, briefing, options) {
+  const { signal, patienceMs = PATIENCE_MS, stillToHear = [] } = options;
   const { portfolioId, shared, title, cohostIds, ownCohosts, length } = briefing;
   const preferences = selectPreferences(state);
   const items = shared?.items ?? selectHoldings(state, portfolioId);
@@ -45,9 +45,12 @@ export async function buildRequest(state, briefing, options = {}) {
   const patience = sleep(patienceMs);
   const fresh = loadQuotes(items, { force: true });
   prefetchRequest(items, preferences);
-  const quotes =
-    (await Promise.race([fresh, patience])) ??
-    (await Promise.race([fresh, loadQuotes(items, { maxAgeMs: RECENT_QUOTES_MS })]));
+  let quotes = await Promise.race([fresh, patience]);
+  if (!quotes && !signal.aborted) {
+    quotes = await Promise.race([fresh, loadQuotes(items, { maxAgeMs: RECENT_QUOTES_MS })]);
+  }
+  // Going on would put these symbols back in a cache that may just have been erased.
+  if (signal.aborted) throw new Refusal('cancelled', 'The briefing was cancelled.');
   if (quotes.length === 0) {
     throw new Refusal('no_quotes', 'No prices could be loaded. Check your connection.');
   }

@@ -21,6 +21,7 @@ import { hasJob } from '../briefing/jobs';
 import { pause } from './controls';
 import { onceItLasts } from './onceItLasts';
 import { loadBestSource } from './playback';
+import { playhead } from './playhead';
 
 const RELOAD_AFTER_MS = 1000;
 const SIGNAL_LOST_AFTER_MS = 3000;
@@ -62,8 +63,7 @@ function reloadIfStuck() {
 
 /** Someone who is driving cannot look to see why the show has stopped. */
 function announceIfBegun(name) {
-  const begun = select(selectCurrentBriefing).positionMs > 0;
-  if (begun && select(selectWantsSound)) store.dispatch(announced(name));
+  if (playhead.get() > 0 && select(selectWantsSound)) store.dispatch(announced(name));
 }
 
 const selectFailedAlone = (state) =>
