@@ -7,6 +7,7 @@ import {
   audioEvents,
   audioState,
   briefingsKept,
+  lastHeardSeconds,
   playsPast,
   statusShows,
 } from './testing/listening.js';
@@ -57,9 +58,7 @@ test('a briefing survives what a drive does to it', async (t) => {
     await shown(page, 'Still no connection').waitFor();
     await audit('Reconnecting');
     const before = await audioEvents(page);
-    const stoppedAt = before.findLast(
-      ({ type, seconds, bridge }) => type === 'waiting' && seconds > 1 && !bridge,
-    ).seconds;
+    const stoppedAt = await lastHeardSeconds(page);
 
     await page.unroute('**/*.ts');
     releasePieces();

@@ -1,6 +1,6 @@
 // Watches what the browser build's audio element really does. Times are the page's, in ms.
 
-function recordAudio() {
+function noteAudio() {
   window.heard = [];
   // The app plays bundled sounds from memory, so each is traced back to the address it came from.
   const origins = new Map();
@@ -15,20 +15,28 @@ function recordAudio() {
     origins.set(address, origins.get(body));
     return address;
   };
-  window.announcementIn = ({ currentSrc }) =>
+  const announcementIn = ({ currentSrc }) =>
     (origins.get(currentSrc) ?? currentSrc)?.match(/announcements\/(\w+)/)?.[1];
 
-  const record = ({ type, target }) => {
+  window.isBridge = (audio) => audio.loop || Boolean(announcementIn(audio));
+
+  const note = ({ type, target }) => {
     if (type !== 'click' && target.id !== 'briefing-audio') return;
-    const { currentTime: seconds, seeking, loop } = target;
-    const announcement = window.announcementIn(target);
-    const bridge = loop || Boolean(announcement);
+    const { currentTime: seconds, seeking } = target;
+    const announcement = announcementIn(target);
+    const bridge = window.isBridge(target);
     window.heard.push({ type, at: performance.now(), seconds, seeking, bridge, announcement });
   };
   // Media events do not bubble, but they can be captured.
   for (const type of ['click', 'playing', 'waiting', 'ended', 'emptied']) {
-    document.addEventListener(type, record, true);
+    document.addEventListener(type, note, true);
   }
+
+  const noteTime = ({ target }) => {
+    if (!window.isBridge(target) && target.currentTime > 0)
+      window.lastHeardSeconds = target.currentTime;
+  };
+  document.addEventListener('timeupdate', noteTime, true);
 
   window.lockScreenButtons = {};
   const setHandler = navigator.mediaSession.setActionHandler.bind(navigator.mediaSession);
@@ -48,9 +56,11 @@ function recordAudio() {
 
 /** Call once on a page, before the tap that is to be measured. It lasts through reloads. */
 export async function watchAudio(page) {
-  await page.addInitScript(recordAudio);
-  await page.evaluate(recordAudio);
+  await page.addInitScript(noteAudio);
+  await page.evaluate(noteAudio);
 }
+
+export const lastHeardSeconds = (page) => page.evaluate(() => window.lastHeardSeconds);
 
 export const audioEvents = (page) => page.evaluate(() => window.heard);
 
@@ -69,8 +79,9 @@ export const playsPast = (page, seconds, timeout = 120_000) =>
   page.waitForFunction(
     (mark) => {
       const audio = document.getElementById('briefing-audio');
-      const isBriefing = !audio.loop && !window.announcementIn?.(audio);
-      return isBriefing && !audio.paused && !audio.seeking && audio.currentTime > mark;
+      return (
+        !window.isBridge?.(audio) && !audio.paused && !audio.seeking && audio.currentTime > mark
+      );
     },
     seconds,
     { timeout, polling: 50 },
