@@ -73,5 +73,6 @@ export function shareRequestFor({ name }, holdings) {
 /** The code as typed, or from a pasted link or message. Null if there is none. */
 export function readShareCode(typed) {
   const code = tidyBase32(typed.match(/\/s\/([a-z0-9]+)/i)?.[1] ?? typed);
-  return /^[A-Z2-7]{8}$/.test(code) ? code : null;
+  // A link often takes the end of its sentence along.
+  return code.match(/^([A-Z2-7]{8})\W*$/)?.[1] ?? null;
 }

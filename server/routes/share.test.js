@@ -25,6 +25,7 @@ test('a share gives an 8-character code and a link, and forgives case and spaces
   const typed = ` ${code.slice(0, 4)} ${code.slice(4)}`.toLowerCase();
   const createdAt = '2025-03-03T12:00:00.000Z';
   assert.deepEqual((await get(typed)).json(), { code, ...TECH, createdAt });
+  assert.equal((await get(`${code}).`)).json().code, code);
 });
 
 test('position fields, and whatever is past a limit, are refused and not stored', async (t) => {
