@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { INSTRUMENT_TYPES } from '#core/instruments.js';
 import { createLog } from '../server/log.js';
 import { hum, isOver, openTestServer, standInVoices } from '../server/testing/briefings.js';
 import { postShare } from '../server/testing/uploads.js';
@@ -15,6 +16,9 @@ const TIMES = ['2025-01-10T15:30:00Z', '2025-01-09T21:00:00Z', '2024-12-20T21:00
 const KNOWN = {
   symbol: ['AAPL', 'MSFT', 'BTCUSDT', 'EURUSD', '^GSPC'],
   symbols: ['AAPL', 'AAPL,BTCUSDT,^GSPC,NOPE', 'constructor,__proto__'],
+  type: INSTRUMENT_TYPES,
+  prevClose: [118, 121, '96000', 0.00001, 0, null],
+  clips: [undefined],
   price: [120, 118.5, '97000.25', 0.00001234, 1, 1e12],
   currency: ['USD', 'EUR', 'JPY', 'USDT'],
   currencies: ['GBP,JPY'],
@@ -105,7 +109,9 @@ test(`every call of the OpenAPI description, with seed ${seed}`, async (t) => {
         await statusWhen(id, isOver);
         const known = { ...KNOWN, code: [(await postShare(app, 'Tech')).json().code] };
         if (operation.path.includes('{id}')) known.id = [id];
-        const requests = fc.sample(requestsFor(operation, known), { seed, numRuns });
+        // Each upload of music starts a process.
+        const count = operation.name === 'POST /music' ? Math.ceil(numRuns / 40) : numRuns;
+        const requests = fc.sample(requestsFor(operation, known), { seed, numRuns: count });
         const counts = {};
         for (const [number, request] of requests.entries()) {
           const status = await send(request, number);
