@@ -30,7 +30,7 @@ export function linesOf(segments, { cohosts, segmentsBefore }) {
     return joinPersonal(sentences).map((sentence, nth, all) => ({
       ...sentence,
       segment: place,
-      voice: slower ? { ...voice, speed: voice.speed * SLOWER } : voice,
+      voice: slower && nth === 0 ? { ...voice, speed: voice.speed * SLOWER } : voice,
       endsSegment: nth === all.length - 1,
       startsChapter: startsChapter && nth === 0,
       pause: pauseBefore(sentence.spoken, nth === 0 ? follows : 'sentence'),
