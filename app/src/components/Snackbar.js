@@ -5,7 +5,7 @@ import { AppText, Touchable } from './ui';
 
 /** Floats above the foot of its parent, so that nothing under a thumb moves when it goes. */
 export function Snackbar() {
-  const snack = useCurrentSnack();
+  const { snack, act } = useCurrentSnack();
   if (!snack) return null;
   return (
     <View role="status" style={[styles.bar, !snack.action && styles.inert]}>
@@ -13,7 +13,7 @@ export function Snackbar() {
         {snack.message}
       </AppText>
       {snack.action && (
-        <Touchable onPress={snack.action.onPress} style={styles.action}>
+        <Touchable key={snack.id} onPress={act} style={styles.action}>
           <AppText variant="label" color="warningFill">
             {snack.action.label}
           </AppText>

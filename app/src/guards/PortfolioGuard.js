@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { EmptyState, Screen } from '../components/ui';
+import { useValuation } from '../hooks/useValuation';
 import { selectPortfolio } from '../store/librarySlice';
 
 /** For a screen whose subject has been deleted, perhaps on another device. */
-export function Gone({ title, message }) {
+function Gone({ title, message }) {
   const navigation = useNavigation();
   return (
     <Screen title={title} onBack={navigation.goBack}>
@@ -28,3 +29,12 @@ export function withPortfolio(Guarded) {
     );
   };
 }
+
+/** The same for a holding: gives a screen its valued `row`, and the portfolio's `valuation`. */
+export const withHolding = (Guarded) =>
+  withPortfolio(function HoldingGuard({ portfolio, ...screen }) {
+    const valuation = useValuation(portfolio.id);
+    const row = valuation.rows.find(({ holding }) => holding.id === screen.route.params.holdingId);
+    if (!row) return <Gone title={portfolio.name} message="This item has been removed." />;
+    return <Guarded row={row} valuation={valuation} {...screen} />;
+  });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { formatForEditing } from '#core/money/format.js';
-import { parseAmount } from '#core/money/parse.js';
+import { parseAmount, readingsOf } from '#core/money/parse.js';
 import { attempt } from '../utils/attempt';
 import { locale } from '../utils/locale';
 
@@ -9,24 +9,32 @@ const mapValues = (object, change) =>
 
 const textOf = (amount) => formatForEditing(amount, { locale });
 
+function read(text, { required, mayBeZero } = {}) {
+  if (!text.trim() && !required) return {};
+  if (mayBeZero && Object.values(readingsOf(text)).includes('0')) return { value: '0' };
+  return attempt(() => parseAmount(text, locale));
+}
+
 /**
- * Fields of amounts, named by the keys of `initial`. `values` are read as they are typed, and are
- * null where blank or unreadable. Errors wait for `showErrors`, since "0." is on its way to "0.5".
+ * Fields of amounts, named by the keys of `initial`, each with any `{required, mayBeZero}` in
+ * `rules`. `values` are read as they are typed, and are null where blank or unreadable; `opened` is
+ * what the form began with. Errors wait for `showErrors`, since "0." is on its way to "0.5".
  */
-export function useAmountForm(initial, { required = false } = {}) {
-  const [pristine] = useState(() => mapValues(initial, textOf));
-  const [texts, setTexts] = useState(pristine);
+export function useAmountForm(initial, rules = {}) {
+  const [opened] = useState(initial);
+  const [texts, setTexts] = useState(() => mapValues(opened, textOf));
   const [submitted, setSubmitted] = useState(false);
 
-  const readings = mapValues(texts, (text) =>
-    text.trim() || required ? attempt(() => parseAmount(text, locale)) : {},
-  );
+  const readings = mapValues(texts, (text, name) => read(text, rules[name]));
   const values = mapValues(readings, ({ value }) => value ?? null);
+  const changed = Object.entries(values).filter(([name]) => texts[name] !== textOf(opened[name]));
   const setText = (name, text) => setTexts((current) => ({ ...current, [name]: text }));
 
   return {
+    opened,
     values,
-    dirty: Object.keys(texts).some((name) => texts[name] !== pristine[name]),
+    changes: Object.fromEntries(changed),
+    dirty: changed.length > 0,
     valid: Object.values(readings).every(({ error }) => !error),
     setValue: (name, amount) => setText(name, textOf(amount)),
     showErrors: () => setSubmitted(true),

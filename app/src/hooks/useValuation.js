@@ -7,6 +7,5 @@ import { useValued } from './useValued';
 export function useValuation(portfolioId) {
   const holdings = useSelector((state) => selectHoldings(state, portfolioId));
   const { market, ...status } = useMarket(holdings);
-  const valuation = useValued(portfolioId, market, status.loading);
-  return { holdings, quotes: market.quotes, ...valuation, ...status };
+  return { holdings, market, status, ...useValued(holdings, market, status.loading) };
 }

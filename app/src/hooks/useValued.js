@@ -1,24 +1,39 @@
 import { useMemo } from 'react';
-import { useSelector } from 'react-redux';
+import { localDate } from '#core/ledger/dates.js';
+import { historyNeeded } from '#core/valuation/periods.js';
 import { valuePortfolio } from '#core/valuation/portfolio.js';
-import { selectHoldings } from '../store/librarySlice';
 import { dayLabelOf } from '../utils/dayLabel';
+import { useMarketSince } from './useMarketSince';
 
 const AWAITED = new Set(['no-price', 'no-rate']);
 
 /**
- * One portfolio valued in a `market`. It is `pending` while a price or a rate that it needs is
- * still on its way: until then its total would be a wrong figure.
+ * Holdings valued in a `market`, by the call that a briefing makes. A row is `pending` while its
+ * price, its rate or word of any split is on its way: until then its figures could be wrong.
  */
-export function useValued(portfolioId, market, loading) {
-  const holdings = useSelector((state) => selectHoldings(state, portfolioId));
+export function useValued(holdings, market, loading) {
+  const { now } = market;
+  const from = useMemo(() => historyNeeded(holdings, now), [holdings, now]);
+  const { input, awaited } = useMarketSince(from, holdings, market);
+  const valuation = useMemo(() => valuePortfolio(input), [input]);
+
   return useMemo(() => {
-    const { rows, total } = valuePortfolio({ holdings, ...market });
+    const today = localDate(now);
+    const mayHaveSplit = ({ entries }) => entries.some(({ date }) => date < today);
+    const rows = valuation.rows.map((row, index) => ({
+      ...row,
+      history: input.history[index],
+      dayLabel: dayLabelOf([row], now),
+      pending:
+        (loading && AWAITED.has(row.leftOut?.code)) || (awaited[index] && mayHaveSplit(row.holding)),
+    }));
+    const { total } = valuation;
     const counted = total.value === null ? rows : rows.filter(({ shown }) => shown);
     return {
-      rows: rows.map((row) => ({ ...row, dayLabel: dayLabelOf([row], market.now) })),
-      total: { ...total, dayLabel: dayLabelOf(counted, market.now) },
-      pending: loading && total.leftOut.some(({ code }) => AWAITED.has(code)),
+      from,
+      rows,
+      total: { ...total, dayLabel: dayLabelOf(counted, now) },
+      pending: rows.some((row) => row.pending),
     };
-  }, [holdings, market, loading]);
+  }, [valuation, input, awaited, loading, from, now]);
 }

@@ -1,22 +1,21 @@
 import { RefreshControl } from 'react-native';
+import { PriceChart } from '../components/Chart/PriceChart';
 import { Fundamentals } from '../components/Holding/Fundamentals';
 import { Headlines } from '../components/Holding/Headlines';
 import { PositionSection } from '../components/Holding/PositionSection';
 import { PriceHeader } from '../components/Holding/PriceHeader';
+import { ConflictNotice } from '../components/Ledger/ConflictNotice';
+import { EntriesSection } from '../components/Ledger/EntriesSection';
+import { PositionQuestion } from '../components/Ledger/PositionQuestion';
 import { SpeakGainsQuestion } from '../components/Position/SpeakGains';
 import { MarketNotices } from '../components/Quote';
 import { IconButton, Screen } from '../components/ui';
-import { Gone, withPortfolio } from '../guards/PortfolioGuard';
+import { withHolding } from '../guards/PortfolioGuard';
 import { useRemoveHolding } from '../hooks/useRemoveHolding';
-import { useValuation } from '../hooks/useValuation';
 
-function HoldingScreen({ portfolio, route, navigation }) {
-  const { rows, loading, pending, ...status } = useValuation(portfolio.id);
+function HoldingScreen({ row, valuation: { status, market, from, pending }, route, navigation }) {
+  const { holding, quote, history } = row;
   const removeHolding = useRemoveHolding();
-  const row = rows.find(({ holding }) => holding.id === route.params.holdingId);
-  if (!row) return <Gone title={portfolio.name} message="This item has been removed." />;
-
-  const { holding, quote } = row;
   const remove = () => {
     navigation.goBack();
     removeHolding(holding);
@@ -31,13 +30,17 @@ function HoldingScreen({ portfolio, route, navigation }) {
       }
     >
       <MarketNotices {...status} quotes={[quote]} />
-      <PriceHeader row={row} loading={loading} />
+      <PriceHeader row={row} loading={status.loading} />
+      <ConflictNotice holdingId={holding.id} />
+      <PositionQuestion rows={[row]} />
+      {quote && history?.closes.length > 0 && <PriceChart row={row} from={from} now={market.now} />}
+      <PositionSection row={row} totalPending={pending} />
       <SpeakGainsQuestion holdings={[holding]} />
-      <PositionSection row={row} pending={pending} />
+      <EntriesSection row={row} onShowAll={() => navigation.navigate('Entries', route.params)} />
       {quote && <Fundamentals quote={quote} />}
       <Headlines item={holding} />
     </Screen>
   );
 }
 
-export default withPortfolio(HoldingScreen);
+export default withHolding(HoldingScreen);

@@ -1,13 +1,17 @@
+import { useCallback, useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { themeName } from '#core/themes.js';
+import { ConflictNotice } from '../components/Ledger/ConflictNotice';
+import { PositionQuestion } from '../components/Ledger/PositionQuestion';
 import { BriefingActions } from '../components/Player/BriefingActions';
-import { HoldingList } from '../components/Portfolio/HoldingList';
+import { CostMethodDialog, costMethodName } from '../components/Portfolio/CostMethodDialog';
+import { HoldingsSection } from '../components/Portfolio/HoldingsSection';
 import { SummaryCard } from '../components/Portfolio/SummaryCard';
 import { PortfolioMenu } from '../components/Portfolios/PortfolioMenu';
 import { SpeakGainsQuestion } from '../components/Position/SpeakGains';
 import { MarketNotices } from '../components/Quote';
 import { ShareButton } from '../components/Share/ShareButton';
-import { Button, EmptyState, Screen, Section } from '../components/ui';
+import { Button, EmptyState, Screen } from '../components/ui';
 import { useSnackbar } from '../context/SnackbarContext';
 import { withPortfolio } from '../guards/PortfolioGuard';
 import { useValuation } from '../hooks/useValuation';
@@ -15,10 +19,14 @@ import { exportHoldings } from '../services/holdings/exportHoldings';
 
 function PortfolioDetailScreen({ portfolio, navigation }) {
   const portfolioId = portfolio.id;
-  const { holdings, rows, total, loading, pending, ...status } = useValuation(portfolioId);
+  const valuation = useValuation(portfolioId);
+  const { holdings, rows, market, status } = valuation;
+  const [choosingMethod, setChoosingMethod] = useState(false);
   const show = useSnackbar();
 
   const open = (screen, params) => navigation.navigate(screen, { portfolioId, ...params });
+  const openHolding = useCallback(
+({ id }) => navigation.navigate('Holding', { portfolioId, holdingId: id }), [navigation, portfolioId]);
   const addItem = { label: 'Add item', icon: 'add', onPress: () => open('AddItem') };
   const importFile = {
     label: 'Import from CSV',
@@ -37,6 +45,8 @@ function PortfolioDetailScreen({ portfolio, navigation }) {
       value: portfolio.themeTrackId ? themeName(portfolio.themeTrackId) : 'Usual theme',
       onPress: () => open('Theme'),
     },
+    {
+icon: 'calculator-outline', label: 'Cost method', value: costMethodName(portfolio.costMethod), onPress: () => setChoosingMethod(true) },
     filled && { icon: 'refresh', label: 'Refresh prices', onPress: status.refresh },
     importFile,
     filled && { icon: 'document-text-outline', label: 'Export as CSV', onPress: exportFile },
@@ -57,17 +67,12 @@ function PortfolioDetailScreen({ portfolio, navigation }) {
     >
       {filled ? (
         <>
-          <MarketNotices {...status} />
+          <MarketNotices {...status} quotes={market.quotes} />
+<ConflictNotice portfolioId={portfolioId} />
+<PositionQuestion rows={rows} />
           <SpeakGainsQuestion holdings={holdings} />
-          <SummaryCard rows={rows} total={total} loading={loading} pending={pending} />
-          <Section bare title="Holdings" action={<Button variant="tonal" {...addItem} />}>
-            <HoldingList
-              rows={rows}
-              loading={loading}
-              pending={pending}
-              onOpen={({ id }) => open('Holding', { holdingId: id })}
-            />
-          </Section>
+          <SummaryCard valuation={valuation} />
+<HoldingsSection rows={rows} addItem={addItem} loading={status.loading} totalPending={valuation.pending} onOpen={openHolding} />
         </>
       ) : (
         <EmptyState
@@ -79,6 +84,7 @@ function PortfolioDetailScreen({ portfolio, navigation }) {
           <Button variant="secondary" {...importFile} />
         </EmptyState>
       )}
+<CostMethodDialog visible={choosingMethod} portfolio={portfolio} onClose={() => setChoosingMethod(false)} />
     </Screen>
   );
 }

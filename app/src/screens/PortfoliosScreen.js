@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { FollowArt } from '../components/Art/FollowArt';
+import { ConflictNotice } from '../components/Ledger/ConflictNotice';
 import { NameDialog } from '../components/Portfolios/NameDialog';
 import { PortfolioTile } from '../components/Portfolios/PortfolioTile';
 import { RadioBanner } from '../components/Portfolios/RadioBanner';
@@ -10,13 +11,17 @@ import { MarketNotices } from '../components/Quote';
 import { EnterShareCode } from '../components/Share/EnterShareCode';
 import { Button, EmptyState, IconButton, Screen } from '../components/ui';
 import { useMarket } from '../hooks/useMarket';
+import { useTypeCorrection } from '../hooks/useTypeCorrection';
 import { createPortfolio } from '../services/library/edits';
 import { selectEveryHolding, selectPortfolios } from '../store/librarySlice';
 
 export default function PortfoliosScreen({ navigation }) {
   const dispatch = useDispatch();
   const portfolios = useSelector(selectPortfolios);
-  const { market, loading, ...status } = useMarket(useSelector(selectEveryHolding));
+  const holdings = useSelector(selectEveryHolding);
+  const { market, loading, ...status } = useMarket(holdings);
+  // This screen stays mounted under all the others.
+  useTypeCorrection(holdings, market, loading);
   const [mode, setMode] = useState('list');
 
   if (mode === 'reorder') {
@@ -58,6 +63,7 @@ export default function PortfoliosScreen({ navigation }) {
         <>
           <RadioBanner onPress={() => navigation.navigate('Radio')} />
           <MarketNotices quotes={market.quotes} {...status} />
+          <ConflictNotice />
           {portfolios.map((portfolio) => (
             <PortfolioTile
               key={portfolio.id}

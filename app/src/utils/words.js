@@ -1,4 +1,6 @@
 import dayjs from 'dayjs';
+import { kindOf } from '#core/market/kinds.js';
+import { formatPercent, formatPrice } from '#core/money/format.js';
 import { locale } from './locale';
 
 export const TYPE_NAMES = { stock: 'Stock', crypto: 'Crypto', forex: 'Forex', index: 'Index' };
@@ -6,6 +8,20 @@ export const TYPE_NAMES = { stock: 'Stock', crypto: 'Crypto', forex: 'Forex', in
 /** An item added offline has only its symbol for a name until it has a quote. */
 export const nameOf = ({ symbol, displayName }, quote) =>
   (displayName !== symbol && displayName) || quote?.displayName || symbol;
+
+/** A price of the instrument that `quote` is for. A yield's price is a percentage. */
+export const describePrice = (price, quote) =>
+  kindOf(quote) === 'yield'
+    ? formatPercent(price, { locale, signed: false })
+    : formatPrice(price, quote, { locale });
+
+export const describeWeight = (pct) => formatPercent(pct, { locale, digits: 1, signed: false });
+
+const DATE = { year: 'numeric', month: 'short', day: 'numeric', timeZone: 'UTC' };
+const dateFormat = new Intl.DateTimeFormat(locale, DATE);
+
+/** "Feb 21, 2025", for a date written 'YYYY-MM-DD'. */
+export const describeDate = (date) => dateFormat.format(Date.parse(date));
 
 export const countOf = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 

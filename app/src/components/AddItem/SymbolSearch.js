@@ -14,14 +14,15 @@ const EXAMPLES = {
 };
 
 /** A feed may price more than it can search for, and offline nothing can be searched. */
-function AddAsTyped({ type, text, onPick }) {
+function AddAsTyped({ type, text, results, onPick }) {
   const { data: symbol } = symbolSchema.safeParse(text.toUpperCase());
-  if (!symbol || symbol.includes(' ')) return null;
+  const listed = results.some((result) => result.symbol.toUpperCase() === symbol);
+  if (!symbol || symbol.includes(' ') || listed) return null;
   return (
     <Button
-      variant="secondary"
+      variant={results.length > 0 ? 'text' : 'secondary'}
       label={`Add the symbol ${symbol} anyway`}
-      onPress={() => onPick({ type, symbol, displayName: symbol })}
+      onPress={() => onPick({ type, symbol, displayName: symbol, unlisted: true })}
     />
   );
 }
@@ -50,7 +51,6 @@ export function SymbolSearch({ query, onChange, refusal, onPick }) {
         returnKeyType="search"
         maxLength={60}
         value={text}
-
         onChangeText={(next) => onChange({ type, text: next })}
       />
       {results.length > 0 && (
@@ -73,8 +73,7 @@ export function SymbolSearch({ query, onChange, refusal, onPick }) {
       )}
       {unanswered && searching && <ActivityIndicator aria-label="Searching" color={colors.brand} />}
       {unanswered && !searching && (
-        <>
-          {error ? (
+          error ? (
             <Notice
               tone="warning"
               message={error.message}
@@ -85,11 +84,10 @@ export function SymbolSearch({ query, onChange, refusal, onPick }) {
               Nothing under {TYPE_NAMES[type]} matches “{text.trim()}”. Check the spelling, or try
               another type.
             </AppText>
-          )}
-          <AddAsTyped type={type} text={text} onPick={onPick} />
-          {refused}
-        </>
+          )
       )}
+      {!searching && <AddAsTyped type={type} text={text} results={results} onPick={onPick} />}
+      {!results.some(({ symbol }) => symbol === refusal?.symbol) && refused}
     </>
   );
 }

@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import { changeOf, rangePosition } from '#core/market/quotes.js';
-import { formatCompact, formatPrice, formatQuantity } from '#core/money/format.js';
+import { formatCompact, formatQuantity } from '#core/money/format.js';
 import { detailQuery } from '../../api/market';
 import { colors, radius, space } from '../../theme';
 import { locale } from '../../utils/locale';
+import { describePrice } from '../../utils/words';
 import { Figure } from '../Position/Figure';
 import { AppText } from '../ui';
 import { DetailSection } from './DetailSection';
@@ -15,7 +16,7 @@ function RangeBar({ quote, low, high }) {
   const place = rangePosition(quote.price, low, high);
   if (place === null) return null;
   const [from, to, now] = [low, high, quote.price].map((price) =>
-    formatPrice(price, quote, { locale }),
+    describePrice(price, quote),
   );
   return (
     <View
@@ -42,7 +43,7 @@ export function Fundamentals({ quote }) {
   const query = useQuery(detailQuery('fundamentals', quote));
   const { marketCap, peRatio, week52Low, week52High } = query.data ?? {};
   const figures = [
-    ['Previous close', changeOf(quote) && formatPrice(quote.prevClose, quote, { locale })],
+    ['Previous close', changeOf(quote) && describePrice(quote.prevClose, quote)],
     ['Market cap', marketCap && formatCompact(marketCap, quote.currency, { locale })],
     ['P/E ratio', peRatio && formatQuantity(peRatio, { locale, digits: 1 })],
   ].filter(([, value]) => value);

@@ -1,11 +1,26 @@
 import { useQuery } from '@tanstack/react-query';
+import { Linking } from 'react-native';
 import { LIMITS } from '#core/limits.js';
 import { recentNews } from '#core/market/quotes.js';
+import { linkSchema } from '#core/market/schemas.js';
 import { detailQuery } from '../../api/market';
+import { useSnackbar } from '../../context/SnackbarContext';
 import { useNow } from '../../hooks/useNow';
 import { describeMoment } from '../../utils/words';
-import { Row } from '../ui';
+import { Icon, Row } from '../ui';
 import { DetailSection } from './DetailSection';
+
+/** Only a web address opens: any other kind could start an app or run a script. */
+function Headline({ story: { headline, verdict, source, publishedAt, url }, now }) {
+  const show = useSnackbar();
+  const link = linkSchema.safeParse(url).success && {
+    role: 'link',
+    trailing: <Icon name="open-outline" size={18} color="muted" />,
+    onPress: () => Linking.openURL(url).catch(() => show({ message: 'The page could not be opened.' })),
+  };
+  const detail = `${source} · ${describeMoment(publishedAt, now)}`;
+  return <Row label={verdict?.text ?? headline} detail={detail} {...link} />;
+}
 
 export function Headlines({ item }) {
   const query = useQuery(detailQuery('news', item));
@@ -18,13 +33,7 @@ export function Headlines({ item }) {
       empty={`None in the last ${LIMITS.newsHours} hours.`}
     >
       {news.length > 0 &&
-        news.map(({ headline, source, publishedAt }) => (
-          <Row
-            key={headline}
-            label={headline}
-            detail={`${source} · ${describeMoment(publishedAt, now)}`}
-          />
-        ))}
+        news.map((story) => <Headline key={story.headline} story={story} now={now} />)}
     </DetailSection>
   );
 }

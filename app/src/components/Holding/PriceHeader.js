@@ -1,9 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { formatPrice } from '#core/money/format.js';
 import { useNow } from '../../hooks/useNow';
 import { space } from '../../theme';
-import { locale } from '../../utils/locale';
-import { describeMoment, nameOf, TYPE_NAMES } from '../../utils/words';
+import { describeMoment, describePrice, nameOf, TYPE_NAMES } from '../../utils/words';
 import { BigFigure } from '../Position/BigFigure';
 import { DayChange, StaleClock } from '../Quote';
 import { AppText } from '../ui';
@@ -20,7 +18,7 @@ export function PriceHeader({ row: { holding, quote, stale }, loading }) {
       <AppText variant="large">{nameOf(holding, quote)}</AppText>
       <View style={styles.price}>
         <BigFigure>
-          {quote ? formatPrice(quote.price, quote, { locale }) : loading ? 'Loading…' : 'No price'}
+          {quote ? describePrice(quote.price, quote) : loading ? 'Loading…' : 'No price'}
         </BigFigure>
         {quote && <DayChange quote={quote} variant="cardTitle" />}
       </View>

@@ -1,19 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { formatPercent } from '#core/money/format.js';
 import { allocationOf } from '#core/valuation/portfolio.js';
 import { colors, radius, space } from '../../theme';
-import { locale } from '../../utils/locale';
+import { describeWeight } from '../../utils/words';
 import { AppText } from '../ui';
 
-const MAX_SLICES = 5;
+const MAX_SLICES = 6;
 // A circumference of 100, so that a weight is the length of its arc.
 const RADIUS = 50 / Math.PI;
 const GAP = 1;
 
 const colorOf = (slice, index) => (slice.symbol ? colors.chart[index] : colors.chart.at(-1));
-
-export const formatWeight = (weight) => formatPercent(weight, { locale, digits: 1, signed: false });
 
 function Arc({ start, length, color }) {
   const drawn = Math.max(length - GAP, length / 2);
@@ -54,7 +51,7 @@ export function AllocationRing({ rows }) {
             <AppText variant="caption" numberOfLines={1} style={styles.symbol}>
               {slice.symbol ?? 'Others'}
             </AppText>
-            <AppText variant="captionStrong">{formatWeight(slice.weight)}</AppText>
+            <AppText variant="captionStrong">{describeWeight(slice.weight)}</AppText>
           </View>
         ))}
       </View>

@@ -1,9 +1,11 @@
-import { useDeferredValue, useRef } from 'react';
+import { dequal } from 'dequal';
+import { memo, useDeferredValue, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useRemoveHolding } from '../../hooks/useRemoveHolding';
 import { colors, radius, space } from '../../theme';
+import { Sparkline } from '../Chart/Sparkline';
 import { QuoteRow } from '../Quote';
 import { AppText, Icon } from '../ui';
 import { PositionLines } from './PositionLines';
@@ -23,15 +25,16 @@ function RemoveAction() {
   );
 }
 
-function HoldingCard({ row, loading, pending, onOpen, onRemove }) {
-  const { holding, quote, own, leftOut } = row;
+// Each valuation makes new rows, most of them equal to the last.
+const HoldingCard = memo(function HoldingCard({ row, loading, totalPending, onOpen, onRemove }) {
+  const { holding, quote, history, own, leftOut, pending } = row;
   // In the browser, the click that ends a drag would also open the holding.
   const dragged = useRef(false);
   return (
     <Swipeable
       overshootRight={false}
       // A drag to the right is the navigator's way back.
-      dragOffsetFromLeftEdge={Number.MAX_SAFE_INTEGER}
+      dragOffsetFromLeft={Number.MAX_SAFE_INTEGER}
       rightThreshold={ACTION_WIDTH * 0.75}
       renderRightActions={RemoveAction}
       onSwipeableOpenStartDrag={() => (dragged.current = true)}
@@ -42,6 +45,7 @@ function HoldingCard({ row, loading, pending, onOpen, onRemove }) {
         item={holding}
         quote={quote}
         loading={loading}
+        chart={quote && history && <Sparkline quote={quote} history={history} />}
         testID={`holding-${holding.symbol}`}
         onPress={() => dragged.current || onOpen(holding)}
         accessibilityActions={ACTIONS}
@@ -49,13 +53,13 @@ function HoldingCard({ row, loading, pending, onOpen, onRemove }) {
           nativeEvent.actionName === 'remove' && onRemove(holding)
         }
       >
-        {(own || holding.twinNotice || (leftOut && !pending)) && (
-          <PositionLines row={row} pending={pending} />
+        {!pending && (own || leftOut || holding.conflict) && (
+          <PositionLines row={row} totalPending={totalPending} />
         )}
       </QuoteRow>
     </Swipeable>
   );
-}
+}, dequal);
 
 export function HoldingList({ rows, ...shared }) {
   const remove = useRemoveHolding();

@@ -1,44 +1,58 @@
 import { StyleSheet, View } from 'react-native';
 import { useAmounts } from '../../hooks/useAmounts';
 import { space } from '../../theme';
+import { describeWeight } from '../../utils/words';
 import { Gain } from '../Position/Gain';
 import { AppText } from '../ui';
-import { formatWeight } from './AllocationRing';
+import { describeOldRate } from './SummaryNotes';
 
-/** The lower half of a holding's card. */
-export function PositionLines({
-  row: { holding, own, shown, gainPct, weight, leftOut, dayLabel },
-  pending,
-}) {
-  const { money, twinNotice } = useAmounts();
-  const amounts = shown ?? own;
-  const warning = twinNotice(holding) ?? (!pending && leftOut?.message);
+function Held({ row: { weight, gainPct, dayLabel }, amounts, totalPending }) {
+  const { money } = useAmounts();
+  const { value, gain, dayChange, currency } = amounts;
   return (
     <>
-      {amounts && (
-        <>
-          <View style={styles.line}>
-            <AppText variant="label" color="brand" style={styles.shrink}>
-              {money(amounts.value, amounts.currency)}
-            </AppText>
-            <Gain
-              amount={amounts.gain}
-              pct={gainPct}
-              currency={amounts.currency}
-              style={styles.right}
-            />
-          </View>
-          <View style={styles.line}>
-            <AppText variant="caption" color="muted" style={styles.shrink}>
-              {!pending && (weight ? `${formatWeight(weight)} of total` : 'Not in the total')}
-            </AppText>
-            <AppText variant="caption" color="muted" style={styles.right}>
-              {dayLabel}{' '}
-              <Gain variant="caption" amount={amounts.dayChange} currency={amounts.currency} />
-            </AppText>
-          </View>
-        </>
-      )}
+      <View style={styles.line}>
+        <AppText variant="label" color="brand" style={styles.shrink}>
+          {money(value, currency)}
+        </AppText>
+        <Gain amount={gain} pct={gainPct} currency={currency} style={styles.right} />
+      </View>
+      <View style={styles.line}>
+        <AppText variant="caption" color="muted" style={styles.shrink}>
+          {!totalPending && (weight ? `${describeWeight(weight)} of total` : 'Not in the total')}
+        </AppText>
+        <AppText variant="caption" color="muted" style={styles.right}>
+          {dayLabel} <Gain variant="caption" amount={dayChange} currency={currency} />
+        </AppText>
+      </View>
+    </>
+  );
+}
+
+function SoldOut({ amounts: { realised, currency } }) {
+  return (
+    <View style={styles.line}>
+      <AppText variant="captionStrong" color="muted">
+        Sold out
+      </AppText>
+      <AppText variant="caption" color="muted" style={styles.right}>
+        Realised <Gain variant="captionStrong" amount={realised} currency={currency} />
+      </AppText>
+    </View>
+  );
+}
+
+/** The lower half of a holding's card. */
+export function PositionLines({ row, totalPending }) {
+  const { holding, own, shown, soldOut, leftOut, oldRate } = row;
+  const Figures = soldOut ? SoldOut : Held;
+  const warning =
+    leftOut?.message ??
+    (holding.conflict && 'Another device has a different position') ??
+    (oldRate && describeOldRate(oldRate));
+  return (
+    <>
+      {own && <Figures row={row} amounts={shown ?? own} totalPending={totalPending} />}
       {warning && (
         <AppText variant="caption" color="warning">
           {warning}

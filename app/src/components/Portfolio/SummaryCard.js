@@ -3,36 +3,18 @@ import { useDispatch } from 'react-redux';
 import { useAmounts } from '../../hooks/useAmounts';
 import { setDevice } from '../../store/deviceSlice';
 import { colors, space } from '../../theme';
+import { ValueChart } from '../Chart/ValueChart';
 import { BigFigure } from '../Position/BigFigure';
 import { Gain } from '../Position/Gain';
+import { hasOtherGains } from '../Position/GainFigures';
+import { Stat } from '../Position/Stat';
 import { StaleClock } from '../Quote';
 import { AppText, Card, IconButton } from '../ui';
-import { AllocationRing } from './AllocationRing';
 import { Breadth } from './Breadth';
+import { Breakdown } from './Breakdown';
 import { SummaryNotes } from './SummaryNotes';
 
-function Stat({ label, children }) {
-  return (
-    <View accessible style={styles.stat}>
-      <AppText variant="caption" color="muted">
-        {label}
-      </AppText>
-      {children}
-    </View>
-  );
-}
-
-function Performer({ label, holding: { symbol, gainPct } }) {
-  return (
-    <Stat label={label}>
-      <AppText variant="label">
-        {symbol} <Gain pct={gainPct} />
-      </AppText>
-    </Stat>
-  );
-}
-
-function Totals({ rows, total }) {
+function Totals({ total }) {
   const dispatch = useDispatch();
   const { money, hidden } = useAmounts();
   const { currency } = total;
@@ -60,20 +42,10 @@ function Totals({ rows, total }) {
         <Stat label={total.dayLabel}>
           <Gain amount={total.dayChange} pct={total.dayPct} digits={2} currency={currency} />
         </Stat>
-        <Stat label="Total gain">
+        <Stat label={hasOtherGains(total) ? 'Unrealised gain' : 'Total gain'}>
           <Gain amount={total.gain} pct={total.gainPct} currency={currency} testID="total-gain" />
         </Stat>
       </View>
-      {rows.filter(({ weight }) => weight).length > 1 && (
-        <>
-          <View style={styles.rule} />
-          <AllocationRing rows={rows} />
-          <View style={styles.pair}>
-            <Performer label="Best overall" holding={total.best} />
-            <Performer label="Worst overall" holding={total.worst} />
-          </View>
-        </>
-      )}
     </>
   );
 }
@@ -92,30 +64,53 @@ function Watchlist({ rows, total }) {
   );
 }
 
-export function SummaryCard({ rows, total, loading, pending }) {
-  const waiting = pending || (loading && !rows.some(({ quote }) => quote));
-  const Figures = total.value === null ? Watchlist : Totals;
+function Summary({ valuation }) {
+  const { rows, total } = valuation;
+  const valued = total.value !== null;
   return (
-    <Card raised testID="summary" style={styles.card}>
+    <>
+      {valued ? <Totals total={total} /> : <Watchlist rows={rows} total={total} />}
+      <SummaryNotes total={total} />
+      {rows.some(({ shown, history }) => shown && history?.closes.length > 0) && (
+        <View style={styles.ruled}>
+          <ValueChart valuation={valuation} />
+        </View>
+      )}
+      {valued && (
+        <View style={styles.ruled}>
+          <Breakdown rows={rows} total={total} />
+        </View>
+      )}
+    </>
+  );
+}
+
+/** `valuation` is what `useValuation` gives. */
+export function SummaryCard({ valuation }) {
+  const { rows, pending, status } = valuation;
+  const waiting = pending || (status.loading && !rows.some(({ quote }) => quote));
+  return (
+    <Card raised testID="summary">
       {waiting ? (
         <AppText variant="heading" color="muted">
           Loading prices…
         </AppText>
       ) : (
-        <>
-          <Figures rows={rows} total={total} />
-          <SummaryNotes total={total} />
-        </>
+        <Summary valuation={valuation} />
       )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: space.xl },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  eye: { position: 'absolute', top: -14, right: -12 },
-  pair: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.sm },
-  stat: { flexGrow: 1, flexShrink: 1, minWidth: '46%' },
-  rule: { height: 1, backgroundColor: colors.hairline },
+  eye: { position: 'absolute', top: -12, right: -10 },
+  pair: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+    rowGap: space.sm,
+  },
+  ruled: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.hairline },
 });

@@ -1,3 +1,4 @@
+import { describeDate } from '../../utils/words';
 import { AppText, Notice } from '../ui';
 
 /** Symbols that share a reason share a line. */
@@ -22,10 +23,16 @@ function LeftOut({ title, entries }) {
   );
 }
 
-export function ConversionNote({ currency }) {
+export const describeOldRate = ({ currency, asOf }) =>
+  `${currency} is converted at an old rate, from ${describeDate(asOf)}`;
+
+export function ConversionNote({ currency, currencyGain }) {
   return (
     <AppText variant="caption" color="muted">
-      Converted to {currency} at the latest rate. Gains leave currency moves out.
+      Gains are converted to {currency} at the latest rate.{' '}
+      {currencyGain === null
+        ? 'They leave currency moves out, which need dated purchases and the rates of those days.'
+        : 'Currency moves are what rates have added since each dated entry.'}
     </AppText>
   );
 }
@@ -33,7 +40,9 @@ export function ConversionNote({ currency }) {
 export function SummaryNotes({ total }) {
   return (
     <>
-      {total.converted && <ConversionNote currency={total.currency} />}
+      {total.oldRates.map((rate) => (
+        <Notice key={rate.currency} tone="warning" icon="time-outline" message={describeOldRate(rate)} />
+      ))}
       <LeftOut title="Left out of the total" entries={total.leftOut} />
       <LeftOut title="Left out of the day’s change" entries={total.dayLeftOut} />
     </>

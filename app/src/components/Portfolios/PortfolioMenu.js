@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { useUndoable } from '../../hooks/useUndoable';
 import { deletePortfolio, renamePortfolio } from '../../services/library/edits';
 import { Dialog, IconButton, Menu } from '../ui';
 import { NameDialog } from './NameDialog';
@@ -7,12 +8,13 @@ import { NameDialog } from './NameDialog';
 /** A portfolio's options: Rename, the caller's `items`, and Delete. */
 export function PortfolioMenu({ portfolio: { id, name }, items = [], onDeleted }) {
   const dispatch = useDispatch();
+  const saveEdit = useUndoable();
   const [open, setOpen] = useState(null);
   const close = () => setOpen(null);
   const remove = () => {
     close();
     onDeleted?.();
-    dispatch(deletePortfolio(id));
+    saveEdit(deletePortfolio(id), `Deleted ${name}`);
   };
   return (
     <>
@@ -48,7 +50,7 @@ export function PortfolioMenu({ portfolio: { id, name }, items = [], onDeleted }
       <Dialog
         visible={open === 'delete'}
         title={`Delete “${name}”?`}
-        message="Its items and positions go too, here and on any linked device. This cannot be undone."
+        message="Its items and positions go too, here and on any linked device."
         onClose={close}
         actions={[
           { label: 'Cancel', variant: 'secondary', onPress: close },

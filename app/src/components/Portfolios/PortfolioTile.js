@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-
 import { useAmounts } from '../../hooks/useAmounts';
 import { useValued } from '../../hooks/useValued';
 import { selectLastBriefingAt } from '../../store/briefingsSlice';
-
+import { selectHoldings } from '../../store/librarySlice';
 import { colors, radius, space, TARGET } from '../../theme';
 import { countOf, describeMoment } from '../../utils/words';
 import { PlayPortfolioButton } from '../Player/PlayPortfolioButton';
@@ -23,7 +22,7 @@ function Day({ rows, total }) {
     <View style={styles.day}>
       {valued && <BigFigure largest="heading">{money(total.value, total.currency)}</BigFigure>}
       <View style={styles.line}>
-        {rows.some(({ stale }) => stale) && <StaleClock />}
+        {rows.some(({ stale, oldRate }) => stale || oldRate) && <StaleClock />}
         <AppText variant="caption" color="muted">
           {total.dayLabel}
         </AppText>
@@ -39,7 +38,8 @@ function Day({ rows, total }) {
 
 export function PortfolioTile({ portfolio, market, loading, onOpen }) {
   const briefedAt = useSelector((state) => selectLastBriefingAt(state, portfolio.id));
-  const { rows, total, pending } = useValued(portfolio.id, market, loading);
+  const holdings = useSelector((state) => selectHoldings(state, portfolio.id));
+  const { rows, total, pending } = useValued(holdings, market, loading);
   const leftOut = pending ? 0 : total.leftOut.length;
   return (
     <View style={styles.tile}>

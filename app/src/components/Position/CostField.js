@@ -1,5 +1,5 @@
 import { DISPLAY_CURRENCIES } from '#core/money/currencies.js';
-import { majorUnitCost, minorUnitHint } from '#core/valuation/trades.js';
+import { majorUnitCost, minorUnitHint } from '#core/valuation/minor-units.js';
 import { locale } from '../../utils/locale';
 import { Field, Notice } from '../ui';
 

@@ -1,17 +1,30 @@
 import { useAmountForm } from '../../hooks/useAmountForm';
+import { useUndoable } from '../../hooks/useUndoable';
+import { setPosition } from '../../services/library/edits';
 import { FormDialog } from './FormDialog';
 import { PositionFields } from './PositionFields';
 import { useCheckedSave } from './questions';
 
-export function EditDialog({ row: { holding, quote, leftOut }, onSave, onClose }) {
+/** The quick way to state a position: a quantity and an average cost, as of today. */
+export function EditDialog({ row: { holding, quote, leftOut, soldOut }, onClose }) {
+  const saveEdit = useUndoable();
   // A cost in the old currency must not be saved under the new one's name.
-  const avgCost = leftOut?.code === 'currency-changed' ? null : holding.avgCost;
-  const form = useAmountForm({ quantity: holding.quantity, avgCost });
-  const save = () => onSave(form.values);
+  const inOldCurrency = leftOut?.code === 'currency-changed';
+  const form = useAmountForm({
+    quantity: soldOut ? null : holding.quantity,
+    avgCost: inOldCurrency ? null : holding.avgCost,
+  });
+  const save = () => {
+    // Only what differs from `shown` is written, so another device's edit to the rest stays.
+    const shown = inOldCurrency ? { ...form.opened, avgCost: holding.avgCost } : form.opened;
+    const position = { ...form.values, shown, quoteCurrency: quote?.currency };
+    if (form.dirty || inOldCurrency) saveEdit(setPosition(holding.id, position), 'Position saved');
+    onClose();
+  };
   const { submit, question } = useCheckedSave({ form, costField: 'avgCost', quote, save });
   return (
     <FormDialog
-      form={form}
+      dirty={form.dirty}
       title={`Your ${holding.symbol} position`}
       question={question}
       onSave={submit}

@@ -3,14 +3,14 @@ import { Dialog } from '../ui';
 import { discardQuestion } from './questions';
 
 /**
- * The dialog around a `useAmountForm`. A `question` takes the form's place until it is answered,
+ * The dialog around a form. A `question` takes the form's place until it is answered,
  * and Back or Escape asks before it loses what was typed.
  */
-export function FormDialog({ form, question, onSave, onClose, ...content }) {
+export function FormDialog({ dirty, question, onSave, onClose, ...content }) {
   const [leaving, setLeaving] = useState(false);
   const editing = {
     ...content,
-    onClose: form.dirty ? () => setLeaving(true) : onClose,
+    onClose: dirty ? () => setLeaving(true) : onClose,
     actions: [
       { label: 'Cancel', variant: 'secondary', onPress: onClose },
       { label: 'Save', onPress: onSave },

@@ -15,7 +15,7 @@ export function PositionFields({ form, item, quote, onSubmit }) {
         {...priced}
         onSubmitEditing={onSubmit}
       />
-      <PositionPreview item={item} position={form.values} {...priced} />
+      <PositionPreview holding={{ type: item.type, symbol: item.symbol, ...form.values }} {...priced} />
     </>
   );
 }

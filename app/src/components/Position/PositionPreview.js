@@ -7,31 +7,39 @@ import { AppText } from '../ui';
 import { Figure } from './Figure';
 import { Gain } from './Gain';
 
-/** What a form has read, and what that position is worth in its own currency. */
-export function PositionPreview({ item, position, quote, currency }) {
+/** The `holding` as a form would leave it, and what that is worth in its own currency. */
+export function PositionPreview({ holding, quote, currency }) {
   const { money, quantity, unitCost } = useAmounts({ reveal: true });
   const now = useNow();
-  if (position.quantity == null && position.avgCost == null) return null;
+  const quotes = quote ? [quote] : [];
+  const [row] = valuePortfolio({ holdings: [holding], quotes, currency, now }).rows;
+  const { own, soldOut, leftOut } = row;
+  if (!own && !leftOut) return null;
 
-  const holdings = [{ type: item.type, symbol: item.symbol, ...position }];
-  const [row] = valuePortfolio({ holdings, quotes: quote ? [quote] : [], currency, now }).rows;
   const read = [
-    position.quantity && quantity(position.quantity),
-    position.avgCost && `at ${unitCost(position.avgCost, currency)}`,
+    row.quantity && quantity(row.quantity),
+    row.avgCost && `at ${unitCost(row.avgCost, currency)}`,
   ];
+  const position = soldOut ? 'Sold out' : read.filter(Boolean).join(' ');
   return (
     <View aria-live="polite" style={styles.well}>
-      <Figure label="Position" value={read.filter(Boolean).join(' ')} />
-      {row.own ? (
+      {position ? <Figure label="Position" value={position} /> : null}
+      {own && !soldOut && (
         <>
-          <Figure label={`Value in ${currency}`} value={money(row.own.value, currency)} />
+          <Figure label={`Value in ${own.currency}`} value={money(own.value, own.currency)} />
           <Figure label="Gain">
-            <Gain reveal amount={row.own.gain} pct={row.gainPct} currency={currency} />
+            <Gain reveal amount={own.gain} pct={row.gainPct} currency={own.currency} />
           </Figure>
         </>
-      ) : (
+      )}
+      {own?.realised && own.realised !== '0' && (
+        <Figure label="Realised so far">
+          <Gain reveal amount={own.realised} currency={own.currency} />
+        </Figure>
+      )}
+      {leftOut && (
         <AppText variant="caption" color="muted">
-          {row.leftOut.message}, so there is no value or gain to show yet.
+          {leftOut.message}, so there is no gain to show yet.
         </AppText>
       )}
     </View>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { formatPrice } from '#core/money/format.js';
-import { majorUnitCost, minorUnitHint } from '#core/valuation/trades.js';
+import { majorUnitCost, minorUnitHint } from '#core/valuation/minor-units.js';
 import { locale } from '../../utils/locale';
 
 // Each question is the props of a Dialog.

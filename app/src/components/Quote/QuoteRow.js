@@ -1,11 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { isStale } from '#core/market/quotes.js';
-import { formatPrice } from '#core/money/format.js';
 import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
 import { colors, radius, space } from '../../theme';
-import { locale } from '../../utils/locale';
-import { nameOf } from '../../utils/words';
+import { describePrice, nameOf } from '../../utils/words';
 import { AppText, Touchable } from '../ui';
 import { DayChange } from './DayChange';
 import { StaleClock } from './StaleClock';
@@ -18,7 +16,7 @@ function Price({ quote }) {
       <View style={styles.amount}>
         {isStale(quote, { now, offline: !online }) && <StaleClock />}
         <AppText variant="label" style={styles.shrink}>
-          {formatPrice(quote.price, quote, { locale })}
+          {describePrice(quote.price, quote)}
         </AppText>
       </View>
       <DayChange quote={quote} />
@@ -26,8 +24,11 @@ function Price({ quote }) {
   );
 }
 
-/** An instrument and its price. `children` go under a rule; other props make it a button. */
-export function QuoteRow({ quote, item = quote, loading, children, ...control }) {
+/**
+ * An instrument and its price, with any small `chart` between.
+ * `children` go under a rule; other props make it a button.
+ */
+export function QuoteRow({ quote, item = quote, loading, chart, children, ...control }) {
   const Box = control.onPress ? Touchable : View;
   return (
     <Box style={styles.card} {...control}>
@@ -40,6 +41,7 @@ export function QuoteRow({ quote, item = quote, loading, children, ...control })
             {item.symbol}
           </AppText>
         </View>
+        {chart}
         {quote?.price != null ? (
           <Price quote={quote} />
         ) : (
@@ -63,8 +65,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: '42%' },
-  price: { alignItems: 'flex-end', marginLeft: 'auto', maxWidth: '100%' },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: '32%' },
+  price: { alignItems: 'flex-end', marginLeft: 'auto', minWidth: 76, maxWidth: '100%' },
   amount: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
   shrink: { flexShrink: 1 },
   below: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.hairline },

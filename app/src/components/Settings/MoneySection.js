@@ -1,22 +1,18 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { DISPLAY_CURRENCIES } from '#core/money/currencies.js';
 import { selectDevice, setDevice } from '../../store/deviceSlice';
 import { setPreferences } from '../../services/library/edits';
 import { selectPreferences } from '../../store/librarySlice';
 import { SpeakGainsChoices } from '../Position/SpeakGains';
-import { ChoiceRow, Dialog, Row, Section, SwitchRow } from '../ui';
+import { ChoiceDialog, Row, Section, SwitchRow } from '../ui';
+
+const CURRENCIES = DISPLAY_CURRENCIES.map(({ code, name }) => ({ id: code, label: name, value: code }));
 
 function CurrencyRow() {
   const dispatch = useDispatch();
   const { currency } = useSelector(selectPreferences);
   const [open, setOpen] = useState(false);
-  const close = () => setOpen(false);
-  const choose = (code) => {
-    dispatch(setPreferences({ currency: code }));
-    close();
-  };
   return (
     <>
       <Row
@@ -25,25 +21,15 @@ function CurrencyRow() {
         value={currency}
         onPress={() => setOpen(true)}
       />
-      <Dialog
+      <ChoiceDialog
         visible={open}
         title="Display currency"
         message="Values and totals convert to it. Prices stay in their own currency."
-        onClose={close}
-        actions={[{ label: 'Close', variant: 'secondary', onPress: close }]}
-      >
-        <View role="radiogroup" aria-label="Display currency">
-          {DISPLAY_CURRENCIES.map(({ code, name }) => (
-            <ChoiceRow
-              key={code}
-              label={name}
-              value={code}
-              chosen={code === currency}
-              onPress={() => choose(code)}
-            />
-          ))}
-        </View>
-      </Dialog>
+        options={CURRENCIES}
+        chosen={currency}
+        onChoose={(code) => dispatch(setPreferences({ currency: code }))}
+        onClose={() => setOpen(false)}
+      />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { useGuardedPress } from './useGuardedPress';
 
 /**
  * `actions` are Button props, the main one last. A dialog that holds typed text passes
@@ -11,6 +12,7 @@ import { Button } from './Button';
 export function Dialog(props) {
   const { visible, title, message, actions = [], onClose, onDismiss, keepOpen, children } = props;
   const { top, bottom } = useSafeAreaInsets();
+  const dismiss = useGuardedPress(onClose);
   return (
     <Modal
       transparent
@@ -23,7 +25,7 @@ export function Dialog(props) {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         {!keepOpen && (
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
         )}
         <View
           onAccessibilityEscape={onClose}

@@ -11,9 +11,10 @@ const TONES = {
   error: { icon: 'warning-outline', ink: 'loss', ground: colors.lossWash },
 };
 
-/** `action` is `{label, onPress}`. */
+/** `action` is Button props, or a list of them. */
 export function Notice({ tone = 'info', icon, message, action, style, children }) {
   const look = TONES[tone];
+  const actions = [action].flat().filter(Boolean);
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
@@ -23,7 +24,13 @@ export function Notice({ tone = 'info', icon, message, action, style, children }
       <View style={styles.body}>
         <AppText>{message}</AppText>
         {children}
-        {action && <Button variant="light" style={styles.action} {...action} />}
+        {actions.length > 0 && (
+          <View style={styles.actions}>
+            {actions.map((each) => (
+              <Button key={each.label} variant="light" {...each} />
+            ))}
+          </View>
+        )}
       </View>
     </View>
   );
@@ -32,5 +39,5 @@ export function Notice({ tone = 'info', icon, message, action, style, children }
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: space.sm, padding: space.md, borderRadius: radius.button },
   body: { flex: 1, gap: space.xs },
-  action: { alignSelf: 'flex-start', marginTop: space.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
 });

@@ -3,8 +3,11 @@ import { colors, space } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-/** One choice among `options`: `[{value, label, detail}]`. `label` names the group unseen. */
-export function Segments({ label, options, value, onChange }) {
+/**
+ * One choice among `options`: `[{value, label, detail, name}]`, where `name` spells out a short
+ * label for a screen reader. `label` names the group unseen. `plain` leaves out the outlines.
+ */
+export function Segments({ label, options, value, onChange, plain }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -13,11 +16,12 @@ export function Segments({ label, options, value, onChange }) {
           <Touchable
             key={String(option.value)}
             role="radio"
+            label={option.name}
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && styles.chosen]}
+            style={[styles.segment, chosen && styles.chosen, plain && styles.plain]}
           >
-            <AppText variant={chosen ? 'label' : 'body'} color={chosen ? 'brand' : 'muted'}>
+            <AppText maxFontSizeMultiplier={plain ? 1.3 : undefined} variant={chosen ? 'label' : 'body'} color={chosen ? 'brand' : 'muted'}>
               {option.label}
             </AppText>
             {option.detail && (
@@ -45,4 +49,5 @@ const styles = StyleSheet.create({
     borderRadius: 24,
   },
   chosen: { borderColor: colors.brand, backgroundColor: colors.selected },
+  plain: { flexBasis: 0, paddingHorizontal: 0, borderWidth: 0 },
 });

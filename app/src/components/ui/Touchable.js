@@ -1,13 +1,15 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { TARGET } from '../../theme';
+import { useGuardedPress } from './useGuardedPress';
 
 /** The base of every control: a thumb-sized target that shows when it is pressed. */
-export function Touchable({ label, role = 'button', disabled, style, ...pressable }) {
+export function Touchable({ label, role = 'button', disabled, style, onPress, ...pressable }) {
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
+      onPress={useGuardedPress(onPress)}
       style={({ pressed }) => [
         styles.target,
         style,

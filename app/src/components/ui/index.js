@@ -2,6 +2,7 @@ export { AppText } from './AppText';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';
+export { ChoiceDialog } from './ChoiceDialog';
 export { ChoiceRow } from './ChoiceRow';
 export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
