@@ -11,8 +11,8 @@ import {
   toneOf,
 } from '../money/format.js';
 import { parseAmount } from '../money/parse.js';
+import { majorUnitCost, minorUnitHint } from './minor-units.js';
 import { valuePortfolio } from './portfolio.js';
-import { majorUnitCost, minorUnitHint, recordSplit } from './trades.js';
 
 const asOf = '2025-02-25T12:00:00Z';
 const now = Date.parse(asOf);

@@ -3,6 +3,7 @@ import { foldEntries } from '../ledger/fold.js';
 import { pendingSplits } from '../ledger/splits.js';
 import { changeOf, isTooOld } from '../market/quotes.js';
 import { ZERO, percentOf } from '../money/decimal.js';
+import { priceInMinorUnits } from './minor-units.js';
 
 const because = (code, message) => ({ code, message });
 
@@ -26,9 +27,11 @@ function faultIn({ impossible: [sale] }, [split]) {
 }
 
 /** What an open position lacks, or null if nothing. */
-function gapIn({ quantity, cost }, quote) {
+function gapIn(holding, { quantity, cost }, quote) {
   if (!quantity) return because('no-quantity', 'No quantity entered');
   if (!cost) return because('no-cost', 'No average cost entered');
+  if (priceInMinorUnits(holding, quote))
+    return because('no-cost', 'The cost may be in pence or cents');
   return quote ? null : because('no-price', 'No price available');
 }
 
@@ -58,7 +61,7 @@ function figuresOf(holding, { position, quote, splits, change, inDay }) {
   if (holding.type === 'index') {
     return isOpen ? { leftOut: because('index', 'An index is in points, not money') } : {};
   }
-  const leftOut = faultIn(position, splits) ?? (isOpen ? gapIn(position, quote) : null);
+  const leftOut = faultIn(position, splits) ?? (isOpen ? gapIn(holding, position, quote) : null);
   if (leftOut) return { leftOut };
   const costCurrency = holding.quoteCurrency ?? quote?.currency;
   if (!isOpen) return closedFigures(position, costCurrency);

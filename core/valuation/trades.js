@@ -1,7 +1,5 @@
-import { IMPLAUSIBLE_RATIO, hasPrice } from '../market/quotes.js';
 import { Refusal } from '../refusal.js';
 import { asText, decimal, divide } from '../money/decimal.js';
-import { formatPrice } from '../money/format.js';
 import { checkAmount } from '../money/parse.js';
 
 const NO_POSITION = Object.freeze({ quantity: null, avgCost: null });
@@ -39,19 +37,4 @@ export function recordSplit(position, { newShares, oldShares }) {
   const quantity = checkAmount(divide(heldIn(position).times(after), before));
   if (position.avgCost == null) return { quantity, avgCost: null };
   return { quantity, avgCost: checkAmount(divide(before.times(position.avgCost), after)) };
-}
-
-const QUOTED_IN_HUNDREDTHS = ['GBP', 'ZAR', 'ILS'];
-
-/** The cost in pounds, rand or shekels, if it looks typed in pence, cents or agorot. */
-export function majorUnitCost(cost, quote) {
-  if (cost == null || !hasPrice(quote) || quote.type !== 'stock') return null;
-  if (!QUOTED_IN_HUNDREDTHS.includes(quote.currency)) return null;
-  const likely = decimal(cost).compare(decimal(quote.price).times(IMPLAUSIBLE_RATIO)) >= 0;
-  return likely ? asText(decimal(cost).times('0.01')) : null;
-}
-
-export function minorUnitHint(cost, quote, { locale } = {}) {
-  const major = majorUnitCost(cost, quote);
-  return major && `Did you mean ${formatPrice(major, quote, { locale })}?`;
 }

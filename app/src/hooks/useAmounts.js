@@ -6,7 +6,10 @@ import { locale } from '../utils/locale';
 // An item added offline has no currency until it has a price.
 const SHOWN = {
   hidden: false,
-  money: (amount, currency, options) => currency ? formatMoney(amount, currency, { locale, ...options }) : formatQuantity(amount, { locale }),
+  money: (amount, currency, options) =>
+    currency
+      ? formatMoney(amount, currency, { locale, ...options })
+      : formatQuantity(amount, { locale }),
   unitCost: (cost, currency) =>
     currency ? formatPrice(cost, { currency }, { locale }) : formatQuantity(cost, { locale }),
   quantity: (quantity) => formatQuantity(quantity, { locale }),

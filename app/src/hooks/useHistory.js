@@ -39,5 +39,7 @@ export const useHistory = (items, from) =>
 export const useRateHistory = (currencies, to, from) =>
   useEach(
     rateHistoryQuery,
-    [...new Set(currencies)].filter((code) => code && code !== to).map((code) => [code, to, { from }]),
+    [...new Set(currencies)]
+      .filter((code) => code && code !== to)
+      .map((code) => [code, to, { from }]),
   );

@@ -25,7 +25,8 @@ export function useValued(holdings, market, loading) {
       history: input.history[index],
       dayLabel: dayLabelOf([row], now),
       pending:
-        (loading && AWAITED.has(row.leftOut?.code)) || (awaited[index] && mayHaveSplit(row.holding)),
+        (loading && AWAITED.has(row.leftOut?.code)) ||
+        (awaited[index] && mayHaveSplit(row.holding)),
     }));
     const { total } = valuation;
     const counted = total.value === null ? rows : rows.filter(({ shown }) => shown);

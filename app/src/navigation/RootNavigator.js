@@ -14,6 +14,7 @@ const SCREENS = {
   Portfolio: () => require('../screens/PortfolioDetailScreen'),
   AddItem: () => require('../screens/AddItemScreen'),
   Holding: () => require('../screens/HoldingScreen'),
+  Entries: () => require('../screens/EntriesScreen'),
   Import: () => require('../screens/ImportScreen'),
   Player: () => require('../screens/PlayerScreen'),
   Radio: () => require('../screens/RadioScreen'),
@@ -26,8 +27,15 @@ const SCREENS = {
 };
 
 const RISING = { animation: 'slide_from_bottom' };
-// The waveform is dragged sideways, which would otherwise swipe the screen away.
-const OPTIONS = { Player: RISING, Radio: RISING, MyMusic: { gestureEnabled: false } };
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+// Charts and the waveform are dragged sideways, which would otherwise swipe the screen away.
+const OPTIONS = {
+  Portfolio: EDGE_SWIPE_ONLY,
+  Holding: EDGE_SWIPE_ONLY,
+  Player: RISING,
+  Radio: RISING,
+  MyMusic: { gestureEnabled: false },
+};
 
 const theme = {
   ...DefaultTheme,

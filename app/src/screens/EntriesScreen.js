@@ -22,7 +22,9 @@ function EntriesScreen({ row, navigation }) {
         data={useMemo(() => newestFirst(entries), [entries])}
         initialNumToRender={16}
         windowSize={5}
-        renderItem={({ item }) => <EntryRow row={row} entry={item} onPress={() => setEditing(item)} />}
+        renderItem={({ item }) => (
+          <EntryRow row={row} entry={item} onPress={() => setEditing(item)} />
+        )}
         ListEmptyComponent={<EmptyState icon="receipt-outline" title="No entries" />}
         style={styles.list}
         contentContainerStyle={styles.content}

@@ -26,7 +26,9 @@ function PortfolioDetailScreen({ portfolio, navigation }) {
 
   const open = (screen, params) => navigation.navigate(screen, { portfolioId, ...params });
   const openHolding = useCallback(
-({ id }) => navigation.navigate('Holding', { portfolioId, holdingId: id }), [navigation, portfolioId]);
+    ({ id }) => navigation.navigate('Holding', { portfolioId, holdingId: id }),
+    [navigation, portfolioId],
+  );
   const addItem = { label: 'Add item', icon: 'add', onPress: () => open('AddItem') };
   const importFile = {
     label: 'Import from CSV',
@@ -46,7 +48,11 @@ function PortfolioDetailScreen({ portfolio, navigation }) {
       onPress: () => open('Theme'),
     },
     {
-icon: 'calculator-outline', label: 'Cost method', value: costMethodName(portfolio.costMethod), onPress: () => setChoosingMethod(true) },
+      icon: 'calculator-outline',
+      label: 'Cost method',
+      value: costMethodName(portfolio.costMethod),
+      onPress: () => setChoosingMethod(true),
+    },
     filled && { icon: 'refresh', label: 'Refresh prices', onPress: status.refresh },
     importFile,
     filled && { icon: 'document-text-outline', label: 'Export as CSV', onPress: exportFile },
@@ -68,11 +74,17 @@ icon: 'calculator-outline', label: 'Cost method', value: costMethodName(portfoli
       {filled ? (
         <>
           <MarketNotices {...status} quotes={market.quotes} />
-<ConflictNotice portfolioId={portfolioId} />
-<PositionQuestion rows={rows} />
+          <ConflictNotice portfolioId={portfolioId} />
+          <PositionQuestion rows={rows} />
           <SpeakGainsQuestion holdings={holdings} />
           <SummaryCard valuation={valuation} />
-<HoldingsSection rows={rows} addItem={addItem} loading={status.loading} totalPending={valuation.pending} onOpen={openHolding} />
+          <HoldingsSection
+            rows={rows}
+            addItem={addItem}
+            loading={status.loading}
+            totalPending={valuation.pending}
+            onOpen={openHolding}
+          />
         </>
       ) : (
         <EmptyState
@@ -84,7 +96,11 @@ icon: 'calculator-outline', label: 'Cost method', value: costMethodName(portfoli
           <Button variant="secondary" {...importFile} />
         </EmptyState>
       )}
-<CostMethodDialog visible={choosingMethod} portfolio={portfolio} onClose={() => setChoosingMethod(false)} />
+      <CostMethodDialog
+        visible={choosingMethod}
+        portfolio={portfolio}
+        onClose={() => setChoosingMethod(false)}
+      />
     </Screen>
   );
 }

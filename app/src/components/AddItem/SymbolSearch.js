@@ -72,20 +72,20 @@ export function SymbolSearch({ query, onChange, refusal, onPick }) {
         </View>
       )}
       {unanswered && searching && <ActivityIndicator aria-label="Searching" color={colors.brand} />}
-      {unanswered && !searching && (
-          error ? (
-            <Notice
-              tone="warning"
-              message={error.message}
-              action={{ label: 'Try again', onPress: retry }}
-            />
-          ) : (
-            <AppText role="status" color="muted" align="center">
-              Nothing under {TYPE_NAMES[type]} matches “{text.trim()}”. Check the spelling, or try
-              another type.
-            </AppText>
-          )
-      )}
+      {unanswered &&
+        !searching &&
+        (error ? (
+          <Notice
+            tone="warning"
+            message={error.message}
+            action={{ label: 'Try again', onPress: retry }}
+          />
+        ) : (
+          <AppText role="status" color="muted" align="center">
+            Nothing under {TYPE_NAMES[type]} matches “{text.trim()}”. Check the spelling, or try
+            another type.
+          </AppText>
+        ))}
       {!searching && <AddAsTyped type={type} text={text} results={results} onPick={onPick} />}
       {!results.some(({ symbol }) => symbol === refusal?.symbol) && refused}
     </>

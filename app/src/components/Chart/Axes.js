@@ -24,7 +24,9 @@ export function Extreme({ place, children }) {
 
 /** Where the line starts, and what its marks mean. */
 export function Legend({ series: { from, trades } }) {
-  const marked = Object.entries(TRADE_VERBS).filter(([kind]) => trades.some((it) => it.kind === kind));
+  const marked = Object.entries(TRADE_VERBS).filter(([kind]) =>
+    trades.some((it) => it.kind === kind),
+  );
   return (
     <View style={styles.legend}>
       <Caption style={styles.start}>Since {describeDate(from)}</Caption>

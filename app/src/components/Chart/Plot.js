@@ -44,7 +44,9 @@ const Lines = memo(function Lines({ lines, trades, atTradePrice, width }) {
         strokeDasharray="1 4"
         {...ROUND}
       />
-      {index && <Path d={pathOf(index, scales)} stroke={INDEX_COLOR} strokeWidth={1.25} {...ROUND} />}
+      {index && (
+        <Path d={pathOf(index, scales)} stroke={INDEX_COLOR} strokeWidth={1.25} {...ROUND} />
+      )}
       <Path d={path} stroke={colors.brandMid} strokeWidth={2} {...ROUND} />
       {marksOf(trades, x).map(({ id: key, kind, index: at, chartPrice }) => (
         <TradeMark key={key} kind={kind} x={x(at)} y={y((atTradePrice && chartPrice) || own[at])} />
@@ -58,7 +60,14 @@ function Cursor({ lines, width, at }) {
   return (
     <>
       <Line x1={x(at)} x2={x(at)} y1={0} y2={PLOT.height} stroke={colors.outline} />
-      <Circle cx={x(at)} cy={y(lines[0][at])} r={5} fill={colors.brand} stroke={colors.page} strokeWidth={2} />
+      <Circle
+        cx={x(at)}
+        cy={y(lines[0][at])}
+        r={5}
+        fill={colors.brand}
+        stroke={colors.page}
+        strokeWidth={2}
+      />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { kindOf } from '#core/market/kinds.js';
 import { formatPercent, formatPrice, toneOf, UNKNOWN } from '#core/money/format.js';
 import { priceSeries } from '#core/valuation/series.js';
 import { useChartChoices } from '../../hooks/useChartChoices';
+import { useHistory } from '../../hooks/useHistory';
 import { locale } from '../../utils/locale';
 import { describePrice } from '../../utils/words';
 import { AppText } from '../ui';

@@ -39,7 +39,9 @@ export function SeriesChart(props) {
 
   const { low, high } = extremesOf(lines);
   const writeExtreme = comparing ? percent : write;
-  const extreme = ({ place, value }) => <Extreme place={place}>{writeExtreme?.(value) ?? '\u00a0'}</Extreme>;
+  const extreme = ({ place, value }) => (
+    <Extreme place={place}>{writeExtreme?.(value) ?? '\u00a0'}</Extreme>
+  );
 
   const at = cursor ?? points.length - 1;
   const { date, value, pct } = points[at];

@@ -15,9 +15,7 @@ const MARKER = 16;
 function RangeBar({ quote, low, high }) {
   const place = rangePosition(quote.price, low, high);
   if (place === null) return null;
-  const [from, to, now] = [low, high, quote.price].map((price) =>
-    describePrice(price, quote),
-  );
+  const [from, to, now] = [low, high, quote.price].map((price) => describePrice(price, quote));
   return (
     <View
       accessible

@@ -16,7 +16,8 @@ function Headline({ story: { headline, verdict, source, publishedAt, url }, now 
   const link = linkSchema.safeParse(url).success && {
     role: 'link',
     trailing: <Icon name="open-outline" size={18} color="muted" />,
-    onPress: () => Linking.openURL(url).catch(() => show({ message: 'The page could not be opened.' })),
+    onPress: () =>
+      Linking.openURL(url).catch(() => show({ message: 'The page could not be opened.' })),
   };
   const detail = `${source} · ${describeMoment(publishedAt, now)}`;
   return <Row label={verdict?.text ?? headline} detail={detail} {...link} />;

@@ -19,11 +19,15 @@ export function PositionFigures({ row, totalPending }) {
     <>
       {held && <Figure label="Value" value={money(amounts.value, currency)} />}
       <Figure label="Quantity" value={soldOut ? 'Sold out' : quantity(holding.quantity)} />
-      {!soldOut && <Figure label="Average cost" value={unitCost(holding.avgCost, currencyOf(row))} />}
+      {!soldOut && (
+        <Figure label="Average cost" value={unitCost(holding.avgCost, currencyOf(row))} />
+      )}
       {held && (
         <>
           <Figure label="Cost" value={money(amounts.cost, currency)} />
-          {weight && !totalPending && <Figure label="Share of total" value={describeWeight(weight)} />}
+          {weight && !totalPending && (
+            <Figure label="Share of total" value={describeWeight(weight)} />
+          )}
           <Figure label={dayLabel}>
             <Gain amount={amounts.dayChange} currency={currency} />
           </Figure>

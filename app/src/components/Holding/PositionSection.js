@@ -10,7 +10,8 @@ export function PositionSection({ row, totalPending }) {
   const hasFigures = Boolean(own ?? leftOut);
   if (!hasFigures && holding.type === 'index') return null;
 
-  const edit = hasFigures && !soldOut ? { label: 'Edit position' } : { label: 'Add position', icon: 'add' };
+  const edit =
+    hasFigures && !soldOut ? { label: 'Edit position' } : { label: 'Add position', icon: 'add' };
   return (
     <Section
       title="Your position"

@@ -13,7 +13,9 @@ export function AddEntry({ row, ...button }) {
   const close = () => setOpen(null);
   // An index has no position, and a new entry would be in another currency than the old ones.
   const takesEntries = type !== 'index' && row.leftOut?.code !== 'currency-changed';
-  const kinds = Object.entries(KINDS).filter(([kind]) => takesEntries && (kind !== 'split' || type === 'stock'));
+  const kinds = Object.entries(KINDS).filter(
+    ([kind]) => takesEntries && (kind !== 'split' || type === 'stock'),
+  );
   const clear = {
     icon: 'close-circle-outline',
     label: 'Clear position',
@@ -28,7 +30,11 @@ export function AddEntry({ row, ...button }) {
         title={symbol}
         onClose={close}
         items={[
-          ...kinds.map(([kind, { icon, action }]) => ({ icon, label: action, onPress: () => setOpen(kind) })),
+          ...kinds.map(([kind, { icon, action }]) => ({
+            icon,
+            label: action,
+            onPress: () => setOpen(kind),
+          })),
           !row.soldOut && (quantity ?? avgCost) && clear,
         ]}
       />

@@ -10,7 +10,8 @@ function Sides({ notice, ...dialog }) {
   const context = {
     amounts: useAmounts({ reveal: true }),
     ownCohosts: useSelector(selectOwnCohosts),
-    currency: useSelector(selectEveryHolding).find(({ id }) => id === notice.holdingId)?.quoteCurrency,
+    currency: useSelector(selectEveryHolding).find(({ id }) => id === notice.holdingId)
+      ?.quoteCurrency,
   };
   const side = (id, detail) => ({ id, detail, label: describeSide(notice, id, context) });
   return (
@@ -42,9 +43,17 @@ export function ConflictNotice(place) {
       ? { label: 'Keep', onPress: () => settle('kept') }
       : { label: 'Choose one', onPress: () => setOpenId(notice.id) };
   return (
-    <Notice key={notice.id} tone="warning" icon="git-compare-outline" message={notice.message} action={action}>
+    <Notice
+      key={notice.id}
+      tone="warning"
+      icon="git-compare-outline"
+      message={notice.message}
+      action={action}
+    >
       {more.length > 0 && <AppText variant="caption">{more.length} more after this.</AppText>}
-      {openId === notice.id && <Sides notice={notice} onChoose={settle} onClose={() => setOpenId(null)} />}
+      {openId === notice.id && (
+        <Sides notice={notice} onChoose={settle} onClose={() => setOpenId(null)} />
+      )}
     </Notice>
   );
 }

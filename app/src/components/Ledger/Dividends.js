@@ -13,7 +13,10 @@ export function Dividends({ row: { holding, history } }) {
   const { money } = useAmounts();
   const saveEdit = useUndoable();
   const today = localDate(useNow());
-  const all = useMemo(() => unrecordedDividends(holding, history, today), [holding, history, today]);
+  const all = useMemo(
+    () => unrecordedDividends(holding, history, today),
+    [holding, history, today],
+  );
   const last = all.at(-1);
   if (!last) return null;
 
@@ -29,11 +32,14 @@ export function Dividends({ row: { holding, history } }) {
       message={`You earned a dividend of ${money(last.amount, history.currency)} on ${describeDate(last.date)}.`}
       action={[
         answer('Add', [last], 'Dividend added'),
-        all.length > 1 && answer(`Add all ${all.length}`, all, `${countOf(all.length, 'dividend')} added`),
+        all.length > 1 &&
+          answer(`Add all ${all.length}`, all, `${countOf(all.length, 'dividend')} added`),
         answer('Skip', [{ ...last, amount: '0' }], 'Dividend skipped'),
       ]}
     >
-      <AppText variant="caption">{describePrice(last.perShare, history)} a share, before tax.</AppText>
+      <AppText variant="caption">
+        {describePrice(last.perShare, history)} a share, before tax.
+      </AppText>
     </Notice>
   );
 }

@@ -14,19 +14,24 @@ export function EntriesSection({ row, onShowAll }) {
   const [editing, setEditing] = useState(null);
   if (type === 'index' && entries.length === 0) return null;
 
-  const listed = newestFirst(entries).filter(({ id }, place) => place < SHOWN || id === row.impossible[0]?.id);
+  const listed = newestFirst(entries).filter(
+    ({ id }, place) => place < SHOWN || id === row.impossible[0]?.id,
+  );
   return (
     <Section title="Entries" action={<AddEntry variant="tonal" row={row} />}>
       <Dividends row={row} />
       {entries.length === 0 && (
         <AppText color="muted">
-          Add dated purchases, sales and dividends to see your realised gain and your return over time.
+          Add dated purchases, sales and dividends to see your realised gain and your return over
+          time.
         </AppText>
       )}
       {listed.map((entry) => (
         <EntryRow key={entry.id} row={row} entry={entry} onPress={() => setEditing(entry)} />
       ))}
-      {entries.length > listed.length && <Row label={`All ${entries.length} entries`} onPress={onShowAll} />}
+      {entries.length > listed.length && (
+        <Row label={`All ${entries.length} entries`} onPress={onShowAll} />
+      )}
       {editing && <EntryDialog row={row} entry={editing} onClose={() => setEditing(null)} />}
     </Section>
   );

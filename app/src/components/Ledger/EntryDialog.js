@@ -16,7 +16,8 @@ import { currencyOf, KINDS, rulesOf } from './kinds';
 /** A balance dated after `date` that the entry would count on top of, unless it is part of it. */
 function laterBalance({ entries }, { kind, date }, entry) {
   if (!['buy', 'sell', 'split'].includes(kind)) return undefined;
-  const place = entry && !entry.inLaterBalance ? entries.findIndex(({ id }) => id === entry.id) : undefined;
+  const place =
+    entry && !entry.inLaterBalance ? entries.findIndex(({ id }) => id === entry.id) : undefined;
   return entries.slice(0, place).find((other) => isBalance(other) && other.date > date);
 }
 
@@ -40,7 +41,10 @@ export function EntryDialog({ row, entry, kind = entry.kind, onClose }) {
   const balance = laterBalance(holding, draft, entry);
   const edit = entry
     ? editEntry(entry.id, changes)
-    : addEntry(holding.id, { ...draft, inLaterBalance: (balance && draft.inLaterBalance) || undefined });
+    : addEntry(holding.id, {
+        ...draft,
+        inLaterBalance: (balance && draft.inLaterBalance) || undefined,
+      });
   const { value: after, error } = useEditPreview(holding.id, form.valid && edit);
 
   const finish = (change, verb) => {

@@ -12,8 +12,13 @@ export function EntryFields({ kind, form, priced, date, onDate, autoFocus, onSub
   const { fields, unitField } = KINDS[kind];
   const today = localDate(useNow());
   const field = (name, index) => {
-    const props = { label: fields[name], autoFocus: autoFocus && index === 0, onSubmitEditing: onSubmit };
-    if (name === unitField) return <CostField key={name} form={form} name={name} {...priced} {...props} />;
+    const props = {
+      label: fields[name],
+      autoFocus: autoFocus && index === 0,
+      onSubmitEditing: onSubmit,
+    };
+    if (name === unitField)
+      return <CostField key={name} form={form} name={name} {...priced} {...props} />;
     const unit = ['amount', 'fee'].includes(name) && priced.currency;
     const label = unit ? `${props.label} (${unit})` : props.label;
     const placeholder = name === 'fee' ? 'None' : undefined;

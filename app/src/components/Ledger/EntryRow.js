@@ -10,14 +10,27 @@ export function EntryRow({ row, entry, onPress }) {
   const { detail, amount } = describeEntry(entry, useAmounts(), currencyOf(row));
   const impossible = row.impossible.some(({ id }) => id === entry.id);
   return (
-    <Touchable testID="entry" accessibilityHint="Edits this entry" onPress={onPress} style={styles.row}>
+    <Touchable
+      testID="entry"
+      accessibilityHint="Edits this entry"
+      onPress={onPress}
+      style={styles.row}
+    >
       <View style={[styles.disc, impossible && styles.warned]}>
-        <Icon name={impossible ? 'alert' : icon} size={18} color={impossible ? 'warning' : 'brand'} />
+        <Icon
+          name={impossible ? 'alert' : icon}
+          size={18}
+          color={impossible ? 'warning' : 'brand'}
+        />
       </View>
       <View style={styles.words}>
         <View style={styles.line}>
           <AppText variant="label">{name}</AppText>
-          {amount ? <AppText variant="label" style={styles.shrink}>{amount}</AppText> : null}
+          {amount ? (
+            <AppText variant="label" style={styles.shrink}>
+              {amount}
+            </AppText>
+          ) : null}
         </View>
         <View style={styles.line}>
           <AppText variant="caption" color="muted">
@@ -44,6 +57,11 @@ const styles = StyleSheet.create({
   disc: { padding: space.sm, borderRadius: radius.pill, backgroundColor: colors.well },
   warned: { backgroundColor: colors.warningWash },
   words: { flex: 1 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
   shrink: { flexShrink: 1 },
 });

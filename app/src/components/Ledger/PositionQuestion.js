@@ -24,9 +24,13 @@ function penceQuestion({ holding, quote }, { hidden }) {
   const doubt = priceInMinorUnits(holding, quote);
   if (!doubt) return null;
   const { entry, field, major } = doubt;
-  const [price, ...costs] = [quote.price, entry[field], major].map((it) => describePrice(it, quote));
+  const [price, ...costs] = [quote.price, entry[field], major].map((it) =>
+    describePrice(it, quote),
+  );
   const [typed, likely] = hidden ? ['what I typed', 'a hundredth'] : costs;
-  const asked = hidden ? 'far more. Was that in pence or cents?' : `${typed}. Did you mean ${likely}?`;
+  const asked = hidden
+    ? 'far more. Was that in pence or cents?'
+    : `${typed}. Did you mean ${likely}?`;
   return {
     message: `${holding.symbol} costs ${price} a share, and you typed ${asked}`,
     answers: [
@@ -40,7 +44,9 @@ function penceQuestion({ holding, quote }, { hidden }) {
 export function PositionQuestion({ rows }) {
   const amounts = useAmounts();
   const saveEdit = useUndoable();
-  const question = rows.map((row) => penceQuestion(row, amounts) ?? splitQuestion(row)).find(Boolean);
+  const question = rows
+    .map((row) => penceQuestion(row, amounts) ?? splitQuestion(row))
+    .find(Boolean);
   if (!question) return null;
   return (
     <Notice
@@ -48,7 +54,10 @@ export function PositionQuestion({ rows }) {
       tone="warning"
       icon="help-circle-outline"
       message={question.message}
-      action={question.answers.map(([label, edit, done]) => ({ label, onPress: () => saveEdit(edit, done) }))}
+      action={question.answers.map(([label, edit, done]) => ({
+        label,
+        onPress: () => saveEdit(edit, done),
+      }))}
     />
   );
 }

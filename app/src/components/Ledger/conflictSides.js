@@ -12,7 +12,9 @@ function describeSetting(value) {
   if (typeof value === 'boolean') return value ? 'on' : 'off';
   if (typeof value === 'number') return `${Math.round(value * 100)}%`;
   if (typeof value === 'string') return value;
-  const parts = Object.entries(value ?? {}).map(([key, it]) => `${inWords(key)} ${describeSetting(it)}`);
+  const parts = Object.entries(value ?? {}).map(
+    ([key, it]) => `${inWords(key)} ${describeSetting(it)}`,
+  );
   return parts.join(', ') || 'not set';
 }
 
@@ -29,7 +31,8 @@ function describePreference(stored, { field }, { ownCohosts }) {
   const value = stored ?? standardOf(field);
   const [, musicField] = field.split('.');
   if (musicField === 'themeTrackId') return describeTheme(value);
-  if (field !== 'cohostIds') return capitalised(describeSetting(musicField ? { [musicField]: value } : value));
+  if (field !== 'cohostIds')
+    return capitalised(describeSetting(musicField ? { [musicField]: value } : value));
   return value.map((id) => cohostById(id, ownCohosts)?.name ?? 'A deleted cohost').join(' and ');
 }
 

@@ -11,7 +11,10 @@ const describeTrade = ({ quantity, price, fee }, write, currency) =>
     .join(' ');
 
 function describeBalance({ quantity, avgCost }, write, currency) {
-  const [held, cost] = [quantity && write.quantity(quantity), avgCost && write.unitCost(avgCost, currency)];
+  const [held, cost] = [
+    quantity && write.quantity(quantity),
+    avgCost && write.unitCost(avgCost, currency),
+  ];
   if (held && cost) return `${held} at ${cost}`;
   if (quantity === null && avgCost === null) return 'Position cleared';
   const parts = [

@@ -35,11 +35,18 @@ export function HoldingsSection({ rows, addItem, ...list }) {
     <Section
       bare
       title="Holdings"
-      note={rows.some(({ history }) => history?.closes.length > 0) && 'The small charts show the past month.'}
+      note={
+        rows.some(({ history }) => history?.closes.length > 0) &&
+        'The small charts show the past month.'
+      }
       action={
         <>
           {rows.length > 1 && (
-            <IconButton icon="swap-vertical" label="Sort holdings" onPress={() => setSorting(true)} />
+            <IconButton
+              icon="swap-vertical"
+              label="Sort holdings"
+              onPress={() => setSorting(true)}
+            />
           )}
           <Button variant="tonal" {...addItem} />
         </>

@@ -41,7 +41,12 @@ export function SummaryNotes({ total }) {
   return (
     <>
       {total.oldRates.map((rate) => (
-        <Notice key={rate.currency} tone="warning" icon="time-outline" message={describeOldRate(rate)} />
+        <Notice
+          key={rate.currency}
+          tone="warning"
+          icon="time-outline"
+          message={describeOldRate(rate)}
+        />
       ))}
       <LeftOut title="Left out of the total" entries={total.leftOut} />
       <LeftOut title="Left out of the day’s change" entries={total.dayLeftOut} />

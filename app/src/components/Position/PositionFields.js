@@ -15,7 +15,10 @@ export function PositionFields({ form, item, quote, onSubmit }) {
         {...priced}
         onSubmitEditing={onSubmit}
       />
-      <PositionPreview holding={{ type: item.type, symbol: item.symbol, ...form.values }} {...priced} />
+      <PositionPreview
+        holding={{ type: item.type, symbol: item.symbol, ...form.values }}
+        {...priced}
+      />
     </>
   );
 }

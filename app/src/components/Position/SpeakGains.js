@@ -6,7 +6,12 @@ import { AppText, Card, ChoiceRow } from '../ui';
 
 const CHOICES = [
   { value: 'amounts', label: 'As amounts', detail: 'The server sees your values and gains.' },
-  { value: 'percentages', label: 'As percentages', detail: 'No amounts or quantities are sent. The server can still tell what you hold, roughly what you paid a share, and which three moved you most.' },
+  {
+    value: 'percentages',
+    label: 'As percentages',
+    detail:
+      'No amounts or quantities are sent. The server can still tell what you hold, roughly what you paid a share, and which three moved you most.',
+  },
   { value: 'off', label: 'Not at all', detail: 'Briefings cover the market only.' },
 ];
 

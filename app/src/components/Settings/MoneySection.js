@@ -7,7 +7,11 @@ import { selectPreferences } from '../../store/librarySlice';
 import { SpeakGainsChoices } from '../Position/SpeakGains';
 import { ChoiceDialog, Row, Section, SwitchRow } from '../ui';
 
-const CURRENCIES = DISPLAY_CURRENCIES.map(({ code, name }) => ({ id: code, label: name, value: code }));
+const CURRENCIES = DISPLAY_CURRENCIES.map(({ code, name }) => ({
+  id: code,
+  label: name,
+  value: code,
+}));
 
 function CurrencyRow() {
   const dispatch = useDispatch();

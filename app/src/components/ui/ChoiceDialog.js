@@ -9,7 +9,10 @@ export function ChoiceDialog({ options, chosen, onChoose, ...dialog }) {
     dialog.onClose();
   };
   return (
-    <Dialog {...dialog} actions={[{ label: 'Close', variant: 'secondary', onPress: dialog.onClose }]}>
+    <Dialog
+      {...dialog}
+      actions={[{ label: 'Close', variant: 'secondary', onPress: dialog.onClose }]}
+    >
       <View role="radiogroup" aria-label={dialog.title}>
         {options.map(({ id, ...row }) => (
           <ChoiceRow key={id} {...row} chosen={id === chosen} onPress={() => choose(id)} />

@@ -21,7 +21,11 @@ export function Segments({ label, options, value, onChange, plain }) {
             onPress={() => onChange(option.value)}
             style={[styles.segment, chosen && styles.chosen, plain && styles.plain]}
           >
-            <AppText maxFontSizeMultiplier={plain ? 1.3 : undefined} variant={chosen ? 'label' : 'body'} color={chosen ? 'brand' : 'muted'}>
+            <AppText
+              maxFontSizeMultiplier={plain ? 1.3 : undefined}
+              variant={chosen ? 'label' : 'body'}
+              color={chosen ? 'brand' : 'muted'}
+            >
               {option.label}
             </AppText>
             {option.detail && (

@@ -38,7 +38,12 @@ export const deleteHolding = edit(holdings.deleteHolding);
 
 export const setPosition = edit(entries.setPosition);
 export const addEntry = edit(entries.addEntry);
-export const addReportedEntry = edit(entries.addReportedEntry);
+export const addReportedEntries = edit((library, holdingId, reported, context) =>
+  reported.reduce(
+    (current, entry) => entries.addReportedEntry(current, holdingId, entry, context),
+    library,
+  ),
+);
 export const editEntry = edit(entries.editEntry);
 export const deleteEntry = edit(entries.deleteEntry);
 
