@@ -2,6 +2,7 @@
 // server/market/cases.test.js.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { balance, split } from '../ledger/testing/entries.js';
 import { changeOf, isStale } from '../market/quotes.js';
 import {
   formatMoney,
@@ -120,9 +121,17 @@ test("the feed's own percentage is ignored", () => {
 });
 
 test('a recorded split keeps the gain right', () => {
-  const position = recordSplit({ quantity: '2', avgCost: '500' }, { newShares: 10, oldShares: 1 });
-  assert.deepEqual(position, { quantity: '20', avgCost: '50' });
-  assert.equal(valueOne(position, { price: 60 }).own.gain, '200');
+  const entries = [balance('2025-01-02', '2', '500'), split('2025-02-03', '10', '1')];
+  const { quantity, avgCost, own } = valueOne({ entries }, { price: 60 });
+  assert.deepEqual([quantity, avgCost, own.gain], ['20', '50', '200']);
+});
+
+test('a cost like pence, typed with no price in view, gives no gain until it is confirmed', () => {
+  const entries = [balance('2025-02-24', '10', '3000')];
+  const london = { price: 33, currency: 'GBP' };
+  const { total } = valueOne({ entries, quoteCurrency: null }, london);
+  assert.deepEqual([total.gain, total.leftOut[0].code], [null, 'no-cost']);
+  assert.equal(valueOne({ entries, quoteCurrency: 'GBP' }, london).total.gain, '-29670');
 });
 
 test('tiny prices and quantities are not rounded away', () => {

@@ -2,13 +2,26 @@ import assert from 'node:assert/strict';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, before } from 'node:test';
+import { daysBefore } from '#core/market/history.js';
 import { launchBrowser, openApp } from './browser.js';
 import { scratchFolder, startServer } from './server.js';
 import { finishOnboarding } from './steps.js';
+import { storageWith } from './stored-library.js';
 
-const instrument = (type, symbol, displayName, currency, price, prevClose, rest) => ({
+export const daysAgo = (days) => daysBefore(Date.now(), days);
+
+/** 400 daily closes. Rates stay level, and all else climbs by a 1,200th of its price a day. */
+const closesUpTo = (type, price, prevClose) =>
+  Array.from({ length: 400 }, (_, index) => {
+    const days = 400 - index;
+    const close = type === 'forex' || days === 1 ? prevClose : price * (1 - days / 1200);
+    return [daysAgo(days), Number(close.toFixed(4))];
+  });
+
+export const instrument = (type, symbol, displayName, currency, price, prevClose, rest) => ({
   ...{ type, symbol, displayName, currency, price, prevClose, exchange: 'Test Exchange' },
-  ...{ asOf: new Date().toISOString(), marketOpen: true, ...rest },
+  ...{ asOf: new Date().toISOString(), marketOpen: true },
+  ...{ closes: closesUpTo(type, price, prevClose), ...rest },
 });
 
 const APPLE_FUNDAMENTALS = { marketCap: 1.8e12, peRatio: 28.44, week52Low: 90, week52High: 130 };
@@ -35,19 +48,23 @@ export const records = () => ({
   ],
 });
 
-/** One server and one browser for a test file. `newDevice(t)` is a fresh install. */
-export function setUpApp({ waitForVoices = false } = {}) {
+/**
+ * One server and one browser for a test file. `newDevice(t)` is a fresh install, or with a
+ * `library` one that has it saved.
+ */
+export function setUpApp({ waitForVoices = false, feed = records() } = {}) {
   const rig = { feed: join(scratchFolder(), 'records.json') };
   before(async () => {
-    writeFileSync(rig.feed, JSON.stringify(records()));
+    writeFileSync(rig.feed, JSON.stringify(feed));
     const env = { VOICE_PROCESSES: '1' };
     rig.server = await startServer({ env, feed: rig.feed, waitForVoices });
     rig.browser = await launchBrowser();
   });
   after(() => Promise.all([rig.browser?.close(), rig.server?.kill()]));
 
-  rig.newDevice = async (t, { onboard = true, ...options } = {}) => {
-    const { context, page } = await openApp(rig.browser, rig.server.url, options);
+  rig.newDevice = async (t, { library, onboard = !library, ...options } = {}) => {
+    const storageState = library && storageWith(rig.server.url, library);
+    const { context, page } = await openApp(rig.browser, rig.server.url, { storageState, ...options });
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.message));
     t.after(async () => {

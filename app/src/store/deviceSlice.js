@@ -1,10 +1,13 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { z } from 'zod';
+import { RANGES } from '#core/valuation/series.js';
 
 const schema = z.object({
   onboarded: z.boolean().default(false),
   identity: z.object({ id: z.string(), createdAt: z.string() }).nullable().default(null),
   hideAmounts: z.boolean().default(false),
+  chartRange: z.enum(RANGES).catch('year'),
+  holdingOrder: z.string().default('added'),
   speed: z.number().default(1),
   widgetPortfolioId: z.string().nullable().default(null),
   widgetRefreshedAt: z.number().nullable().default(null),
