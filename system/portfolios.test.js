@@ -100,10 +100,7 @@ test('renaming, reordering and a confirmed delete survive a restart', async (t) 
 });
 
 test('a swipe or the Remove button deletes a holding, and Undo brings it back whole', async (t) => {
-  const page = await app.newDevice(t);
-  await createPortfolio(page, 'Tech');
-  await steps.importCsv(page, 'symbol,quantity,avgCost\nAAPL,10,100\nMSFT,,');
-  await page.getByRole('radio', { name: 'Not at all' }).click();
+  const page = await app.openWith(t, [APPLE, { symbol: 'MSFT' }]);
   const row = holdingRow(page, 'AAPL');
   await expectTexts(row, '$1,200.00');
   const swipe = async (distance) => {

@@ -1,62 +1,43 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import { expectTexts, restartAfterSaving, setUpApp } from './testing/app-rig.js';
+import { daysAgo, expectTexts, setUpApp, writtenDate } from './testing/app-rig.js';
 import * as steps from './testing/steps.js';
 
-const { addItem, createPortfolio, heading, holdingRow, shown, tap } = steps;
+const { addItem, createPortfolio, figure, heading, holdingRow, shown, tap } = steps;
 const app = setUpApp();
 const APPLE = { symbol: 'AAPL', quantity: 10, avgCost: 100 };
-const MIXED = 'symbol,quantity,avgCost\nAAPL,10,100\nSHEL.L,20,30\n7203.T,100,2000';
-
-async function openWith(t, csv, options) {
-  const page = await app.newDevice(t, options);
-  await createPortfolio(page, 'Mine');
-  await steps.importCsv(page, csv);
-  return page;
-}
-
-async function fillIn(page, title, fields) {
-  await tap(page, title);
-  for (const [label, text] of Object.entries(fields)) await page.getByLabel(label).fill(text);
-}
-
-const figure = (page, label) =>
-  page.getByText(label, { exact: true }).filter({ visible: true }).locator('..');
-
-test('a purchase, a sale and a split each show their result, and then save it', async (t) => {
-  const page = await openWith(t, 'symbol,quantity,avgCost\nAAPL,10,100');
-  const dialog = page.getByRole('dialog');
-  await holdingRow(page, 'AAPL').click();
-
-  await fillIn(page, 'Add a purchase', { 'Quantity bought': '30', 'Price paid (USD)': '$140' });
-  await expectTexts(dialog, '40 at $130.00', '$4,800.00', '−$400.00 (−7.7%)');
-  await tap(page, 'Save');
-
-  await fillIn(page, 'Record a sale', { 'Quantity sold': '41' });
-  await tap(page, 'Save');
-  await expectTexts(dialog, 'That is more than you hold');
-  await page.getByLabel('Quantity sold').fill('15');
-  await tap(page, 'Save');
-
-  await fillIn(page, 'Record a split', { 'New shares': '2', 'Old shares': '1' });
-  await tap(page, 'Save');
-  await expectTexts(figure(page, 'Quantity'), /^Quantity50$/);
-  await expectTexts(figure(page, 'Average cost'), '$65.00');
-  await expectTexts(figure(page, 'Gain'), '+$2,750.00 (+84.6%)');
-
-  await tap(page, 'Clear position');
-  await shown(page, 'You follow the price only').waitFor();
-  await tap(page, 'Undo');
-  await expectTexts(figure(page, 'Value'), '$6,000.00');
-});
+const MIXED = [
+  APPLE,
+  { symbol: 'SHEL.L', quoteCurrency: 'GBP', quantity: 20, avgCost: 30 },
+  { symbol: '7203.T', quoteCurrency: 'JPY', quantity: 100, avgCost: 2000 },
+];
 
 test('a holding shows its range, fundamentals and headlines, which stay text', async (t) => {
-  const page = await openWith(t, 'symbol\nAAPL');
+  const page = await app.openWith(t, [{ symbol: 'AAPL' }]);
   await holdingRow(page, 'AAPL').click();
   await page.getByRole('img', { name: '52-week range $90.00 to $130.00, now $120.00' }).waitFor();
   await expectTexts(figure(page, 'Market cap'), '$1.8T');
   await expectTexts(figure(page, 'P/E ratio'), '28.4');
   await shown(page, 'Apple opens a <b>new</b> campus').waitFor();
+});
+
+test('a headline opens its web page, and no other kind of address', async (t) => {
+  const story = { symbol: 'AAPL', source: 'Test Wire', publishedAt: new Date().toISOString() };
+  const json = [
+    { ...story, headline: 'On the web', url: `${app.server.url}/story` },
+    { ...story, headline: 'Not on the web', url: 'javascript:void 0' },
+  ];
+  const routes = {
+    '**/news?*': (route) => route.fulfill({ json }),
+    '**/story': (route) => route.fulfill({ body: 'The story' }),
+  };
+  const page = await app.openWith(t, [{ symbol: 'AAPL' }], { routes });
+  await holdingRow(page, 'AAPL').click();
+  await shown(page, 'Not on the web').waitFor();
+  assert.equal(await page.getByRole('link').count(), 1);
+  const opened = page.context().waitForEvent('page');
+  await page.getByRole('link', { name: /^On the web/ }).click();
+  await (await opened).waitForURL(json[0].url);
 });
 
 test('the form refuses bad numbers, questions pence, and asks before losing text', async (t) => {
@@ -82,7 +63,10 @@ test('the form refuses bad numbers, questions pence, and asks before losing text
   await expectTexts(holdingRow(page, 'SHEL.L'), '£33.00', '+£30.00 (+10.0%)');
 
   await holdingRow(page, 'SHEL.L').click();
-  await fillIn(page, 'Add a purchase', { 'Quantity bought': '10', 'Price paid': '3200' });
+  await steps.fillInEntry(page, 'Add a purchase', {
+    'Quantity bought': '10',
+    'Price paid': '3200',
+  });
   await tap(page, 'Yes, use that');
   await tap(page, 'Save');
   await expectTexts(figure(page, 'Average cost'), '£31.00');
@@ -96,8 +80,9 @@ test('a German phone reads a decimal comma and starts in euros', async (t) => {
 });
 
 test('totals convert by direct, inverse and cross rates, and name what has none', async (t) => {
-  const page = await openWith(t, MIXED);
+  const page = await app.openWith(t, MIXED);
   const summary = page.getByTestId('summary');
+  await tap(page, 'Gains and allocation');
   await expectTexts(
     summary,
     '$2,025.00',
@@ -122,16 +107,23 @@ test('totals convert by direct, inverse and cross rates, and name what has none'
 });
 
 test('no partial total shows while a rate is on its way', async (t) => {
-  const page = await app.newDevice(t);
   let release;
   const held = new Promise((resolve) => (release = resolve));
-  await page.route('**/rates?*', (route) => held.then(() => route.continue()));
-  await createPortfolio(page, 'Mine');
-  await steps.importCsv(page, MIXED);
+  const routes = { '**/rates?*': (route) => held.then(() => route.continue()) };
+  const page = await app.openWith(t, MIXED, { routes });
   await expectTexts(holdingRow(page, 'SHEL.L'), '£33.00');
   assert.equal(await page.getByTestId('summary').innerText(), 'Loading prices…');
   release();
   await expectTexts(page.getByTestId('summary'), '$2,025.00');
+});
+
+test('a total at an old rate gives that rate’s date', async (t) => {
+  const json = [{ from: 'GBP', to: 'USD', rate: 1.25, asOf: `${daysAgo(10)}T12:00:00Z` }];
+  const routes = { '**/rates?*': (route) => route.fulfill({ json }) };
+  const page = await app.openWith(t, MIXED, { routes });
+  const warning = `GBP is converted at an old rate, from ${writtenDate(daysAgo(10))}`;
+  await expectTexts(page.getByTestId('summary'), '$2,025.00', warning);
+  await expectTexts(holdingRow(page, 'SHEL.L'), warning);
 });
 
 test('Friday’s move is not called today’s on Saturday', async (t) => {
@@ -147,24 +139,13 @@ test('Friday’s move is not called today’s on Saturday', async (t) => {
   assert.equal(await page.getByRole('img', { name: 'Stale price' }).count(), 0);
 });
 
-test('hidden amounts show on no screen, also after a restart', async (t) => {
-  const page = await openWith(t, 'symbol,quantity,avgCost\nAAPL,37,101');
-  const amounts = /4,440|3,737|703|\b74\.00|\$101|Quantity\s*37/;
-  await expectTexts(page.getByTestId('summary'), amounts);
-  await tap(page, 'Hide amounts');
-  await restartAfterSaving(page, '"hideAmounts":true');
-  await expectTexts(holdingRow(page, 'AAPL'), '$120.00', '+18.8%');
-  await holdingRow(page, 'AAPL').click();
-  await heading(page, 'Your position').waitFor();
-  assert.doesNotMatch(await page.locator('#root').textContent(), amounts);
-});
-
 test('"Speak my gains" is asked with the first position, once', async (t) => {
-  const page = await openWith(t, 'symbol\nMSFT');
+  const page = await app.openWith(t, [{ symbol: 'MSFT' }]);
   const question = heading(page, 'Speak my gains?');
   assert.equal(await question.count(), 0);
   await addItem(page, APPLE);
   await question.waitFor();
+  await expectTexts(page.getByRole('radio', { name: 'As percentages' }), 'roughly what you paid');
   await page.getByRole('radio', { name: 'As percentages' }).click();
   await addItem(page, { symbol: 'SHEL.L', quantity: 1, avgCost: 30 });
   assert.equal(await question.count(), 0);

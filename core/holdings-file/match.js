@@ -1,7 +1,7 @@
 import { instrumentKey } from '../instruments.js';
 import { IMPLAUSIBLE_RATIO } from '../market/quotes.js';
 import { asText, decimal } from '../money/decimal.js';
-import { majorUnitCost, minorUnitHint } from '../valuation/minor-units.js';
+import { majorUnitCost, minorUnitHint } from '../valuation/trades.js';
 
 /** How feeds may spell a broker's symbol, the likeliest first: BRK.B is BRK-B, INFY is INFY.NS. */
 function spellingsOf({ symbol, suffix }) {

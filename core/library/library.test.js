@@ -81,7 +81,7 @@ test('undo puts a row back in its place, even after the delete has synced', () =
 test('of twins the one with a position shows, and an edit settles a difference', () => {
   const held = add(TECH, [stock('A', { quantity: '10', avgCost: '5' })]);
   const withTwin = (position) => mergeLibraries(held, add(TECH, [stock('A', position)], NOW + 1));
-  const shown = (library) => rows(library).map((row) => [row.quantity, row.twinNotice !== null]);
+  const shown = (library) => rows(library).map((row) => [row.quantity, row.conflict !== null]);
   assert.deepEqual(shown(withTwin()), [['10', false]]);
   assert.deepEqual(shown(withTwin({ quantity: '10.0', avgCost: '5' })), [['10', false]]);
   const differing = withTwin({ quantity: '12', avgCost: '5' });

@@ -55,11 +55,6 @@ export function twinsOf(library, id) {
   return twins;
 }
 
-function describePosition({ quantity, avgCost }) {
-  const parts = [quantity && `quantity ${quantity}`, avgCost && `average cost ${avgCost}`];
-  return parts.filter(Boolean).join(', ') || 'no position';
-}
-
 const [byDay, byOrder] = [compareBy('date'), compareBy('order', 'id')];
 
 /** On a balance's day, what it already includes comes before it. */
@@ -89,9 +84,6 @@ const holdingView = cached((_record, twins, groups, removedBalances, costMethod)
     entries,
     costMethod,
     conflict,
-    twinNotice:
-      conflict &&
-      `Another device saved ${describePosition(conflict.other)}. Save the right position to settle it.`,
   };
 });
 

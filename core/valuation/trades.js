@@ -31,10 +31,4 @@ export function recordSale(position, { quantity }) {
     : { quantity: asText(left), avgCost: asText(position.avgCost) };
 }
 
-/** A 10-for-1 split is `{newShares: 10, oldShares: 1}`. The total cost stays as it was. */
-export function recordSplit(position, { newShares, oldShares }) {
-  const [after, before] = [positive(newShares), positive(oldShares)];
-  const quantity = checkAmount(divide(heldIn(position).times(after), before));
-  if (position.avgCost == null) return { quantity, avgCost: null };
-  return { quantity, avgCost: checkAmount(divide(before.times(position.avgCost), after)) };
-}
+export { majorUnitCost, minorUnitHint } from './minor-units.js';

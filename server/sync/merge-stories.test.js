@@ -90,7 +90,7 @@ test('A and B each add the same symbol: one row, never a doubled value', async (
   assertBothSee({ a, b }, { Tech: ['AAPL', 'MSFT', 'NVDA'] });
   assert.deepEqual(a.row('Tech', 'NVDA'), b.row('Tech', 'NVDA'));
   assert.equal(a.row('Tech', 'NVDA').quantity, '12');
-  assert.match(a.row('Tech', 'NVDA').twinNotice, /quantity 10/);
+  assert.equal(a.row('Tech', 'NVDA').conflict.other.quantity, '10');
   a.remove('Tech', 'NVDA');
   await cycleEach(a, b);
   assertBothSee({ a, b }, { Tech: ['AAPL', 'MSFT'] });

@@ -5,10 +5,13 @@ import { after, before } from 'node:test';
 import { daysBefore } from '#core/market/history.js';
 import { launchBrowser, openApp } from './browser.js';
 import { scratchFolder, startServer } from './server.js';
-import { finishOnboarding } from './steps.js';
-import { storageWith } from './stored-library.js';
+import { finishOnboarding, heading } from './steps.js';
+import { libraryWith, storageWith } from './stored-library.js';
 
 export const daysAgo = (days) => daysBefore(Date.now(), days);
+
+export const writtenDate = (date) =>
+  new Date(date).toLocaleDateString('en-US', { dateStyle: 'medium', timeZone: 'UTC' });
 
 /** 400 daily closes. Rates stay level, and all else climbs by a 1,200th of its price a day. */
 const closesUpTo = (type, price, prevClose) =>
@@ -29,7 +32,13 @@ const APPLE_FUNDAMENTALS = { marketCap: 1.8e12, peRatio: 28.44, week52Low: 90, w
 /** Invented records. There is a rate for the euro and the pound, and none for the yen. */
 export const records = () => ({
   instruments: [
-    instrument('stock', 'AAPL', 'Apple', 'USD', 120, 118, APPLE_FUNDAMENTALS),
+    instrument('stock', 'AAPL', 'Apple', 'USD', 120, 118, {
+      ...APPLE_FUNDAMENTALS,
+      dividends: [
+        [daysAgo(110), 0.25],
+        [daysAgo(20), 0.26],
+      ],
+    }),
     instrument('stock', 'MSFT', 'Microsoft', 'USD', 400, 410),
     instrument('stock', 'SHEL.L', 'Shell', 'GBp', 3300, 3250),
     instrument('stock', '7203.T', 'Toyota', 'JPY', 1500, 1490),
@@ -48,10 +57,7 @@ export const records = () => ({
   ],
 });
 
-/**
- * One server and one browser for a test file. `newDevice(t)` is a fresh install, or with a
- * `library` one that has it saved.
- */
+/** One server and one browser for a test file. `newDevice(t)` is a fresh install. */
 export function setUpApp({ waitForVoices = false, feed = records() } = {}) {
   const rig = { feed: join(scratchFolder(), 'records.json') };
   before(async () => {
@@ -62,9 +68,8 @@ export function setUpApp({ waitForVoices = false, feed = records() } = {}) {
   });
   after(() => Promise.all([rig.browser?.close(), rig.server?.kill()]));
 
-  rig.newDevice = async (t, { library, onboard = !library, ...options } = {}) => {
-    const storageState = library && storageWith(rig.server.url, library);
-    const { context, page } = await openApp(rig.browser, rig.server.url, { storageState, ...options });
+  rig.newDevice = async (t, { onboard = true, start, ...options } = {}) => {
+    const { context, page } = await openApp(rig.browser, start ?? rig.server.url, options);
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.message));
     t.after(async () => {
@@ -72,6 +77,24 @@ export function setUpApp({ waitForVoices = false, feed = records() } = {}) {
       assert.deepEqual(errors, []);
     });
     if (onboard) await finishOnboarding(page);
+    return page;
+  };
+
+  /**
+   * A device on the screen of the portfolio "Mine", which holds `items`, or is in a whole
+   * `library`. `routes` maps URL patterns to Playwright's handlers.
+   */
+  rig.openWith = async (
+    t,
+    items,
+    { library = libraryWith({ Mine: items }), routes = {}, ...options } = {},
+  ) => {
+    const storageState = storageWith(rig.server.url, library);
+    const device = { onboard: false, start: 'about:blank', timezoneId: 'UTC', storageState };
+    const page = await rig.newDevice(t, { ...device, ...options });
+    for (const route of Object.entries(routes)) await page.context().route(...route);
+    await page.goto(`${rig.server.url}/portfolio/Mine`);
+    await heading(page, 'Mine').waitFor();
     return page;
   };
   return rig;

@@ -72,6 +72,20 @@ export async function addItem(page, { type, symbol, quantity, avgCost }) {
   await holdingRow(page, symbol).waitFor();
 }
 
+/** The line that gives the figure of this name. */
+export const figure = (page, label) =>
+  page.getByText(label, { exact: true }).filter({ visible: true }).locator('..');
+
+export const entryRows = (page) => page.getByTestId('entry').filter({ visible: true });
+
+/** From a holding's screen, as far as Save. `fields` maps labels to what is typed. */
+export async function fillInEntry(page, kind, fields) {
+  await tap(page, 'Add entry');
+  await tap(page, kind);
+  const form = page.getByRole('dialog');
+  for (const [label, text] of Object.entries(fields)) await form.getByLabel(label).fill(text);
+}
+
 /** From a portfolio's screen. `choice` is an entry of its options menu. */
 export async function chooseOption(page, choice) {
   await page.getByRole('button', { name: /^Options for / }).click();

@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { writeVersioned } from '#core/library/formats.js';
+import { setPosition } from '#core/library/holdings.js';
 import { importHoldings } from '#core/library/imports.js';
 import { createPortfolio } from '#core/library/portfolios.js';
 import { setPreferences } from '#core/library/preferences.js';
 import { EMPTY_LIBRARY, LIBRARY_FORMAT } from '#core/library/schema.js';
+import { listEveryHolding } from '#core/library/views.js';
+import { mergeLibraries } from '#core/sync/merge.js';
 
-export const editContext = (now = Date.now()) => ({ now, newId: randomUUID });
+const editContext = (now = Date.now()) => ({ now, newId: randomUUID });
 
 /** `portfolios` maps each name, which is also its id, to items as `importHoldings` takes them. */
 export function libraryWith(portfolios, { now, preferences = { speakGains: 'amounts' } } = {}) {
@@ -17,6 +20,14 @@ export function libraryWith(portfolios, { now, preferences = { speakGains: 'amou
     library = importHoldings(library, name, items, context);
   }
   return library;
+}
+
+/** As after two devices, apart, set the first holding's quantity: one to 11, and then one to 12. */
+export function withConflict(library) {
+  const [{ id }] = listEveryHolding(library);
+  const edited = (quantity, later) =>
+    setPosition(library, id, { quantity }, editContext(Date.now() + later));
+  return mergeLibraries(edited('11', 10), edited('12', 20));
 }
 
 /** Playwright's `storageState` for a device that is past onboarding and has `library` saved. */

@@ -1,4 +1,7 @@
+import { buy, dividend, sell } from '#core/ledger/testing/entries.js';
+import { daysAgo } from './app-rig.js';
 import * as steps from './steps.js';
+import { libraryWith, withConflict } from './stored-library.js';
 
 const { button, chooseOption, heading, holdingRow, shown, tap } = steps;
 
@@ -48,8 +51,12 @@ async function holdings(page, look) {
   await heading(page, 'Speak my gains?').waitFor();
   await look('Speak my gains');
   await page.getByRole('radio', { name: 'As amounts' }).click();
-  await shown(page, 'Best overall').waitFor();
+  await page.getByRole('slider').waitFor();
+  await tap(page, 'Gains and allocation');
   await look('Portfolio');
+  await chooseOption(page, 'Cost method');
+  await look('Cost method');
+  await tap(page, 'Close');
   await chooseOption(page, 'Delete');
   await look('Delete portfolio');
   await tap(page, 'Cancel');
@@ -104,4 +111,45 @@ async function settings(page, look) {
 /** Walks a fresh install through every screen that needs no sound, and awaits `look(name)` on each. */
 export async function tourScreens(page, look) {
   for (const part of [firstLaunch, holdings, sharing, settings]) await part(page, look);
+}
+
+/** A portfolio with each thing that the listener must answer or put right. */
+export const libraryWithQuestions = () =>
+  withConflict(
+    libraryWith({
+      Mine: [
+        { symbol: 'MSFT', quantity: 10, avgCost: 300 },
+        { symbol: 'SHEL.L', quoteCurrency: null, quantity: 10, avgCost: 3000 },
+        { type: 'crypto', symbol: 'BTCUSDT', entries: [sell(daysAgo(9), '1', '50000')] },
+        {
+          symbol: 'AAPL',
+          entries: [
+            ...[300, 250, 200, 150].map((days) =>
+              buy(daysAgo(days), '12345.678', '95.1234', '4.95'),
+            ),
+            dividend(daysAgo(140), '1234.56'),
+            sell(daysAgo(90), '20000', '111'),
+          ],
+        },
+      ],
+    }),
+  );
+
+/** The same walk through that portfolio's questions, charts and entries. */
+export async function tourLedger(page, look) {
+  await page.getByRole('slider').waitFor();
+  await look('Portfolio questions');
+  await tap(page, 'Choose one');
+  await look('Conflict');
+  await tap(page, 'Close');
+  await holdingRow(page, 'AAPL').click();
+  await page.getByRole('switch').click();
+  await page.getByRole('slider').press('ArrowLeft');
+  await look('Chart compared');
+  await button(page, 'Skip').scrollIntoViewIfNeeded();
+  await look('Dividend');
+  await openRow(page, 'All 6 entries');
+  await look('Entries');
+  await steps.entryRows(page).first().click();
+  await look('Edit entry');
 }

@@ -23,6 +23,9 @@ const dateFormat = new Intl.DateTimeFormat(locale, DATE);
 /** "Feb 21, 2025", for a date written 'YYYY-MM-DD'. */
 export const describeDate = (date) => dateFormat.format(Date.parse(date));
 
+/** Why a holding is left out, with any date in it written the listener's way. */
+export const describeReason = ({ message }) => message.replace(/\d{4}-\d\d-\d\d/, describeDate);
+
 export const countOf = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 /** "today, 9:41 AM", "yesterday, 9:41 AM" or "Feb 21, 9:41 AM"; with the year if it is another. */

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { describeReason } from '../../utils/words';
 import { describeOldRate } from '../Portfolio/SummaryNotes';
 import { EditDialog } from '../Position/EditDialog';
 import { AppText, Button, Notice, Section } from '../ui';
@@ -18,7 +19,7 @@ export function PositionSection({ row, totalPending }) {
       action={<Button variant="tonal" {...edit} onPress={() => setEditing(true)} />}
     >
       {leftOut && !pending && (
-        <Notice tone="warning" message={`Left out of the total. ${leftOut.message}.`} />
+        <Notice tone="warning" message={`Left out of the total. ${describeReason(leftOut)}.`} />
       )}
       {oldRate && <Notice tone="warning" icon="time-outline" message={describeOldRate(oldRate)} />}
       {hasFigures ? (

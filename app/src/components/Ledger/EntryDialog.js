@@ -9,7 +9,7 @@ import { describeDate } from '../../utils/words';
 import { FormDialog } from '../Position/FormDialog';
 import { PositionPreview } from '../Position/PositionPreview';
 import { useCheckedSave } from '../Position/questions';
-import { Notice, Row, SwitchRow } from '../ui';
+import { Notice, SwitchRow } from '../ui';
 import { EntryFields } from './EntryFields';
 import { currencyOf, KINDS, rulesOf } from './kinds';
 
@@ -51,6 +51,7 @@ export function EntryDialog({ row, entry, kind = entry.kind, onClose }) {
     saveEdit(change, `${name} ${verb}`);
     onClose();
   };
+  const remove = () => finish(deleteEntry(entry.id), 'deleted');
   const save = () => after && (dirty ? finish(edit, 'saved') : onClose());
   const { submit, question } = useCheckedSave({ form, costField: unitField, quote, save });
   const priced = { quote, currency: currencyOf(row) };
@@ -61,6 +62,7 @@ export function EntryDialog({ row, entry, kind = entry.kind, onClose }) {
       title={entry ? `Edit ${name.toLowerCase()}` : action}
       message={help}
       question={question}
+      removal={entry && { label: 'Delete this entry', onPress: remove }}
       onSave={submit}
       onClose={onClose}
     >
@@ -89,15 +91,6 @@ export function EntryDialog({ row, entry, kind = entry.kind, onClose }) {
         />
       )}
       {after && !fields.amount && <PositionPreview holding={after} {...priced} />}
-      {entry && (
-        <Row
-          danger
-          icon="trash-outline"
-          label="Delete this entry"
-          chevron={false}
-          onPress={() => finish(deleteEntry(entry.id), 'deleted')}
-        />
-      )}
     </FormDialog>
   );
 }

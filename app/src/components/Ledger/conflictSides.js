@@ -33,7 +33,7 @@ function describePreference(stored, { field }, { ownCohosts }) {
   if (musicField === 'themeTrackId') return describeTheme(value);
   if (field !== 'cohostIds')
     return capitalised(describeSetting(musicField ? { [musicField]: value } : value));
-  return value.map((id) => cohostById(id, ownCohosts)?.name ?? 'A deleted cohost').join(' and ');
+  return value.map((id) => cohostById(id, ownCohosts)?.name ?? 'a deleted cohost').join(' and ');
 }
 
 function describeCohost(cohost) {

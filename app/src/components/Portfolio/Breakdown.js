@@ -36,19 +36,21 @@ export function Breakdown({ rows, total }) {
           <View style={styles.figures}>
             <GainFigures figures={total} />
             {total.converted && <ConversionNote {...total} />}
+          </View>
+          {rows.filter(({ weight }) => weight).length > 1 && <AllocationRing rows={rows} />}
+          <View style={styles.figures}>
+            {best?.symbol !== worst?.symbol && (
+              <>
+                <Performer label="Best overall" holding={best} />
+                <Performer label="Worst overall" holding={worst} />
+              </>
+            )}
             {dayCurrencyChange !== null && (
-              <Figure label={`Currency moves (${total.dayLabel})`}>
+              <Figure label={`${total.dayLabel}’s currency move`}>
                 <Gain amount={dayCurrencyChange} currency={currency} />
               </Figure>
             )}
           </View>
-          {rows.filter(({ weight }) => weight).length > 1 && <AllocationRing rows={rows} />}
-          {best?.symbol !== worst?.symbol && (
-            <View style={styles.figures}>
-              <Performer label="Best overall" holding={best} />
-              <Performer label="Worst overall" holding={worst} />
-            </View>
-          )}
         </View>
       )}
     </View>

@@ -78,6 +78,8 @@ const styles = StyleSheet.create({
   list: { gap: space.sm },
   action: {
     width: ACTION_WIDTH - space.sm,
+    // Kept off the card's edge, where its red would tint the corners.
+    margin: 1,
     marginLeft: space.sm,
     alignItems: 'center',
     justifyContent: 'center',

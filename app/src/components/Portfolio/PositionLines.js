@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useAmounts } from '../../hooks/useAmounts';
 import { space } from '../../theme';
-import { describeWeight } from '../../utils/words';
+import { describeReason, describeWeight } from '../../utils/words';
 import { Gain } from '../Position/Gain';
 import { AppText } from '../ui';
 import { describeOldRate } from './SummaryNotes';
@@ -47,7 +47,7 @@ export function PositionLines({ row, totalPending }) {
   const { holding, own, shown, soldOut, leftOut, oldRate } = row;
   const Figures = soldOut ? SoldOut : Held;
   const warning =
-    leftOut?.message ??
+    (leftOut && describeReason(leftOut)) ??
     (holding.conflict && 'Another device has a different position') ??
     (oldRate && describeOldRate(oldRate));
   return (

@@ -1,11 +1,13 @@
-import { describeDate } from '../../utils/words';
+import { describeDate, describeReason } from '../../utils/words';
 import { AppText, Notice } from '../ui';
 
 /** Symbols that share a reason share a line. */
 function linesOf(entries) {
-  const reasons = [...new Set(entries.map(({ message }) => message))];
+  const reasons = [...new Set(entries.map(describeReason))];
   return reasons.map((reason) => {
-    const symbols = entries.filter(({ message }) => message === reason).map(({ symbol }) => symbol);
+    const symbols = entries
+      .filter((entry) => describeReason(entry) === reason)
+      .map(({ symbol }) => symbol);
     return `${symbols.join(', ')}: ${reason}`;
   });
 }

@@ -21,12 +21,18 @@ export function EditDialog({ row: { holding, quote, leftOut, soldOut }, onClose 
     if (form.dirty || inOldCurrency) saveEdit(setPosition(holding.id, position), 'Position saved');
     onClose();
   };
+  const clear = () => {
+    saveEdit(setPosition(holding.id, { quantity: null, avgCost: null }), 'Position cleared');
+    onClose();
+  };
+  const held = !soldOut && (holding.quantity ?? holding.avgCost);
   const { submit, question } = useCheckedSave({ form, costField: 'avgCost', quote, save });
   return (
     <FormDialog
       dirty={form.dirty}
       title={`Your ${holding.symbol} position`}
       question={question}
+      removal={held && { label: 'Clear position', onPress: clear }}
       onSave={submit}
       onClose={onClose}
     >

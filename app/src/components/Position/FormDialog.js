@@ -1,15 +1,21 @@
 import { useState } from 'react';
-import { Dialog } from '../ui';
+import { Dialog, Row } from '../ui';
 import { discardQuestion } from './questions';
 
 /**
  * The dialog around a form. A `question` takes the form's place until it is answered,
- * and Back or Escape asks before it loses what was typed.
+ * and Back or Escape asks before it loses what was typed. `removal` is `{label, onPress}`.
  */
-export function FormDialog({ dirty, question, onSave, onClose, ...content }) {
+export function FormDialog({ dirty, question, onSave, onClose, removal, children, ...content }) {
   const [leaving, setLeaving] = useState(false);
   const editing = {
     ...content,
+    children: (
+      <>
+        {children}
+        {removal ? <Row danger icon="trash-outline" chevron={false} {...removal} /> : null}
+      </>
+    ),
     onClose: dirty ? () => setLeaving(true) : onClose,
     actions: [
       { label: 'Cancel', variant: 'secondary', onPress: onClose },

@@ -3,6 +3,7 @@ import { valuePortfolio } from '#core/valuation/portfolio.js';
 import { useAmounts } from '../../hooks/useAmounts';
 import { useNow } from '../../hooks/useNow';
 import { colors, radius, space } from '../../theme';
+import { describeReason } from '../../utils/words';
 import { AppText } from '../ui';
 import { Figure } from './Figure';
 import { Gain } from './Gain';
@@ -39,7 +40,7 @@ export function PositionPreview({ holding, quote, currency }) {
       )}
       {leftOut && (
         <AppText variant="caption" color="muted">
-          {leftOut.message}, so there is no gain to show yet.
+          {describeReason(leftOut)}, so there is no gain to show yet.
         </AppText>
       )}
     </View>
