@@ -25,14 +25,15 @@ const chooseRange = (page, name) => page.getByRole('radio', { name }).click();
 test('a period’s gain leaves out money put in, and its return is time-weighted', async (t) => {
   const page = await app.openWith(t, [TRADED]);
   const chart = chartOf(page);
+  const marks = (kind) => page.getByRole('slider').getByTestId(`mark-${kind}`);
   await expectTexts(chart, 'Past year · time-weighted', '+$350.00 (+20.0%)');
-  await chart.getByTestId('mark-sell').waitFor();
-  assert.equal(await chart.getByTestId('mark-buy').count(), 2);
+  await marks('sell').waitFor();
+  assert.equal(await marks('buy').count(), 2);
   await chooseRange(page, 'Whole chart');
   await expectTexts(chart, `Since ${writtenDate(daysAgo(201))}`, '+$350.00 (+20.0%)');
   await chooseRange(page, 'Past week');
   await expectTexts(chart, '+$14.00 (+0.6%)', '$2,400.00');
-  assert.equal(await chart.getByTestId('mark-buy').count(), 0);
+  assert.equal(await marks('buy').count(), 0);
 
   await holdingRow(page, 'AAPL').click();
   await expectTexts(chart, '+$0.70 (+0.6%)');

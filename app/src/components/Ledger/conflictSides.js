@@ -1,6 +1,6 @@
 import { beatById, cohostById, VOICES } from '#core/cohosts.js';
 import { standardOf } from '#core/library/preferences.js';
-import { THEME_IDS, themeName } from '#core/themes.js';
+import { themeName } from '#core/themes.js';
 import { describeDate } from '../../utils/words';
 import { costMethodName } from '../Portfolio/CostMethodDialog';
 import { describeEntry, KINDS } from './kinds';
@@ -18,7 +18,7 @@ function describeSetting(value) {
   return parts.join(', ') || 'not set';
 }
 
-const describeTheme = (id) => (THEME_IDS.includes(id) ? themeName(id) : 'Usual theme');
+const describeTheme = (id) => (id ? themeName(id) : 'Usual theme');
 
 function describeField(value, { field, kept, other }) {
   if (field === 'sortIndex') return value === Math.min(kept, other) ? 'Higher up' : 'Lower down';

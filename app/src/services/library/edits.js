@@ -36,7 +36,7 @@ export const correctHolding = edit(holdings.correctHolding);
 export const setSayAs = edit(holdings.setSayAs);
 export const deleteHolding = edit(holdings.deleteHolding);
 
-export const setPosition = edit(entries.setPosition);
+export const setPosition = edit(holdings.setPosition);
 export const addEntry = edit(entries.addEntry);
 export const addReportedEntries = edit((library, holdingId, reported, context) =>
   reported.reduce(
