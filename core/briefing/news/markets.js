@@ -14,27 +14,29 @@ const MARKETS = [
     id: 'us',
     follows:
       /S&P 500|500 Index|Nasdaq|Dow Jones|QQQ|Russell|Total (?:US )?Stock|(?:Growth|Value) (?:ETF|Index)|World/i,
-    indexes: 'S&P ?500|Nasdaq(?: Composite|[ -]100)?|Dow(?: Jones)?',
+    indexes: ['S&P ?500', 'Nasdaq(?: Composite|[ -]100)?', 'Dow(?: Jones)?'],
     names: `Wall St(?:reet)?|(?:US |U\\.S\\. )?${SHARES}`,
     symbols: ['^GSPC', '^IXIC', '^DJI'],
     leaders: ['SPY', 'QQQ', 'AAPL', 'MSFT', 'NVDA', 'AMZN', 'GOOGL', 'META'],
   },
   ...[
-    ['uk', '^FTSE', 'FTSE(?: 100| 250)', 'UK|London'],
+    ['uk', '^FTSE', 'UK|London', 'FTSE(?: 100| 250)'],
     [
       'europe',
       '^STOXX',
-      'STOXX(?: Europe)?(?: 600| 50)?|DAX|CAC(?: 40)?',
+      'STOXX(?: Europe)?(?: 600| 50)?',
+      'DAX',
+      'CAC(?: 40)?',
       'European|German|French',
     ],
-    ['japan', '^N225', 'Nikkei(?: 225)?|Topix', 'Japanese|Japan|Tokyo'],
-    ['hong-kong', '^HSI', 'Hang Seng', 'Hong Kong'],
-    ['india', '^NSEI', 'Nifty(?: 50)?|Sensex', 'Indian'],
-    ['canada', '^GSPTSE', 'TSX', 'Canadian'],
-    ['australia', '^AXJO', 'ASX(?: 200)?', 'Australian'],
-  ].map(([id, symbol, indexes, places]) => ({
+    ['japan', '^N225', 'Japanese|Japan|Tokyo', 'Nikkei(?: 225)?|Topix'],
+    ['hong-kong', '^HSI', 'Hong Kong', 'Hang Seng'],
+    ['india', '^NSEI', 'Indian', 'Nifty(?: 50)?|Sensex'],
+    ['canada', '^GSPTSE', 'Canadian', 'TSX'],
+    ['australia', '^AXJO', 'Australian', 'ASX(?: 200)?'],
+  ].map(([id, symbol, places, ...indexes]) => ({
     id,
-    follows: new RegExp(`\\b(?:${indexes})\\b`, 'i'),
+    follows: new RegExp(`\\b(?:${indexes.join('|')})\\b`, 'i'),
     indexes,
     names: `(?:${places}) ${SHARES}`,
     symbols: [symbol],
@@ -54,8 +56,23 @@ export function marketOf(instrument) {
   );
 }
 
-export const markMarket = ({ indexes, names }, text) =>
-  text.replace(new RegExp(`^(?:${names})\\b|\\b(?:the )?(?:${indexes})\\b`, 'gi'), MARK);
+const markMarket = ({ indexes, names }, text) =>
+  text.replace(new RegExp(`^(?:${names})\\b|\\b(?:the )?(?:${indexes.join('|')})\\b`, 'gi'), MARK);
+
+/** What a headline says that an instrument's market did, without the figures of other indexes. */
+export function marketMovesIn(text, market, { displayName }) {
+  const name = displayName?.replace('QQQ', 'Nasdaq') ?? '';
+  const own = market.indexes.filter((index) => new RegExp(index, 'i').test(name));
+  const ways = movesIn(markMarket(market, text)).map((move) => ({
+    ...move,
+    pct: null,
+    points: null,
+  }));
+  return [
+    ...ways,
+    ...movesIn(markMarket({ ...market, indexes: own.length > 0 ? own : market.indexes }, text)),
+  ];
+}
 
 const NOT_THE_SESSION = /\b(?:futures|pre-?bell|weekly|this week)\b/i;
 

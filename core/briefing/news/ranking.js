@@ -1,6 +1,6 @@
 import { changeOf, recentNews } from '../../market/quotes.js';
 import { sortedBy } from '../../sorting.js';
-import { markMarket, marketOf } from './markets.js';
+import { marketMovesIn, marketOf } from './markets.js';
 import { markerFor } from './mentions.js';
 import { agreesWith, movesIn } from './moves.js';
 import { isAboutSession, timingOf } from './session.js';
@@ -24,7 +24,8 @@ const MARKET_LOSS_AN_HOUR = 0.01;
 /** Gives `movesOf(text)`: what a headline says that the instrument's price did. */
 export function moveReader(instrument) {
   const market = marketOf(instrument);
-  const mark = market ? (text) => markMarket(market, text) : markerFor(instrument);
+  if (market) return (text) => marketMovesIn(text, market, instrument);
+  const mark = markerFor(instrument);
   return (text) => movesIn(mark(text));
 }
 

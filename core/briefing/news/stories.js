@@ -35,14 +35,14 @@ function dayNamer({ now, timeZone }) {
 
 /**
  * Gives a test that a headline gives none of the `quotes` a move that it did not make. Indexes of one
- * market may go different ways, so for them only a percentage counts.
+ * market may go different ways, so for them only a figure counts.
  */
 function agreementTest(quotes) {
   const tests = quotes.map((quote) => {
     const [movesOf, market] = [moveReader(quote), marketOf(quote)];
     return (text) =>
       allAgree(
-        movesOf(text).filter(({ pct }) => pct || !market),
+        movesOf(text).filter(({ pct, points }) => pct || points || !market),
         quote,
       );
   });

@@ -107,7 +107,7 @@ test("an index or a fund gets the market's latest story that agrees with it, onc
     [
       ['Stocks slip as oil climbs', -5],
       ['Wall Street ends lower as yields rise', 0.3],
-      ['Dow sheds 400 points as banks slide', 0.6],
+      ['S&P 500 sheds 3% as banks slide', 0.6],
       ['Nasdaq rises on chip orders', 1],
     ].map(([headline, hours]) => itemOf(headline, { hours, symbol, kind: 'market' })),
   );
@@ -115,6 +115,13 @@ test("an index or a fund gets the market's latest story that agrees with it, onc
     stories([fund, index], news).map(({ symbol, headline }) => [symbol, headline]),
     [['FUND', 'Wall Street ends lower as yields rise']],
   );
+});
+
+test("another index's figure is the source's to give, unless the listener follows that index", () => {
+  const index = (name, symbol, pct) => quoteOf(name, pct, { type: 'index', symbol });
+  const news = [itemOf('Nasdaq jumps 2% as chips rally', { symbol: '^GSPC', kind: 'market' })];
+  const count = (...others) => stories([index('S&P 500', '^GSPC', 1), ...others], news).length;
+  assert.deepEqual([count(), count(index('Nasdaq Composite', '^IXIC', 2.9))], [1, 0]);
 });
 
 test('unedited or old news, a doubtful story and a source that is a tip are left out', () => {
