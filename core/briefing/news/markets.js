@@ -24,10 +24,10 @@ const MARKETS = [
     [
       'europe',
       '^STOXX',
+      'European|German|French',
       'STOXX(?: Europe)?(?: 600| 50)?',
       'DAX',
       'CAC(?: 40)?',
-      'European|German|French',
     ],
     ['japan', '^N225', 'Japanese|Japan|Tokyo', 'Nikkei(?: 225)?|Topix'],
     ['hong-kong', '^HSI', 'Hong Kong', 'Hang Seng'],

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { marketOf, marketStoryText } from './markets.js';
 import { markerFor } from './mentions.js';
 import { movesIn } from './moves.js';
 import { readableText } from './readable.js';
@@ -97,4 +98,17 @@ test("a move of the price is told from the business's, and from another company'
   ]) {
     assert.deepEqual(moves(text), expected, text);
   }
+});
+
+test("a market's story is about that market's session, and gives a reason", () => {
+  const headlines = [
+    'Wall Street ends lower as yields rise',
+    'European stocks climb on rate hopes',
+    'Stocks slip',
+    'Dow Jones futures rise as oil falls',
+    'Dow Jones stock Acme falls after a recall',
+  ];
+  const storiesOf = (displayName) =>
+    headlines.filter((text) => marketStoryText(marketOf({ type: 'index', displayName }), text));
+  assert.deepEqual([storiesOf('S&P 500'), storiesOf('DAX')], [[headlines[0]], [headlines[1]]]);
 });

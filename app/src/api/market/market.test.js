@@ -70,6 +70,12 @@ test('a quote that cannot be refreshed keeps its price and is marked stale', asy
   expect(cachedQuotes([A, B, GONE])).toEqual([quoteOf('A', 1, stale), quoteOf('B', 1, stale)]);
 });
 
+test('a stale quote is asked for again, unless the caller says what is recent enough', async () => {
+  serve(() => [quoteOf('A', 1, { stale: true })]);
+  for (const options of [{}, {}, { maxAgeMs: 60_000 }]) await loadQuotes([A], options);
+  expect(requests).toHaveLength(2);
+});
+
 test('nothing from the sample feed stands in for real data', async () => {
   serve(() => [quoteOf('A', 100)]);
   await loadQuotes([A]);

@@ -45,11 +45,12 @@ async function refreshBatch(items) {
 export const cachedQuotes = (items) => quotesIn(quoteCache(), items);
 
 /** Like `loadQuotes`, and also gives the `error` that kept any of them from being refreshed. */
-export async function refreshQuotes(items, { force, maxAgeMs = force ? 0 : FRESH_MS } = {}) {
+export async function refreshQuotes(items, { force, maxAgeMs } = {}) {
   const cache = quoteCache();
   const due = items.filter((item) => {
     const entry = entryFor(cache, item);
-    return !isWithin(entry?.checkedAt, maxAgeMs) || entry.quote?.stale;
+    const usualMs = force || entry?.quote?.stale ? 0 : FRESH_MS;
+    return !isWithin(entry?.checkedAt, maxAgeMs ?? usualMs);
   });
   const errors = await Promise.all(batchesOf(due).map(refreshBatch));
   const quotes = cachedQuotes(items);

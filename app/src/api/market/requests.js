@@ -5,7 +5,7 @@ import { queryClient } from '../queryClient';
 
 const isRecord = (value) => typeof value === 'object' && value !== null;
 
-/** Every market route answers with a list. Anything else is from a Wi-Fi sign-in page or a proxy. */
+/** Every market route answers with a list. JSON of another shape is from something in between. */
 export async function getList(path, params, signal) {
   const { data } = await client.get(path, { params, signal });
   if (Array.isArray(data) && data.every(isRecord)) return data;
