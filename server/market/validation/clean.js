@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { INSTRUMENT_TYPES, currencySchema, symbolSchema } from '#core/instruments.js';
 import { IMPLAUSIBLE_RATIO, changeOf } from '#core/market/quotes.js';
 import {
   HEADLINE_LENGTH,
@@ -9,27 +8,25 @@ import {
   linkSchema,
   quoteSchema,
 } from '#core/market/schemas.js';
-import { inMajorUnits, isIsoCurrency, isMinorUnit, majorCurrency } from '#core/money/currencies.js';
+import { majorCurrency } from '#core/money/currencies.js';
 import { roundTo } from '#core/money/decimal.js';
 import {
-  expecting,
+  code,
   labelOrUnknown,
   line,
+  major,
+  markOneWay,
   positive,
   positiveOrUnknown,
+  record,
+  symbol,
   time,
+  type,
   unit,
 } from './fields.js';
-import { cleanSeries, timeZone, withoutUnitErrors } from './series.js';
+import { history, rateHistory } from './history.js';
 
-const symbol = z.string(expecting('text')).pipe(symbolSchema);
-const type = z.enum(INSTRUMENT_TYPES, expecting(`one of ${INSTRUMENT_TYPES.join(', ')}`));
 const label = labelOrUnknown(NAME_LENGTH);
-const code = z.string(expecting('a currency code')).pipe(currencySchema);
-const record = (shape) => z.object(shape, expecting('an object'));
-
-const major = (amount, currency) => amount && inMajorUnits(amount, currency).toNumber();
-
 const optional = (schema) => schema.optional().catch(undefined);
 
 /** The quote with `prevClose` and the change from it, or with neither if that close is unusable. */
@@ -111,40 +108,7 @@ const search = record({
   displayName: given.displayName ?? given.symbol,
 }));
 
-// A coin's price converts that coin only: USDT is never valued by way of two Bitcoin prices.
-const markOneWay = (rate) => ({ ...rate, oneWay: !isIsoCurrency(rate.from) });
-
 const rates = record({ from: code, to: code, rate: positive, asOf: time }).transform(markOneWay);
-
-const series = z.custom(Array.isArray, expecting('a list'));
-
-const history = record({
-  symbol,
-  type,
-  currency: unit,
-  timeZone,
-  closes: series.nullish(),
-  splits: series.nullish(),
-  dividends: series.nullish(),
-}).transform(({ symbol, type, currency, timeZone, ...given }) => {
-  const amounts = (list) => {
-    const cleaned = cleanSeries(list, timeZone);
-    if (!isMinorUnit(currency)) return cleaned;
-    return cleaned.map(([date, amount]) => [date, major(amount, currency)]);
-  };
-  const instrument = { symbol, type, currency: majorCurrency(currency) };
-  return {
-    ...instrument,
-    closes: withoutUnitErrors(amounts(given.closes), instrument),
-    splits: cleanSeries(given.splits, timeZone, 2).filter(([, after, before]) => after !== before),
-    dividends: amounts(given.dividends),
-  };
-});
-
-const rateHistory = record({ from: code, to: code, timeZone, closes: series }).transform(
-  ({ from, to, timeZone, closes }) =>
-    markOneWay({ from, to, closes: cleanSeries(closes, timeZone) }),
-);
 
 const CLEANERS = { quotes: quote, history, fundamentals, news, search, rates, rateHistory };
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { majorCurrency } from '#core/money/currencies.js';
-import { currencySchema } from '#core/instruments.js';
+import { inMajorUnits, isIsoCurrency, majorCurrency } from '#core/money/currencies.js';
+import { INSTRUMENT_TYPES, currencySchema, symbolSchema } from '#core/instruments.js';
 import { LARGEST, SMALLEST } from '#core/market/schemas.js';
 
 // How the fields of any feed's records are read. Feeds write them more loosely than our API does.
@@ -66,3 +66,13 @@ export const labelOrUnknown = (length) =>
     .transform((text) => text.slice(0, length))
     .nullable()
     .catch(null);
+
+export const symbol = z.string(expecting('text')).pipe(symbolSchema);
+export const type = z.enum(INSTRUMENT_TYPES, expecting(`one of ${INSTRUMENT_TYPES.join(', ')}`));
+export const code = z.string(expecting('a currency code')).pipe(currencySchema);
+export const record = (shape) => z.object(shape, expecting('an object'));
+
+export const major = (amount, currency) => amount && inMajorUnits(amount, currency).toNumber();
+
+// A coin's price converts that coin only: USDT is never valued by way of two Bitcoin prices.
+export const markOneWay = (rate) => ({ ...rate, oneWay: !isIsoCurrency(rate.from) });
