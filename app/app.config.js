@@ -18,6 +18,10 @@ module.exports = {
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     entitlements: widgets.entitlements,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        'Prices and briefings come from your Portfolio Podcast server, which is on this network.',
+    },
   },
   android: {
     package: APP_ID,
@@ -43,10 +47,10 @@ module.exports = {
         recordAudioAndroid: false,
       },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     'expo-font',
     'expo-localization',
-    require('./config/briefing-backup.config'),
+    require('./config/backups.config'),
     require('./config/share-links.config'),
     ...widgets.plugins,
   ],

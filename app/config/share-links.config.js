@@ -1,17 +1,18 @@
-/** Claims the server's `/s/<code>` pages, so that a share link opens the app where it is installed. */
+const { serverHost } = require('./server-address.config');
+
+/** Makes the server's `/s/<code>` links open the app, where it is installed. */
 module.exports = function withShareLinks(config) {
-  const address = process.env.EXPO_PUBLIC_SERVER_URL;
-  if (!address?.startsWith('https://')) return config;
-  const { hostname } = new URL(address);
+  const host = serverHost();
+  if (!host) return config;
   const shareLinks = {
     action: 'VIEW',
     autoVerify: true,
     category: ['BROWSABLE', 'DEFAULT'],
-    data: [{ scheme: 'https', host: hostname, pathPrefix: '/s/' }],
+    data: [{ scheme: 'https', host, pathPrefix: '/s/' }],
   };
   return {
     ...config,
-    ios: { ...config.ios, associatedDomains: [`applinks:${hostname}`] },
+    ios: { ...config.ios, associatedDomains: [`applinks:${host}`] },
     android: { ...config.android, intentFilters: [shareLinks] },
   };
 };

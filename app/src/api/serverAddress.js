@@ -1,9 +1,12 @@
-import Constants from 'expo-constants';
+import { NativeModules } from 'react-native';
 
 const SERVER_PORT = 3000;
 
-/** Without a setting, the server is taken to run beside the development bundler. */
+/**
+ * A development build finds the server beside the bundler that it was loaded from. A release build
+ * always has a setting: config/server-address.config.js sees to that.
+ */
 export function defaultServerAddress() {
-  const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
-  return `http://${host}:${SERVER_PORT}`;
+  const { scriptURL } = NativeModules.SourceCode.getConstants();
+  return `http://${scriptURL ? new URL(scriptURL).hostname : 'localhost'}:${SERVER_PORT}`;
 }
