@@ -9,6 +9,7 @@ import { gzipSync } from 'node:zlib';
 const root = join(import.meta.dirname, '..');
 const out = resolve(process.argv[2] ?? join(root, 'app/dist'));
 const stampFile = join(out, '.sources');
+const SOURCES = ['app', 'core', 'scripts', 'themes'];
 const GENERATED = /^(node_modules|dist|ios|android|\.expo)$/;
 
 function filesUnder(folder) {
@@ -21,7 +22,7 @@ function filesUnder(folder) {
 
 function hashOfSources() {
   const hash = createHash('sha256').update(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
-  for (const file of ['app', 'core'].flatMap((folder) => filesUnder(join(root, folder)))) {
+  for (const file of SOURCES.flatMap((folder) => filesUnder(join(root, folder)))) {
     hash.update(relative(root, file)).update(readFileSync(file));
   }
   return hash.digest('hex');
@@ -33,7 +34,7 @@ function installBuildTools() {
   execSync(command, { cwd: root, stdio: ['ignore', 'ignore', 'inherit'] });
 }
 
-function build(stamp) {
+async function build(stamp) {
   if (!existsSync(join(root, 'node_modules'))) installBuildTools();
   console.error('Building the app for the browser…');
   const expo = createRequire(join(root, 'app/package.json')).resolve('expo/bin/cli');
@@ -42,6 +43,9 @@ function build(stamp) {
     stdio: ['ignore', 'ignore', 'inherit'],
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
   });
+  // Imported late, since its dependencies may only just have been installed.
+  const { buildServiceWorker } = await import('./build-service-worker.js');
+  await buildServiceWorker(out, filesUnder(out));
   for (const file of filesUnder(out).filter((name) => /\.(js|ttf)$/.test(name))) {
     writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
   }
@@ -50,5 +54,5 @@ function build(stamp) {
 
 if (!process.env.SKIP_WEB_BUILD) {
   const stamp = hashOfSources();
-  if (!existsSync(stampFile) || readFileSync(stampFile, 'utf8') !== stamp) build(stamp);
+  if (!existsSync(stampFile) || readFileSync(stampFile, 'utf8') !== stamp) await build(stamp);
 }

@@ -1,26 +1,24 @@
 import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import serveStatic from '@fastify/static';
+import { HASHED_FOLDERS, WEB_PAGES } from '#core/web-pages.js';
 
-const PAGES = ['/', '/s/:code', '/portfolio/:portfolioId'];
+const schema = { hide: true };
 
-/** The browser build. Its scripts and assets have hashed names, so they are cached for good. */
+/** The browser build. Files with hashed names are cached for good, and all others revalidated. */
 export default async function webRoutes(app, { config }) {
   const root = resolve(config.webDir);
   if (!existsSync(join(root, 'index.html'))) {
     app.log.warn('WEB_DIR holds no browser build, so only the API is served');
     return;
   }
-  await app.register(serveStatic, {
-    root,
-    index: false,
-    preCompressed: true,
-    immutable: true,
-    maxAge: '1y',
-  });
-  for (const page of PAGES) {
-    app.get(page, { schema: { hide: true } }, (_request, reply) =>
-      reply.sendFile('index.html', { immutable: false, maxAge: 0 }),
+  await app.register(serveStatic, { root, index: false, preCompressed: true });
+  for (const page of WEB_PAGES) {
+    app.get(page, { schema }, (_request, reply) => reply.sendFile('index.html'));
+  }
+  for (const folder of HASHED_FOLDERS) {
+    app.get(`${folder}*`, { schema }, ({ params }, reply) =>
+      reply.sendFile(folder + params['*'], { immutable: true, maxAge: '1y' }),
     );
   }
 }

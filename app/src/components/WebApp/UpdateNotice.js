@@ -1,0 +1,20 @@
+import { useSelector } from 'react-redux';
+import { useTask } from '../../hooks/useTask';
+import { selectCanReload } from '../../services/webApp/idle';
+import { takeUpdate } from '../../services/webApp/webApp';
+import { selectWebApp } from '../../store/webAppSlice';
+import { Notice } from '../ui';
+
+/** For a screen with no form of its own, since taking the update reloads the page. */
+export function UpdateNotice() {
+  const isDue = useSelector((state) => selectWebApp(state).updateReady && selectCanReload(state));
+  const { run, busy, error } = useTask();
+  if (!isDue) return null;
+  return (
+    <Notice
+      icon="arrow-up-circle-outline"
+      message={error ?? 'A new version is ready.'}
+      action={{ label: 'Update now', busy, onPress: () => run(takeUpdate) }}
+    />
+  );
+}
