@@ -223,5 +223,3 @@ export const THEME_RECORDINGS = {
   'bossa-dark-intro-piano-drums': require('../../../themes/bossa-dark-intro-piano-drums.mp3'),
   'bossa-dark-intro-piano': require('../../../themes/bossa-dark-intro-piano.mp3'),
 };
-
-export const BRIDGE = require('./bridge.mp3');
