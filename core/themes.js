@@ -70,10 +70,12 @@ export const DEFAULT_MUSIC = Object.freeze({
   remixes: {},
 });
 
+/** An object is not spelt out, since it may be nested too deeply for that. */
+const quoted = (input) => (input instanceof Object ? '{…}' : JSON.stringify(input));
+
 const oneOf = (what, choices) =>
   z.enum(choices, {
-    error: ({ input }) =>
-      `unknown ${what} ${JSON.stringify(input)}; choose from ${choices.join(', ')}`,
+    error: ({ input }) => `unknown ${what} ${quoted(input)}; choose from ${choices.join(', ')}`,
   });
 
 const remixSchema = ({ leads }) =>
@@ -83,7 +85,7 @@ const remixSchema = ({ leads }) =>
     .optional();
 
 function volume(name) {
-  const error = ({ input }) => `${name} must be a number from 0 to 1, not ${JSON.stringify(input)}`;
+  const error = ({ input }) => `${name} must be a number from 0 to 1, not ${quoted(input)}`;
   return z.number({ error }).min(0, { error }).max(1, { error }).default(DEFAULT_MUSIC[name]);
 }
 

@@ -23,6 +23,12 @@ test('a volume that is out of range, or not a number, is named', () => {
   }
 });
 
+test('a deeply nested value is refused like any other', () => {
+  const nested = JSON.parse('['.repeat(50_000) + ']'.repeat(50_000));
+  assert.match(refusalOf({ themeTrackId: nested }), /^unknown theme/);
+  assert.match(refusalOf({ bedVolume: nested }), /^bedVolume must be a number/);
+});
+
 test('only a down day is dark, and only when following the market', () => {
   const readings = (followMarket) =>
     ['up', 'flat', 'down', undefined].map((mood) => readingFor({ followMarket }, mood));
