@@ -1,8 +1,11 @@
 import { remixOf } from '#core/built-in-themes.js';
 import { builtInTheme, DUCK, gainsFor, readingFor } from '#core/themes.js';
-import { toSamples } from './format.js';
+import { fromDecibels, toSamples } from './format.js';
 import { levelled, MUSIC_LUFS } from './level.js';
 import { decodeMusic, loadRecording, writtenLength } from './recordings.js';
+
+/** Music goes through MP3 twice, and each time loses 0.45 dB. That shows in a short briefing. */
+const MAKE_UP = fromDecibels(0.9);
 
 /** An envelope from `[seconds after sample, gain]` pairs. */
 const around = (sample, ...points) =>
@@ -31,7 +34,7 @@ export async function cueMusic({ timeline, music, clips, mood, firstWord }) {
     (loaded[part] ??= clips ? loadClip(clips[part]) : loadRecording(theme.id, variantOf(part)));
 
   async function cue(part, placing) {
-    timeline.place({ samples: await load(part), gain: gains[part], ...placing });
+    timeline.place({ samples: await load(part), gain: MAKE_UP * gains[part], ...placing });
   }
 
   if (gains.intro) {
@@ -44,7 +47,7 @@ export async function cueMusic({ timeline, music, clips, mood, firstWord }) {
     // The bed comes in on the downbeat after the intro's last bar.
     const start = gains.intro ? await writtenLength(theme.id, variantOf('intro')) : 0;
     bedEnvelopes.push(around(start, [0, 0], [0.4, 1]));
-    await cue('bed', { start, end: Infinity, envelopes: bedEnvelopes });
+    await cue('bed', { start, end: Infinity, gain: gains.bed, envelopes: bedEnvelopes });
   }
 
   return {

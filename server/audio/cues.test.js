@@ -31,9 +31,10 @@ test('own music without its clips plays as the default theme', async () => {
 });
 
 test('a clip plays at the level of the themes however it came, and a short one repeats', async () => {
+  const theme = loudnessOf(await opening({ musicVolume: 1 }));
   for (const peak of [0.05, 1]) {
     const loudness = loudnessOf((await opening(OWN, await jingle(peak))).subarray(toSamples(4)));
-    assert.ok(Math.abs(loudness + 15) < 1, `${loudness} LUFS`);
+    assert.ok(Math.abs(loudness - theme) < 1, `${loudness} LUFS`);
   }
 });
 
