@@ -69,7 +69,7 @@ async function levelsOf(music) {
 }
 
 async function assertPodcastLevel(music) {
-  const { file } = await mixToFile(sentencesFrom(takes, 5), music);
+  const { file } = await mixToFile(sentencesFrom(takes, 8), music);
   const { lufs, truePeak } = measure(file);
   near(lufs, -16, 1, 'loudness');
   atMost(truePeak, -1, 'true peak');
@@ -106,11 +106,11 @@ test('there is silence outside the speech with no theme, or with all music at 0'
 test('each slider sets its own part alone, and silences it at 0', async () => {
   const full = await levelsOf({ bedVolume: 1 });
   for (const own of ['intro', 'outro', 'bed']) {
-    const at = (volume) => levelsOf({ bedVolume: 1, [`${own}Volume`]: volume });
-    for (const [part, level] of Object.entries(await at(0.5))) {
+    const halved = await levelsOf({ bedVolume: 1, [`${own}Volume`]: 0.5 });
+    for (const [part, level] of Object.entries(halved)) {
       near(level, full[part] - (part === own ? 6 : 0), 0.3, `${part} with ${own} at a half`);
     }
-    atMost((await at(0))[own], SILENCE_DB, `${own} at 0`);
+    atMost((await levelsOf({ [`${own}Volume`]: 0 }))[own], SILENCE_DB, `${own} at 0`);
   }
 });
 

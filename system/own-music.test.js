@@ -5,6 +5,7 @@ import { loadRecording } from '../server/audio/recordings.js';
 import { bestLikeness, song, wavOf } from '../server/music/testing/songs.js';
 import { decode, statusWhen, until } from './testing/briefings.js';
 import { launchBrowser } from './testing/browser.js';
+import { measure } from './testing/ffmpeg.js';
 import { startPostgres } from './testing/postgres.js';
 import { startServer, startWorker } from './testing/server.js';
 import {
@@ -69,14 +70,23 @@ async function dragBy(page, area, share) {
   await page.mouse.up();
 }
 
+/** Generates the briefing, checks its level and gives its samples. */
 async function generatedAudio(page, { url }) {
   // The app removes a briefing from the server once it has its own copy.
   await page.route('**/briefing/*', (route) =>
     route.request().method() === 'DELETE' ? route.abort() : route.continue(),
   );
+  // The shortest show is the quickest to voice, and the one whose level music can move most.
+  await page.route('**/briefing', (route) =>
+    route.continue({
+      postData: { ...route.request().postDataJSON(), length: 'short', talk: 'numbers' },
+    }),
+  );
   const reply = page.waitForResponse('**/briefing');
   await tap(page, 'Generate briefing');
   const { audioUrl } = await statusWhen(url, (await (await reply).json()).id);
+  const { lufs, truePeak } = measure(url + audioUrl);
+  assert.ok(Math.abs(lufs + 16) <= 1 && truePeak <= -1, `${lufs} LUFS, peak ${truePeak} dB`);
   return decode(url + audioUrl);
 }
 
@@ -140,6 +150,9 @@ test('each part moves by drag, key or button and is heard, with one upload', asy
   assert.equal(await beatOf(page, 'Intro'), proposal.intro + 7);
   await hears(page, { clip: 0.8 });
 
+  await tap(page, 'Undo all moves');
+  assert.equal(await beatOf(page, 'Intro'), proposal.intro);
+
   await page.getByRole('radio', { name: /^Sting/ }).click();
   await context.setOffline(true);
   await dragBy(page, page.getByTestId('overview'), -0.5);
@@ -163,7 +176,11 @@ test('each part moves by drag, key or button and is heard, with one upload', asy
   // The portfolio is now as it would be on a linked device: its choice is there, and no clips.
   await openPortfolio(page, 'Tech');
   await chooseOption(page, 'Theme music');
-  await shown(page, 'Your own music is not on this device, so Newsroom plays here.').waitFor();
+  const why = shown(page, 'Your own music is not on this device, so Newsroom plays here.');
+  await why.waitFor();
+  await tap(page, 'Back');
+  await tap(page, 'Generate briefing');
+  await why.waitFor();
 });
 
 test('a file that is not music, or is silent, is refused with the cause', async (t) => {

@@ -27,6 +27,10 @@ const newListener = (t) => openListener(t, browser, server);
 /** Drags a slider's thumb, and keeps hold of it. */
 async function dragTo(page, name, share) {
   await slider(page, name).hover();
+  // A scroll that is reported after the press would end the drag.
+  await page.evaluate(
+    () => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))),
+  );
   const { x, y, width, height } = await slider(page, name).boundingBox();
   await page.mouse.down();
   await page.mouse.move(x + 10 + (width - 20) * share, y + height / 2, { steps: 4 });

@@ -30,6 +30,7 @@ export async function openListener(t, browser, server) {
   t.after(() => context.close());
   await finishOnboarding(page);
   await page.evaluate(watchSounds);
+  await page.addInitScript(watchSounds);
   return { context, page };
 }
 
@@ -43,14 +44,22 @@ export const card = (page, name) => page.getByRole('radio', { name: new RegExp(`
 export const slider = (page, name) => page.getByRole('slider', { name });
 
 /** Waits until exactly these files are sounding, at these volumes. */
-export const hears = (page, expected) =>
-  page.waitForFunction((volumes) => {
-    const live = window.sounds.filter(({ audio }) => !audio.paused && audio.currentTime > 0);
-    return (
-      live.length === Object.keys(volumes).length &&
-      live.every(({ name, audio }) => Math.abs(audio.volume - volumes[name]) < 0.002)
-    );
-  }, expected);
+export async function hears(page, expected) {
+  await page
+    .waitForFunction((volumes) => {
+      const live = window.sounds.filter(({ audio }) => !audio.paused && audio.currentTime > 0);
+      return (
+        live.length === Object.keys(volumes).length &&
+        live.every(({ name, audio }) => Math.abs(audio.volume - volumes[name]) < 0.002)
+      );
+    }, expected)
+    .catch(async () => {
+      const played = await page.evaluate(() =>
+        window.sounds.map(({ name, audio }) => `${name} at ${audio.volume}`),
+      );
+      assert.fail(`Expected ${JSON.stringify(expected)}, but played: ${played.join(', ')}`);
+    });
+}
 
 export async function assertAccessible(page) {
   const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();

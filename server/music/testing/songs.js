@@ -51,11 +51,11 @@ export function likeness(wanted, samples, at = 0) {
   return both / Math.sqrt(own * other) || 0;
 }
 
-/** The likeness of the start of `wanted` to `samples`, at its best within 0.15 s of `seconds`. */
+/** The likeness of the start of `wanted` to `samples`, at its best within 0.1 s of `seconds`. */
 export function bestLikeness(wanted, samples, seconds) {
-  const [start, reach] = [wanted.subarray(0, toSamples(0.7)), toSamples(0.15)];
+  const [start, reach] = [wanted.subarray(0, toSamples(0.7)), toSamples(0.1)];
   const from = Math.max(0, toSamples(seconds) - reach);
   return Math.max(
-    ...Array.from({ length: reach }, (_, i) => likeness(start, samples, from + 2 * i)),
+    ...Array.from({ length: 2 * reach }, (_, i) => likeness(start, samples, from + i)),
   );
 }

@@ -6,8 +6,8 @@ import { playPreview } from './preview';
 const duckedAt = (seconds) => DUCK.findLast(([from]) => seconds >= from)?.[1] ?? 1;
 
 /**
- * A briefing in miniature, with the mixer's own levels and timing: the intro,
- * the lead, a sting, the second cohost, the outro. `onEnd` is called once, however it ends.
+ * A briefing in miniature, with the mixer's own levels and timing: the intro, the lead, a sting,
+ * the second cohost, the outro. `onEnd` is called once, however it ends.
  */
 export function playAudition({ theme, cohosts: [lead, second], onEnd }) {
   const [gains, gaps] = [gainsFor(theme.music), gapsFor(theme.music)];
