@@ -6,7 +6,7 @@ function serverHost() {
 
 /** A release build has no bundler to find a server beside, and Android's refuses plain HTTP. */
 function checkReleaseAddress({ platform, dev }) {
-  if (dev || platform === 'web' || serverHost()) return;
+  if (dev || !['ios', 'android'].includes(platform) || serverHost()) return;
   throw new Error(
     "A release build needs the server's HTTPS address. Set EXPO_PUBLIC_SERVER_URL, as in docs/phone.md.",
   );
