@@ -12,6 +12,7 @@ import {
 import { dirname, resolve } from 'node:path';
 import { readMemory } from '#core/briefing/memory.js';
 import { Refusal } from '#core/refusal.js';
+import { printable } from './printable.js';
 
 const statOf = (path) => stat(path).catch(() => null);
 const cannotWrite = (path, why) => new Refusal('bad_output', `Cannot write ${path}: ${why}.`);
@@ -58,7 +59,9 @@ export async function readMemoryFile(path) {
   const memory = readMemory(saved);
   if (JSON.stringify(memory) !== JSON.stringify(saved)) {
     await copyFile(path, `${path}.damaged`);
-    console.error(`${path} is not a memory that can be read whole. A copy is ${path}.damaged.`);
+    console.error(
+      printable(`${path} is not a memory that can be read whole. A copy is ${path}.damaged.`),
+    );
   }
   return memory;
 }

@@ -15,6 +15,7 @@ import { createWriter } from '../writer/index.js';
 import { checkWritable, readMemoryFile, replaceFile, writeMemoryFile } from './brief-files.js';
 import { valueHoldingsFile } from './holdings.js';
 import { startLifetime } from './lifetime.js';
+import { printable } from './printable.js';
 import { jsonReport } from './report.js';
 
 const clock = (ms) => new Date(ms).toISOString().slice(14, 19);
@@ -102,7 +103,9 @@ export async function briefCommand(file, { memory: memoryFile, ...options }) {
 
     print(portfolio, briefing, options);
     if (mp3) {
-      console.error(`Wrote ${out} (${clock(durationMs)}) in ${process.uptime().toFixed(1)} s.`);
+      console.error(
+        `Wrote ${printable(out)} (${clock(durationMs)}) in ${process.uptime().toFixed(1)} s.`,
+      );
     }
   } finally {
     await lifetime.close();

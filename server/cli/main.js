@@ -7,6 +7,7 @@ import { INSTRUMENT_TYPES } from '#core/instruments.js';
 import { COST_METHODS } from '#core/ledger/fold.js';
 import { Refusal } from '#core/refusal.js';
 import { version } from '../version.js';
+import { printable } from './printable.js';
 
 function fixedClock(text) {
   if (!z.union([z.iso.datetime({ offset: true }), z.iso.date()]).safeParse(text).success) {
@@ -74,6 +75,6 @@ try {
   await program.parseAsync();
 } catch (error) {
   const isExpected = error instanceof Refusal || error.syscall;
-  console.error(isExpected ? `error: ${error.message}` : error);
+  console.error(isExpected ? `error: ${printable(error.message)}` : error);
   process.exit(1);
 }
