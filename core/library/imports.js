@@ -1,10 +1,11 @@
 import { instrumentKey } from '../instruments.js';
 import { localDate } from '../ledger/dates.js';
-import { ENTRY_FIGURES, checkEntry, isBalance } from '../ledger/entries.js';
+import { ENTRY_FIGURES, checkEntry } from '../ledger/entries.js';
 import { Refusal } from '../refusal.js';
 import { appendEntries, derivedId } from './append.js';
 import { addBalance, changedFigures } from './entries.js';
-import { addHolding } from './holdings.js';
+import { addHolding, setSayAs } from './holdings.js';
+import { setCostMethod } from './portfolios.js';
 import { findHolding, groupHoldings } from './views.js';
 
 /** Leaves out the fee, which a listener who typed the trade may not have. */
@@ -22,17 +23,11 @@ function numbering() {
   };
 }
 
-/** A file's balance that states a quantity and no cost keeps the earlier cost. */
-const keepingCost = (entry) =>
-  isBalance(entry) && entry.quantity !== null
-    ? { ...entry, avgCost: entry.avgCost ?? undefined }
-    : entry;
-
 /** The file's entries that the holding lacks: by id, or else by what they say. */
 function freshEntries(holding, given, today) {
   const numberKey = numbering();
   const entries = given.map((raw) => {
-    const entry = checkEntry(keepingCost(raw), today);
+    const entry = checkEntry(raw, today);
     const id = derivedId(holding, numberKey(raw.importKey ?? contentOf(entry)));
     return { ...entry, id, inLaterBalance: true };
   });
@@ -53,6 +48,12 @@ function checkCurrency({ symbol, quoteCurrency }, item) {
   throw new Refusal('currency_differs', message);
 }
 
+function addInstrument(library, portfolioId, { quantity, avgCost, ...item }, context) {
+  const id = context.newId();
+  const added = addHolding(library, portfolioId, item, { ...context, newId: () => id });
+  return item.sayAs ? setSayAs(added, id, item.sayAs, context) : added;
+}
+
 /**
  * Adds a file's holdings and entries, all or nothing. An item is an instrument, once, with either
  * or both of:
@@ -60,15 +61,18 @@ function checkCurrency({ symbol, quoteCurrency }, item) {
  * - `entries`, dated and in the order in which they apply. An entry's id derives from its
  *   `importKey`, or else from its content, so no file or device counts it twice.
  * - `quantity` and `avgCost`, which make today's balance. One that is missing stays as it was.
+ *
+ * A new holding takes its item's `sayAs`, and an empty portfolio the items' `costMethod`.
  */
 export function importHoldings(library, portfolioId, items, context) {
   const idIn = (from, item) => groupHoldings(from, portfolioId).get(instrumentKey(item))?.[0].id;
   const holdingIn = (from, item) => findHolding(from, idIn(from, item));
 
+  const costMethod = groupHoldings(library, portfolioId).size === 0 && items[0]?.costMethod;
   const withHoldings = items.reduce(
-    (current, { quantity, avgCost, ...item }) =>
-      idIn(library, item) ? current : addHolding(current, portfolioId, item, context),
-    library,
+    (current, item) =>
+      idIn(library, item) ? current : addInstrument(current, portfolioId, item, context),
+    costMethod ? setCostMethod(library, portfolioId, costMethod, context) : library,
   );
   const additions = items.map((item) => {
     const holding = holdingIn(withHoldings, item);

@@ -41,7 +41,7 @@ test('a trade that was typed, or that a typed position includes, is not counted 
 
 test('a file with no costs keeps the earlier cost', () => {
   assert.deepEqual(seen(load(TYPED, { quantity: '25', avgCost: null })), ['25 at 100']);
-  const entries = [balance('2025-03-31', '25', null)];
+  const entries = [balance('2025-03-31', '25')];
   assert.deepEqual(seen(load(TYPED, { entries })), ['25 at 100']);
 });
 

@@ -1,4 +1,6 @@
+import { linesOf } from '#core/holdings-file/questions/faults.js';
 import { asText } from '#core/money/decimal.js';
+import { sortedBy } from '#core/sorting.js';
 
 const positionOf = ({ holding, quote, changePct, quantity, avgCost, own, gainPct }) => ({
   symbol: holding.symbol,
@@ -31,3 +33,25 @@ export const jsonReport = ({ rows, total }) => ({
     periods: Object.fromEntries(Object.entries(total.periods).map(periodOf)),
   },
 });
+
+const warningOf = (fault) =>
+  [`${linesOf(fault)}: ${fault.reason}.`, fault.outcome, fault.fix].filter(Boolean).join(' ');
+
+/** Whatever in a file was not used or is in doubt, each with its line and any fix. */
+export function warningsOf({ items, leftOut, skipped, questions }) {
+  const faults = leftOut.flatMap(({ label, faults }) =>
+    faults.map((fault) => ({ ...fault, outcome: `${label} is left out.` })),
+  );
+  const notices = items.flatMap(({ line, label, quote, notices }) =>
+    (quote ? notices : [`No price was found for ${label}`]).map((reason) => ({ line, reason })),
+  );
+  const doubts = questions.filter(({ reason }) => !faults.some((it) => it.reason === reason));
+  return sortedBy([...faults, ...skipped, ...notices, ...doubts], ({ line }) => line).map(
+    warningOf,
+  );
+}
+
+const escaped = (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+
+/** Text that a terminal shows and does not obey: control and direction characters are spelled out. */
+export const printable = (text) => text.replace(/[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu, escaped);

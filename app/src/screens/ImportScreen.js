@@ -1,65 +1,76 @@
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import { ImportPreview } from '../components/Import/ImportPreview';
-import { AppText, Button, EmptyState, Notice, Row, Screen } from '../components/ui';
-import { useSnackbar } from '../context/SnackbarContext';
+import { FileBar } from '../components/Import/FileBar';
+import { FindInstrument } from '../components/Import/FindInstrument';
+import { ImportIntro } from '../components/Import/ImportIntro';
+import { ImportPreview, isChange } from '../components/Import/ImportPreview';
+import { ImportQuestion } from '../components/Import/ImportQuestion';
+import { Button, Notice, Screen } from '../components/ui';
 import { withPortfolio } from '../guards/PortfolioGuard';
-import { useTask } from '../hooks/useTask';
-import { pickFile } from '../services/platform/csvFiles';
-import { planImport, readImport } from '../services/holdings/importHoldings';
-import { addHoldings } from '../services/library/edits';
-import { selectHoldings } from '../store/librarySlice';
-import { attempt } from '../utils/attempt';
+import { useImport } from '../hooks/useImport';
+import { useUndoable } from '../hooks/useUndoable';
+import { importHoldings } from '../services/library/edits';
 import { countOf } from '../utils/words';
 
-function ImportScreen({ portfolio, navigation }) {
-  const dispatch = useDispatch();
-  const show = useSnackbar();
-  const held = useSelector((state) => selectHoldings(state, portfolio.id));
-  const [file, setFile] = useState(null);
-  const [replacing, setReplacing] = useState(false);
-  const { run, busy, error } = useTask();
-  const choose = () => run(async () => setFile((await pickFile(readImport)) ?? file));
-
-  const plan = file && planImport(file, held);
-  const rows = plan ? [...plan.added, ...(replacing ? plan.changed : [])] : [];
-  const count = countOf(rows.length, 'item');
+function ImportButton({ portfolio, plan: { items, changes }, busy, onDone }) {
+  const save = useUndoable();
+  const changed = changes.filter(isChange).length;
+  const count = countOf(changed, 'item');
   const confirm = () => {
-    const { error: refusal } = attempt(() => dispatch(addHoldings(portfolio.id, rows)));
-    show({ message: refusal ?? `Imported ${count}` });
-    if (!refusal) navigation.goBack();
+    save(importHoldings(portfolio.id, items), `Imported ${count}`);
+    onDone();
   };
-  const main = plan
-    ? {
-        label: rows.length ? `Import ${count}` : 'Nothing to import',
-        disabled: !rows.length,
-        onPress: confirm,
-      }
-    : { label: 'Choose a CSV file', icon: 'folder-open-outline', busy, onPress: choose };
-
   return (
-    <Screen title="Import holdings" onBack={navigation.goBack} footer={<Button block {...main} />}>
+    <Button
+      block
+      label={changed > 0 ? `Import ${count}` : 'Nothing to import'}
+      disabled={changed === 0}
+      busy={busy}
+      onPress={confirm}
+    />
+  );
+}
+
+function ImportScreen({ portfolio, navigation }) {
+  const { step, busy, error, choose, answer, back } = useImport(portfolio.id);
+  const [sought, setSought] = useState(null);
+  if (sought) {
+    return <FindInstrument sought={sought} onAnswer={answer} onClose={() => setSought(null)} />;
+  }
+
+  const { file, plan } = step ?? {};
+  const question = plan?.questions[0];
+  const footer = plan ? (
+    !question && <ImportButton {...{ portfolio, plan, busy }} onDone={navigation.goBack} />
+  ) : (
+    <Button
+      block
+      label="Choose a CSV file"
+      icon="folder-open-outline"
+      busy={busy}
+      onPress={choose}
+    />
+  );
+  return (
+    // The key starts each question, and any error, at the top of the page.
+    <Screen
+      key={`${question?.id} ${error}`}
+      title="Import"
+      onBack={back ?? navigation.goBack}
+      footer={footer}
+    >
       {error && <Notice tone="error" message={error} />}
-      {plan ? (
-        <>
-          <Row
-            icon="document-text-outline"
-            label={file.name}
-            trailing={<Button variant="secondary" label="Change" busy={busy} onPress={choose} />}
-          />
-          <ImportPreview plan={plan} replacing={replacing} onReplacing={setReplacing} />
-        </>
-      ) : (
-        <EmptyState
-          icon="document-text-outline"
-          title="Bring in a CSV file"
-          message="Use an export from Fidelity, Schwab, Vanguard, Yahoo Finance or Zerodha, or your own sheet with Symbol, Quantity and Average cost columns."
-        >
-          <AppText variant="caption" color="muted" align="center">
-            You see a preview first. Only the symbols leave this device.
-          </AppText>
-        </EmptyState>
+      {!plan && <ImportIntro />}
+      {plan && <FileBar file={file} busy={busy} onChange={choose} />}
+      {question && (
+        <ImportQuestion
+          questions={plan.questions}
+          table={file.table}
+          busy={busy}
+          onAnswer={answer}
+          onFind={setSought}
+        />
       )}
+      {plan && !question && <ImportPreview plan={plan} onAnswer={answer} onFind={setSought} />}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { INITIAL_SYNC_STATE } from '#core/sync/state.js';
 import { eraseMarketCache } from '../api/queryClient.js';
 import { persistence, store } from '../store/store.js';
 import { eraseBriefings } from './playback/commands.js';
-import { eraseExports } from './platform/csvFiles';
+import { eraseExports } from './platform/shareFile';
 import { syncer } from './sync/syncer.js';
 import { showSnapshot } from './widgets/homeScreen';
 import { snapshotOf } from './widgets/widgets.js';

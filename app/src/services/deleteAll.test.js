@@ -5,7 +5,7 @@ import { client } from '../api/client.js';
 import { completeOnboarding } from './onboarding';
 import { createPortfolio } from './library/edits';
 import { createAppStore, persistence, restoreStore, store } from '../store/store.js';
-import { eraseExports } from './platform/csvFiles';
+import { eraseExports } from './platform/shareFile';
 import { deleteAllData } from './deleteAll.js';
 import { identity } from './sync/identity.js';
 import { sharePortfolio } from './sync/shares.js';
@@ -14,7 +14,7 @@ import { showSnapshot } from './widgets/homeScreen';
 
 jest.mock('expo-audio', () => require('../../testing/fakeExpoAudio.js'));
 jest.mock('./briefing/files', () => require('../../testing/fakeBriefingFiles.js'));
-jest.mock('./platform/csvFiles', () => ({ eraseExports: jest.fn() }));
+jest.mock('./platform/shareFile', () => ({ eraseExports: jest.fn() }));
 jest.mock('./widgets/homeScreen', () => ({ showSnapshot: jest.fn() }));
 
 const time = '2025-03-03T12:00:00.000Z';

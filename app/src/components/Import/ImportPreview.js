@@ -1,62 +1,103 @@
-import { View } from 'react-native';
-import { useAmounts } from '../../hooks/useAmounts';
+import { KEEP_UNPRICED } from '#core/holdings-file/import.js';
+import { linesOf } from '#core/holdings-file/questions/faults.js';
 import { countOf } from '../../utils/words';
-import { AppText, Row, Section, SwitchRow } from '../ui';
+import { Notice, Row, Section, SwitchRow } from '../ui';
+import { ChangeRow } from './ChangeRow';
 
-const MOST_SKIPPED = 200;
-const EXCERPT_LENGTH = 90;
+const MOST_REASONS = 30;
 
-function HoldingLine({ row }) {
-  const { quantity, unitCost } = useAmounts({ reveal: true });
-  const describe = (position) => {
-    if (!position.quantity) return 'no position';
-    const cost = position.avgCost && ` at ${unitCost(position.avgCost, row.quoteCurrency)}`;
-    return quantity(position.quantity) + (cost ?? ', no cost');
-  };
+export const isChange = ({ before, added }) => !before || added.length > 0;
+
+function Changes({ title, note, changes, onFind }) {
+  if (changes.length === 0) return null;
   return (
-    <View>
-      <Row
-        label={row.symbol}
-        value={describe(row)}
-        detail={row.before ? `Now ${describe(row.before)}` : row.displayName}
-      />
-      {row.notice && (
-        <AppText variant="caption" color="warning">
-          {row.notice}
-        </AppText>
-      )}
-    </View>
+    <Section title={`${countOf(changes.length, 'item')} ${title}`} note={note}>
+      {changes.map((change, index) => (
+        <ChangeRow
+          key={change.after.id}
+          ruled={index > 0}
+          change={change}
+          onPress={() => onFind(change.item)}
+        />
+      ))}
+    </Section>
   );
 }
 
-export function ImportPreview({ plan: { added, changed, skipped }, replacing, onReplacing }) {
-  const unlisted = skipped.length - MOST_SKIPPED;
-  const lines = (rows) => rows.map((row) => <HoldingLine key={row.line} row={row} />);
+function LeftOut({ leftOut, onFind }) {
+  if (leftOut.length === 0) return null;
+  return (
+    <Section title={`${countOf(leftOut.length, 'item')} left out`}>
+      {leftOut.map((item) => {
+        const [fault] = item.faults;
+        return (
+          <Row
+            key={item.questionIds[0]}
+            label={item.name ? `${item.label} · ${item.name}` : item.label}
+            detail={`${fault.reason} (${linesOf(fault)}). ${fault.fix ?? ''}`.trim()}
+            onPress={item.quote ? undefined : () => onFind(item)}
+          />
+        );
+      })}
+    </Section>
+  );
+}
+
+function Skipped({ skipped }) {
+  if (skipped.length === 0) return null;
+  const count = skipped.reduce((total, { lines }) => total + lines.length, 0);
+  const unlisted = skipped.length - MOST_REASONS;
+  return (
+    <Section
+      title={`${countOf(count, 'other row')} not used`}
+      note={unlisted > 0 && `And ${countOf(unlisted, 'more reason')}.`}
+    >
+      {skipped.slice(0, MOST_REASONS).map((fault) => (
+        <Row key={fault.reason} label={fault.reason} detail={`On ${linesOf(fault)}`} />
+      ))}
+    </Section>
+  );
+}
+
+export function ImportPreview({ plan, onAnswer, onFind }) {
+  const { items, changes, leftOut, skipped, refusal, keepsUnpriced } = plan;
+  const hasUnpriced = keepsUnpriced
+    ? items.some(({ quote }) => !quote)
+    : leftOut.some(({ isUnpriced }) => isUnpriced);
   return (
     <>
-      {added.length > 0 && (
-        <Section title={`${countOf(added.length, 'item')} to add`}>{lines(added)}</Section>
+      {refusal && <Notice tone="error" message={refusal} />}
+      {changes.length > 0 && leftOut.length > 0 && (
+        <Notice
+          tone="warning"
+          message={`${countOf(leftOut.length, 'item')} left out: see below.`}
+        />
       )}
-      {changed.length > 0 && (
-        <Section title={`${changed.length} already here`}>
-          <SwitchRow label="Use the file’s positions" value={replacing} onChange={onReplacing} />
-          {lines(changed)}
-        </Section>
+      <Changes
+        title="to add"
+        note="Tap one to change it or leave it out."
+        changes={changes.filter(({ before }) => !before)}
+        onFind={onFind}
+      />
+      <Changes
+        title="to update"
+        changes={changes.filter((change) => change.before && isChange(change))}
+        onFind={onFind}
+      />
+      <LeftOut leftOut={leftOut} onFind={onFind} />
+      {hasUnpriced && (
+        <SwitchRow
+          label="Add items that have no price"
+          value={keepsUnpriced}
+          onChange={(value) => onAnswer({ [KEEP_UNPRICED]: value })}
+        />
       )}
-      {skipped.length > 0 && (
-        <Section
-          title={`${countOf(skipped.length, 'row')} not used`}
-          note={unlisted > 0 && `And ${unlisted} more.`}
-        >
-          {skipped.slice(0, MOST_SKIPPED).map(({ line, text, reason }) => (
-            <Row
-              key={line}
-              label={`Line ${line}: ${reason}`}
-              detail={text.slice(0, EXCERPT_LENGTH)}
-            />
-          ))}
-        </Section>
-      )}
+      <Changes
+        title="already up to date"
+        changes={changes.filter((change) => !isChange(change))}
+        onFind={onFind}
+      />
+      <Skipped skipped={skipped} />
     </>
   );
 }

@@ -1,7 +1,12 @@
 import { writeHoldingsFile } from '#core/holdings-file/write.js';
-import { shareCsv } from '../platform/csvFiles';
+import { shareFile } from '../platform/shareFile';
 
 const fileNameOf = (name) => `${name.replace(/[^\p{L}\p{N}]+/gu, ' ').trim() || 'Portfolio'}.csv`;
 
 export const exportHoldings = async ({ name }, holdings) =>
-  shareCsv(fileNameOf(name), writeHoldingsFile(holdings));
+  shareFile({
+    name: fileNameOf(name),
+    content: writeHoldingsFile(holdings),
+    mimeType: 'text/csv',
+    UTI: 'public.comma-separated-values-text',
+  });
