@@ -16,9 +16,9 @@ export function unlessFailed(briefing) {
 export async function lookUp(store, request, { holds, timeoutMs } = {}) {
   const { id } = request.params;
   await store.markWanted(id);
-  if (!holds) return found(await store.read(id));
-  const briefing = await store.waitFor(id, holds, { signal: request.closed, timeoutMs });
-  // All who wait on one briefing wake at the same moment.
+  const wait = { signal: request.closed, timeoutMs };
+  const briefing = await (holds ? store.waitFor(id, holds, wait) : store.read(id));
+  // Requests that waited together wake at the same moment.
   await request.yieldToOthers();
   return found(briefing);
 }

@@ -47,6 +47,7 @@ export default async function syncRoutes(app, services) {
         return reply.code(304).header('etag', etag).send();
       }
       const blob = ownedBy(owner, await store.read(owner.syncId));
+      await request.yieldToOthers();
       return reply.header('etag', blob.etag).send(blob);
     },
   );
