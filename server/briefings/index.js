@@ -14,7 +14,8 @@ import { planBriefing } from './script/plan.js';
 import { createScriptWriting } from './script/write.js';
 import { HEARTBEAT_MS } from './store/timing.js';
 
-const STARTS = { what: 'briefings', running: 16, runningEach: 1, waiting: 500, waitingEach: 100 };
+// The editor may take 2 s over each, and the last in line must still be answered in time.
+const STARTS = { what: 'briefings', running: 16, runningEach: 2, waiting: 112, waitingEach: 14 };
 
 const notNow = (code, reason) =>
   new Refusal(code, `${reason} Try again shortly.`, { status: 503, retryAfterSeconds: 10 });
