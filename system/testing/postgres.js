@@ -4,21 +4,13 @@ import { chmodSync, existsSync, readdirSync } from 'node:fs';
 import { connect, createServer } from 'node:net';
 import { join } from 'node:path';
 import pg from 'pg';
-import { scratchFolder } from './server.js';
+import { freePort, scratchFolder } from './server.js';
 
 const DEBIAN = '/usr/lib/postgresql';
 
 function program(name) {
   const versions = existsSync(DEBIAN) ? readdirSync(DEBIAN) : [];
   return versions.map((version) => join(DEBIAN, version, 'bin', name)).find(existsSync) ?? name;
-}
-
-async function freePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
 }
 
 /** A new PostgreSQL on loopback. It will not run as root, so root runs it as `postgres`. */

@@ -1,11 +1,20 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { scratchFolder } from '../../server/testing/folders.js';
 
 export { scratchFolder };
 
 export const CLI = join(import.meta.dirname, '../../server/cli/main.js');
+
+export async function freePort() {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address();
+  await once(server.close(), 'close');
+  return port;
+}
 
 /** Runs the command line in a child process. `prefix` goes before it, such as a `taskset`. */
 function launch(args, { env, prefix = [], cli = CLI }) {
