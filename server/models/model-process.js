@@ -5,6 +5,14 @@ import { untilHung } from './hang-watch.js';
 const NICENESS = 5;
 const LOWEST_PRIORITY = 19;
 
+// One heap for all threads strands no freed memory, and a heap that keeps what is freed saves
+// asking the system for the same pages with every sentence.
+const GLIBC_HEAP = {
+  MALLOC_ARENA_MAX: '1',
+  MALLOC_MMAP_THRESHOLD_: String(2 ** 22),
+  MALLOC_TRIM_THRESHOLD_: String(2 ** 24),
+};
+
 /** The process died or hung, as opposed to refusing a request. */
 export class ProcessLost extends Error {}
 
@@ -12,8 +20,7 @@ export class ProcessLost extends Error {}
 export function startModelProcess(script) {
   const child = fork(script, {
     execArgv: [],
-    // With one heap for all threads, glibc reuses freed memory that it would otherwise strand.
-    env: { ...process.env, MALLOC_ARENA_MAX: '1' },
+    env: { ...process.env, ...GLIBC_HEAP },
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });

@@ -9,7 +9,7 @@ import { openPool } from './pool/pool.js';
 import { CHILD, prepareVoices } from './model/prepare.js';
 
 // Raise this with any change to how a line sounds, so that lines kept on disk are voiced again.
-const SOUND_VERSION = 3;
+const SOUND_VERSION = 4;
 
 /**
  * `speak({voice, spoken, personal, startBy, signal})` gives trimmed 24 kHz mono samples; the line

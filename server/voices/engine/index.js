@@ -1,22 +1,45 @@
-import { readFile } from 'node:fs/promises';
+import { open, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { Tensor } from 'onnxruntime-node';
-import { loadGenerator } from './generator.js';
-import { decodeModel } from './onnx.js';
-import { partPath, SEAMS } from './parts.js';
-import { freeNow, openSession } from './sessions.js';
+import { buildGenerator } from './generator/index.js';
+import { SAMPLES_A_FEATURE, SEAMS } from './graph/seams.js';
+import { freeNow, openMultiplier, openOptimized } from './graph/sessions.js';
+import { openWorkspace } from './kernels/workspace.js';
+import { FILES } from './parts.js';
 
-/** Loads what `writeParts` wrote. The result takes the model's inputs and gives its waveform. */
+async function loadGenerator(folder) {
+  const file = await open(join(folder, FILES.weights));
+  const { size } = await file.stat();
+  const workspace = await openWorkspace(size);
+  await file.read(workspace.bytes(workspace.weightsAt, size)).finally(() => file.close());
+  const layers = JSON.parse(await readFile(join(folder, FILES.layers), 'utf8'));
+  return buildGenerator({ ...workspace, multiply: await openMultiplier() }, layers);
+}
+
+/** Loads what `writeParts` wrote. */
 export async function loadEngine(folder) {
-  const front = await openSession(partPath(folder, 'front'));
-  const back = await openSession(partPath(folder, 'back'));
-  const file = await readFile(partPath(folder, 'generator'));
-  const generate = await loadGenerator(decodeModel(file).graph);
-  freeNow(file);
-  return async (inputs) => {
-    const features = await front.run(inputs);
+  const front = await openOptimized(join(folder, FILES.front));
+  const back = await openOptimized(join(folder, FILES.back));
+  const generate = await loadGenerator(folder);
+
+  /** Runs the front, a quarter of the work. Gives its outputs and the length of their waveform. */
+  async function toFeatures({ tokens, style, speed }) {
+    const features = await front.run({
+      input_ids: new Tensor(BigInt64Array.from(tokens, BigInt), [1, tokens.length]),
+      style: new Tensor(style, [1, style.length]),
+      speed: new Tensor(Float32Array.of(speed)),
+    });
+    return { features, sampleCount: features[SEAMS.features].dims[2] * SAMPLES_A_FEATURE };
+  }
+
+  /** Runs the rest, and frees the features. */
+  async function toWaveform(features) {
     const { data, dims } = await generate(features);
     for (const tensor of Object.values(features)) freeNow(tensor.data);
-    const { waveform } = await back.run({ [SEAMS.spectrum]: new Tensor('float32', data, dims) });
+    const { waveform } = await back.run({ [SEAMS.spectrum]: new Tensor(data, dims) });
+    freeNow(data);
     return waveform.data;
-  };
+  }
+
+  return { toFeatures, toWaveform };
 }

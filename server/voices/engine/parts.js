@@ -1,40 +1,43 @@
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { cutModel } from './cut.js';
-import { decodeModel, encodeModel } from './onnx.js';
+import { packWeights } from './generator/weights.js';
+import { cutModel } from './graph/cut.js';
+import { multiplyInEightBits } from './graph/eight-bit.js';
+import { dropRepeatedPitches, replaceStft } from './graph/harmonics.js';
+import { decodeModel } from './graph/onnx.js';
+import { saveOptimized } from './graph/sessions.js';
+import { isStyle, SEAMS } from './graph/seams.js';
 
-export const GENERATOR = '/decoder/decoder/generator';
-const tensor = (node) => `${GENERATOR}/${node}_output_0`;
-
-/** The tensors at which the published graph is cut. */
-export const SEAMS = {
-  features: tensor('ups.0/ConvTranspose'),
-  excitation: tensor('noise_convs.0/Conv'),
-  harmonics: tensor('Concat_3'),
-  spectrum: tensor('conv_post/Conv'),
+export const FILES = {
+  front: 'front.onnx',
+  layers: 'generator.json',
+  weights: 'generator.bin',
+  back: 'back.onnx',
 };
 
-/** Each residual layer's gains and offsets, which depend only on the voice. */
-export const styleOf = (block, layer) => tensor(`${block}/adain${layer}/fc/Gemm`);
-const isStyle = (name) => name.startsWith(GENERATOR) && name.endsWith('/fc/Gemm_output_0');
+// BERT's weights, the LSTMs, and the convolutions of the text, pitch, loudness and decoder.
+const IN_EIGHT_BITS = /\/((query|key|value|dense|ffn)\w*|(cnn|F0|N|decode)\.\d|encode)\/|LSTM$/;
 
-export const partPath = (folder, part) => join(folder, `${part}.onnx`);
+export const frontOutputsOf = ({ graph }) => [
+  SEAMS.features,
+  SEAMS.excitation,
+  SEAMS.harmonics,
+  ...graph.nodes.flatMap((node) => node.outputs).filter(isStyle),
+];
 
-/**
- * Cuts Kokoro in three: `front` (text to features) and `back` (spectrum to waveform) run in ONNX
- * Runtime as they are, and `generator`, where most of the work is, is read for its weights.
- */
+/** Cuts Kokoro in three: text to features, features to a spectrum, and spectrum to waveform. */
 export async function writeParts(modelPath, folder) {
   const model = decodeModel(await readFile(modelPath));
-  const styles = model.graph.nodes.flatMap((node) => node.outputs).filter(isStyle);
-  const handedOver = [SEAMS.features, SEAMS.excitation, SEAMS.harmonics, ...styles];
-  const cuts = {
-    front: { outputs: handedOver },
-    generator: { given: handedOver, outputs: [SEAMS.spectrum] },
-    back: { given: [SEAMS.spectrum], outputs: ['waveform'] },
-  };
-  await mkdir(folder, { recursive: true });
-  for (const [part, cut] of Object.entries(cuts)) {
-    await writeFile(partPath(folder, part), encodeModel(cutModel(model, cut)), { flush: true });
-  }
+  dropRepeatedPitches(model.graph);
+  replaceStft(model.graph);
+  multiplyInEightBits(model.graph, IN_EIGHT_BITS);
+  const front = cutModel(model, { outputs: frontOutputsOf(model) });
+  const generator = cutModel(model, { given: frontOutputsOf(model), outputs: [SEAMS.spectrum] });
+  const back = cutModel(model, { given: [SEAMS.spectrum], outputs: ['waveform'] });
+
+  await saveOptimized(front, join(folder, FILES.front));
+  await saveOptimized(back, join(folder, FILES.back));
+  const { layers, weights } = await packWeights(generator.graph);
+  await writeFile(join(folder, FILES.layers), JSON.stringify(layers));
+  await writeFile(join(folder, FILES.weights), weights);
 }

@@ -1,20 +1,38 @@
+import { setImmediate as tick } from 'node:timers/promises';
 import { answerRequests } from '../../models/model-process.js';
 import { writeParts } from '../engine/parts.js';
-import { warmPhonemizer } from './phonemes.js';
+import { toPhonemes } from './phonemes.js';
 import { loadSynthesizer } from './synthesizer.js';
 
-// The first line is slow while the kernels compile, and no listener should wait for that.
-const WARM_UP = { voice: { id: 'af_heart' }, spoken: 'Hello.' };
+const PRACTICE = { voice: { id: 'af_heart' }, spoken: 'Hello.' };
+const PRACTICE_SENTENCE = 'Shares rose two point five percent today, while the dollar was lower.';
+const PRACTICE_ROUNDS = 8;
 
 let synthesizer;
+let warmedUp;
+let hasWork = false;
 
-answerRequests(async ({ cut, load, line }) => {
-  if (line) return { samples: await synthesizer.speak(line) };
-  if (cut) await writeParts(cut.modelPath, cut.folder);
-  if (load) {
-    await warmPhonemizer();
-    synthesizer = await loadSynthesizer(load);
-    await synthesizer.speak(WARM_UP);
+/** The first lines are slow while eSpeak and the kernels compile, so idle time is used for that. */
+async function warmUpWhileIdle() {
+  const steps = [
+    ...Array(PRACTICE_ROUNDS).fill(() => toPhonemes(PRACTICE_SENTENCE, PRACTICE.voice.id)),
+    () => synthesizer.speak(PRACTICE),
+  ];
+  for (const step of steps) {
+    await tick();
+    if (!hasWork) await step();
   }
-  return {};
+}
+
+answerRequests(async ({ derive, load, line }) => {
+  if (derive) await writeParts(derive.modelPath, derive.folder);
+  if (load) {
+    synthesizer = await loadSynthesizer(load);
+    // A fault here shows again with the first line, whose caller is told of it.
+    warmedUp = warmUpWhileIdle().catch(() => {});
+  }
+  if (!line) return {};
+  hasWork = true;
+  await warmedUp;
+  return { samples: await synthesizer.speak(line) };
 });

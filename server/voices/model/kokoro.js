@@ -19,10 +19,6 @@ const MODEL = {
   bytes: 325_532_232,
 };
 
-/** The model's files as published. */
-export async function fetchKokoro({ modelsDir, onProgress }) {
-  return {
-    tokenizerPath: await ensureModelFile({ modelsDir, ...KOKORO, ...TOKENIZER }),
-    modelPath: await ensureModelFile({ modelsDir, ...KOKORO, ...MODEL, onProgress }),
-  };
-}
+// Each gives the path of a file as published.
+export const fetchTokenizer = (options) => ensureModelFile({ ...options, ...KOKORO, ...TOKENIZER });
+export const fetchModel = (options) => ensureModelFile({ ...options, ...KOKORO, ...MODEL });

@@ -1,5 +1,4 @@
 import { phonemize } from 'phonemizer';
-import { COHOSTS } from '#core/cohosts.js';
 import { respell } from '#core/speech/pronunciation.js';
 
 // eSpeak drops punctuation, which the model needs for its phrasing, so it is carried around it.
@@ -42,9 +41,4 @@ export async function toPhonemes(text, voiceId) {
     phonemes += isWords ? (await phonemize(part, language)).join(' ') : part;
   }
   return applyRules(phonemes, sounds).trim();
-}
-
-/** Until its code is compiled, eSpeak takes ten times as long over a sentence. */
-export async function warmPhonemizer() {
-  for (const { preview, voice } of COHOSTS) await toPhonemes(preview, voice.id);
 }

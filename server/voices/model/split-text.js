@@ -1,6 +1,3 @@
-// The model takes 510 symbols, but hurries on long input, and its memory grows with the length.
-const MOST_PHONEMES = 200;
-
 const CLAUSE_BREAKS = [
   { pattern: /[.!?…]["”)]* /g, pauseSeconds: 0.3 },
   { pattern: /[,;:—]["”)]* /g, pauseSeconds: 0.16 },
@@ -32,9 +29,9 @@ function splitUp(text, rules, pauseSeconds = 0) {
   ];
 }
 
-/** Splits phonemes into runs that the model voices whole, each with the pause that follows it. */
-export const splitPhonemes = (phonemes) =>
-  splitUp(phonemes, { longest: MOST_PHONEMES, breaks: ANY_BREAKS, leastShare: 0.1 });
+/** Splits phonemes into runs no longer than `longest`, each with the pause that follows it. */
+export const splitPhonemes = (phonemes, longest) =>
+  splitUp(phonemes, { longest, breaks: ANY_BREAKS, leastShare: 0.1 });
 
 /** The same for words, but only where a speaker would pause anyway, so a run may stay longer. */
 export const splitIntoClauses = (words, longest) =>

@@ -2,8 +2,9 @@ import { readFileSync } from 'node:fs';
 import { availableParallelism, totalmem } from 'node:os';
 import { dirname } from 'node:path/posix';
 
-const BYTES_PER_PROCESS = 1.1e9;
-const BYTES_FOR_THE_REST = 1e9;
+const BYTES_PER_PROCESS = 600e6;
+// The server, its editor and the operating system.
+const BYTES_FOR_THE_REST = 800e6;
 
 function readIfPresent(path) {
   try {

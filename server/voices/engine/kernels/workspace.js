@@ -1,29 +1,20 @@
-import { CONSTANTS_BYTES, FLOAT_BYTES, openAssembler } from './assembler.js';
+import { FLOAT_BYTES, openAssembler } from './assembler.js';
 
 const PAGE_BYTES = 1 << 16;
 const MB = 1 << 20;
-const MOST_CHANNELS = 768;
-const VECTORS = [
-  'scale',
-  'shift',
-  'frequency',
-  'depth',
-  'slope',
-  'bias',
-  'sums',
-  'squares',
-  'zeros',
-];
+const MOST_CHANNELS = 2560;
+const VECTORS = ['scale', 'shift', 'bias', 'sums', 'squares'];
 // Pages that are never touched cost nothing, so these are generous.
-const SCRATCH_BYTES = { tile: MB, strip: 4 * MB, transformed: 64 * MB, products: 64 * MB };
+const SCRATCH_BYTES = { tile: MB, strip: 4 * MB, weights: 32 * MB, planes: 128 * MB };
 
 /**
- * The memory that kernels work in: per-channel `vectors`, `scratch` areas, and then signals.
- * A signal is `{at, rows, channels}`: floats with time as the leading axis, from byte `at`.
+ * The memory that kernels work in: per-channel `vectors`, `scratch` areas, `weightBytes` at
+ * `weightsAt`, and then signals. A signal is `{at, rows, channels}`: floats with time as the
+ * leading axis, from byte `at`.
  */
-export async function openWorkspace() {
+export async function openWorkspace(weightBytes) {
   const memory = new WebAssembly.Memory({ initial: 1 });
-  let end = CONSTANTS_BYTES;
+  let end = 0;
 
   function reserve(bytes) {
     const at = end;
@@ -38,6 +29,7 @@ export async function openWorkspace() {
     Object.fromEntries(sizes.map(([name, bytes]) => [name, reserve(bytes)]));
   const vectors = reserveAll(VECTORS.map((name) => [name, MOST_CHANNELS * FLOAT_BYTES]));
   const scratch = reserveAll(Object.entries(SCRATCH_BYTES));
+  const weightsAt = reserve(weightBytes);
   const firstSignal = end;
 
   /** A view that is good until the next signal is made. */
@@ -47,7 +39,9 @@ export async function openWorkspace() {
     assemble: await openAssembler(memory),
     vectors,
     scratch,
+    weightsAt,
     floats,
+    bytes: (at, length) => new Uint8Array(memory.buffer, at, length),
     valuesOf: ({ at, rows, channels }) => floats(at, rows * channels),
     newSignal: (rows, channels) => ({ at: reserve(rows * channels * FLOAT_BYTES), rows, channels }),
     forgetSignals: () => void (end = firstSignal),

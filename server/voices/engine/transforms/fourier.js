@@ -1,17 +1,11 @@
-/**
- * Fast convolution. A tile of `size` samples goes through `forward` to become `planes` values, each
- * is multiplied by its weight, and `inverse` turns the products into `step` outputs. That takes
- * planes / step multiplications an output, in place of one for each tap.
- *
- * `forward` and `inverse` do all their arithmetic through `mix([factor, value], …)`, a weighted
- * sum in which null is zero, so the same code can be traced into a kernel. `weights` is the
- * planes × taps matrix that transforms a filter.
- */
+import { range } from './range.js';
 
-const range = (length, make) => Array.from({ length }, (_, index) => make(index));
+// A Fourier transform is done in two passes, which meet at transforms of this size.
+const PASS_SIZE = 8;
 
-function complexArithmetic(mix) {
+function complexArithmetic({ mix, setAside }) {
   return {
+    betweenPasses: (bins, n) => (n === PASS_SIZE ? bins.map((bin) => bin.map(setAside)) : bins),
     add: (a, sign, b) => [mix([1, a[0]], [sign, b[0]]), mix([1, a[1]], [sign, b[1]])],
     conjugate: ([re, im]) => [re, mix([-1, im])],
     rotate([re, im], turns) {
@@ -37,12 +31,15 @@ function spectrumOf(samples, math) {
     bins[n / 2 - k] = math.conjugate(math.add(even[k], -1, turned));
     bins[k] = math.add(even[k], 1, turned);
   }
-  return bins;
+  return math.betweenPasses(bins, n);
 }
 
 /** The reverse of `spectrumOf`, times n. */
-function samplesOf(bins, n, math) {
-  if (n === 1) return [bins[0][0]];
+function samplesOf(spectrum, n, math) {
+  if (n === 1) return [spectrum[0][0]];
+  // The first and last bins of real samples are real.
+  const withRealEnds = spectrum.map(([re, im], k) => [re, k % (n / 2) === 0 ? null : im]);
+  const bins = math.betweenPasses(withRealEnds, n);
   const [even, odd] = [[], []];
   for (let k = 0; k <= n / 4; k++) {
     const mirror = math.conjugate(bins[n / 2 - k]);
@@ -72,49 +69,20 @@ export function fourier(size, taps) {
       weightRow(half, 1, 0),
       ...complexBins.flatMap((k) => [weightRow(k, 1, 0), weightRow(k, -1, 1), weightRow(k, 1, 1)]),
     ],
-    forward(samples, mix) {
-      const bins = spectrumOf(samples, complexArithmetic(mix));
+    forward(samples, arithmetic) {
+      const { mix } = arithmetic;
+      const bins = spectrumOf(samples, complexArithmetic(arithmetic));
       const triples = bins.slice(1, half).flatMap(([re, im]) => [mix([1, re], [1, im]), re, im]);
       return [bins[0][0], bins[half][0], ...triples];
     },
-    inverse([first, last, ...triples], mix) {
+    inverse([first, last, ...triples], arithmetic) {
+      const { mix } = arithmetic;
       const middle = complexBins.map((k) => {
         const [both, re, im] = triples.slice(3 * k - 3, 3 * k);
         return [mix([1, both], [-1, im]), mix([1, both], [1, re])];
       });
       const bins = [[first, null], ...middle, [last, null]];
-      return samplesOf(bins, size, complexArithmetic(mix)).slice(0, step);
+      return samplesOf(bins, size, complexArithmetic(arithmetic)).slice(0, step);
     },
-  };
-}
-
-// More points would save more multiplications, but lose too much precision.
-const POINTS = [0, 1, -1, 2, -2, 0.5, -0.5];
-
-/** The coefficients, lowest power first, of the monic polynomial with these roots. */
-const polynomialWith = (roots) =>
-  roots.reduce((poly, root) => [0, ...poly].map((c, i) => c - root * (poly[i] ?? 0)), [1]);
-
-/** By Winograd's minimal filtering, at `POINTS` and at infinity: the best way for three taps. */
-export function winograd(taps) {
-  const size = POINTS.length + 1;
-  const step = size - taps + 1;
-  const without = (point) => POINTS.filter((other) => other !== point);
-  const lastOf = (length) => range(length, (i) => Number(i === length - 1));
-  const inputRows = [...POINTS.map(without), POINTS].map(polynomialWith);
-  const outputRows = range(step, (i) => [...POINTS.map((point) => point ** i), lastOf(step)[i]]);
-  const weightRow = (point) => {
-    const divisor = without(point).reduce((product, other) => product * (point - other), 1);
-    return range(taps, (tap) => point ** tap / divisor);
-  };
-  const times = (rows) => (values, mix) =>
-    rows.map((row) => mix(...row.map((factor, i) => [factor, values[i]])));
-  return {
-    size,
-    step,
-    planes: size,
-    weights: [...POINTS.map(weightRow), lastOf(taps)],
-    forward: times(inputRows),
-    inverse: times(outputRows),
   };
 }

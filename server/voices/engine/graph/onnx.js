@@ -28,16 +28,40 @@ const SCHEMA = `
 `;
 const Model = protobuf.parse(SCHEMA).root.lookupType('Model');
 
-const FLOAT = 1;
+const DATA_TYPES = { Float32Array: 1, Uint8Array: 2, BigInt64Array: 7 };
+const ATTRIBUTE_TYPES = { float: 1, integer: 2, text: 3, integers: 7 };
 
 export const decodeModel = (bytes) => Model.decode(bytes);
 export const encodeModel = (model) => Model.encode(model).finish();
 
-export const modelOf = (graph) => ({ irVersion: 9, opsets: [{ version: 20 }], graph });
-export const valueOf = (name) => ({ name, type: { tensor: { dataType: FLOAT } } });
+const OPSETS = [{ version: 20 }, { domain: 'com.microsoft', version: 1 }];
 
-/** A float tensor's `{data, dims}`. The bytes are copied, since the file does not align them. */
-export const readFloats = (tensor) => ({
-  data: new Float32Array(new Uint8Array(tensor.raw).buffer),
-  dims: tensor.dims.map(Number),
+export const modelOf = (graph) => ({ irVersion: 9, opsets: OPSETS, graph });
+export const valueOf = (name) => ({
+  name,
+  type: { tensor: { dataType: DATA_TYPES.Float32Array } },
 });
+
+/** A float constant's `{data, dims}`. The bytes are copied, since the file does not align them. */
+export function readConstant(graph, name) {
+  const { raw, dims } = graph.constants.find((tensor) => tensor.name === name);
+  return { data: new Float32Array(new Uint8Array(raw).buffer), dims: dims.map(Number) };
+}
+
+/** A node's attribute that is a list of whole numbers. */
+export const attributeOf = (node, wanted) =>
+  node.attributes.find(({ name }) => name === wanted).ints.map(Number);
+
+export const tensorFrom = (name, { data, dims }) => ({
+  name,
+  dims,
+  dataType: DATA_TYPES[data.constructor.name],
+  raw: new Uint8Array(data.buffer),
+});
+
+export function attributeFrom([name, value]) {
+  if (Array.isArray(value)) return { name, type: ATTRIBUTE_TYPES.integers, ints: value };
+  if (Number.isInteger(value)) return { name, type: ATTRIBUTE_TYPES.integer, i: value };
+  if (typeof value === 'string') return { name, type: ATTRIBUTE_TYPES.text, s: value };
+  return { name, type: ATTRIBUTE_TYPES.float, f: value };
+}

@@ -1,8 +1,9 @@
+import { basename } from 'node:path';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { encodeModel, modelOf, valueOf } from './onnx.js';
 
 /** One thread a process: processes give more speech a core than threads do. */
-export const openSession = (model) =>
+export const openSession = (model, options) =>
   InferenceSession.create(model, {
     intraOpNumThreads: 1,
     interOpNumThreads: 1,
@@ -11,7 +12,25 @@ export const openSession = (model) =>
     // Without an arena, working memory reuses the gaps that loading leaves behind.
     enableCpuMemArena: false,
     logSeverityLevel: 3,
+    ...options,
   });
+
+/**
+ * Saves a model as optimised for any processor, so that it opens quickly. Its weights go in a file
+ * beside it, which the runtime maps and need not copy.
+ */
+export async function saveOptimized(model, path) {
+  const session = await openSession(encodeModel(model), {
+    graphOptimizationLevel: 'extended',
+    optimizedModelFilePath: path,
+    extra: {
+      session: { optimized_model_external_initializers_file_name: `${basename(path)}.bin` },
+    },
+  });
+  await session.release();
+}
+
+export const openOptimized = (path) => openSession(path, { graphOptimizationLevel: 'disabled' });
 
 const { port1: nowhere } = new MessageChannel();
 nowhere.close();

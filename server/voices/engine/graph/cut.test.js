@@ -3,7 +3,7 @@ import test from 'node:test';
 import { cutModel } from './cut.js';
 import { decodeModel, encodeModel, modelOf, valueOf } from './onnx.js';
 import { openSession } from './sessions.js';
-import { plainGraph, randomTensor } from './testing/reference-graph.js';
+import { plainGraph, randomTensor } from '../testing/reference-graph.js';
 
 test('the parts of a cut model hold only their own weights, and give the same result', async () => {
   const plain = plainGraph();

@@ -1,0 +1,1 @@
+export const range = (length, make) => Array.from({ length }, (_, index) => make(index));
