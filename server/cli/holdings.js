@@ -10,7 +10,8 @@ import { Refusal } from '#core/refusal.js';
 import { parseOrRefuse } from '#core/validate.js';
 import { historyNeeded } from '#core/valuation/periods.js';
 import { valuePortfolio } from '#core/valuation/portfolio.js';
-import { printable, warningsOf } from './report.js';
+import { printable } from './printable.js';
+import { warningsOf } from './report.js';
 
 const warn = (message) => console.error(printable(message));
 
