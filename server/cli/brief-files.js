@@ -12,7 +12,7 @@ import {
 import { dirname, resolve } from 'node:path';
 import { readMemory } from '#core/briefing/memory.js';
 import { Refusal } from '#core/refusal.js';
-import { printable } from './report.js';
+import { printable } from './printable.js';
 
 const statOf = (path) => stat(path).catch(() => null);
 const cannotWrite = (path, why) => new Refusal('bad_output', `Cannot write ${path}: ${why}.`);

@@ -15,7 +15,8 @@ import { createWriter } from '../writer/index.js';
 import { checkWritable, readMemoryFile, replaceFile, writeMemoryFile } from './brief-files.js';
 import { valueHoldingsFile } from './holdings.js';
 import { startLifetime } from './lifetime.js';
-import { jsonReport, printable } from './report.js';
+import { printable } from './printable.js';
+import { jsonReport } from './report.js';
 
 const clock = (ms) => new Date(ms).toISOString().slice(14, 19);
 

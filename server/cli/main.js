@@ -7,7 +7,7 @@ import { INSTRUMENT_TYPES } from '#core/instruments.js';
 import { COST_METHODS } from '#core/ledger/fold.js';
 import { Refusal } from '#core/refusal.js';
 import { version } from '../version.js';
-import { printable } from './report.js';
+import { printable } from './printable.js';
 
 function fixedClock(text) {
   if (!z.union([z.iso.datetime({ offset: true }), z.iso.date()]).safeParse(text).success) {
