@@ -20,7 +20,7 @@ function noteAudio() {
 
   window.isBridge = (audio) => audio.loop || Boolean(announcementIn(audio));
 
-  const note = ({ type, target }) => {
+  const noteEvent = ({ type, target }) => {
     if (type !== 'click' && target.id !== 'briefing-audio') return;
     const { currentTime: seconds, seeking } = target;
     const announcement = announcementIn(target);
@@ -29,7 +29,7 @@ function noteAudio() {
   };
   // Media events do not bubble, but they can be captured.
   for (const type of ['click', 'playing', 'waiting', 'ended', 'emptied']) {
-    document.addEventListener(type, note, true);
+    document.addEventListener(type, noteEvent, true);
   }
 
   const noteTime = ({ target }) => {

@@ -42,6 +42,6 @@ export function ListeningView({ briefing }) {
 const styles = StyleSheet.create({
   top: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
   roomy: { gap: space.md, paddingTop: space.sm },
-  deck: { paddingHorizontal: space.sm + 2, paddingBottom: space.xs },
+  deck: { gap: space.xs, paddingHorizontal: space.sm + 2, paddingBottom: space.xs },
   roomyDeck: { gap: space.sm, paddingBottom: space.md },
 });

@@ -5,8 +5,8 @@ import { briefingChanged } from '../../store/briefingsSlice';
 import { contentChanged } from '../../store/contentsSlice';
 import { store } from '../../store/store';
 import { sleepUntilRetry, wakeSleepers } from '../platform/sleep';
-import { withinTimeLimit } from './timeLimit';
 import { keepAudio } from './files';
+import { withinTimeLimit } from './timeLimit';
 import { saveTranscript } from './transcripts';
 
 const SAVE_ATTEMPTS = 3;

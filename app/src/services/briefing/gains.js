@@ -8,11 +8,12 @@ import {
   loadHistory,
   loadRateHistory,
   loadRates,
+  RATES_KEY,
+  ratesIn,
 } from '../../api/market';
 import { queryClient } from '../../api/queryClient';
 import { sleep } from '../platform/sleep';
 
-const RECENT_RATES_MS = 15 * 60_000;
 const RECENT_SPLITS_MS = 6 * 60 * 60_000;
 const SPLITS_PATIENCE_MS = 5000;
 
@@ -51,7 +52,7 @@ export async function gainsFor({ holdings, quotes, preferences, deadline }) {
   const valuation = valuePortfolio({
     holdings,
     quotes,
-    rates: await loadRates(currencies, currency, { maxAgeMs: RECENT_RATES_MS }),
+    rates: ratesIn(queryClient.getQueryData(RATES_KEY) ?? {}, currencies, currency),
     history: cachedHistory(holdings, period),
     rateHistory: cachedRateHistory(currencies, currency, period),
     currency,

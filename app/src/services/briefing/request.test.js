@@ -70,12 +70,21 @@ describe('on a slow feed', () => {
     return rig.server.briefings[0]?.request;
   };
 
-  test('what was fetched ahead goes out whole within 400 ms of the tap', async () => {
-    await rig.prefer(preferences);
+  async function fetchAheadThenSlowDown(chosen) {
+    await rig.prefer(chosen);
     await require('../../api/market').loadQuotes(holdings());
-    await require('./request').prefetchRequest(holdings(), preferences);
+    await require('./request').prefetchRequest(holdings(), chosen);
     rig.jump(59_000);
     rig.server.set({ silent: MARKET });
+  }
+
+  test('a currency for which the feed has no rate is not waited for again', async () => {
+    await fetchAheadThenSlowDown({ ...preferences, currency: 'JPY' });
+    expect((await sentWithin(400)).gains.total.leftOut).toEqual(['AAPL']);
+  });
+
+  test('what was fetched ahead goes out whole within 400 ms of the tap', async () => {
+    await fetchAheadThenSlowDown(preferences);
     expect(await sentWithin(400)).toMatchObject({
       ...{ quotes: [{ price: 120 }], news: [{}, {}], history: [{}, {}], market: {} },
       gains: { total: { gain: '200' } },
