@@ -42,20 +42,18 @@ export async function buildRequest(state, briefing, options) {
   const items = shared?.items ?? selectHoldings(state, portfolioId);
   if (items.length === 0) throw new Refusal('empty', 'Add an item to this portfolio first.');
 
-  const patience = sleep(patienceMs);
   const fresh = loadQuotes(items, { force: true });
+  const recent = loadQuotes(items, { maxAgeMs: RECENT_QUOTES_MS });
   prefetchRequest(items, preferences);
-  let quotes = await Promise.race([fresh, patience]);
-  if (!quotes && !signal.aborted) {
-    quotes = await Promise.race([fresh, loadQuotes(items, { maxAgeMs: RECENT_QUOTES_MS })]);
-  }
+  const deadline = Promise.all([sleep(patienceMs), recent.then(() => sleep(AFTER_QUOTES_MS))]);
+  await Promise.race([fresh, deadline]);
   // Going on would put these symbols back in a cache that may just have been erased.
   if (signal.aborted) throw new Refusal('cancelled', 'The briefing was cancelled.');
+  const quotes = cachedQuotes(items);
   if (quotes.length === 0) {
     throw new Refusal('no_quotes', 'No prices could be loaded. Check your connection.');
   }
 
-  const deadline = Promise.all([patience, sleep(AFTER_QUOTES_MS)]);
   const { notice, ...music } = musicForBriefing(state, portfolioId);
   const now = Date.now();
   const [request, gains] = await Promise.all([

@@ -80,12 +80,12 @@ describe('on a slow feed', () => {
 
   test('a currency for which the feed has no rate is not waited for again', async () => {
     await fetchAheadThenSlowDown({ ...preferences, currency: 'JPY' });
-    expect((await sentWithin(400)).gains.total.leftOut).toEqual(['AAPL']);
+    expect((await sentWithin(300)).gains.total.leftOut).toEqual(['AAPL']);
   });
 
-  test('what was fetched ahead goes out whole within 400 ms of the tap', async () => {
+  test('what was fetched ahead goes out whole within 300 ms of the tap', async () => {
     await fetchAheadThenSlowDown(preferences);
-    expect(await sentWithin(400)).toMatchObject({
+    expect(await sentWithin(300)).toMatchObject({
       ...{ quotes: [{ price: 120 }], news: [{}, {}], history: [{}, {}], market: {} },
       gains: { total: { gain: '200' } },
     });
@@ -93,7 +93,7 @@ describe('on a slow feed', () => {
 
   test('news and history that never come do not hold the start', async () => {
     rig.server.set({ silent: /news|history/ });
-    expect(await sentWithin(400)).toMatchObject({ news: [], history: [], quotes: [{}] });
+    expect(await sentWithin(300)).toMatchObject({ news: [], history: [], quotes: [{}] });
   });
 
   test('old prices are not passed off as new', async () => {
