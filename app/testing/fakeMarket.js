@@ -3,13 +3,11 @@ import { daysBefore } from '#core/market/history.js';
 const forEachSymbol =
   (recordOf) =>
   ({ symbols, type }, server) =>
-    symbols
-      .split(',')
-      .map((symbol, at) => ({
-        symbol,
-        type: type.split(',')[at] ?? type,
-        ...recordOf(symbol, server),
-      }));
+    symbols.split(',').map((symbol, at) => ({
+      symbol,
+      type: type.split(',')[at] ?? type,
+      ...recordOf(symbol, server),
+    }));
 
 const now = () => new Date().toISOString();
 

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 // The document folder, since the system may empty the cache folder just before a flight.
-// config/briefing-backup.config.js keeps it out of iCloud.
+// A plugin in app/config/ keeps it out of iCloud.
 function folder() {
   const directory = new Directory(Paths.document, 'briefings');
   directory.create({ idempotent: true });

@@ -15,7 +15,7 @@ const PATIENCE_MS = 300;
 // The screens refresh their quotes each minute.
 const RECENT_QUOTES_MS = 2 * 60_000;
 // What was asked for beside the quotes tends to arrive just after them.
-const AFTER_QUOTES_MS = 100;
+const AFTER_QUOTES_MS = 150;
 
 /** Loads all that a briefing of `items` needs beside their own quotes. Never rejects. */
 export function prefetchRequest(items, preferences) {
