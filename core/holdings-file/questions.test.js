@@ -84,6 +84,16 @@ const CASES = [
     },
   ],
   [
+    'Trade date,Symbol,Unit cost,Quantity,Value\n2025-01-06,ACME,100,10,-1000\n2025-01-07,ACME,150,4,600',
+    'What happened in rows with a total below zero?',
+    { 'A purchase|A sale': 'ACME 6 at 100, realised 200' },
+  ],
+  [
+    `${TRADES}\n2025-01-06,buy,ACME,10,100,-1000\n2025-01-07,Dividend,ACME,1,100,-100`,
+    'What happened in rows with "Dividend"?',
+    { 'A purchase': 'ACME 11 at 100' },
+  ],
+  [
     `${TRADES}\n2025-01-06,buy,ACME,2,300\n2025-01-07,split,ACME,4`,
     'How many ACME did your 2 become?',
     { 6: 'ACME 6 at 100', 4: 'ACME 4 at 150', 8: 'ACME 8 at 75' },

@@ -131,6 +131,15 @@ test('cancelled orders, options and rows that repeat an id do not count', async 
   await assertReads(text, 'ACME 20 at 100');
 });
 
+test('an option on a stock, and a payment’s description, leave the stock as it is', async () => {
+  const { held, items } =
+    await importText(`Activity Date,Instrument,Description,Trans Code,Quantity,Price,Amount
+3/21/2025,ACME,Cash Div: R/D 2025-03-18,Short Term Cap Gain,,,$2.00
+3/20/2025,ACME,ACME 6/20/2025 Call $250.00,BTC,1,$2.10,($210.00)
+3/4/2025,ACME,Acme,Buy,10,$100.00,"($1,000.00)"`);
+  assert.deepEqual([held, items[0].notices], [['ACME 10 at 100, income 2'], []]);
+});
+
 test('coin exchanges: a coin as a currency, and one coin for another', async () => {
   await assertReads(
     `Date,Type,Currency,Amount,Quote Currency,Quote Price

@@ -72,14 +72,9 @@ export function addHolding(library, portfolioId, item, context) {
   return setPosition(added, holding.id, { quantity, avgCost }, context);
 }
 
-/** All or nothing. An item marked `replace` sets the position of a symbol that is already held. */
+/** All or nothing. */
 export const addHoldings = (library, portfolioId, items, context) =>
-  items.reduce((current, item) => {
-    const held = item.replace && groupHoldings(current, portfolioId).get(instrumentKey(item));
-    return held
-      ? setPosition(current, held[0].id, item, context)
-      : addHolding(current, portfolioId, item, context);
-  }, library);
+  items.reduce((current, item) => addHolding(current, portfolioId, item, context), library);
 
 const changeTwins = (library, id, changes, now) =>
   twinsOf(library, id).reduce(

@@ -20,6 +20,7 @@ export const isSameCurrency = (written, code) =>
 
 /** The unit that a heading or an amount names: "Cost (EUR)", "£4.12", "412p". */
 export function unitNamedIn(text) {
+  if (/^[-\d.,]*$/.test(text)) return null;
   if (/\d ?p$|\((p|pence)\)/i.test(text)) return 'GBp';
   if (/\beuros?\b/i.test(text)) return 'EUR';
   const code = text.match(/[A-Za-z]+/g)?.find(isMoney);

@@ -5,11 +5,11 @@ import { entriesOf } from './dated.js';
 import { inMajorUnits } from './pence.js';
 import { positionOf } from './undated.js';
 
-function noticesOf(activities, { entries = [] }, { known, currency }) {
+function noticesOf(activities, { entries = [], quantity, avgCost }, { known, currency }) {
   const converted = [...new Set(activities.map((it) => it.convertedFrom).filter(Boolean))];
   const paid = entries.find(({ kind }) => kind === 'dividend');
   const isOpening = ({ kind, date }) => (kind === 'buy' || kind === 'balance') && date < paid.date;
-  const isFree = ({ kind, quantity, price }) => kind === 'hold' && quantity && price?.isZero();
+  const isFree = (it) => it.kind === 'hold' && it.quantity && it.price?.isZero();
   return [
     converted.length > 0 &&
       `Converted from ${converted.join(' and ')} to ${currency} at the rate of each day`,
@@ -17,6 +17,7 @@ function noticesOf(activities, { entries = [] }, { known, currency }) {
       known.length === 0 &&
       !entries.some(isOpening) &&
       'A dividend comes before any purchase, so the file may lack earlier trades',
+    avgCost && !quantity && 'It has a cost but no quantity',
     activities.some(isFree) && 'A cost of 0 is taken as shares received free',
   ].filter(Boolean);
 }

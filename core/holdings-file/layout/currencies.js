@@ -1,4 +1,4 @@
-import { plainWords } from '../cells/text.js';
+import { onceEach, plainWords } from '../cells/text.js';
 import { isMoney, unitInColumn, unitNamedIn } from '../cells/units.js';
 
 const CURRENCY_WORD = /^(currency|ccy|cur|valuta|devise|wahrung|divisa|moneda)$/;
@@ -37,7 +37,8 @@ export function unitReaderFor(column, { columns, at }, shared) {
   const own = ownCurrencyColumn(column, columns) ?? shared;
   // India's brokers call the last price LTP, and never name their rupees.
   const implied = at.currentPrice.some(({ name }) => name === 'ltp') ? 'INR' : null;
-  const unitIn = (cells, other) => (other ? unitInColumn(cells[other.index] ?? '') : null);
+  const unitOf = onceEach(unitInColumn);
+  const unitIn = (cells, other) => (other ? unitOf(cells[other.index] ?? '') : null);
   return (cells) => {
     const units = [unitNamedIn(cells[column.index]), inHeading, unitIn(cells, own)];
     const stated = units.find((unit) => unit?.length > 1);

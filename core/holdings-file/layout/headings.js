@@ -57,7 +57,7 @@ const HEADINGS = {
   fee: `fee fees commission commissions feescomm commfee commissionfees ibcommission brokerage costs
     charges transactionfee feeamount stampduty stampdutyreservetax fxfeeamount currencyconversionfee
     tax taxes courtage gebuhr gebuhren provision steuern kosten transactiekosten frais
-    commissionpayee commissioni comision feesandorspread`,
+    commissionpayee commissioni comision feesandorspread feesandcommissions`,
   rate: 'exchangerate fxrate currencyrate fx valutakurs wechselkurs wisselkoers',
   received: 'receivedamount receivedquantity buyamount toamount buy',
   sent: 'sentamount sentquantity sellamount sell',

@@ -5,7 +5,7 @@ import { kindNamedIn } from '../cells/kinds.js';
 import { numberReaderFor } from '../cells/numbers.js';
 import { isBlank, onceEach } from '../cells/text.js';
 import { unitInColumn, unitNamedIn } from '../cells/units.js';
-import { DEAL } from '../layout/columns.js';
+import { DEAL, has } from '../layout/columns.js';
 import { unitReaderFor } from '../layout/currencies.js';
 
 const PER_SHARE = ['avgCost', 'paid', 'price', 'currentPrice'];
@@ -28,6 +28,20 @@ function unitReaders(layout) {
   );
 }
 
+const filled = (cells, columns) => columns.filter(({ index }) => !isBlank(cells[index]));
+
+function textIn(cells, columns) {
+  for (const { index } of columns) if (!isBlank(cells[index])) return cells[index];
+  return '';
+}
+
+/** Beside a trade's date and a current price, a plain Date is that of the price. */
+function dateColumnsOf({ at, shape }) {
+  if (shape === 'positions') return [];
+  const plain = has(at, 'tradeDate') && has(at, 'currentPrice') ? [] : at.date.slice(0, 1);
+  return [...at.tradeDate.slice(0, 1), ...plain, ...at.settleDate];
+}
+
 function numbersIn({ at }) {
   const deals = at.deal.flatMap(({ values }) => values.flatMap((it) => DEAL.exec(it)?.slice(1)));
   const columns = ['quantity', ...MONEY].flatMap((role) => at[role]);
@@ -40,17 +54,13 @@ function numbersIn({ at }) {
  * marks what entered or left the account, and so may be in the account's currency.
  */
 export function withFields({ header, rows }, layout, context) {
-  const { at, shape } = layout;
-  const filled = (cells, columns) => columns.filter(({ index }) => !isBlank(cells[index]));
-  const textIn = (cells, columns) => cells[filled(cells, columns)[0]?.index] ?? '';
-  // Beside a trade's date, a plain Date is that of the price.
-  const [dateColumn] = [...(shape === 'trades' ? at.tradeDate : []), ...at.date];
-  const dateColumns = shape === 'positions' ? [] : [dateColumn ?? [], at.settleDate].flat();
+  const { at } = layout;
+  const dateColumns = dateColumnsOf(layout);
   const dates = rows.map(({ cells, line }) => ({ cell: textIn(cells, dateColumns), line }));
   const readDate = dateReaderFor(dates, context);
   const readNumber = numberReaderFor(numbersIn(layout), { ...context, ...header });
   const unitOf = unitReaders(layout);
-  const kindOf = onceEach(kindNamedIn);
+  const [kindOf, currencyIn] = [kindNamedIn, unitInColumn].map(onceEach);
 
   return rows.map(({ cells, line }, place) => {
     const text = (role) => textIn(cells, at[role]);
@@ -84,7 +94,7 @@ export function withFields({ header, rows }, layout, context) {
       kinds: [...new Set(labels.map(kindOf).filter(Boolean))],
       allMoney: (role) => filled(cells, at[role]).map(moneyIn(role)),
       quantity: () => number('quantity', deal?.[1] ?? cells[at.quantity[0]?.index] ?? ''),
-      currency: () => unitInColumn(text('priceCurrency') || text('currency')),
+      currency: () => currencyIn(text('priceCurrency') || text('currency')),
       date: (cell = dates[place].cell) => readDate(cell),
       time: () => timeIn(dates[place].cell) ?? (at.currentPrice[0] ? null : timeIn(text('time'))),
     };

@@ -21,16 +21,23 @@ function checkCount(groups, { shape }) {
 
 const labelOf = ({ symbol, isin, name }) => symbol ?? isin ?? name;
 
+const completed = (own, other = own) => ({
+  symbol: own.symbol,
+  isin: own.isin ?? other.isin,
+  name: own.name ?? other.name,
+  exchange: own.exchange ?? other.exchange,
+  type: own.type ?? other.type,
+});
+
 /** What a row leaves blank is taken from the first row for its symbol that says it. */
-function completer(found) {
+function instrumentsOf(found) {
+  // A payment's description is seldom the instrument's name.
+  const written = found.map(({ instrument, activity }) =>
+    activity?.payment && instrument.symbol ? { ...instrument, name: null } : instrument,
+  );
   const known = new Map();
-  const filled = (own, other) =>
-    Object.fromEntries(Object.keys(own).map((name) => [name, own[name] ?? other[name]]));
-  for (const { instrument } of found) {
-    const label = labelOf(instrument);
-    known.set(label, filled(known.get(label) ?? instrument, instrument));
-  }
-  return (instrument) => filled(instrument, known.get(labelOf(instrument)));
+  for (const it of written) known.set(labelOf(it), completed(known.get(labelOf(it)) ?? it, it));
+  return written.map((it) => completed(it, known.get(labelOf(it))));
 }
 
 /**
@@ -39,10 +46,10 @@ function completer(found) {
  * Two that turn out to mean the same are joined once they are matched.
  */
 export function groupByInstrument(found, layout) {
-  const complete = completer(found);
+  const instruments = instrumentsOf(found);
   const groups = new Map();
-  for (const { line, activity, fault, settings, ...row } of found) {
-    const instrument = complete(row.instrument);
+  for (const [index, { line, activity, fault, settings }] of found.entries()) {
+    const instrument = instruments[index];
     const { type, isin, exchange, name } = instrument;
     const label = labelOf(instrument);
     // In a history, the name and the currency change with the kind of row.

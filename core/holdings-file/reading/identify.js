@@ -8,6 +8,9 @@ import { quoted } from '../questions/faults.js';
 const CASH = /\*\*$|^(cash|pending activity|futures cash)( |$)|^(USD|EUR|GBP|CHF|CAD|AUD|JPY)$/i;
 const TOTAL = /^((account|grand|positions|transactions|sub) ?)?totals?\b|^(summe|gesamt|totaal)$/i;
 const NOT_DONE = /cancel|reject|fail|pending|expired|declined|^(open order|working|queued)$/i;
+// "ACME 6/21/2024 450.00 C", "ACME 6/21/2024 Call $450", "ACME240621C450", "Sell to Open".
+const OPTION =
+  /\d\/\d{4} ([\d.]+ [CP]$|call|put)|[A-Z] *\d{6}[CP][\d.]+$|^(BTO|STO|STC)$|\w to open$/i;
 
 export const NO_HOLDING = 'Cash is not a holding';
 
@@ -16,7 +19,8 @@ const asSymbol = (cell) =>
 
 /** Why a row that names an instrument adds nothing to it, if so. */
 function reasonToPass({ text }, type) {
-  if (type === 'derivative') return 'Options, futures and CFDs are not supported';
+  const isOption = [text('symbol'), text('name'), text('kind')].some((it) => OPTION.test(it));
+  if (type === 'derivative' || isOption) return 'Options, futures and CFDs are not supported';
   if (/lot$/i.test(text('level'))) return 'A lot that its summary row includes';
   if (NOT_DONE.test(text('status'))) return `Its status is ${quoted(text('status'))}`;
   return text('soldOn') && !text('kind') ? 'A lot that has been sold' : null;

@@ -45,13 +45,23 @@ function sideBySign({ text, label }, isMinus, { layout: { at }, signs }) {
   if (isMinus) return 'sell';
   if (/[1-9]/.test(text('debit'))) return 'buy';
   if (/[1-9]/.test(text('credit'))) return signs.quantities ? null : 'sell';
-  if (signs.quantities || (!label && has(at, 'paid', 'avgCost', 'totalCost'))) return 'buy';
-  return has(at, 'kind') || signs.amounts ? null : 'buy';
+  if (signs.quantities) return 'buy';
+  const isLot = !has(at, 'kind') || (!label && has(at, 'paid', 'avgCost', 'totalCost'));
+  return isLot && !signs.amounts ? 'buy' : null;
 }
 
 function labelOf({ label, text }, { signs }) {
   if (!leavesSideOpen(label) || !signs.amounts) return label ? quoted(label) : 'no action';
-  return `a total ${isNegative(text('amount')) ? 'below' : 'above'} zero`;
+  return `a total ${isNegative(text('amount') || text('value')) ? 'below' : 'above'} zero`;
+}
+
+/** A dividend's quantity may be new shares or those that earned it, and the money says which. */
+function isContradicted({ text, label }, kind, { signs }) {
+  const total = text('amount');
+  const isPaidIn = /[1-9]/.test(total) && !isNegative(total);
+  if (kind === 'dividend') return isNegative(total) && /[1-9]/.test(text('price'));
+  if (kind === 'reinvest') return isPaidIn && signs.amounts;
+  return kind === 'free' && isPaidIn && /div/i.test(label);
 }
 
 const WITHOUT_QUANTITY = { reinvest: 'dividend', interest: 'dividend', hold: 'hold' };
@@ -63,7 +73,8 @@ const WITHOUT_QUANTITY = { reinvest: 'dividend', interest: 'dividend', hold: 'ho
 export function kindOfRow(row, quantity, context) {
   const isParticular = row.kinds.includes('free') || row.kinds.includes('reinvest');
   const kinds = row.kinds.filter((kind) => !isParticular || kind !== 'buy');
-  const named = kinds.length === 1 ? kinds[0] : null;
+  const isClear = kinds.length === 1 && !(quantity && isContradicted(row, kinds[0], context));
+  const named = isClear ? kinds[0] : null;
   if (['sell', 'dividend', 'split', 'balance', 'none'].includes(named)) return named;
   if (!quantity) {
     if (named === 'buy') return named;

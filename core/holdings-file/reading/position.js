@@ -25,9 +25,10 @@ function checkAgreement([total], [average]) {
 export function positionFigures(row, quantity) {
   const priceNow = hint(row, 'currentPrice', 'price');
   const value = sizeOf(hint(row, 'marketValue', 'value'));
-  const averages = [...row.allMoney('avgCost'), ...row.allMoney('paid')];
   // Brokers write a total of zero for a cost that they do not know.
-  const totals = row.allMoney('totalCost').filter(({ amount }) => !amount.isZero());
+  const isKnown = ({ amount }) => !amount.isZero() || !row.text('totalCost');
+  const totals = row.allMoney('totalCost').filter(isKnown);
+  const averages = [...row.allMoney('avgCost'), ...row.allMoney('paid')].filter(isKnown);
   if ([...averages, ...totals].some(({ amount }) => amount.compare(0) < 0)) {
     throw unusable('The cost is below zero');
   }

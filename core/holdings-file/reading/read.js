@@ -14,7 +14,7 @@ import { sidesOfSwap, swapIn } from './swap.js';
 /** Which figures the file writes with a minus, so that one without has a meaning too. */
 const signsOf = (rows, { at }) => ({
   quantities: hasNegatives(at.quantity),
-  amounts: hasNegatives(at.amount),
+  amounts: hasNegatives([...at.amount, ...at.value]),
   fees: rows.some(({ kinds, text }) => kinds.includes('fee') && isNegative(text('amount'))),
 });
 

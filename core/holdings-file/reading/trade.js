@@ -95,8 +95,10 @@ function reconciled(row, trade, ask) {
  * `hasUncheckedTotal` says that nothing shows which currency its total is in.
  */
 export function tradeFigures(row, kind, quantity, ask) {
-  const roles = kind === 'buy' ? ['paid', 'price', 'avgCost'] : ['price', 'paid', 'avgCost'];
-  const [price, total] = [row.money(...roles), totalIn(row)].map(unsigned);
+  const total = unsigned(totalIn(row));
+  // With no total to bear it out, a Price beside a cost is today's.
+  const ofPurchase = total ? ['paid', 'price', 'avgCost'] : ['paid', 'avgCost', 'price'];
+  const price = unsigned(row.money(...(kind === 'buy' ? ofPurchase : ['price', ...ofPurchase])));
   const fees = feesIn(row);
   if (!total) return { price, fees };
   const direction = kind === 'buy' ? 1 : -1;
