@@ -1,5 +1,9 @@
+import { roundTo } from '../../money/decimal.js';
 import { sayMoney, sayPercent } from '../../speech/index.js';
 import { join, plain, wayOf, waySlots } from './phrases.js';
+
+/** For a detail of the day, where cents on ten or more would only clutter the sentence. */
+export const withoutCents = (amount) => (Math.abs(amount) >= 10 ? roundTo(amount, 0) : amount);
 
 /** The size of an amount of the listener's, or null if it is unknown or nothing. */
 export const money = (amount, { currency }) =>

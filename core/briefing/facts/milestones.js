@@ -13,7 +13,10 @@ const LEAST_STREAK = 3;
 /** "…since April", when it was last matched then, or "…in a year", when it has not been. */
 function sinceTopic(subject, kind, matchedOn, { now, interest, ...details }) {
   const days = daysAgo(matchedOn ?? subject.past.daily.from, now);
-  if (days < (matchedOn ? NOTABLE_DAYS : YEAR_DAYS)) return null;
+  const isNotable = matchedOn
+    ? days >= NOTABLE_DAYS
+    : days >= YEAR_DAYS && subject.past.starts.year;
+  if (!isNotable) return null;
   return topicOn(subject, kind, {
     traits: [subject.way, matchedOn ? 'since' : 'year', subject.kind === 'pair' && 'neutral'],
     slots: { ...waySlots(subject.way), month: matchedOn && sayMonth(matchedOn, { now }) },

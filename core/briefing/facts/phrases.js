@@ -21,7 +21,7 @@ export const listOf = (phrases) =>
 
 export const countOf = (count) => plain(sayNumber(count).spoken);
 
-/** A title or name that the listener typed. Null if it would be heard as a figure, a move or a tip. */
+/** What the listener typed, or null if it would be heard as a figure, a move or a tip. */
 export function typedName(name) {
   const spoken = name && isPlainLabel(name) && speakText(tidy(name))?.replace(/[.,]+$/, '');
   return spoken ? { text: tidy(name), spoken, personal: true } : null;

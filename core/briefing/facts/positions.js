@@ -1,7 +1,6 @@
-import { roundTo } from '../../money/decimal.js';
 import { leastBy, mostBy } from '../../sorting.js';
 import { sayPercent } from '../../speech/index.js';
-import { dayGainOf, gainFacts, heldIn, money } from './amounts.js';
+import { dayGainOf, gainFacts, heldIn, money, withoutCents } from './amounts.js';
 import { isLarge } from './moves.js';
 import { areOpposite, wayOf, waySlots } from './phrases.js';
 import { belongsTo, hasMoved } from './subjects.js';
@@ -9,9 +8,8 @@ import { topicOn } from './topic.js';
 
 /** Without amounts, only the order of the three that moved most money is known. */
 const SHARE_BY_RANK = [0.15, 1, 0.75, 0.6];
-
-/** From here up, a holding's day is said without its cents. */
-const WHOLE_FROM = 10;
+/** A holding that moved less than this share of the most is not worth a sentence. */
+const LEAST_SHARE = 0.12;
 
 const dayChangeOf = ({ position }) => Number(position?.dayChange ?? 0);
 
@@ -59,17 +57,16 @@ export function positionDayTopic(subject, context) {
   if (!hasOwnFigures(subject, context) || !hasMoved(subject)) return null;
   const { gains, movers } = context;
   const { dayChange } = subject.position;
-  const amount = money(
-    Math.abs(dayChange) >= WHOLE_FROM ? roundTo(dayChange, 0) : dayChange,
-    gains,
-  );
+  const amount = money(withoutCents(dayChange), gains);
   const role = movers.roleOf(subject);
-  if (!amount && !role) return null;
+  const share = movers.shareOf(subject);
+  const standsOut = role || (amount && subject === context.ranked[0]);
+  if (!standsOut && !(amount && share >= LEAST_SHARE)) return null;
   const way = amount ? wayOf(dayChange) : subject.way;
   return topicOn(subject, 'positionDay', {
     traits: [way, role ?? 'other', amount && 'amount', subject.size],
     slots: { ...waySlots(way), amount },
-    interest: 90 * movers.shareOf(subject) + (role || subject === context.ranked[0] ? 45 : 12),
+    interest: 130 * share + (standsOut ? 45 : 0),
     personal: true,
   });
 }

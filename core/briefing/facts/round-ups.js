@@ -7,7 +7,7 @@ import { ownPeriodTopic } from './totals.js';
 
 /** The market, the biggest riser and the biggest faller, each as `{role, subject, pct}`. */
 function extremesOf(ranked, market, changeOf) {
-  const changed = ranked.filter((subject) => subject !== market && changeOf(subject));
+  const changed = ranked.filter(changeOf);
   const isContest = changed.length > 1;
   return [
     ['market', market && changeOf(market) && market],
@@ -25,7 +25,11 @@ function extremesOf(ranked, market, changeOf) {
         changeOf,
       ),
     ],
-  ].flatMap(([role, subject]) => (subject ? { role, subject, pct: changeOf(subject) } : []));
+  ].flatMap(([role, subject]) =>
+    subject && (subject !== market || role === 'market')
+      ? { role, subject, pct: changeOf(subject) }
+      : [],
+  );
 }
 
 /** A Friday's or a weekend's look back over the week. */
@@ -47,7 +51,7 @@ export function weekTopics(ranked, { market, gains }) {
   ];
 }
 
-/** What happened in the sessions that the listener missed, if they missed any of most of the list. */
+/** What happened while the listener was away, if they missed a session of most of the list. */
 export function catchUpTopics(ranked, { market, now }) {
   const missed = ranked.filter(({ past }) => past.heard);
   if (missed.length <= ranked.length / 2) return [];
@@ -56,8 +60,8 @@ export function catchUpTopics(ranked, { market, now }) {
     topicOn(subject, 'catchUp', {
       traits: [at === 0 && 'first'],
       slots: { ...changeSlots(pct), heardDay: sayDay(subject.past.heard[0], now) },
-      group: 'recent',
-      interest: 140 - 10 * at,
+      // On a Friday the week's summary would say much the same, and takes the place of the others.
+      ...(at === 0 ? { interest: 140 } : { interest: 115, group: 'recent' }),
     }),
   );
 }

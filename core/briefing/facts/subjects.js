@@ -27,7 +27,7 @@ export const isRanked = ({ way }) => RANK_GROUP[way] === 0;
 
 export const hasMoved = ({ way }) => way === 'up' || way === 'down';
 
-/** A yield or a volatility index is a reading, not a price: its percent change compares with none. */
+/** A yield or a volatility index is no price, so its percent change compares with none. */
 export const isPriced = ({ kind }) => kind !== 'yield' && kind !== 'volatility';
 
 export const going = (subjects, way) => subjects.filter((subject) => subject.way === way);
@@ -96,7 +96,7 @@ function toldApart(subject, _, subjects) {
 
 /**
  * The followed items, biggest mover first, and the market's index, which may be one of them.
- * A subject is `{symbol, type, kind, name, short, it, way, past, usualPct, fundamentals, position}`.
+ * Each is `{symbol, type, kind, name, short, it, way, past, usualPct, fundamentals, position}`.
  * With a price it has `{quote, day, live, stale}`, and with a move `{change, size}`. `way` is 'up',
  * 'down' or 'flat' for those that can be ranked, and otherwise 'unknown', 'old' or 'unpriced'.
  */

@@ -14,7 +14,7 @@ export function timingOf(ranked, statedDays, clock) {
   const obvious = { true: sharedDay(true), false: sharedDay(false) };
   const dayWords = ({ day, live }) =>
     obvious[live] === day.text && statedDays.includes(day.text) ? plain('') : day;
-  const needsTime = (subject) => subject.stale && !(mostlyStale && stale.includes(subject));
+  const needsTime = (subject) => subject.stale && !(mostlyStale && ranked.includes(subject));
   const asOf = ({ quote }) => join([plain('as of'), sayMoment(quote.asOf, clock)], ' ');
 
   return {

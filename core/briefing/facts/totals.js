@@ -1,6 +1,6 @@
 import { sortedBy } from '../../sorting.js';
 import { sayPercent } from '../../speech/index.js';
-import { dayGainOf, gainFacts, heldIn, money, totalGainOf } from './amounts.js';
+import { dayGainOf, gainFacts, heldIn, money, totalGainOf, withoutCents } from './amounts.js';
 import { PERIODS } from './periods.js';
 import { areOpposite, countOf, listOf, wayOf, waySlots } from './phrases.js';
 import { topic } from './topic.js';
@@ -42,7 +42,7 @@ function dayCurrencyTopic(gains) {
   const { dayCurrencyChange: amount, dayCurrencyPct: pct } = gains.total;
   const inMoney = gains.currency && amount != null;
   if (!(inMoney ? Math.abs(amount) >= SHOWS.amount : Math.abs(pct) >= SHOWS.pct)) return null;
-  const { way, slots } = gainFacts(amount, pct, gains);
+  const { way, slots } = gainFacts(withoutCents(amount), pct, gains);
   return personal('dayCurrency', { traits: [way], slots });
 }
 
@@ -53,8 +53,6 @@ function totalGainTopic(gains) {
     traits: [total.way, areOpposite(total.way, dayGainOf(gains)?.way) && 'against'],
     slots: total.slots,
     term: gains.converted ? 'converted' : undefined,
-    interest: 130,
-    restDays: dayGainOf(gains) ? 2 : undefined,
   });
 }
 

@@ -20,7 +20,7 @@ import questions from './questions.js';
 /*
  * A page of the phrasebook maps a heading to lines. The heading is a kind of line, then the traits
  * that make them true: 'move.react up big|huge !neutral' is for reactions to a rise that is big or
- * huge, in anything but a currency. A line is also held back when the topic lacks one of its {slots}.
+ * huge, in anything but a currency. A line also needs the topic to have all of its {slots}.
  * A topic's kind holds its fact; `.ask` leads up to it, `.react` follows it, and `.open` starts a
  * kind of chapter.
  */

@@ -1,7 +1,7 @@
 /** The kinds of topic that each beat brings to a show. A cohost tells those of their own beat. */
 const KINDS = {
   news: ['story'],
-  longView: ['longRun', 'dividends', 'exDividend', 'positionIncome', 'income'],
+  longView: ['longRun', 'dividends', 'positionIncome', 'income'],
   explainer: ['perShare', 'hundred', 'buys'],
   records: ['streak', 'streakEnded', 'extreme', 'biggest', 'recent'],
   valuation: ['earnings', 'size', 'range', 'valueMoved'],

@@ -1,35 +1,18 @@
-import { seededRandom } from '../../random.js';
 import { mostBy, sortedBy } from '../../sorting.js';
 import { FUNDAMENTAL_KINDS } from '../facts/fundamentals.js';
-import { dayNumber, restKey } from '../facts/told.js';
 import { beatOf, specialistIn } from './beats.js';
+import { interestFor } from './interest.js';
 
-/** What is added to a topic's interest. */
-const BONUS = { onBeat: 52, leaderStory: 45, firstFundamental: 60 };
-/** What is left of a topic's interest when it belongs to neither cohost's beat. */
-const OFF_BEAT = 0.7;
-/** The same, for a background fact whose day it is not. */
-const OFF_DAY = 0.35;
-const ROTATION_DAYS = 3;
-/** A score shrinks by these for each earlier topic of its kind, and about its subject. */
-const WEAR = { kind: 0.62, kindOnBeat: 0.92, subject: 0.9 };
+/** Added to the best fundamental, so that even a short show has one. */
+const FUNDAMENTAL_BONUS = 90;
+/** A score shrinks by these for each earlier topic with which it has that in common. */
+const WEAR = { kind: 0.62, kindOnBeat: 0.92, subject: 0.92, subjectAndBeat: 0.45 };
 /** A bulletin is made of these, so they do not wear. */
 const STAPLES = ['story', 'move', 'change', 'week', 'catchUp'];
-const LEADERS = 3;
 /** A market that is not on the list gets a chapter only for something this interesting. */
 const MARKET_NEWS = 70;
 
-/**
- * Background facts take turns by the calendar, one day in three. So listeners with different
- * memories still tend to get the same fact about a subject on a day, and share its audio.
- */
-function isOffDay({ subject, kind, variant, restDays, personal }, now) {
-  if (!subject || personal || !(restDays >= ROTATION_DAYS)) return false;
-  const firstDay = Math.floor(seededRandom(subject.symbol, kind, variant)() * ROTATION_DAYS);
-  return dayNumber(now) % ROTATION_DAYS !== firstDay;
-}
-
-/** The subjects that may have a chapter, in the order on air: the biggest mover, then by importance. */
+/** The subjects that may have a chapter: the biggest mover, then by importance. */
 function featuredOf({ coverage, movers }, interestOf, { rules }) {
   const [lead, ...others] = coverage;
   const importanceOf = ({ subject, today }) => {
@@ -70,11 +53,26 @@ function candidatesOf(material, featured, { rules, cohosts }) {
   ].filter(({ topic }) => topic.interest && isCovered(topic));
 }
 
-const makeOnePoint = (a, b) =>
-  a.subject === b.subject && a.group && (a.group === b.group || (a.subject && a.kind === b.kind));
+function subjectWear(topic, chosen) {
+  if (topic.subject !== chosen.subject) return 1;
+  if (topic === chosen || (topic.group && topic.group === chosen.group)) return 0;
+  if (!topic.subject || chosen.traits.has('passing')) return 1;
+  if (topic.group && topic.kind === chosen.kind) return 0;
+  const shareBeat = topic.restDays && beatOf(topic) && beatOf(topic) === beatOf(chosen);
+  return shareBeat ? WEAR.subjectAndBeat : WEAR.subject;
+}
+
+function kindWear(chosen, count, { rules, cohosts }) {
+  if (STAPLES.includes(chosen.kind)) return 1;
+  if (count >= rules.perKind) return 0;
+  return specialistIn(chosen, cohosts) || chosen.kind === 'positionDay'
+    ? WEAR.kindOnBeat
+    : WEAR.kind;
+}
 
 /** Takes the best candidate again and again. Each choice lowers or rules out those like it. */
-function inOrderOfScore(candidates, interestOf, { rules: { leastScore }, cohosts }) {
+function inOrderOfScore(candidates, interestOf, setting) {
+  const { leastScore } = setting.rules;
   let left = candidates.map((each) => ({ ...each, score: interestOf(each.topic) }));
   const fundamental = mostBy(
     left.filter(
@@ -82,19 +80,15 @@ function inOrderOfScore(candidates, interestOf, { rules: { leastScore }, cohosts
     ),
     ({ score, most }) => most && score,
   );
-  if (fundamental?.score) fundamental.score += BONUS.firstFundamental;
+  if (fundamental?.score) fundamental.score += FUNDAMENTAL_BONUS;
   const chosen = [];
   while ((left = left.filter(({ score, most }) => score >= leastScore && most !== 0)).length) {
     const best = mostBy(left, ({ score }) => score);
-    const { kind, subject, traits } = best.topic;
-    const kindWear =
-      specialistIn(best.topic, cohosts) || kind === 'positionDay' ? WEAR.kindOnBeat : WEAR.kind;
     chosen.push(best.topic);
+    const isOfKind = ({ kind }) => kind === best.topic.kind;
+    const wear = kindWear(best.topic, chosen.filter(isOfKind).length, setting);
     for (const other of left) {
-      if (other === best || makeOnePoint(best.topic, other.topic)) other.score = 0;
-      if (subject && other.topic.subject === subject && !traits.has('passing'))
-        other.score *= WEAR.subject;
-      if (other.topic.kind === kind && !STAPLES.includes(kind)) other.score *= kindWear;
+      other.score *= subjectWear(other.topic, best.topic) * (isOfKind(other.topic) ? wear : 1);
       if (best.quota && other.quota === best.quota) other.most -= 1;
     }
   }
@@ -103,20 +97,7 @@ function inOrderOfScore(candidates, interestOf, { rules: { leastScore }, cohosts
 
 /** Which subjects may have a chapter, and the optional topics worth saying, most wanted first. */
 export function rankingOf(material, setting) {
-  const { request, cohosts, heard } = setting;
-  const leaders = material.coverage.slice(0, LEADERS).map(({ subject }) => subject);
-  const interestOf = (topic) => {
-    if (heard.daysSince(restKey(topic, request)) < topic.restDays) return 0;
-    const isFirstStory = topic.kind === 'story' && !topic.traits.has('further');
-    if (isFirstStory)
-      return (
-        topic.interest +
-        (leaders.includes(topic.subject) || topic.traits.has('market') ? BONUS.leaderStory : 0)
-      );
-    const interest = topic.interest * (isOffDay(topic, setting.now) ? OFF_DAY : 1);
-    if (specialistIn(topic, cohosts)) return interest + BONUS.onBeat;
-    return interest * (beatOf(topic) ? OFF_BEAT : 1);
-  };
+  const interestOf = interestFor(material, setting);
   const featured = featuredOf(material, interestOf, setting);
   const candidates = candidatesOf(material, featured, setting);
   return { featured, wanted: inOrderOfScore(candidates, interestOf, setting) };

@@ -43,7 +43,7 @@ export function inventedHistory(symbol, { seed, lastDate, swing }) {
   return { closes, dividends, splits: [] };
 }
 
-/** `size` companies and an index after the close on `date`, as the instruments of a records file. */
+/** `size` companies and an index after the close on `date`, as in a records file. */
 export function inventedInstruments(size, { date, seed = 0, lastDate = date }) {
   const index = { symbol: '^GSPC', type: 'index', displayName: 'S&P 500', currency: 'USD' };
   return [...Array.from({ length: size }, (_, at) => inventedCompany(at)), index].map((item) => {

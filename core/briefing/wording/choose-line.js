@@ -12,7 +12,9 @@ const OWN_MANNER_BONUS = 0.5;
 const capitalised = (words) => words.replace(/^[a-z](?![A-Z])/, (first) => first.toUpperCase());
 
 function filled(template, slots, form) {
-  const words = template.replace(/\{(\w+)\}/g, (_, slot) => slots[slot][form]);
+  const spelled =
+    slots.subject?.text === 'it' ? template.replace('{subject} is', "it's") : template;
+  const words = spelled.replace(/\{(\w+)\}/g, (_, slot) => slots[slot][form]);
   return capitalised(words.replace(/[ ,]+(?=[,.:!])| (?= )/g, '').replace(/(?<=\.)\.$/, ''));
 }
 
@@ -60,7 +62,8 @@ export function wordFresh(
     // A plain question about another company is another question; a flourish is the same one.
     const byText = isTalk && !line.manner && line.slots.length > 0;
     const words = byText ? filled(line.template, slots, 'text') : line.template;
-    const key = memoryKey('', 'line', hashOf(words).toString(36));
+    const isNamed = topic.subject && words.includes(topic.subject.short.text);
+    const key = memoryKey(isNamed ? topic.subject.symbol : '', 'line', hashOf(words).toString(36));
     const days = Math.min(heard.daysSince(key), FLOURISH_DAYS + 1);
     const uses = used.filter((each) => each === line).length;
     if ((isTalk || line.manner) && (uses > 0 || days <= FLOURISH_DAYS)) return [];

@@ -19,7 +19,7 @@ const GISTS = {
 };
 
 /** These bring in something else that "it" could mean. */
-const NAME_OTHERS = ['story', 'versus'];
+const NAME_OTHERS = ['story', 'versus', 'buys', 'hundred'];
 
 /** Straight after a plain fact about the same subject, "it" is clear. Later, "the fund" will do. */
 function withPronoun(topic, at, topics) {

@@ -1,11 +1,12 @@
 import { PAUSE_SECONDS } from '../../pauses.js';
 import { estimateSeconds, splitSentences } from '../../speech/index.js';
 
-/** A line up to this long is voiced in one piece, so that its sentences flow. */
 const ONE_PIECE_CHARACTERS = 200;
 
-function sentencesOf({ spoken, personal, greeting }) {
-  const pieces = spoken.length > ONE_PIECE_CHARACTERS ? splitSentences(spoken) : [spoken];
+/** A line is voiced in one piece, so that it flows. A headline is voiced apart from its source. */
+function sentencesOf({ spoken, role, personal, greeting }) {
+  const isSplit = role === 'story' || spoken.length > ONE_PIECE_CHARACTERS;
+  const pieces = isSplit ? splitSentences(spoken) : [spoken];
   return pieces.map((piece) => ({ spoken: piece, personal, ...(greeting && { greeting }) }));
 }
 

@@ -7,7 +7,7 @@ const COST = { beat: 6, main: 3, context: 1, carryingOn: 1.4 };
 const MAIN_KINDS = ['move', 'change', 'price', 'market', 'yield', 'story'];
 
 /**
- * Who had best say a topic, as `{cohost, cost}`. Every symbol puts all the cohosts in one order, and
+ * Who had best say a topic, as `{cohost, cost}`. Each symbol puts the cohosts in an order, and
  * the earlier of a pair tells it. So few voices say a given sentence, and its audio is reused most.
  */
 export function preferenceFor(topic, cohosts) {

@@ -15,7 +15,7 @@ const GREETING_WORDS = 7;
 const SHORTEST_SHOW_WORDS = 70;
 /** How much a line of talk helps, beside a random draw from 0 to 1. Any other kind has 1. */
 const WORTH = {
-  'beat.open': 3,
+  'beat.open': 5,
   'news.open': 3,
   'catchUp.open': 2,
   'week.open': 3,
@@ -84,8 +84,8 @@ const crowds = (a, b) =>
     !a.topic.traits.has('reason'));
 
 /**
- * Chooses the questions, reactions and hand-offs that help most, within the talk level's share of the
- * show. Each is `{topic, side, wordings}`, with a wording for either cohost.
+ * Chooses the questions, reactions and hand-offs that help most, within the talk level's share of
+ * the show. Each is `{topic, side, wordings}`, with a wording for either cohost.
  */
 export function talkFor(chapters, wordsOf, setting) {
   const { cohosts, talk, weekday, used, seed } = setting;
@@ -100,7 +100,7 @@ export function talkFor(chapters, wordsOf, setting) {
     if (chosen.some((other) => crowds(opening, other))) continue;
     const topic = {
       ...opening.topic,
-      traits: new Set([...opening.topic.traits, beatOf(opening.topic)]),
+      traits: new Set([...opening.topic.traits, beatOf(opening.topic), talk]),
     };
     const wordings = cohosts.map(({ manner }, at) => {
       const slots = { other: nameOf(cohosts[1 - at]), weekday: plain(weekday) };

@@ -8,7 +8,7 @@ const PERIOD_CUES = {
 };
 const SINCE_BUYING = /you paid|you bought/;
 
-/** `signed` is for a figure whose direction must be said with it; `slack` for one said as "about". */
+/** `signed` is for a figure that needs its direction; `slack` for one said as "about". */
 const percent = (value, signed) => ({ unit: '%', value: Number(value ?? NaN), signed });
 const amount = (value, signed, slack) => ({ unit: '', value: Number(value ?? NaN), signed, slack });
 

@@ -20,7 +20,7 @@ function countsIn(sentence) {
 
 const runLength = (sessions, sign) => sessions.findIndex(({ move }) => Math.sign(move) !== sign);
 
-/** "…since April" names the month of the last session that `matches`; "…in a year", that none does. */
+/** "…since April" names the last session that `matches`; "…in a year", that none does. */
 function isLastMatch({ sentence, sessions, now }, matches) {
   const yearAgo = periodStart('year', now);
   const last = sessions.slice(1).find((each) => each.date > yearAgo && matches(each));
@@ -69,7 +69,7 @@ const STATEMENTS = [
       const weekOf = (each) =>
         changeSince(periodStart('week', now), sessionsOf(each, { histories }));
       const rivals = request.quotes.filter(
-        (each) => each.type !== 'index' && !isNaN(changeIn(each, now)),
+        (each) => !/TNX|VIX/.test(each.symbol) && !isNaN(changeIn(each, now)),
       );
       return isMost(weekOf(quote), rivals.map(weekOf));
     },

@@ -1,4 +1,4 @@
-/** What is true of a subject whatever the day. {subject} is its name, or "it" where that is clear. */
+/** What is true whatever the day. {subject} is its name, or "it" where that is clear. */
 const OVER_A_PERIOD = [
   '{subject} is {way} {pct} {over}.',
   '{over}, {subject} has {gained} {pct}.',

@@ -16,7 +16,7 @@ export default {
     '{name} finished {pct} {higher} {when}, at {price}.',
     '{name} {moved} {pct} {when}, to finish at {price}.',
     '{name} ended at {price} {when}, a {rise} of {pct}.',
-    '{name} {rose} to {price} {when}, a move of {pct}.',
+    '{name} was {way} {pct} {when}, at {price}.',
     'A {rise} of {pct} {when} left {name} at {price}.',
     '{name} {moved} {pct} {when}, ending at {price}.',
   ],

@@ -15,11 +15,11 @@ export default {
     "Oh, ouch. That's a lot for a single day.",
     'Oh no. That is a really big one.',
   ],
-  'move.react big up !neutral': [
+  'move.react big up !neutral chatty': [
     'Okay, that is not a little wiggle!',
     "Ooh, that's a proper move.",
   ],
-  'move.react big down !neutral': [
+  'move.react big down !neutral chatty': [
     "Oof. That's more than a wobble.",
     "Yikes, you'd notice that one.",
   ],

@@ -15,11 +15,11 @@ export default {
     'That is a full gale, I am sorry to say.',
     'Very heavy weather, by any reckoning.',
   ],
-  'move.react big up !neutral': [
+  'move.react big up !neutral chatty': [
     'That is a strong following wind.',
     'A good deal more than a breeze.',
   ],
-  'move.react big down !neutral': [
+  'move.react big down !neutral chatty': [
     'That is a proper squall.',
     'Rough water, and more than a ripple.',
   ],

@@ -15,11 +15,11 @@ export default {
     'There is no polite word for a day like that.',
     "Even I can't understate that one.",
   ],
-  'move.react big up !neutral': [
+  'move.react big up !neutral chatty': [
     "That's bordering on showing off.",
     'Rather more than was strictly necessary.',
   ],
-  'move.react big down !neutral': [
+  'move.react big down !neutral chatty': [
     "That's some way beyond a wobble.",
     'Not a day for the scrapbook.',
   ],

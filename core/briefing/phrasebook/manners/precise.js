@@ -15,11 +15,11 @@ export default {
     'And recovering takes a larger percentage than that.',
     'That is a severe move for a single session.',
   ],
-  'move.react big up !neutral': [
+  'move.react big up !neutral chatty': [
     'That is too large to call noise.',
     'That is a substantial move for one session.',
   ],
-  'move.react big down !neutral': [
+  'move.react big down !neutral chatty': [
     'That is a material change, not a rounding error.',
     'That counts as a sharp move.',
   ],

@@ -15,8 +15,11 @@ export default {
     "That's a blowout, and the stadium's gone quiet.",
     "That's as hard a hit as you'll see.",
   ],
-  'move.react big up !neutral': ["That's a win by a wide margin!", 'No photo finish needed there!'],
-  'move.react big down !neutral': ["That one wasn't close.", "That's a heavy defeat."],
+  'move.react big up !neutral chatty': [
+    "That's a win by a wide margin!",
+    'No photo finish needed there!',
+  ],
+  'move.react big down !neutral chatty': ["That one wasn't close.", "That's a heavy defeat."],
   'verdict.react large up': ['Big win for the home team!', "That's one for the trophy case."],
   'verdict.react large down': [
     "Tough game for the home team. Let's see the replay.",

@@ -15,11 +15,11 @@ export default {
     'A whole tragedy, in a single act.',
     'And a hush comes over the house.',
   ],
-  'move.react big up !neutral': [
+  'move.react big up !neutral chatty': [
     'No bit part, that!',
     'A performance to be heard in the back row!',
   ],
-  'move.react big down !neutral': [
+  'move.react big down !neutral chatty': [
     'A stumble that the whole house saw.',
     'A dark scene, and no small one.',
   ],

@@ -15,11 +15,14 @@ export default {
     "I've seen a few of those, and they never get easier.",
     "That's the kind that makes a trading floor go quiet.",
   ],
-  'move.react big up !neutral': [
+  'move.react big up !neutral chatty': [
     "That's a good week's work, done in a day.",
     'That one would turn a head or two on the floor.',
   ],
-  'move.react big down !neutral': ['That one leaves a bruise.', "That's more than a stubbed toe."],
+  'move.react big down !neutral chatty': [
+    'That one leaves a bruise.',
+    "That's more than a stubbed toe.",
+  ],
   'verdict.react large up': [
     "They don't all go like that, so enjoy it.",
     "That's a fine day's pay for sitting still.",

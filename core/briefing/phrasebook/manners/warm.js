@@ -15,10 +15,13 @@ export default {
     "That's a hard one to hear, and there's no softening it.",
     "That's a very rough day, by any measure.",
   ],
-  'move.react big up !neutral': ["That's a really strong day.", "That's more than everyday noise."],
-  'move.react big down !neutral': [
+  'move.react big up !neutral chatty': [
+    "That's a really strong day.",
+    'Many weeks go by with less than that.',
+  ],
+  'move.react big down !neutral chatty': [
     "That's a real knock, more than everyday noise.",
-    "That's enough to notice.",
+    "That's a bad day, and not just a soft one.",
   ],
   'verdict.react large up': ["That's a day to enjoy.", "Days like that don't come every week."],
   'verdict.react large down': [
