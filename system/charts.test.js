@@ -66,7 +66,7 @@ test('the cohosts are sent the periods that the screen shows', async (t) => {
   }
 });
 
-test('a finger scrubs the chart sideways, and scrolls the page up and down', async (t) => {
+test('a finger scrubs the chart sideways, and scrolls the page from the chart or a row', async (t) => {
   const phone = { hasTouch: true, isMobile: true, viewport: { width: 390, height: 640 } };
   const page = await app.openWith(t, [TRADED, MICROSOFT], phone);
   await page.getByRole('switch').waitFor();
@@ -76,24 +76,30 @@ test('a finger scrubs the chart sideways, and scrolls the page up and down', asy
   const screen = await page.context().newCDPSession(page);
   const touch = (type, ...touchPoints) =>
     screen.send('Input.dispatchTouchEvent', { type, touchPoints });
-  async function drag(right, down) {
-    const at = (share) => ({ x: box.x + 200 + right * share, y: box.y + 60 + down * share });
+  async function drag(from, right, down) {
+    const at = (share) => ({ x: from.x + 200 + right * share, y: from.y + 60 + down * share });
     await touch('touchStart', at(0));
     for (let step = 1; step <= 10; step += 1) await touch('touchMove', at(step / 10));
   }
 
-  await drag(-200, 15);
+  await drag(box, -200, 15);
   await expectTexts(point, '0.0%', /\$2,78\d\.\d\d/);
   assert.equal((await slider.boundingBox()).y, box.y);
   await touch('touchEnd');
   await point.waitFor({ state: 'detached' });
 
-  await drag(0, -150);
-  await point.waitFor({ state: 'detached' });
-  await page.waitForFunction(
-    (top) => document.querySelector('[role=slider]').getBoundingClientRect().y < top - 50,
-    box.y,
-  );
+  for (const [target, down] of [
+    [slider, -150],
+    [holdingRow(page, 'AAPL'), 150],
+  ]) {
+    await target.hover();
+    const before = await target.boundingBox();
+    await drag(before, 0, down);
+    const hasMoved = ([element, y]) => Math.abs(element.getBoundingClientRect().y - y) > 50;
+    await page.waitForFunction(hasMoved, [await target.elementHandle(), before.y]);
+    await point.waitFor({ state: 'detached' });
+    await touch('touchCancel');
+  }
 });
 
 test('rows have small charts, and keep their sorting after a restart', async (t) => {

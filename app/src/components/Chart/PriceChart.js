@@ -31,7 +31,7 @@ export function PriceChart({ row: { holding, quote }, from, now }) {
       atTradePrice
       label="Price over time"
       {...{ choices, series }}
-      loading={awaited[0]}
+      drawnRange={!awaited[0] && range}
       write={(price) => describePrice(price, quote)}
       gain={
         <AppText variant="label" color={toneOf(series.pct, 1)}>

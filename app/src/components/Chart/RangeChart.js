@@ -15,19 +15,21 @@ const RANGES = [
 ].map((range) => ({ ...range, name: `${range.label}, ${range.title}` }));
 
 /**
- * A chart with its choice of range. `choices` come from `useChartChoices`. `gain` is the period's
- * figure, `basis` says how it was worked out, and `note` what the chart lacks.
+ * A chart with its choice of range. `choices` come from `useChartChoices`. `drawnRange` is the range
+ * that the `series` is for, if there is one yet. `gain` is the period's figure,
+ * `basis` says how it was worked out, and `note` what the chart lacks.
  */
-export function RangeChart({ choices, loading, gain, basis, note, ...chart }) {
+export function RangeChart({ choices, drawnRange, gain, basis, note, ...chart }) {
   const { range, onRange, index } = choices;
   const [compare, setCompare] = useState(false);
-  const { title } = RANGES.find(({ value }) => value === range);
+  const title = RANGES.find(({ value }) => value === drawnRange)?.title;
+  const loading = !drawnRange;
   const drawn = !loading && chart.series.points.length > 1;
   return (
     <View testID="chart" style={styles.chart}>
       {drawn ? (
         <SeriesChart
-          key={range}
+          key={drawnRange}
           {...chart}
           summary={<Stat label={basis ? `${title} · ${basis}` : title}>{gain}</Stat>}
           indexName={index && nameOf(index.quote)}

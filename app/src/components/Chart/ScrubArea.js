@@ -1,10 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  GestureDetector,
-  GestureHandlerRootView,
-  usePanGesture,
-} from 'react-native-gesture-handler';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSidewaysDrag } from '../../hooks/useSidewaysDrag';
 import { PLOT } from './Plot';
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -21,10 +18,8 @@ export function ScrubArea({ label, valueText, count, cursor, onCursor, children 
   const choose = (index) => onCursor(Math.max(0, Math.min(last, Math.round(index))));
   const follow = ({ x }) => choose((last * (x - PLOT.inset)) / (width - 2 * PLOT.inset));
   const leave = () => onCursor(null);
-  const pan = usePanGesture({
-    runOnJS: true,
+  const drag = useSidewaysDrag({
     activeOffsetX: [-4, 4],
-    failOffsetY: [-10, 10],
     onBegin: follow,
     onUpdate: follow,
     onFinalize: leave,
@@ -39,7 +34,7 @@ export function ScrubArea({ label, valueText, count, cursor, onCursor, children 
 
   return (
     <GestureHandlerRootView style={styles.area}>
-      <GestureDetector gesture={pan} touchAction="pan-y">
+      <GestureDetector {...drag}>
         <View
           accessible
           role="slider"
