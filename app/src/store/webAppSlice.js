@@ -1,4 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { selectWantsSound } from './playerSlice';
+import { selectRadioIsOn } from './radioSlice';
+import { selectSaveProblem } from './savesSlice';
 
 /**
  * The browser app's own state. A native build leaves it as it is.
@@ -14,3 +17,7 @@ const slice = createSlice({
 export default slice.reducer;
 export const { webAppChanged } = slice.actions;
 export const selectWebApp = (state) => state.webApp;
+
+/** Whether a reload would neither cut the sound nor lose a change that could not be saved. */
+export const selectCanReload = (state) =>
+  !selectWantsSound(state) && !selectRadioIsOn(state) && selectSaveProblem(state) !== 'unsaved';

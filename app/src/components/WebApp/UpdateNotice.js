@@ -1,8 +1,7 @@
 import { useSelector } from 'react-redux';
 import { useTask } from '../../hooks/useTask';
-import { selectCanReload } from '../../services/webApp/idle';
 import { takeUpdate } from '../../services/webApp/webApp';
-import { selectWebApp } from '../../store/webAppSlice';
+import { selectCanReload, selectWebApp } from '../../store/webAppSlice';
 import { Notice } from '../ui';
 
 /** For a screen with no form of its own, since taking the update reloads the page. */

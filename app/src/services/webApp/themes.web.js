@@ -1,10 +1,21 @@
 import { THEME_RECORDINGS } from '../../../assets/themes';
+import { selectBriefings } from '../../store/briefingsSlice';
 import { selectDevice } from '../../store/deviceSlice';
-import { selectBriefingIsArriving, until } from './idle';
+import { onChange } from '../../store/listeners';
+import { select, store } from '../../store/store';
+
+const isArriving = ({ kept, status }) => !kept && status !== 'failed';
 
 // Someone who only follows a share link is not onboarded, and needs no themes.
 const selectMayDownload = (state) =>
-  selectDevice(state).onboarded && !selectBriefingIsArriving(state);
+  selectDevice(state).onboarded && !selectBriefings(state).some(isArriving);
+
+async function untilMayDownload() {
+  if (select(selectMayDownload)) return;
+  let stop;
+  await new Promise((resolve) => (stop = store.dispatch(onChange(selectMayDownload, resolve))));
+  stop();
+}
 
 /** Fetches the themes for the service worker to store, one small file at a time. */
 export async function downloadThemes() {
@@ -12,10 +23,10 @@ export async function downloadThemes() {
   try {
     for (const url of Object.values(THEME_RECORDINGS)) {
       if (await caches.match(url)) continue;
-      await until(selectMayDownload);
+      await untilMayDownload();
       await (await fetch(url, { priority: 'low' })).arrayBuffer();
     }
   } catch {
-    // The next launch fetches the rest, and any that is played meanwhile is stored too.
+    // The next launch fetches the rest, and the theme screen stores what it shows meanwhile.
   }
 }

@@ -1,7 +1,6 @@
 import { messageSW, Workbox } from 'workbox-window';
-import { persistence, store } from '../../store/store';
-import { webAppChanged } from '../../store/webAppSlice';
-import { selectCanReload, until } from './idle';
+import { persistence, select, store } from '../../store/store';
+import { selectCanReload, webAppChanged } from '../../store/webAppSlice';
 import { downloadThemes } from './themes.web';
 
 let workbox;
@@ -33,11 +32,15 @@ async function activate(worker) {
   await activated;
 }
 
-/** Restarts the app in the version that is waiting. */
+/**
+ * Restarts the app in the version that is waiting. That can take a while on a weak signal, so a
+ * listener who has begun to type or to listen meanwhile is left to tap again.
+ */
 export async function takeUpdate() {
+  let hasMovedOn = false;
+  document.addEventListener('focusin', () => (hasMovedOn = true), { once: true });
   const registration = await navigator.serviceWorker.getRegistration();
   if (registration?.waiting) await activate(registration.waiting);
-  await until(selectCanReload);
   await persistence.flush();
-  window.location.reload();
+  if (!hasMovedOn && select(selectCanReload)) window.location.reload();
 }
