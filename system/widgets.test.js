@@ -2,27 +2,19 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import swift from '@ast-grep/lang-swift';
-import { parse, registerDynamicLanguage } from '@ast-grep/napi';
 import { widgetSnapshot } from '#core/widget/snapshot.js';
 import { prebuild } from './testing/prebuild.js';
-
-registerDynamicLanguage({ swift });
+import { syntaxFaults } from './testing/swift.js';
 
 const APP = join(import.meta.dirname, '../app');
 const TARGET = join(APP, 'targets/widget');
 const read = (...path) => readFileSync(join(...path), 'utf8');
 const filesIn = (folder, ending) =>
   readdirSync(folder, { recursive: true }).filter((name) => name.endsWith(ending));
-const { appGroup, snapshotKey, androidWidgets, scheme } = JSON.parse(read(APP, 'widgets.json'));
+const { appGroup, snapshotKey, androidWidgets, scheme } = JSON.parse(
+  read(APP, 'config/widgets.json'),
+);
 const sources = filesIn(TARGET, '.swift').map((name) => read(TARGET, name));
-
-/** tree-sitter marks a fault with an ERROR node, or with a missing token of no width. */
-const faultsIn = (node) =>
-  node.kind() === 'ERROR' || (node.text() === '' && !node.isNamed())
-    ? [`line ${node.range().start.line + 1}: ${node.kind()}`]
-    : node.children().flatMap(faultsIn);
-const syntaxFaults = (source) => faultsIn(parse('swift', source).root());
 
 test('check 11: the Swift parses', () => {
   assert.equal(sources.length, 2);
