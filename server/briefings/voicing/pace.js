@@ -5,7 +5,7 @@ import { START_SECONDS, TARGET_SECONDS } from '../../audio/playlist.js';
 export const FASTEST_PLAYBACK = 2;
 
 /** AVPlayer fails a playlist that is unchanged for 1.5 target durations. The rest is margin. */
-export const KEEP_ALIVE_MS = 0.6 * TARGET_SECONDS * 1000;
+export const KEEP_ALIVE_MS = 0.8 * TARGET_SECONDS * 1000;
 
 /** The encoder and the limiter hold back less than this. */
 const ENCODER_LAG_SECONDS = 0.15;

@@ -7,7 +7,7 @@ import { linesOf } from './lines.js';
 import { FASTEST_PLAYBACK } from './pace.js';
 
 /** Seconds that one process needs for a second of speech, while it shares the cores. */
-const VOICING_COST = 0.9;
+const VOICING_COST = 0.7;
 
 /** The clauses' samples in a row, each followed by its pause. */
 async function joined(clauses) {
