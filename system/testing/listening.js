@@ -118,14 +118,6 @@ export function stallsIn(events) {
   });
 }
 
-/** The wait from the end of each briefing to the sound of the next. */
-export function gapsBetweenBriefingsMs(events) {
-  return events.flatMap(({ type, at, bridge }, index) => {
-    const next = events.slice(index).find((later) => later.type === 'playing' && !later.bridge);
-    return type === 'ended' && !bridge && next ? next.at - at : [];
-  });
-}
-
 export const statusShows = (page, status, timeout = 120_000) =>
   page.getByTestId('player-status').filter({ hasText: status, visible: true }).waitFor({ timeout });
 
