@@ -5,6 +5,7 @@ import { SubscriptionSection } from '../components/Settings/SubscriptionSection'
 import { SyncSection } from '../components/Settings/SyncSection';
 import { WidgetSection } from '../components/Settings/WidgetSection';
 import { Screen } from '../components/ui';
+import { HomeScreenSection } from '../components/WebApp/HomeScreenSection';
 
 export default function SettingsScreen() {
   return (
@@ -14,6 +15,7 @@ export default function SettingsScreen() {
       <SubscriptionSection />
       <SyncSection />
       <WidgetSection />
+      <HomeScreenSection />
       <DeleteAllSection />
     </Screen>
   );

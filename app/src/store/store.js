@@ -12,6 +12,7 @@ import player from './playerSlice.js';
 import radio from './radioSlice.js';
 import saves from './savesSlice.js';
 import sync, { format as syncFormat } from './syncSlice.js';
+import webApp from './webAppSlice.js';
 
 export const FORMATS = {
   library: libraryFormat,
@@ -36,6 +37,7 @@ const reducer = withPersistence(
     entitlement,
     player,
     radio,
+    webApp,
   }),
 );
 
