@@ -15,7 +15,12 @@ export const launchBrowser = (args) => chromium.launch(launchOptions(args));
 
 /** A device that keeps its data in `folder` between launches. Only such a one can install an app. */
 export const launchProfile = (folder, args) =>
-  chromium.launchPersistentContext(folder, { ...launchOptions(args), ...PHONE });
+  chromium.launchPersistentContext(folder, {
+    ...launchOptions(args),
+    ...PHONE,
+    // An installed app's shortcuts are written under the home folder.
+    env: { PATH: process.env.PATH, HOME: folder },
+  });
 
 /** Opens the app as a new device. `options` are those of Playwright's `newContext`. */
 export async function openApp(browser, url, options = {}) {
