@@ -3,7 +3,7 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import test from 'node:test';
 import { ensureDerivedFolder } from './derived.js';
-import { newFolder } from './testing/folder.js';
+import { scratchFolder } from '../testing/folders.js';
 
 for (const [fault, damage] of [
   ['has one byte changed', (path) => writeFile(path, 'weighty')],
@@ -11,7 +11,7 @@ for (const [fault, damage] of [
   ['is missing', (path) => rm(path)],
 ]) {
   test(`a derived file is made once, and again when it ${fault}`, async (t) => {
-    const folder = join(await newFolder(t), 'parts');
+    const folder = join(scratchFolder(), 'parts');
     const fill = t.mock.fn((into) => writeFile(join(into, 'model.bin'), 'weights'));
     await Promise.all([1, 2].map(() => ensureDerivedFolder(folder, fill)));
     await ensureDerivedFolder(folder, fill);

@@ -9,7 +9,7 @@ import { dirname, join } from 'node:path';
 import test from 'node:test';
 import { promisify } from 'node:util';
 import { ensureModelFile } from './download.js';
-import { newFolder } from './testing/folder.js';
+import { scratchFolder } from '../testing/folders.js';
 
 // The hubs below are local, whatever proxy this machine has.
 process.env.no_proxy = '127.0.0.1';
@@ -32,7 +32,7 @@ async function setUp(t, serve = serveRange) {
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
   t.after(() => server.close().closeAllConnections());
-  const modelsDir = await newFolder(t);
+  const modelsDir = scratchFolder();
   const path = join(modelsDir, 'maker/model/onnx/model.onnx');
   await mkdir(dirname(path), { recursive: true });
   const model = {

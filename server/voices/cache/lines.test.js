@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import test from 'node:test';
 import { setImmediate as tick } from 'node:timers/promises';
-import { newFolder } from '../../models/testing/folder.js';
+import { scratchFolder } from '../../testing/folders.js';
 import { openKeptLines } from './kept-lines.js';
 import { openLines } from './lines.js';
 import { openRecentLines } from './recent-lines.js';
@@ -88,7 +88,7 @@ test('a line is cancelled when its last asker leaves, and can be asked for again
 });
 
 test('kept lines outlast the cache and a restart, but not a change of model', async (t) => {
-  const folder = await newFolder(t);
+  const folder = scratchFolder();
   await (await setUp(t, { folder })).keep([line('Hi')]);
 
   const restarted = await setUp(t, { folder, cacheBytes: 1 });

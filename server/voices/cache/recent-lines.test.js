@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { readdir, readFile, readlink } from 'node:fs/promises';
 import { join } from 'node:path';
 import test from 'node:test';
-import { newFolder } from '../../models/testing/folder.js';
+import { scratchFolder } from '../../testing/folders.js';
 import { openRecentLines } from './recent-lines.js';
 
 const OPEN_FILES = '/proc/self/fd';
@@ -17,7 +17,7 @@ async function afterFiftyLines(t, folder) {
 }
 
 test('the newest lines overwrite the oldest, and none comes back changed', async (t) => {
-  const recent = await afterFiftyLines(t, await newFolder(t));
+  const recent = await afterFiftyLines(t, scratchFolder());
   for (let n = 50, bytes = 0; n > 0; n--) {
     bytes += samplesOf(n).byteLength;
     const samples = await recent.read(n);
@@ -37,7 +37,7 @@ test(
   'the file has no name, keeps to its size and holds no audio in the clear',
   onLinux,
   async (t) => {
-    const folder = await newFolder(t);
+    const folder = scratchFolder();
     await afterFiftyLines(t, folder);
     assert.deepEqual(await readdir(folder), []);
     const links = (await readdir(OPEN_FILES)).map((name) => join(OPEN_FILES, name));

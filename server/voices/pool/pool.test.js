@@ -6,13 +6,13 @@ import { getPriority, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import test from 'node:test';
 import { setImmediate as tick } from 'node:timers/promises';
-import { newFolder } from '../../models/testing/folder.js';
+import { scratchFolder } from '../../testing/folders.js';
 import { openPool } from './pool.js';
 
 const script = new URL('./testing/child.js', import.meta.url);
 
 async function setUp(t, options) {
-  const folder = await newFolder(t);
+  const folder = scratchFolder();
   const brokenIf = join(folder, 'broken');
   const pool = await openPool({ size: 1, script, load: { brokenIf }, ...options });
   t.after(pool.close);

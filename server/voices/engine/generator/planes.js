@@ -29,11 +29,8 @@ export function preparePlanes(engine, layer, planes) {
     const batchBytes = perBatch * tiles * Math.max(inputs, outputs) * FLOAT_BYTES + LINE_BYTES;
 
     async function multiplyAll() {
-      for (
-        let first = 0, at = scratch.planes;
-        first < planes;
-        first += perBatch, at += batchBytes
-      ) {
+      for (let first = 0; first < planes; first += perBatch) {
+        const at = scratch.planes + (first / perBatch) * batchBytes;
         const count = Math.min(perBatch, planes - first);
         const row = first * inputs;
         widen(

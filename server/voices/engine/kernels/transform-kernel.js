@@ -43,7 +43,8 @@ function independentGroups(stores) {
 
 /**
  * Compiles `transform` (see transforms/index.js) for rows of `channels` floats. It reads a row
- * at each place in `from` and writes one at each in `to`; a place is `[address, offset]`.
+ * at each place in `from` and writes one at each in `to`; a place is `[address, offset]`, with
+ * the address in terms of the kernel's parameters.
  * Each independent part gets a loop of its own, small enough for the processor's registers.
  */
 export const transformKernel = kernel(
