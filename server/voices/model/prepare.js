@@ -6,7 +6,7 @@ import { fetchModel, fetchTokenizer, KOKORO } from './kokoro.js';
 export const CHILD = new URL('./child.js', import.meta.url);
 
 // Raise this with any change to what engine/parts.js writes, or to the engine's choice of methods.
-const PARTS_VERSION = 2;
+const PARTS_VERSION = 3;
 const PATIENCE_MS = 300_000;
 
 /** In a process of its own, so that the server does not keep the memory that it takes. */

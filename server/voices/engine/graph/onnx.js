@@ -37,10 +37,11 @@ export const encodeModel = (model) => Model.encode(model).finish();
 const OPSETS = [{ version: 20 }, { domain: 'com.microsoft', version: 1 }];
 
 export const modelOf = (graph) => ({ irVersion: 9, opsets: OPSETS, graph });
-export const valueOf = (name) => ({
+export const valueOf = (name, dataType = DATA_TYPES.Float32Array) => ({
   name,
-  type: { tensor: { dataType: DATA_TYPES.Float32Array } },
+  type: { tensor: { dataType } },
 });
+export const withoutShape = ({ name, type }) => valueOf(name, type.tensor.dataType);
 
 /** A float constant's `{data, dims}`. The bytes are copied, since the file does not align them. */
 export function readConstant(graph, name) {

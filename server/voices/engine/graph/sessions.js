@@ -1,6 +1,6 @@
 import { basename } from 'node:path';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
-import { encodeModel, modelOf, valueOf } from './onnx.js';
+import { encodeModel, modelOf, valueOf, withoutShape } from './onnx.js';
 
 /** One thread a process: processes give more speech a core than threads do. */
 export const openSession = (model, options) =>
@@ -20,7 +20,9 @@ export const openSession = (model, options) =>
  * beside it, which the runtime maps and need not copy.
  */
 export async function saveOptimized(model, path) {
-  const session = await openSession(encodeModel(model), {
+  // Given shapes, the runtime spends seconds comparing them each time that it opens the model.
+  const graph = { ...model.graph, inputs: model.graph.inputs.map(withoutShape) };
+  const session = await openSession(encodeModel({ ...model, graph }), {
     graphOptimizationLevel: 'extended',
     optimizedModelFilePath: path,
     extra: {
