@@ -91,5 +91,5 @@ export function inOwnCurrency(activity, context) {
   const lost = fees.find((fee) => !feeOf(fee));
   const fee = fees.length > 0 ? sum(fees.map(feeOf).filter(Boolean)) : null;
   const convertedFrom = answer === 'convert' && !isIn(currency)(written) && codeOf(written);
-  return { ...activity, price, fee, convertedFrom, missed: lost && codeOf(lost) };
+  return { price, fee, convertedFrom, missed: lost && codeOf(lost), ...activity };
 }

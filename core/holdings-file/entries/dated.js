@@ -26,7 +26,7 @@ function entryOf(activity, today) {
   };
   const { value, fault } = attemptAt(line, () => checkEntry(given, today));
   if (fault) throw unusable(fault.reason, fault);
-  return kind === 'balance' ? value : { ...value, importKey: importKeyOf(activity) };
+  return kind === 'balance' ? value : Object.assign(value, { importKey: importKeyOf(activity) });
 }
 
 function quantityAfter(held, entry) {
@@ -101,7 +101,7 @@ export function entriesOf(activities, context) {
     // Shares that left at no known price realise nothing, which only a balance can say.
     const left = activity.kind === 'sell' && !activity.price && tally.held.minus(activity.quantity);
     const asBalance = left && { kind: 'balance', figures: { quantity: asText(left) } };
-    entries.push(entryOf({ ...activity, ...asBalance }, today));
+    entries.push(entryOf(left ? { ...activity, ...asBalance } : activity, today));
     tally.add(entries.at(-1));
   }
 

@@ -5,10 +5,11 @@ import { majorUnitCost } from '../../valuation/minor-units.js';
 const WARIER = 7;
 
 const isOpen = (price, quote) =>
-  !price.currency || (price.currency === quote?.currency && !price.stated);
+  !price.currency || (price.currency === quote.currency && !price.stated);
 
 /** The first price that may be in pence, cents or agorot, as `{activity, price}`. */
 export function doubtfulPrice(activities, quote, factor = 1) {
+  if (!quote || !majorUnitCost(quote.price * 100, quote)) return null;
   for (const activity of activities) {
     const price = activity.prices.find((it) => isOpen(it, quote));
     if (!price || price.amount.isZero()) continue;

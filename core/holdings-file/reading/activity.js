@@ -14,8 +14,9 @@ export const CLEARED = 'cleared';
 
 function trade(row, { kind, quantity }, { ask }) {
   if (!quantity) throw unusable(`The ${kind === 'buy' ? 'purchase' : 'sale'} has no quantity`);
-  const { price, ...figures } = tradeFigures(row, kind, quantity, ask);
-  return { ...figures, prices: price ? [price] : [], priceNow: row.money('currentPrice')?.amount };
+  const { price, fees, hasUncheckedTotal } = tradeFigures(row, kind, quantity, ask);
+  const priceNow = row.money('currentPrice')?.amount;
+  return { prices: price ? [price] : [], fees, hasUncheckedTotal, priceNow };
 }
 
 /** A dividend below zero was taken back, and a fee against the file's own sign was refunded. */

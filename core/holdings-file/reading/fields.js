@@ -7,6 +7,7 @@ import { isBlank, onceEach } from '../cells/text.js';
 import { unitInColumn, unitNamedIn } from '../cells/units.js';
 import { DEAL, has } from '../layout/columns.js';
 import { unitReaderFor } from '../layout/currencies.js';
+import { symbolIn } from './identify.js';
 
 const PER_SHARE = ['avgCost', 'paid', 'price', 'currentPrice'];
 const CASH = ['amount', 'debit', 'credit'];
@@ -14,10 +15,11 @@ const TOTALS = ['totalCost', ...CASH, 'value', 'marketValue', 'fee'];
 const MONEY = [...PER_SHARE, ...TOTALS, 'received', 'sent'];
 const CALLED = { avgCost: 'cost', paid: 'cost', totalCost: 'cost' };
 
-const moneyOf = (number, { unit, stated }) => ({
+const moneyOf = (number, { unit, stated }, isCash = false) => ({
   amount: inMajorUnits(number, unit),
   currency: unit && majorCurrency(unit),
   stated,
+  isCash,
 });
 
 function unitReaders(layout) {
@@ -60,7 +62,7 @@ export function withFields({ header, rows }, layout, context) {
   const readDate = dateReaderFor(dates, context);
   const readNumber = numberReaderFor(numbersIn(layout), { ...context, ...header });
   const unitOf = unitReaders(layout);
-  const [kindOf, currencyIn] = [kindNamedIn, unitInColumn].map(onceEach);
+  const [kindOf, currencyIn, asSymbol] = [kindNamedIn, unitInColumn, symbolIn].map(onceEach);
 
   return rows.map(({ cells, line }, place) => {
     const text = (role) => textIn(cells, at[role]);
@@ -68,7 +70,7 @@ export function withFields({ header, rows }, layout, context) {
     const labels = filled(cells, at.kind).map(({ index }) => cells[index]);
     const moneyIn = (role) => (column) => {
       const amount = readNumber(cells[column.index], CALLED[role] ?? role, line);
-      return { ...moneyOf(amount, unitOf.get(column)(cells)), isCash: CASH.includes(role) };
+      return moneyOf(amount, unitOf.get(column)(cells), CASH.includes(role));
     };
 
     function number(role, cell = text(role)) {
@@ -90,6 +92,7 @@ export function withFields({ header, rows }, layout, context) {
       text,
       number,
       money,
+      asSymbol,
       label: labels.join(' '),
       kinds: [...new Set(labels.map(kindOf).filter(Boolean))],
       allMoney: (role) => filled(cells, at[role]).map(moneyIn(role)),

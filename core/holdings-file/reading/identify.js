@@ -14,7 +14,7 @@ const OPTION =
 
 export const NO_HOLDING = 'Cash is not a holding';
 
-const asSymbol = (cell) =>
+export const symbolIn = (cell) =>
   cell.split(' ').length <= 2 ? symbolSchema.safeParse(cell).data?.toUpperCase() : undefined;
 
 /** Why a row that names an instrument adds nothing to it, if so. */
@@ -42,7 +42,7 @@ function symbolAndName(cell) {
 }
 
 /** A column may hold symbols, names or ISINs, whatever its heading says. */
-function namesIn({ cells, text }, { at }) {
+function namesIn({ cells, text, asSymbol }, { at }) {
   const hasCodes = has(at, 'symbol', 'isin');
   // NA is a bank, though elsewhere it stands for a blank.
   const cell = cells[at.symbol[0]?.index] === 'NA' ? 'NA' : text(hasCodes ? 'symbol' : 'name');

@@ -1,4 +1,4 @@
-import { divide, roundTo, sum } from '../../money/decimal.js';
+import { divide, roundTo, sum, ZERO } from '../../money/decimal.js';
 import { isSameCurrency } from '../cells/units.js';
 import { LEAVE_OUT } from '../questions/ask.js';
 import { attemptAt, unusable } from '../questions/faults.js';
@@ -7,7 +7,8 @@ import { attemptAt, unusable } from '../questions/faults.js';
 const HIDDEN_FEE = { share: 0.03, flat: 15, flatShare: 0.06 };
 const TOTAL_ROLES = ['amount', 'debit', 'credit', 'totalCost', 'value'];
 
-const unsigned = (money) => money && { ...money, amount: money.amount.abs() };
+const unsigned = (money) =>
+  money && (money.amount.compare(ZERO) < 0 ? { ...money, amount: money.amount.abs() } : money);
 const isSome = (money) => money && !money.amount.isZero();
 const isAbout = (a, b) => Math.abs(a - b) <= HIDDEN_FEE.share * b + 0.01;
 const differ = (a, b) => a && b && !isSameCurrency(a, b) && !isSameCurrency(b, a);
