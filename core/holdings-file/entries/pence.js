@@ -9,7 +9,8 @@ const isOpen = (price, quote) =>
 
 /** The first price that may be in pence, cents or agorot, as `{activity, price}`. */
 export function doubtfulPrice(activities, quote, factor = 1) {
-  if (!quote || !majorUnitCost(quote.price * 100, quote)) return null;
+  const hasMinorUnit = quote && majorUnitCost(quote.price * 100, quote);
+  if (!hasMinorUnit) return null;
   for (const activity of activities) {
     const price = activity.prices.find((it) => isOpen(it, quote));
     if (!price || price.amount.isZero()) continue;

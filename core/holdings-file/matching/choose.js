@@ -19,7 +19,8 @@ export function namesAgree({ name, symbol }, quote) {
   if (!name || name === symbol || (quote.displayName ?? quote.symbol) === quote.symbol) return null;
   const [ours, theirs] = [name, quote.displayName].map(nameWords);
   const starts = ([first = ''], words) =>
-    words.includes(first) || (first.length > 2 && words.join('').includes(first));
+    words.includes(first) ||
+    (first.length > 2 && words.some((_, at) => words.slice(at).join('').startsWith(first)));
   return starts(ours, theirs) || starts(theirs, ours);
 }
 

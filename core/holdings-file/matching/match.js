@@ -11,6 +11,7 @@ import { cluesOf, likelySpellings, otherSpellings } from './spellings.js';
 export const instrumentQuestionId = ({ key }) => `instrument:${key}`;
 
 const rootOf = (symbol) => symbol?.split(/[-.]/)[0];
+const isFirstWordOf = (name, text) => `${name} `.toUpperCase().startsWith(`${text} `);
 const describe = ({ symbol, displayName, type }) => `${displayName ?? symbol} (${type})`;
 
 async function bySpelling(group, { lookup, answers }) {
@@ -54,7 +55,7 @@ async function bySearch(match, { lookup }) {
   const isWorthOffering = (quote) =>
     hasIsin ||
     rootOf(quote.symbol) === rootOf(clues.ticker) ||
-    namesAgree({ name: clues.name ?? clues.symbol }, quote);
+    (clues.name ? namesAgree(clues, quote) : isFirstWordOf(quote.displayName, clues.symbol));
   const unique = (quotes) => [...new Map(quotes.map((it) => [instrumentKey(it), it])).values()];
   return {
     ...match,

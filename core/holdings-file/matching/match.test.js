@@ -41,6 +41,7 @@ test('a ticker alone does not outweigh what else the row says', async () => {
     ['HAL,,,,INE000000012,1,30', 'HAL may not be INE000000012'],
     ['HAL,,,,,1,₹30', 'The cost is in INR, but HAL is priced in USD'],
     ['HAL,,,Hindustan Aero,,1,3000', 'HAL is Halliburton, but the file says "Hindustan Aero"'],
+    ['HAL,,,Ton Mining,,1,3000', 'HAL is Halliburton, but the file says "Ton Mining"'],
     ['GONE,,,,,1,1', 'No price was found for GONE'],
   ]) {
     const { held, unused } = await importText(`${HEADER}\n${row}`);
