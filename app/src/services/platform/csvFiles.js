@@ -8,7 +8,9 @@ export async function pickFile(read) {
   if (!assets) return null;
   const copy = new File(assets[0].uri);
   try {
-    return await read({ name: assets[0].name, size: copy.size, text: () => copy.text() });
+    // The file's own text() throws on iOS at a byte that is not UTF-8.
+    const text = async () => new TextDecoder().decode(await copy.bytes());
+    return await read({ name: assets[0].name, size: copy.size, text });
   } finally {
     copy.delete();
   }
