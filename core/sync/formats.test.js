@@ -13,6 +13,7 @@ import { IDENTITY_FORMAT } from './identity.js';
 import { deriveKeys } from './keys.js';
 import { mergeLibraries } from './merge.js';
 import { openRemote } from './remote.js';
+import { SYNC_STATE_FORMAT } from './state.js';
 
 // Written by the first release, under a made-up secret. Never rewrite it: add a file for each version.
 const sample = JSON.parse(readFileSync(new URL('samples/version-1.json', import.meta.url), 'utf8'));
@@ -37,6 +38,22 @@ test('a version 1 identity, sync code and blob still open', () => {
     ],
   );
   assert.deepEqual(readPreferences(library.preferences).cohostIds, ['emma', 'theo']);
+});
+
+test('a version 1 sync state keeps its tokens, and its problem gains a cause', () => {
+  const items = [
+    { path: `/sync/${sample.syncId}`, token: sample.token },
+    { path: '/share/ABCD2345', token: 'first', until: 1743595200000 },
+  ];
+  const pendingDeletes = [{ path: '/share/WXYZ6723', token: 'second' }];
+  const unchanged = { enabled: true, lastSyncedAt: 1741003200000, problem: 'busy', pendingDeletes };
+  const stored = JSON.stringify({ version: 1, data: { ...unchanged, claims: items } });
+  assert.deepEqual(readVersioned(SYNC_STATE_FORMAT, stored), {
+    ...unchanged,
+    serverItems: items,
+    cause: 'The server could not answer just now.',
+    deleteFailure: null,
+  });
 });
 
 test('a blob opens only under its own id and key, and not with the token', () => {
@@ -101,6 +118,8 @@ test('a share code is read as typed, or from a pasted link or message', () => {
     ' A8CD OI23\n',
     'ＡＢＣＤＯＩ２３',
     'portfoliopodcast://s/abcdoi23',
+    'https://podcast.example/s/ABCDOI23/',
+    'ABCDOI23.',
     'Listen to "Tech": https://podcast.example/s/ABCDOI23?from=mail\nOr enter the code.',
   ]) {
     assert.equal(readShareCode(typed), 'ABCDOI23');

@@ -3,39 +3,22 @@ import { LIMITS } from '../limits.js';
 import { NONCE_BYTES, openLibrary, sealLibrary } from './envelope.js';
 import { deriveKeys } from './keys.js';
 import { problem } from './problems.js';
+import { bearer, bodyOf } from './replies.js';
 import { downloadSchema, receiptSchema } from './wire.js';
 
-const REFUSALS = { 401: 'refused', 404: 'gone', 413: 'too_large' };
-
-export const bearer = (token) => ({ authorization: `Bearer ${token}` });
-
-/** A Wi-Fi sign-in page answers 200 too, so a reply counts only if it has the right shape. */
-function bodyOf({ status, body }, schema) {
-  const { data } = schema.safeParse(body);
-  if (status >= 300 || !data) throw problem(REFUSALS[status] ?? 'busy');
-  return data;
-}
-
-/**
- * The encrypted copy on the server. `send({method, path, headers, body})` resolves to
- * `{status, body}`, and rejects only when no answer comes.
- */
+/** The encrypted copy on the server. */
 export function openRemote(syncSecret, { send, randomBytes, now }) {
   const keys = deriveKeys(syncSecret);
   const serverItem = { path: `/sync/${keys.syncId}`, token: keys.token };
   let known;
 
-  const call = (method, headers, body) =>
-    send({
-      method,
-      path: serverItem.path,
-      headers: { ...bearer(keys.token), ...headers },
-      body,
-    }).catch(() => Promise.reject(problem('offline')));
+  const call = (request, headers) =>
+    send({ ...request, path: serverItem.path, headers: { ...bearer(keys.token), ...headers } });
 
   /** Resolves to `{etag, library}`. A copy that has not changed is not fetched again. */
-  async function download() {
-    const reply = await call('GET', known && { 'if-none-match': known.etag });
+  async function download({ timeoutMs } = {}) {
+    const condition = known && { 'if-none-match': known.etag };
+    const reply = await call({ method: 'GET', timeoutMs }, condition);
     if (known && reply.status === 304) return known;
     const { etag, ciphertext } = bodyOf(reply, downloadSchema);
     try {
@@ -52,7 +35,7 @@ export function openRemote(syncSecret, { send, randomBytes, now }) {
     if (ciphertext.length > LIMITS.syncBlobBytes) throw problem('too_large');
     const condition = etag ? { 'if-match': etag } : { 'if-none-match': '*' };
     const updatedAt = new Date(now()).toISOString();
-    const reply = await call('PUT', condition, { ciphertext, updatedAt });
+    const reply = await call({ method: 'PUT', body: { ciphertext, updatedAt } }, condition);
     if (reply.status === 412) return false;
     known = { etag: bodyOf(reply, receiptSchema).etag, library };
     return true;

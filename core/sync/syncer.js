@@ -1,169 +1,103 @@
-import pLimit from 'p-limit';
-import { Unreadable } from '../library/formats.js';
 import { shrinkTombstones } from '../library/tombstones.js';
-import { Refusal } from '../refusal.js';
-import { withItem, withdraw, withoutItem } from './server-items.js';
-import { readSyncCode, writeSyncCode } from './code.js';
+import { writeSyncCode } from './code.js';
+import { createLinking } from './linking.js';
 import { mergeLibraries } from './merge.js';
 import { problem, PROBLEMS } from './problems.js';
-import { openRemote } from './remote.js';
+import { deleting, listServerItems, PROMPT_REPLY_MS, sendPendingDeletes } from './server-items.js';
+import { createSession } from './session.js';
+import { createSharing, withSharesOfVersion1 } from './sharing.js';
+import { INITIAL_SYNC_STATE, NO_PROBLEM } from './state.js';
 
 const UPLOAD_ATTEMPTS = 6;
 
-const unknownCode = () =>
-  new Refusal('code_unknown', 'Nothing is synced under this code. Get it from the other device.');
-
 /**
- * One device's sync. `library` has `read()` and `write(library)`; `state` has `read()` and
- * `update(patch)`, which resolves once saved; `identity` is from `openIdentity`; `send` is as in
- * `openRemote`.
+ * All that one device keeps on the server. `library` has `read()` and `write(library)`; `state` has
+ * `read()` and `update(patch)`, which resolves once saved; `identity` is from `openIdentity`;
+ * `send` is as replies.js says, and rejects only when no answer comes; `now()`; `randomBytes(count)`.
  */
-export function createSyncer({ library, state, identity, ...io }) {
-  const serially = pLimit(1);
-  let session = new AbortController();
-  let current;
+export function createSyncer(device) {
+  const { library, state, now } = device;
+  const session = createSession(device.send);
+  const linking = createLinking({ ...device, session });
+  const sharing = createSharing(device);
   let waitingCycle;
-
-  /** Work from before `turnOff` or `forget` ends at its next step, and so changes nothing. */
-  async function unlessStopped(work) {
-    const { signal } = session;
-    const result = await work;
-    if (signal.aborted) throw problem('offline');
-    return result;
-  }
-  const send = (request) => unlessStopped(io.send({ ...request, signal: session.signal }));
-  const remoteFor = (secret) =>
-    current?.syncSecret === secret ? current : (current = openRemote(secret, { ...io, send }));
-
-  const readIdentity = () =>
-    identity.read().catch((error) => (error instanceof Unreadable ? null : Promise.reject(error)));
-
-  async function ownRemote() {
-    const me = await readIdentity();
-    if (!me?.syncId) throw problem('keyless');
-    return remoteFor(me.syncSecret);
-  }
 
   async function exchange(remote) {
     for (let attempt = 0; attempt < UPLOAD_ATTEMPTS; attempt += 1) {
       const theirs = await remote.download();
+      // Another browser tab may have deleted all data meanwhile.
+      if (!state.read().enabled) return;
       // No await between the read and the write, so an edit made meanwhile cannot be lost.
-      const ours = shrinkTombstones(mergeLibraries(library.read(), theirs.library), io.now());
+      const ours = shrinkTombstones(mergeLibraries(library.read(), theirs.library), now());
       library.write(ours);
       const merged = mergeLibraries(theirs.library, ours);
-      if (merged === theirs.library || (await remote.upload(merged, theirs.etag))) return;
+      if (merged === theirs.library || (await remote.upload(merged, theirs.etag))) {
+        return state.update({ ...NO_PROBLEM, lastSyncedAt: now() });
+      }
     }
     throw problem('busy');
   }
 
   async function runCycle() {
+    library.write(withSharesOfVersion1(library.read(), state.read(), now()));
+    await sendPendingDeletes(state, session);
     if (!state.read().enabled) return;
     try {
-      await exchange(await ownRemote());
-      await state.update({ problem: null, lastSyncedAt: io.now() });
+      await exchange(await linking.ownRemote());
     } catch (error) {
       if (!PROBLEMS[error.code]) throw error;
-      if (!session.signal.aborted) await state.update({ problem: error.code });
+      if (!session.isStopped()) await state.update({ problem: error.code, cause: error.message });
     }
   }
 
-  async function withdrawPending() {
-    for (const serverItem of state.read().pendingDeletes) {
-      const done = await withdraw(serverItem, send).catch(() => null);
-      if (done === null) return;
-      if (done) {
-        await state.update({
-          pendingDeletes: withoutItem(state.read().pendingDeletes, serverItem),
-        });
-      }
-    }
-  }
-
-  const remember = (serverItem) =>
-    state.update({ claims: withItem(state.read().claims, serverItem) });
-
-  /** Makes `remote` this device's. The blob it leaves is remembered for "Delete all data". */
-  async function adopt(remote, me) {
-    if (me.syncId) await remember(openRemote(me.syncSecret, io).serverItem);
-    const { syncId, syncSecret, serverItem } = remote;
-    await unlessStopped(identity.write({ ...me, syncId, syncSecret }));
-    const { claims, pendingDeletes } = state.read();
-    await state.update({
-      enabled: true,
-      problem: null,
-      claims: withoutItem(claims, serverItem),
-      pendingDeletes: withoutItem(pendingDeletes, serverItem),
-    });
-  }
-
-  async function createBlob() {
-    const me = await identity.ensure();
-    const remote = remoteFor(me.syncId ? await identity.newSecret() : me.syncSecret);
-    // The upload may land even if its answer never comes.
-    await remember(remote.serverItem);
-    await remote.upload(library.read());
-    await adopt(remote, me);
-    await runCycle();
-  }
+  const makeNewCode = () => linking.createBlob().then(runCycle);
 
   async function resumeOrCreate() {
-    if (!(await identity.ensure()).syncId) return createBlob();
+    if (!(await linking.findRemote())) return makeNewCode();
     await state.update({ enabled: true });
     await runCycle();
-    if (['gone', 'refused'].includes(state.read().problem)) await createBlob();
+    if (['gone', 'refused'].includes(state.read().problem)) await makeNewCode();
   }
 
-  async function link(typedCode) {
-    const remote = remoteFor(readSyncCode(typedCode));
-    const theirs = await remote.download().catch((error) => {
-      throw ['gone', 'refused'].includes(error.code) ? unknownCode() : error;
-    });
-    const me = await identity.ensure();
-    await adopt(remote, me);
-    if (me.syncId !== remote.syncId) {
-      // What was picked while setting this device up is newer, but must not replace their settings.
-      const ours = library.read();
-      library.write({
-        ...ours,
-        preferences: { ...ours.preferences, ...theirs.library.preferences },
-      });
-    }
-    await runCycle();
-  }
-
-  async function turnOff() {
-    session.abort();
-    await serially(() => {
-      session = new AbortController();
-      return state.update({ enabled: false, problem: null });
-    });
+  async function forget(briefings) {
+    const remote = await linking.findRemote();
+    // A linked device may have made a share since the last cycle.
+    const theirs = await remote?.download({ timeoutMs: PROMPT_REPLY_MS }).catch(() => null);
+    const latest = theirs ? mergeLibraries(library.read(), theirs.library) : library.read();
+    const everything = [
+      ...briefings,
+      ...listServerItems(state.read(), latest, now()),
+      ...(remote ? [remote.serverItem] : []),
+    ];
+    const { pendingDeletes } = deleting(state.read(), everything);
+    await state.update({ ...INITIAL_SYNC_STATE, pendingDeletes });
+    await linking.eraseCode();
   }
 
   return {
-    /** Never rejects for the server's sake: what went wrong is in the state's `problem`. */
+    /** Never rejects for the server's sake: what went wrong is in the state. */
     cycle: () =>
-      (waitingCycle ??= serially(async () => {
+      (waitingCycle ??= session.serially(() => {
         waitingCycle = undefined;
-        await withdrawPending();
-        await runCycle();
+        return runCycle();
       })),
 
-    turnOn: () => serially(resumeOrCreate),
-    turnOff,
-    startAgain: () => serially(createBlob),
-    link: (typedCode) => serially(() => link(typedCode)),
-    syncCode: async () => writeSyncCode((await ownRemote()).syncSecret),
+    turnOn: () => session.serially(resumeOrCreate),
+    turnOff: () => session.stop(() => state.update({ enabled: false, ...NO_PROBLEM })),
+    makeNewCode: () => session.serially(makeNewCode),
+    syncCode: async () => writeSyncCode((await linking.ownRemote()).syncSecret),
 
-    /** Erases the identity, and leaves the next cycle to delete what is on the server. */
-    async forget() {
-      await turnOff();
-      const me = await readIdentity();
-      const { claims, pendingDeletes } = state.read();
-      const own = me?.syncId ? [openRemote(me.syncSecret, io).serverItem] : [];
-      const all = [...own, ...claims].reduce(withItem, pendingDeletes);
-      await state.update({ lastSyncedAt: null, claims: [], pendingDeletes: all });
-      await identity.erase();
-      current = undefined;
-    },
+    /** Resolves as soon as it can no longer be cancelled. The next cycle uploads. */
+    link: (typedCode, options) => session.serially(() => linking.link(typedCode, options)),
+    cancel: () => session.stop(),
+
+    share: sharing.share,
+    withdraw: sharing.withdraw,
+
+    /**
+     * Stops all work, erases the identity, and leaves the next cycle to delete everything on the
+     * server. `briefings` are the `[{path}]` of those that are there.
+     */
+    forget: (briefings = []) => session.stop(() => sharing.settled().then(() => forget(briefings))),
   };
 }

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
 import { test } from 'node:test';
 import { deriveKeys } from '#core/sync/keys.js';
 import { PROBLEMS } from '#core/sync/problems.js';
 import { createLog } from '../log.js';
 import { linkedPair } from './testing/linked-pair.js';
-import { cycleEach } from './testing/devices.js';
+import { cycleEach, refusing } from './testing/devices.js';
 
 test('the server returns an older blob: nothing is lost or revived, and the blob is healed', async (t) => {
   const { a, b, blobs, replaceBlob } = await linkedPair(t);
@@ -44,12 +45,16 @@ for (const [what, problem, spoil] of [
 }
 
 for (const [reply, problem] of [
-  [{ status: 401 }, 'refused'],
+  [refusing(401, 'wrong_token', 'The token is wrong.'), 'refused'],
+  [{ status: 401, body: '<h1>Sign in to the proxy</h1>' }, 'busy'],
+  [{ status: 404, body: '<h1>Not Found</h1>' }, 'busy'],
+  [{ status: 404, body: { error: 'Not Found' } }, 'busy'],
+  [{ status: 413, body: '<h1>Request Entity Too Large</h1>' }, 'too_large'],
   [{ status: 429 }, 'busy'],
   [{ status: 503 }, 'busy'],
   [{ status: 200, body: '<h1>Sign in to the Wi-Fi</h1>' }, 'busy'],
 ]) {
-  test(`a reply of ${reply.status} with no blob leaves local data untouched until it clears`, async (t) => {
+  test(`${JSON.stringify(reply)} counts as ${problem}, and leaves local data untouched until it clears`, async (t) => {
     const { a, b } = await linkedPair(t);
     a.add('Tech', 'AMD');
     const { library } = a;
@@ -62,6 +67,42 @@ for (const [reply, problem] of [
     assert.deepEqual(b.sees(), { Tech: ['AAPL', 'AMD', 'MSFT'] });
   });
 }
+
+/** Makes a device's library larger by `bytes` that do not compress. */
+function grow(device, bytes) {
+  const filler = { value: randomBytes(bytes).toString('base64'), updatedAt: '2025-03-03T12:00:00Z' };
+  const { library } = device;
+  device.library = { ...library, preferences: { ...library.preferences, filler } };
+}
+
+for (const [what, storageMb, bytes, cause] of [
+  ["its address's quota", 10, 200_000, /This address has its limit of 0.07\d* MB of synced data/],
+  ['the limit of a blob', 10_000, 1_700_000, /over the sync limit of 2 MB/],
+]) {
+  test(`a library grows past ${what}: sync pauses with the cause, and still downloads`, async (t) => {
+    const { app, a, b } = await linkedPair(t);
+    app.services.config.storageMb = storageMb;
+    grow(a, bytes);
+    b.add('Tech', 'AMD');
+    await cycleEach(b, a);
+    assert.equal(PROBLEMS[a.state.problem].label, 'Paused');
+    assert.match(a.state.cause, cause);
+    assert.deepEqual(a.sees(), b.sees());
+  });
+}
+
+test("the server's disk is full: sync, a new code and a share say so, until there is room", async (t) => {
+  const { app, a } = await linkedPair(t);
+  const disk = t.mock.method(app.services.storage, 'disk', async () => ({ free: 0, size: 1e9 }));
+  grow(a, 50_000);
+  await a.cycle();
+  assert.deepEqual([a.state.problem, a.state.cause], ['no_room', "The server's disk is full."]);
+  await assert.rejects(a.makeNewCode(), /disk is full/);
+  await assert.rejects(a.share(a.idOf('Tech')), /disk is full/);
+  disk.mock.restore();
+  await a.cycle();
+  assert.deepEqual([a.state.problem, a.state.cause], [null, null]);
+});
 
 test('someone knows the syncId but not the secret: 401 on GET, PUT and DELETE', async (t) => {
   const { a, send, blobs } = await linkedPair(t);

@@ -3,7 +3,6 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSave,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 import { DAY_MS, SPANS } from '#core/market/history.js';
@@ -60,6 +59,8 @@ function deserialize(text) {
   return withQueries(saved, saved.clientState.queries.filter(isCurrent));
 }
 
+let isClearing = false;
+
 const persistence = {
   queryClient,
   buster: FORMAT_VERSION,
@@ -71,7 +72,7 @@ const persistence = {
     serialize,
     deserialize,
   }),
-  dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
+  dehydrateOptions: { shouldDehydrateQuery: ({ state }) => !isClearing && state.data !== undefined },
 };
 
 let restored;
@@ -87,6 +88,9 @@ export function restoreMarketCache() {
 
 export async function eraseMarketCache() {
   await queryClient.cancelQueries();
+  // Each query's removal saves those that are not removed yet.
+  isClearing = true;
   queryClient.clear();
-  await persistQueryClientSave(persistence);
+  isClearing = false;
+  await persistence.persister.removeClient();
 }

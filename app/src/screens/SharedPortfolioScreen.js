@@ -9,9 +9,10 @@ import { useOnline } from '../hooks/useOnline.js';
 import { useQuotes } from '../hooks/useQuotes.js';
 import { useShare } from '../hooks/useShare.js';
 import { useTask } from '../hooks/useTask.js';
+import { createPortfolio } from '../services/library/edits';
 import { listenToShared } from '../services/playback/commands.js';
 import { selectDevice } from '../store/deviceSlice.js';
-import { createPortfolio } from '../services/library/edits';
+import { selectPortfolios } from '../store/librarySlice.js';
 import { colors, space } from '../theme/index.js';
 
 const TITLE = 'Shared portfolio';
@@ -21,20 +22,28 @@ function Shared({ share, navigation }) {
   const dispatch = useDispatch();
   const online = useOnline();
   const { onboarded } = useSelector(selectDevice);
+  const saved = useSelector(selectPortfolios).find(({ sharedFromCode }) => sharedFromCode === code);
   const { quotes, loading } = useQuotes(items);
   const { run, error } = useTask();
   const quoteOf = (item) => quotes.find((quote) => instrumentKey(quote) === instrumentKey(item));
 
+  const open = (portfolioId) => navigation.replace('Portfolio', { portfolioId });
+
   function save() {
     const held = items.map((item) => ({ ...item, quoteCurrency: quoteOf(item)?.currency }));
     const portfolioId = dispatch(createPortfolio({ name, sharedFromCode: code, items: held }));
-    if (onboarded) navigation.replace('Portfolio', { portfolioId });
-    else navigation.popToTop();
+    if (onboarded) open(portfolioId);
   }
+
+  const onceSaved = onboarded
+    ? { label: 'Open my copy', onPress: () => open(saved.id) }
+    : { label: 'Set up the app', onPress: () => navigation.popToTop() };
+  const next = saved ? onceSaved : { label: 'Save as my portfolio', onPress: () => run(save) };
 
   const footer = (
     <>
       {error && <Notice tone="error" message={error} />}
+      {saved && <Notice tone="success" message={`Saved in your portfolios as "${saved.name}".`} />}
       <Button
         block
         icon="play"
@@ -42,7 +51,7 @@ function Shared({ share, navigation }) {
         disabled={!online}
         onPress={() => listenToShared(share)}
       />
-      <Button block variant="tonal" label="Save as my portfolio" onPress={() => run(save)} />
+      <Button block variant="tonal" {...next} />
     </>
   );
   return (

@@ -1,9 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { useSelector } from 'react-redux';
 import { PROBLEMS } from '#core/sync/problems.js';
-import { CopyButton } from '../components/Share/CopyButton.js';
+import { CopyButton } from '../components/Sync/CopyButton.js';
+import { EnterSyncCode } from '../components/Sync/EnterSyncCode.js';
+import { LeftOnServer } from '../components/Sync/LeftOnServer.js';
+import { NewCodeButton } from '../components/Sync/NewCodeButton.js';
 import { SyncStatus } from '../components/Sync/SyncStatus.js';
 import { AppText, Card, Notice, Screen } from '../components/ui/index.js';
 import { syncer } from '../services/sync/syncer.js';
@@ -43,21 +47,27 @@ function SyncCode() {
         icon="lock-closed-outline"
         message="Keep it private: anyone with this code can read and change your portfolios. It is also the only way to get them back if you lose every device."
       />
+      <NewCodeButton onChanged={refetch} />
     </>
   );
 }
 
 export default function SyncScreen({ navigation }) {
   const { enabled, problem } = useSelector(selectSync);
+  const { isPaused, needsNewCode } = PROBLEMS[problem] ?? {};
+  // Kept for the whole visit, so that linking again does not take its own confirmation away.
+  const [wasCutOff] = useState(needsNewCode);
   return (
-    <Screen title="Link another device" onBack={navigation.goBack}>
+    <Screen title={isPaused ? 'Sync' : 'Link another device'} onBack={navigation.goBack}>
       <Card style={styles.status}>
         <SyncStatus turnOnAtOnce />
+        {wasCutOff && <EnterSyncCode />}
       </Card>
       {!enabled && (
         <AppText color="muted">The code that links your devices shows while sync is on.</AppText>
       )}
-      {enabled && !PROBLEMS[problem]?.needsNewCode && <SyncCode />}
+      {enabled && !needsNewCode && <SyncCode />}
+      <LeftOnServer />
     </Screen>
   );
 }

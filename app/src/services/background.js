@@ -1,5 +1,6 @@
 import { restoreMarketCache } from '../api/queryClient.js';
 import { restoreStore } from '../store/store.js';
+import { followDeleteAll } from './deleteAll.js';
 import { syncer } from './sync/syncer.js';
 import { scheduleSync } from './sync/syncSchedule.js';
 import { hasWidgets } from './widgets/homeScreen';
@@ -10,10 +11,12 @@ import { startWidgets } from './widgets/widgets.js';
 export function startBackground(store) {
   // Restoring again retries a read or a save that failed, and otherwise does nothing.
   const stopSync = scheduleSync(store, () => restoreStore().then(syncer.cycle));
+  const stopFollowing = store.dispatch(followDeleteAll);
   const widgets = hasWidgets ? restoreMarketCache().then(() => startWidgets(store)) : undefined;
   scheduleWidgetRefresh();
   return () => {
     stopSync();
+    stopFollowing();
     widgets?.then((stopWidgets) => stopWidgets());
   };
 }

@@ -42,7 +42,9 @@ test('storage written by version 1 still opens', async () => {
     { symbol: 'AAPL', quantity: '10', avgCost: '100.5' },
     { symbol: 'BTCUSDT', quantity: null },
   ]);
-  for (const name of ['device', 'sync', 'briefings', 'entitlement']) {
+  const { claims, ...sync } = versionOne['store/sync'].data;
+  expect(app.state().sync).toMatchObject({ ...sync, serverItems: claims });
+  for (const name of ['device', 'briefings', 'entitlement']) {
     expect(app.state()[name]).toMatchObject(versionOne[`store/${name}`].data);
   }
 });

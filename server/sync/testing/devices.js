@@ -19,6 +19,8 @@ export const sendTo =
     return { status: reply.statusCode, body: reply.body ? reply.json() : undefined };
   };
 
+export const refusing = (status, code, message) => ({ status, body: { error: { code, message } } });
+
 /**
  * A device that runs the app's own sync over memory. A test sets `online`, `skew` and
  * `vaultLocked`, and may put `intercept(request, deliver)` in the way of its requests.
@@ -69,6 +71,7 @@ export function createDevice({ send, clock, newId = randomUUID }) {
 
   return Object.assign(device, syncer, {
     identity,
+    link: (code, options) => syncer.link(code, options).then(syncer.cycle),
     edit,
     idOf,
     rows,

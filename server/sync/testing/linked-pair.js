@@ -14,6 +14,7 @@ export async function linkedPair(t, options) {
   await b.link(await a.syncCode());
   clock.now += 60_000;
   const blobs = () => app.db.selectFrom('sync_blobs').selectAll().execute();
+  const shares = () => app.db.selectFrom('shares').selectAll().execute();
   const replaceBlob = (columns) => app.db.updateTable('sync_blobs').set(columns).execute();
-  return { app, send, clock, a, b, newDevice, blobs, replaceBlob };
+  return { app, send, clock, a, b, newDevice, blobs, shares, replaceBlob };
 }

@@ -5,8 +5,21 @@ import { queryClient } from '../queryClient';
 
 const isRecord = (value) => typeof value === 'object' && value !== null;
 
+let controller = new AbortController();
+
+/** Ends every market request in flight, and fails new ones until `work` is done. */
+export async function withoutMarketRequests(work) {
+  if (controller.signal.aborted) return work();
+  controller.abort();
+  try {
+    return await work();
+  } finally {
+    controller = new AbortController();
+  }
+}
+
 /** Every market route answers with a list. JSON of another shape is from something in between. */
-export async function getList(path, params, signal) {
+export async function getList(path, params, signal = controller.signal) {
   const { data } = await client.get(path, { params, signal });
   if (Array.isArray(data) && data.every(isRecord)) return data;
   const error = new Error('The server cannot be reached. Check your connection.');

@@ -1,10 +1,12 @@
-import { useRef, useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DockContext } from '../../context/DockContext';
 import { colors, column, radius, space } from '../../theme';
 import { DriveArt } from '../Art/DriveArt';
 import { FollowArt } from '../Art/FollowArt';
 import { CohostsArt } from '../Art/CohostsArt';
+import { LeftOnServer } from '../Sync/LeftOnServer';
 import { AppText, Button } from '../ui';
 
 const CARDS = [
@@ -28,6 +30,7 @@ const CARDS = [
 export function IntroCards({ onDone }) {
   const { width } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
+  const { dock, overlay } = useContext(DockContext);
   const [index, setIndex] = useState(0);
   const pager = useRef(null);
   const last = index === CARDS.length - 1;
@@ -39,7 +42,9 @@ export function IntroCards({ onDone }) {
       <View style={styles.skip}>
         <Button label="Skip" variant="text" onPress={onDone} />
       </View>
+<View style={styles.fill}>
       <ScrollView contentContainerStyle={styles.grow}>
+<LeftOnServer style={styles.notice} />
         <ScrollView
           ref={pager}
           horizontal
@@ -62,6 +67,8 @@ export function IntroCards({ onDone }) {
           ))}
         </ScrollView>
       </ScrollView>
+{overlay}
+</View>
       <View style={styles.foot}>
         <View role="img" aria-label={`Card ${index + 1} of ${CARDS.length}`} style={styles.dots}>
           {CARDS.map(({ title }, place) => (
@@ -70,12 +77,15 @@ export function IntroCards({ onDone }) {
         </View>
         <Button block label={last ? 'Choose cohosts' : 'Next'} onPress={last ? onDone : next} />
       </View>
+{dock}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  notice: { ...column, width: '92%', marginBottom: space.md },
   grow: { flexGrow: 1 },
   skip: { ...column, alignItems: 'flex-end', padding: space.sm },
   card: {

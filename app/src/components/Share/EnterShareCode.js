@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { readShareCode } from '#core/share/snapshot.js';
+import { CodeField } from '../Sync/CodeField.js';
 import { Button, Dialog } from '../ui/index.js';
-import { CodeField } from './CodeField.js';
 
 export function EnterShareCode(button) {
   const navigation = useNavigation();

@@ -1,28 +1,58 @@
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
-import { SHARE_DAYS } from '#core/share/snapshot.js';
+import { useSelector } from 'react-redux';
 import { inGroups } from '#core/share/typed-code.js';
+import { useShares } from '../../hooks/useShares.js';
 import { useTask } from '../../hooks/useTask.js';
 import { hasShareSheet, openShareSheet } from '../../services/platform/shareSheet';
-import { sharePortfolio } from '../../services/sync/shares.js';
+import { syncer } from '../../services/sync/syncer.js';
+import { selectPortfolio } from '../../store/librarySlice.js';
 import { colors, radius, space } from '../../theme/index.js';
+import { CopyButton } from '../Sync/CopyButton.js';
+import { LeftOnServer } from '../Sync/LeftOnServer.js';
 import { AppText, Button, Dialog, IconButton, Notice } from '../ui/index.js';
-import { CopyButton } from './CopyButton.js';
+import { lastDayOf, ShareRow } from './ShareRow.js';
+import { WithdrawButton } from './WithdrawButton.js';
 
-const invitation = ({ name, code, url }) =>
+const invitation = (name, { code, url }) =>
   `Listen to "${name}" on Portfolio Podcast: ${url}\nOr enter the code ${inGroups(code)} in the app.`;
 
+function CurrentShare({ share, onSend }) {
+  return (
+    <>
+      <View style={styles.well}>
+        <AppText testID="share-code" selectable variant="title" align="center">
+          {inGroups(share.code)}
+        </AppText>
+        <AppText testID="share-link" selectable variant="caption" color="muted" align="center">
+          {share.url}
+        </AppText>
+      </View>
+      {hasShareSheet && <Button icon="share-outline" label="Send link" onPress={onSend} />}
+      <CopyButton label="Copy link" text={share.url} />
+      <AppText color="muted">
+        Anyone with the code sees its name and symbols as they are now, until {lastDayOf(share)}.
+        Quantities and costs are never shared.
+      </AppText>
+      <WithdrawButton share={share} />
+    </>
+  );
+}
+
 export function ShareButton({ portfolioId }) {
-  const dispatch = useDispatch();
+  const name = useSelector((state) => selectPortfolio(state, portfolioId)?.name);
   const [open, setOpen] = useState(false);
-  const [share, setShare] = useState(null);
+  const [code, setCode] = useState(null);
   const { run, busy, error } = useTask();
+  const shares = useShares().filter((share) => share.portfolioId === portfolioId);
+  const current = shares.find((share) => share.code === code);
+  const earlier = code ? shares.filter((share) => share !== current) : [];
   const close = () => setOpen(false);
+  const send = () => run(() => openShareSheet(invitation(name, current)));
   const start = () => {
-    setShare(null);
+    setCode(null);
     setOpen(true);
-    run(async () => setShare(await dispatch(sharePortfolio(portfolioId))));
+    run(async () => setCode((await syncer.share(portfolioId)).code));
   };
   return (
     <>
@@ -33,38 +63,16 @@ export function ShareButton({ portfolioId }) {
         actions={[{ label: 'Close', variant: 'secondary', onPress: close }]}
         onClose={close}
       >
-        {busy && !share && <ActivityIndicator aria-label="Making a code" color={colors.brand} />}
+        {busy && !code && <ActivityIndicator aria-label="Making a code" color={colors.brand} />}
         {error && <Notice tone="error" message={error} />}
-        {share && (
-          <>
-            <View style={styles.well}>
-              <AppText testID="share-code" selectable variant="title" align="center">
-                {inGroups(share.code)}
-              </AppText>
-              <AppText
-                testID="share-link"
-                selectable
-                variant="caption"
-                color="muted"
-                align="center"
-              >
-                {share.url}
-              </AppText>
-            </View>
-            {hasShareSheet && (
-              <Button
-                icon="share-outline"
-                label="Send link"
-                onPress={() => run(() => openShareSheet(invitation(share)))}
-              />
-            )}
-            <CopyButton label="Copy link" text={share.url} />
-          </>
-        )}
-        <AppText color="muted">
-          Anyone with the code sees its name and symbols as they are now, for {SHARE_DAYS} days.
-          Quantities and costs are never shared.
-        </AppText>
+        {current && <CurrentShare share={current} onSend={send} />}
+        <LeftOnServer>
+          {code && !current && <Notice tone="success" message="The code is withdrawn." />}
+        </LeftOnServer>
+        {earlier.length > 0 && <AppText variant="label">Earlier codes that still work</AppText>}
+        {earlier.map((share) => (
+          <ShareRow key={share.code} share={share} />
+        ))}
       </Dialog>
     </>
   );

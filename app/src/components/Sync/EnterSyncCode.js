@@ -1,47 +1,68 @@
 import { useState } from 'react';
 import { useTask } from '../../hooks/useTask.js';
 import { syncer } from '../../services/sync/syncer.js';
-import { CodeField } from '../Share/CodeField.js';
 import { AppText, Dialog, Notice, Row } from '../ui/index.js';
+import { CodeField } from './CodeField.js';
 import { canScan, Scanner } from './Scanner';
 
-const WHAT_HAPPENS =
-  'The code is in the other device\'s Settings, under "Link another device". Both devices get ' +
-  'both sets of portfolios, and this one takes on the settings of the other.';
+const ENTERING = {
+  title: 'Link this device',
+  text:
+    'The code is in the other device\'s Settings, under "Link another device". Both devices get ' +
+    'both sets of portfolios, and this one takes on the settings of the other.',
+};
+const STEPS = {
+  confirm: {
+    title: 'Switch to this code?',
+    text: "To keep all your devices in step, cancel, and enter this device's code on the new one.",
+  },
+  linked: { title: 'Devices linked', text: 'Your portfolios and settings now stay in step.' },
+};
 
 export function EnterSyncCode() {
-  const [mode, setMode] = useState(null);
+  const [{ step, warning }, setDialog] = useState({});
   const [typed, setTyped] = useState('');
   const { run, busy, error, clear } = useTask();
   function show(next) {
     clear();
-    setMode(next);
+    setDialog({ step: next });
   }
   const link = (code) =>
     run(async () => {
       setTyped(code);
-      await syncer.link(code);
+      try {
+        await syncer.link(code, { leaveCurrent: step === 'confirm' });
+      } catch (failure) {
+        if (failure.code !== 'already_syncing') throw failure;
+        return setDialog({ step: 'confirm', warning: failure.message });
+      }
+      syncer.cycle();
       setTyped('');
-      setMode('linked');
+      show('linked');
     });
-  const close = () => show(null);
+  function close() {
+    if (busy) syncer.cancel();
+    show(undefined);
+  }
   const cancel = { label: 'Cancel', variant: 'secondary', onPress: close };
-  const submit = { label: 'Link', busy, disabled: !typed, onPress: () => link(typed) };
-  const linked = mode === 'linked';
+  const label = step === 'confirm' ? 'Switch' : 'Link';
+  const submit = { label, busy, disabled: !typed, onPress: () => link(typed) };
+  const { title, text } = STEPS[step] ?? ENTERING;
   return (
     <>
       {canScan && <Row icon="scan-outline" label="Scan QR code" onPress={() => show('scan')} />}
       <Row icon="keypad-outline" label="Enter code" onPress={() => show('type')} />
       <Dialog
         keepOpen
-        visible={mode !== null}
-        title={linked ? 'Devices linked' : 'Link this device'}
-        actions={linked ? [{ label: 'Done', onPress: close }] : [cancel, submit]}
+        visible={step !== undefined}
+        title={title}
+        actions={step === 'linked' ? [{ label: 'Done', onPress: close }] : [cancel, submit]}
         onClose={close}
       >
-        {mode === 'scan' && <Scanner onScan={link} />}
-        {mode === 'scan' && error && <Notice tone="error" message={error} />}
-        {mode === 'type' && (
+        {step === 'scan' && <Scanner onScan={link} />}
+        {warning && <Notice tone="warning" message={warning} />}
+        {step !== 'type' && error && <Notice tone="error" message={error} />}
+        {step === 'type' && (
           <CodeField
             multiline
             blurOnSubmit
@@ -49,16 +70,14 @@ export function EnterSyncCode() {
             label="Sync code"
             value={typed}
             error={error}
-            onChangeText={(text) => {
+            onChangeText={(next) => {
               clear();
-              setTyped(text);
+              setTyped(next);
             }}
             onSubmitEditing={submit.onPress}
           />
         )}
-        <AppText color="muted">
-          {linked ? 'Your portfolios and settings now stay in step.' : WHAT_HAPPENS}
-        </AppText>
+        <AppText color="muted">{text}</AppText>
       </Dialog>
     </>
   );

@@ -6,19 +6,21 @@ import { useOnline } from '../../hooks/useOnline.js';
 import { useTask } from '../../hooks/useTask.js';
 import { syncer } from '../../services/sync/syncer.js';
 import { selectSync } from '../../store/syncSlice.js';
-import { locale } from '../../utils/locale.js';
+import { describeMoment } from '../../utils/words.js';
 import { Notice, SwitchRow } from '../ui/index.js';
+
+const SAFE = 'Everything is still on this device.';
+const LINK_AGAIN = `${SAFE} If another device still syncs, enter its code here.`;
 
 function lastSynced(time, now) {
   if (time === null) return 'Not synced yet';
   if (now - time < 90_000) return 'Last synced just now';
-  const options = { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' };
-  return `Last synced ${new Date(time).toLocaleString(locale, options)}`;
+  return `Last synced ${describeMoment(time, now)}`;
 }
 
 /** The switch, its status line, and what to do when sync is paused. */
 export function SyncStatus({ turnOnAtOnce = false }) {
-  const { enabled, problem: code, lastSyncedAt } = useSelector(selectSync);
+  const { enabled, problem: code, cause, lastSyncedAt } = useSelector(selectSync);
   const now = useNow();
   const online = useOnline();
   const { run, busy, error } = useTask();
@@ -27,7 +29,7 @@ export function SyncStatus({ turnOnAtOnce = false }) {
   const problem = enabled ? PROBLEMS[code ?? (online ? null : 'offline')] : undefined;
   const status = [problem?.label, lastSynced(lastSyncedAt, now)].filter(Boolean).join(' · ');
   const offStatus = busy ? 'Turning on…' : 'Off';
-  const startAgain = { label: 'Sync with a new code', busy, onPress: () => run(syncer.startAgain) };
+  const newCode = { label: 'Sync with a new code', busy, onPress: () => run(syncer.makeNewCode) };
   return (
     <>
       <SwitchRow
@@ -41,8 +43,8 @@ export function SyncStatus({ turnOnAtOnce = false }) {
       {problem && problem !== PROBLEMS.offline && (
         <Notice
           tone="warning"
-          message={problem.message}
-          action={problem.needsNewCode && startAgain}
+          message={`${cause} ${problem.needsNewCode ? LINK_AGAIN : SAFE}`}
+          action={problem.needsNewCode && newCode}
         />
       )}
     </>

@@ -9,7 +9,7 @@ import { WidgetSection } from '../Settings/WidgetSection.js';
 import { EnterSyncCode } from './EnterSyncCode.js';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));
-jest.mock('../../services/sync/syncer.js', () => ({ syncer: { link: jest.fn() } }));
+jest.mock('../../services/sync/syncer.js', () => ({ syncer: { link: jest.fn(), cycle: jest.fn() } }));
 
 const show = (part) => render(<Provider store={store}>{part}</Provider>);
 
@@ -28,7 +28,7 @@ test('the camera tries each QR code once, explains a wrong one, and links with t
   await see('a menu');
   expect(screen.getByText('Not a sync code.')).toBeVisible();
   await see('THE CODE');
-  expect(syncer.link.mock.calls).toEqual([['a menu'], ['THE CODE']]);
+  expect(syncer.link.mock.calls.map(([code]) => code)).toEqual(['a menu', 'THE CODE']);
   expect(screen.getByText('Devices linked')).toBeVisible();
 });
 

@@ -9,8 +9,8 @@ import { randomBytes } from '../platform/random';
 // A full library is a few hundred kilobytes, and the link may be a weak one in a car.
 const TIMEOUT_MS = 45_000;
 
-async function send({ path, body, ...request }) {
-  const options = { ...request, url: path, data: body, timeout: TIMEOUT_MS, validateStatus: null };
+async function send({ path, body, timeoutMs = TIMEOUT_MS, ...request }) {
+  const options = { ...request, url: path, data: body, timeout: timeoutMs, validateStatus: null };
   const { status, data } = await client.request(options);
   return { status, body: data };
 }
