@@ -132,4 +132,3 @@ test('a cycle in flight when all data is deleted brings nothing back', async (t)
   assert.deepEqual(a.sees(), { Tech: ['AAPL', 'MSFT'] });
   assert.deepEqual([a.state.enabled, a.state.problem], [false, null]);
 });
-

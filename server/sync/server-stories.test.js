@@ -70,7 +70,10 @@ for (const [reply, problem] of [
 
 /** Makes a device's library larger by `bytes` that do not compress. */
 function grow(device, bytes) {
-  const filler = { value: randomBytes(bytes).toString('base64'), updatedAt: '2025-03-03T12:00:00Z' };
+  const filler = {
+    value: randomBytes(bytes).toString('base64'),
+    updatedAt: '2025-03-03T12:00:00Z',
+  };
   const { library } = device;
   device.library = { ...library, preferences: { ...library.preferences, filler } };
 }

@@ -72,7 +72,9 @@ const persistence = {
     serialize,
     deserialize,
   }),
-  dehydrateOptions: { shouldDehydrateQuery: ({ state }) => !isClearing && state.data !== undefined },
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ state }) => !isClearing && state.data !== undefined,
+  },
 };
 
 let restored;

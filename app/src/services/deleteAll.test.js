@@ -101,8 +101,8 @@ test('refreshes in flight, and those that would follow them, write nothing after
   loadQuotes([APPLE], { force: true }).then(() => loadHistory([APPLE]));
   loadRates(['CHF'], 'USD');
   await jest.advanceTimersByTimeAsync(2500);
-  AsyncStorage.setItem.mockClear();
   await deleteAllData();
+  AsyncStorage.setItem.mockClear();
   expect(await stored()).not.toMatch(/AAPL|CHF/);
   await jest.advanceTimersByTimeAsync(10_000);
   const cached = queryClient.getQueriesData({}).map(([, data]) => data);

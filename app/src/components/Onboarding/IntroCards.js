@@ -42,33 +42,35 @@ export function IntroCards({ onDone }) {
       <View style={styles.skip}>
         <Button label="Skip" variant="text" onPress={onDone} />
       </View>
-<View style={styles.fill}>
-      <ScrollView contentContainerStyle={styles.grow}>
-<LeftOnServer style={styles.notice} />
-        <ScrollView
-          ref={pager}
-          horizontal
-          pagingEnabled
-          tabIndex={0}
-          showsHorizontalScrollIndicator={false}
-          scrollEventThrottle={32}
-          onScroll={({ nativeEvent }) => setIndex(Math.round(nativeEvent.contentOffset.x / width))}
-        >
-          {CARDS.map(({ Art, title, text }, place) => (
-            <View key={title} aria-hidden={place !== index} style={[styles.card, { width }]}>
-              <Art width={width > 600 ? 460 : 340} />
-              <AppText role="heading" variant="title" align="center">
-                {title}
-              </AppText>
-              <AppText variant="large" color="muted" align="center" style={styles.text}>
-                {text}
-              </AppText>
-            </View>
-          ))}
+      <View style={styles.fill}>
+        <ScrollView contentContainerStyle={styles.grow}>
+          <LeftOnServer style={styles.notice} />
+          <ScrollView
+            ref={pager}
+            horizontal
+            pagingEnabled
+            tabIndex={0}
+            showsHorizontalScrollIndicator={false}
+            scrollEventThrottle={32}
+            onScroll={({ nativeEvent }) =>
+              setIndex(Math.round(nativeEvent.contentOffset.x / width))
+            }
+          >
+            {CARDS.map(({ Art, title, text }, place) => (
+              <View key={title} aria-hidden={place !== index} style={[styles.card, { width }]}>
+                <Art width={width > 600 ? 460 : 340} />
+                <AppText role="heading" variant="title" align="center">
+                  {title}
+                </AppText>
+                <AppText variant="large" color="muted" align="center" style={styles.text}>
+                  {text}
+                </AppText>
+              </View>
+            ))}
+          </ScrollView>
         </ScrollView>
-      </ScrollView>
-{overlay}
-</View>
+        {overlay}
+      </View>
       <View style={styles.foot}>
         <View role="img" aria-label={`Card ${index + 1} of ${CARDS.length}`} style={styles.dots}>
           {CARDS.map(({ title }, place) => (
@@ -77,7 +79,7 @@ export function IntroCards({ onDone }) {
         </View>
         <Button block label={last ? 'Choose cohosts' : 'Next'} onPress={last ? onDone : next} />
       </View>
-{dock}
+      {dock}
     </View>
   );
 }

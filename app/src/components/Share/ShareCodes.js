@@ -28,7 +28,9 @@ export function ShareCodes() {
         ))}
         <LeftOnServer>
           {shares.length === 0 && (
-            <AppText color="muted">Nothing is shared. Tap Share on a portfolio to get a code.</AppText>
+            <AppText color="muted">
+              Nothing is shared. Tap Share on a portfolio to get a code.
+            </AppText>
           )}
         </LeftOnServer>
       </Dialog>

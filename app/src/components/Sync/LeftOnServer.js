@@ -26,7 +26,8 @@ export function LeftOnServer({ style, children = null }) {
   const { run, busy } = useTask();
   const left = describe(pendingDeletes);
   if (!left) return children;
-  if (!deleteFailure) return <Notice style={style} message={`Deleting from the server: ${left}…`} />;
+  if (!deleteFailure)
+    return <Notice style={style} message={`Deleting from the server: ${left}…`} />;
   return (
     <Notice
       tone="warning"

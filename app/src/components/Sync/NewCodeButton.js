@@ -37,7 +37,11 @@ export function NewCodeButton({ onChanged }) {
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <Button variant="text" label="Lost a device? Get a new code" onPress={() => setAsking(true)} />
+      <Button
+        variant="text"
+        label="Lost a device? Get a new code"
+        onPress={() => setAsking(true)}
+      />
       {asking && <Confirmation onChanged={onChanged} onClose={() => setAsking(false)} />}
     </>
   );

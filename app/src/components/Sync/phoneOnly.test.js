@@ -9,7 +9,9 @@ import { WidgetSection } from '../Settings/WidgetSection.js';
 import { EnterSyncCode } from './EnterSyncCode.js';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));
-jest.mock('../../services/sync/syncer.js', () => ({ syncer: { link: jest.fn(), cycle: jest.fn() } }));
+jest.mock('../../services/sync/syncer.js', () => ({
+  syncer: { link: jest.fn(), cycle: jest.fn() },
+}));
 
 const show = (part) => render(<Provider store={store}>{part}</Provider>);
 
