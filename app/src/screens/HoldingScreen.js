@@ -5,6 +5,7 @@ import { Headlines } from '../components/Holding/Headlines';
 import { PositionSection } from '../components/Holding/PositionSection';
 import { PriceHeader } from '../components/Holding/PriceHeader';
 import { ConflictNotice } from '../components/Ledger/ConflictNotice';
+import { Dividends } from '../components/Ledger/Dividends';
 import { EntriesSection } from '../components/Ledger/EntriesSection';
 import { PositionQuestion } from '../components/Ledger/PositionQuestion';
 import { SpeakGainsQuestion } from '../components/Position/SpeakGains';
@@ -36,6 +37,7 @@ function HoldingScreen({ row, valuation: { status, market, from, pending }, rout
       {quote && history?.closes.length > 0 && <PriceChart row={row} from={from} now={market.now} />}
       <PositionSection row={row} totalPending={pending} />
       <SpeakGainsQuestion holdings={[holding]} />
+      <Dividends row={row} />
       <EntriesSection row={row} onShowAll={() => navigation.navigate('Entries', route.params)} />
       {quote && <Fundamentals quote={quote} />}
       <Headlines item={holding} />

@@ -30,14 +30,16 @@ export function Legend({ series: { from, trades } }) {
   return (
     <View style={styles.legend}>
       <Caption style={styles.start}>Since {describeDate(from)}</Caption>
-      {marked.map(([kind, verb]) => (
-        <View key={kind} aria-hidden style={styles.line}>
-          <Svg width={16} height={14}>
-            <TradeMark kind={kind} x={7} y={7} />
-          </Svg>
-          <Caption>{verb}</Caption>
-        </View>
-      ))}
+      <View aria-hidden style={styles.keys}>
+        {marked.map(([kind, verb]) => (
+          <View key={kind} style={styles.line}>
+            <Svg width={16} height={14}>
+              <TradeMark kind={kind} x={7} y={7} />
+            </Svg>
+            <Caption>{verb}</Caption>
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
@@ -45,5 +47,6 @@ export function Legend({ series: { from, trades } }) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, marginTop: space.xs },
+  keys: { flexDirection: 'row', gap: space.sm },
   start: { flexGrow: 1 },
 });

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, space } from '../../theme';
 import { nameOf } from '../../utils/words';
 import { Stat } from '../Position/Stat';
-import { AppText, Segments } from '../ui';
+import { AppText, Segments, textWidth } from '../ui';
 import { SeriesChart } from './SeriesChart';
 
 const RANGES = [
@@ -31,7 +31,11 @@ export function RangeChart({ choices, drawnRange, gain, basis, note, ...chart })
         <SeriesChart
           key={drawnRange}
           {...chart}
-          summary={<Stat label={basis ? `${title} · ${basis}` : title}>{gain}</Stat>}
+          summary={
+            <Stat style={styles.summary} label={basis ? `${title} · ${basis}` : title}>
+              {gain}
+            </Stat>
+          }
           indexName={index && nameOf(index.quote)}
           compare={compare}
           onCompare={setCompare}
@@ -59,6 +63,7 @@ export function RangeChart({ choices, drawnRange, gain, basis, note, ...chart })
 
 const styles = StyleSheet.create({
   chart: { gap: space.sm },
+  summary: { flexGrow: 1, flexBasis: textWidth(150) },
   // As tall as a chart with its captions, so that the page keeps still when one arrives.
   blank: { minHeight: 230, alignItems: 'center', justifyContent: 'center' },
 });

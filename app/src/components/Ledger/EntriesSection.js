@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { AppText, Row, Section } from '../ui';
 import { AddEntry } from './AddEntry';
-import { Dividends } from './Dividends';
 import { EntryDialog } from './EntryDialog';
 import { EntryRow } from './EntryRow';
 import { newestFirst } from './kinds';
@@ -19,7 +18,6 @@ export function EntriesSection({ row, onShowAll }) {
   );
   return (
     <Section title="Entries" action={<AddEntry variant="tonal" row={row} />}>
-      <Dividends row={row} />
       {entries.length === 0 && (
         <AppText color="muted">
           Add dated purchases, sales and dividends to see your realised gain and your return over

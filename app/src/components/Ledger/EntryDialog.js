@@ -9,7 +9,7 @@ import { describeDate } from '../../utils/words';
 import { FormDialog } from '../Position/FormDialog';
 import { PositionPreview } from '../Position/PositionPreview';
 import { useCheckedSave } from '../Position/questions';
-import { Notice, SwitchRow } from '../ui';
+import { SwitchRow } from '../ui';
 import { EntryFields } from './EntryFields';
 import { currencyOf, KINDS, rulesOf } from './kinds';
 
@@ -61,12 +61,12 @@ export function EntryDialog({ row, entry, kind = entry.kind, onClose }) {
       dirty={dirty}
       title={entry ? `Edit ${name.toLowerCase()}` : action}
       message={help}
+      error={error}
       question={question}
       removal={entry && { label: 'Delete this entry', onPress: remove }}
       onSave={submit}
       onClose={onClose}
     >
-      {error && <Notice tone="error" message={error} />}
       <EntryFields
         {...{ kind, form, priced }}
         autoFocus={!entry}

@@ -27,7 +27,7 @@ export function EntryRow({ row, entry, onPress }) {
         <View style={styles.line}>
           <AppText variant="label">{name}</AppText>
           {amount ? (
-            <AppText variant="label" style={styles.shrink}>
+            <AppText variant="label" style={styles.right}>
               {amount}
             </AppText>
           ) : null}
@@ -37,7 +37,7 @@ export function EntryRow({ row, entry, onPress }) {
             {describeDate(entry.date)}
           </AppText>
           {detail ? (
-            <AppText variant="caption" color="muted" style={styles.shrink}>
+            <AppText variant="caption" color="muted" style={styles.right}>
               {detail}
             </AppText>
           ) : null}
@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
-  shrink: { flexShrink: 1 },
+  right: { flexShrink: 1, marginLeft: 'auto', textAlign: 'right' },
 });

@@ -4,7 +4,7 @@ import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
 import { colors, radius, space } from '../../theme';
 import { describePrice, nameOf } from '../../utils/words';
-import { AppText, Touchable } from '../ui';
+import { AppText, textWidth, Touchable } from '../ui';
 import { DayChange } from './DayChange';
 import { StaleClock } from './StaleClock';
 
@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: '32%' },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(84) },
   price: { alignItems: 'flex-end', marginLeft: 'auto', minWidth: 76, maxWidth: '100%' },
   amount: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
   shrink: { flexShrink: 1 },

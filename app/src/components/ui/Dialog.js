@@ -3,13 +3,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { Notice } from './Notice';
 import { useGuardedPress } from './useGuardedPress';
 
 /**
  * `actions` are Button props, the main one last. A dialog that holds typed text passes
- * `keepOpen`, so that a stray tap on the dimmed page does not lose it.
+ * `keepOpen`, so that a stray tap on the dimmed page does not lose it. An `error` stays in view
+ * above the actions.
  */
-export function Dialog(props) {
+export function Dialog({ error, ...props }) {
   const { visible, title, message, actions = [], onClose, onDismiss, keepOpen, children } = props;
   const { top, bottom } = useSafeAreaInsets();
   const dismiss = useGuardedPress(onClose);
@@ -38,6 +40,7 @@ export function Dialog(props) {
             {message ? <AppText color="muted">{message}</AppText> : null}
             {children}
           </ScrollView>
+          {error ? <Notice tone="error" message={error} style={styles.error} /> : null}
           <View style={styles.actions}>
             {actions.map((action) => (
               <Button key={action.label} style={styles.action} {...action} />
@@ -66,6 +69,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   body: { gap: space.md, padding: space.xl, paddingBottom: space.xs },
+  error: { marginTop: space.sm, marginHorizontal: space.xl },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -16,4 +16,5 @@ export { Screen } from './Screen';
 export { Section } from './Section';
 export { Segments } from './Segments';
 export { SwitchRow } from './SwitchRow';
+export { textWidth } from './textWidth';
 export { Touchable } from './Touchable';
