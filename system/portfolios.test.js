@@ -32,7 +32,7 @@ test('check 1: a fresh install starts empty, with a create button', async (t) =>
 test('check 2: an empty name is refused with the length, and "Tech" is listed', async (t) => {
   const page = await app.newDevice(t);
   await tap(page, 'Create your first portfolio');
-  for (const name of ['', '   ', 'x'.repeat(41)]) {
+  for (const name of ['', '   ', '\u200b', 'x'.repeat(41)]) {
     await page.getByLabel('Portfolio name').fill(name);
     await tap(page, 'Create');
     await expectTexts(page.getByRole('alert'), '1 to 40 characters');

@@ -10,6 +10,7 @@ import { ReorderList } from '../components/Portfolios/ReorderList';
 import { MarketNotices } from '../components/Quote';
 import { EnterShareCode } from '../components/Share/EnterShareCode';
 import { Button, EmptyState, IconButton, Screen } from '../components/ui';
+import { UpdateNotice } from '../components/WebApp/UpdateNotice';
 import { useMarket } from '../hooks/useMarket';
 import { useTypeCorrection } from '../hooks/useTypeCorrection';
 import { createPortfolio } from '../services/library/edits';
@@ -50,6 +51,7 @@ export default function PortfoliosScreen({ navigation }) {
         </>
       }
     >
+      <UpdateNotice />
       {portfolios.length === 0 ? (
         <EmptyState
           art={<FollowArt width={240} />}
