@@ -9,6 +9,7 @@ import { RadioBanner } from '../components/Portfolios/RadioBanner';
 import { ReorderList } from '../components/Portfolios/ReorderList';
 import { MarketNotices } from '../components/Quote';
 import { EnterShareCode } from '../components/Share/EnterShareCode';
+import { SyncNotices } from '../components/Sync/SyncNotices';
 import { Button, EmptyState, IconButton, Screen } from '../components/ui';
 import { UpdateNotice } from '../components/WebApp/UpdateNotice';
 import { useMarket } from '../hooks/useMarket';
@@ -51,6 +52,7 @@ export default function PortfoliosScreen({ navigation }) {
         </>
       }
     >
+      <SyncNotices />
       <UpdateNotice />
       {portfolios.length === 0 ? (
         <EmptyState

@@ -5,7 +5,6 @@ import * as imports from '#core/library/imports.js';
 import * as portfolios from '#core/library/portfolios.js';
 import * as preferences from '#core/library/preferences.js';
 import * as settle from '#core/library/settle.js';
-import * as shares from '#core/library/shares.js';
 import * as undo from '#core/library/undo.js';
 import { libraryChanged, selectHoldings } from '../../store/librarySlice';
 import { newId } from '../platform/random';
@@ -49,8 +48,6 @@ export const deleteEntry = edit(entries.deleteEntry);
 
 export const setPreferences = edit(preferences.setPreferences);
 export const deleteOwnCohost = edit(cohosts.deleteOwnCohost);
-export const saveShare = edit(shares.saveShare);
-export const deleteShare = edit(shares.deleteShare);
 export const settleNotice = edit(settle.settleNotice);
 export const undoEdit = edit(undo.undoEdit);
 
