@@ -29,6 +29,7 @@ test('a list of one tells its move straight after the greeting, and its price on
   const { segments, text } = scriptOf(requestOf([quoteOf('ACME', 'Acme', 9, 10)]));
   assert.match(segments[1].text, /Acme \(ACME\).* 10%.* today/);
   assert.deepEqual(text.match(/10%|\$9/g), ['10%', '$9']);
+  assert.doesNotMatch(text.match(/[^.]*\$9[^.]*/)[0], /fall/);
 });
 
 for (const [length, target] of Object.entries(LENGTHS)) {

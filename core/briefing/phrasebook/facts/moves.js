@@ -54,16 +54,12 @@ export default {
   ],
   'change flat': '{name} is unchanged {when}.',
 
-  'price closed !flat': [
-    'The {rise} in {short} left it at {price}.',
-    '{short} closed at {price}, after its {rise}.',
-    'With its {rise}, {short} finished at {price}.',
+  'price closed': [
+    '{short} closed at {price}.',
+    'The session left {short} at {price}.',
+    '{short} finished at {price}.',
   ],
-  'price live !flat': [
-    'The {rise} in {short} puts it at {price}.',
-    'After its {rise}, {short} stands at {price}.',
-  ],
-  'price flat': '{short} stands at {price}.',
+  'price live': ['{short} now stands at {price}.', 'The latest level for {short} is {price}.'],
 
   'yield !flat': [
     '{name} {rose} to {price} {when}, from {before}.',
