@@ -92,7 +92,7 @@ test('"Delete all data" with the server down empties every tab, says what is lef
   await shown(page, 'Your Radio Mode purchase goes too').waitFor();
   await audit(page, 'Delete all data');
   await tap(page, 'Delete everything');
-  const left = shown(page, 'Still on the server: a synced copy, 1 share code.');
+  const left = shown(page, 'Still on the server: synced data and 1 share code.');
   await button(page, 'Skip').waitFor();
   await left.waitFor();
   await button(otherTab, 'Skip').waitFor();

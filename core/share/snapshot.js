@@ -6,7 +6,7 @@ import { Refusal } from '../refusal.js';
 import { boundedList } from '../validate.js';
 import { tidyBase32 } from './typed-code.js';
 
-export const SHARE_DAYS = 30;
+const SHARE_DAYS = 30;
 export const SHARE_MS = SHARE_DAYS * 24 * 3600 * 1000;
 export const SHARE_GONE = 'This shared portfolio is no longer available.';
 

@@ -7,7 +7,7 @@ import { countOf } from '../../utils/words.js';
 import { AppText, Notice } from '../ui/index.js';
 
 const NAMES = {
-  sync: () => 'a synced copy',
+  sync: () => 'synced data',
   share: (count) => countOf(count, 'share code'),
   briefing: (count) => countOf(count, 'briefing'),
 };
@@ -18,7 +18,8 @@ const describe = (items) =>
       const { length } = items.filter((item) => partsOf(item).kind === kind);
       return length > 0 ? nameOf(length) : [];
     })
-    .join(', ');
+    .join(', ')
+    .replace(/, ([^,]+)$/, ' and $1');
 
 /** What the listener has deleted and the server still has. `children` show once it has gone. */
 export function LeftOnServer({ style, children = null }) {

@@ -5,8 +5,8 @@ import { syncer } from '../../services/sync/syncer.js';
 import { Button, Dialog, Notice } from '../ui/index.js';
 
 const WHAT_HAPPENS =
-  'The present code stops working, which cuts off a lost phone. Each linked device keeps what ' +
-  'it has, and syncs no more until you enter the new code on it.';
+  'The current code stops working, which cuts off a lost phone. Each linked device keeps what ' +
+  'it has, and stops syncing until you enter the new code on it.';
 
 function Confirmation({ onChanged, onClose }) {
   const show = useSnackbar();
