@@ -13,8 +13,8 @@ const GROUP = `(?:${BELOW_100} hundred(?: ${BELOW_100})?|${BELOW_100})`;
 const POWER = `(?:${POWERS.join('|')})`;
 const WHOLE = `(?:${GROUP} ${POWER}\\b ?)*(?:${GROUP})?`;
 const FIGURE = new RegExp(
-  `\\b(?<minus>minus )?(?=${BELOW_100})(?<whole>${WHOLE})(?: ?point(?<decimals>(?: ${DIGIT})+))?` +
-    `(?: ?(?<power>${POWER})(?<part>ths? of an?)?\\b)?` +
+  `\\b(?<number>(?<minus>minus )?(?=${BELOW_100})(?<whole>${WHOLE})(?: ?point(?<decimals>(?: ${DIGIT})+))?` +
+    `(?: ?(?<power>${POWER})(?<part>ths? of an?)?\\b)?)` +
     `(?: ?(?<unit>percent|(?:\\w+ )?(?:cents?|penny|pence))\\b| ?(?:\\w+ )?(?:dollar|euro|pound)s?` +
     ` and (?<cents>${BELOW_100}) (?:cents?|penny|pence))?`,
   'g',
@@ -47,6 +47,12 @@ function valueOf({ minus, whole, decimals = '', power, part, unit, cents }) {
   return `${value.times(minus ? -1 : 1)}${unit === 'percent' ? '%' : ''}`;
 }
 
-/** Every figure in a spoken text, as a decimal string in major units, with % on a percentage. */
-export const figuresIn = (spoken) =>
-  [...spoken.toLowerCase().matchAll(FIGURE)].map(({ groups }) => valueOf(groups));
+/** Every figure in a spoken text: its `value`, and the text `following` its number words. */
+export const findFigures = (spoken) =>
+  [...spoken.toLowerCase().matchAll(FIGURE)].map(({ groups, index, input }) => ({
+    value: valueOf(groups),
+    following: input.slice(index + groups.number.length),
+  }));
+
+/** The values alone, each a decimal string in major units, with % on a percentage. */
+export const figuresIn = (spoken) => findFigures(spoken).map(({ value }) => value);
