@@ -1,9 +1,7 @@
-import { useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
-import { resolveCohosts } from '#core/cohosts.js';
 import { DEFAULT_MUSIC } from '#core/themes.js';
 import { musicForBriefing } from '../services/music/briefingMusic';
-import { selectOwnCohosts, selectPreferences } from '../store/librarySlice';
+import { selectChosenCohosts } from '../store/librarySlice';
 
 const isSameTheme = (a, b) =>
   a.clips === b.clips && a.notice === b.notice && shallowEqual(a.music, b.music);
@@ -11,9 +9,7 @@ const isSameTheme = (a, b) =>
 /** What a portfolio's next briefing would sound like: its `{music, clips, notice}` and cohosts. */
 export function useThemeMusic(portfolioId) {
   const theme = useSelector((state) => musicForBriefing(state, portfolioId), isSameTheme);
-  const { cohostIds } = useSelector(selectPreferences);
-  const ownCohosts = useSelector(selectOwnCohosts);
-  const cohosts = useMemo(() => resolveCohosts(cohostIds, ownCohosts), [cohostIds, ownCohosts]);
+  const cohosts = useSelector(selectChosenCohosts);
   // A preview that was asked for is heard even while all music is off.
   return { theme, cohosts, previewVolume: theme.music.musicVolume || DEFAULT_MUSIC.musicVolume };
 }

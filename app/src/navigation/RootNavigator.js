@@ -20,6 +20,7 @@ const SCREENS = {
   Radio: () => require('../screens/RadioScreen'),
   Paywall: () => require('../screens/PaywallScreen'),
   Cohosts: () => require('../screens/CohostsScreen'),
+  OwnCohost: () => require('../screens/OwnCohostScreen'),
   Theme: () => require('../screens/ThemeScreen'),
   MyMusic: () => require('../screens/MyMusicScreen'),
   Sync: () => require('../screens/SyncScreen'),
@@ -28,10 +29,11 @@ const SCREENS = {
 
 const RISING = { animation: 'slide_from_bottom' };
 const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
-// Charts and the waveform are dragged sideways, which would otherwise swipe the screen away.
+// Charts, sliders and the waveform are dragged sideways, which would otherwise swipe the screen away.
 const OPTIONS = {
   Portfolio: EDGE_SWIPE_ONLY,
   Holding: EDGE_SWIPE_ONLY,
+  OwnCohost: EDGE_SWIPE_ONLY,
   Player: RISING,
   Radio: RISING,
   MyMusic: { gestureEnabled: false },

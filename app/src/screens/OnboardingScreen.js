@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { DEFAULT_COHOST_IDS } from '#core/cohosts.js';
 import { CohostPicker } from '../components/Cohosts/CohostPicker';
 import { IntroCards } from '../components/Onboarding/IntroCards';
 import { Button, Screen } from '../components/ui';
@@ -9,29 +8,20 @@ import { completeOnboarding } from '../services/onboarding';
 export default function OnboardingScreen() {
   const dispatch = useDispatch();
   const [introduced, setIntroduced] = useState(false);
-  const [cohostIds, setCohostIds] = useState(DEFAULT_COHOST_IDS);
   const [busy, setBusy] = useState(false);
   if (!introduced) return <IntroCards onDone={() => setIntroduced(true)} />;
 
   const finish = () => {
     setBusy(true);
-    dispatch(completeOnboarding(cohostIds));
+    dispatch(completeOnboarding());
   };
   return (
     <Screen
       title="Choose two cohosts"
       onBack={() => setIntroduced(false)}
-      footer={
-        <Button
-          block
-          label="Get started"
-          busy={busy}
-          disabled={cohostIds.length !== 2}
-          onPress={finish}
-        />
-      }
+      footer={<Button block label="Get started" busy={busy} onPress={finish} />}
     >
-      <CohostPicker value={cohostIds} onChange={setCohostIds} />
+      <CohostPicker />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { createSelector, createSlice, lruMemoize } from '@reduxjs/toolkit';
 import { dequal } from 'dequal';
+import { resolveCohosts } from '#core/cohosts.js';
 import { cached } from '#core/ledger/cache.js';
 import { listOwnCohosts } from '#core/library/cohosts.js';
 import * as holdings from '#core/library/holdings.js';
@@ -65,4 +66,11 @@ export const selectShares = createSelector(
 export const selectPreferences = createSelector(
   [(state) => state.library.preferences, selectOwnCohosts],
   preferences.readPreferences,
+);
+
+/** The two whole cohosts of the next briefing, the lead first. */
+export const selectChosenCohosts = createSelector(
+  [selectPreferences, selectOwnCohosts],
+  ({ cohostIds }, ownCohosts) => resolveCohosts(cohostIds, ownCohosts),
+  keepIfEqual,
 );

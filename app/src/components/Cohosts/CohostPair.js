@@ -2,13 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { Portrait } from './Portrait';
 
 /** Two overlapping portraits, the lead in front. */
-export function CohostPair({ cohostIds: [lead, second], size }) {
+export function CohostPair({ cohosts: [lead, second], size }) {
   return (
     <View style={styles.pair}>
       <View style={{ marginLeft: -size / 4 }}>
-        <Portrait cohostId={second} size={size} />
+        <Portrait cohost={second} size={size} />
       </View>
-      <Portrait cohostId={lead} size={size} />
+      <Portrait cohost={lead} size={size} />
     </View>
   );
 }

@@ -1,13 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { cohostById } from '#core/cohosts.js';
 import { colors, radius, space } from '../../theme/index.js';
-import { AppText, IconButton, Touchable } from '../ui/index.js';
+import { AppText, Icon, IconButton, Touchable } from '../ui/index.js';
 import { Portrait } from './Portrait';
 
 export const SEAT_NAMES = ['Lead', 'Cohost'];
 
-function Seat({ name, cohostId, open, onPress }) {
-  const cohost = cohostById(cohostId);
+function Seat({ name, cohost, open, speaking, onPress }) {
   return (
     <Touchable
       role="radio"
@@ -16,8 +14,20 @@ function Seat({ name, cohostId, open, onPress }) {
       onPress={onPress}
       style={[styles.seat, open && styles.open]}
     >
-      <Portrait cohostId={cohostId} size={64} />
-      <AppText variant="cardTitle" maxFontSizeMultiplier={1.4}>
+      <View>
+        <Portrait cohost={cohost} size={64} />
+        {speaking && (
+          <View style={styles.badge}>
+            <Icon name="volume-high" size={16} color="onBrand" />
+          </View>
+        )}
+      </View>
+      <AppText
+        variant="cardTitle"
+        numberOfLines={1}
+        style={styles.name}
+        maxFontSizeMultiplier={1.4}
+      >
         {cohost.name}
       </AppText>
       <AppText variant="caption" color="brandMid" maxFontSizeMultiplier={1.4}>
@@ -27,12 +37,13 @@ function Seat({ name, cohostId, open, onPress }) {
   );
 }
 
-/** The two chosen cohosts. `open` is the seat that the next choice fills. */
-export function CohostSeats({ value, open, onOpen, onSwap }) {
+/** `open` is the seat that the next choice fills, `speaking` the one heard. */
+export function CohostSeats({ pair, open, speaking, onOpen, onSwap }) {
   const seat = (index) => (
     <Seat
       name={SEAT_NAMES[index]}
-      cohostId={value[index]}
+      cohost={pair[index]}
+      speaking={speaking === index}
       open={open === index}
       onPress={() => onOpen(index)}
     />
@@ -51,11 +62,21 @@ const styles = StyleSheet.create({
   seat: {
     flex: 1,
     alignItems: 'center',
+    paddingHorizontal: space.xs,
     paddingVertical: space.md,
     borderWidth: 2,
     borderColor: colors.well,
     borderRadius: radius.card,
     backgroundColor: colors.well,
+  },
+  name: { maxWidth: '100%' },
+  badge: {
+    position: 'absolute',
+    right: -6,
+    bottom: 0,
+    padding: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.brand,
   },
   open: { borderColor: colors.brand, backgroundColor: colors.selected },
 });

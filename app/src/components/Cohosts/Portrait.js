@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { radius } from '../../theme/index.js';
-import { PORTRAITS } from './portraits';
+import { BUILT_IN_PORTRAITS, drawingOf } from './portrait/parts';
 
 /** Decoration: the cohost's name always stands beside it. */
-export const Portrait = memo(function Portrait({ cohostId, size = 48 }) {
-  const { ground, shapes } = PORTRAITS[cohostId];
+export const Portrait = memo(function Portrait({ cohost, size = 48 }) {
+  const { ground, shapes } = drawingOf(cohost.portrait ?? BUILT_IN_PORTRAITS[cohost.id]);
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: ground }]}>
       <Svg width={size} height={size} viewBox="6 6 88 88">

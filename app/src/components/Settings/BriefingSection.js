@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { cohostById } from '#core/cohosts.js';
 import { themeName } from '#core/themes.js';
 import { setPreferences } from '../../services/library/edits';
-import { selectPreferences } from '../../store/librarySlice';
+import { selectChosenCohosts, selectPreferences } from '../../store/librarySlice';
 import { space } from '../../theme';
 import { Row, Section, Segments } from '../ui';
 
@@ -17,7 +16,8 @@ const LENGTHS = [
 export function BriefingSection() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const { cohostIds, music, length } = useSelector(selectPreferences);
+  const cohosts = useSelector(selectChosenCohosts);
+  const { music, length } = useSelector(selectPreferences);
   return (
     <Section
       title="Briefings"
@@ -26,7 +26,7 @@ export function BriefingSection() {
       <Row
         icon="people-outline"
         label="Cohosts"
-        value={cohostIds.map((id) => cohostById(id).name).join(' and ')}
+        value={cohosts.map(({ name }) => name).join(' and ')}
         onPress={() => navigation.navigate('Cohosts')}
       />
       <Row

@@ -1,7 +1,7 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { OWN_THEME } from '#core/themes.js';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useThemeCuts } from '../../hooks/useThemeCuts';
 import { useThemeMusic } from '../../hooks/useThemeMusic';
 import { AUDITION, useThemeSounds } from '../../hooks/useThemeSounds';
@@ -19,13 +19,7 @@ export function EditMusic({ track, portfolioId, onPickAnother }) {
   const { theme, cohosts, previewVolume } = useThemeMusic(portfolioId);
   const sounds = useThemeSounds();
   const cutting = useThemeCuts(track);
-  const [saved, setSaved] = useState(false);
-  const [leaving, setLeaving] = useState(null);
-
-  usePreventRemove(!saved && cutting.moved, ({ data }) => setLeaving(data));
-  useEffect(() => {
-    if (saved) navigation.goBack();
-  }, [saved, navigation]);
+  const guard = useLeaveGuard(cutting.moved);
 
   const music = { ...theme.music, themeTrackId: OWN_THEME, musicVolume: previewVolume };
   const audition = (clips) => sounds.audition({ music, clips }, cohosts);
@@ -33,7 +27,7 @@ export function EditMusic({ track, portfolioId, onPickAnother }) {
   function save(clips) {
     dispatch(saveOwnMusic(track, cutting.cuts, clips));
     dispatch(chooseTheme(portfolioId, OWN_THEME));
-    setSaved(true);
+    guard.finish();
   }
 
   function reset() {
@@ -72,17 +66,13 @@ export function EditMusic({ track, portfolioId, onPickAnother }) {
       />
       <IntroChoice music={music} onChange={(patch) => dispatch(setPreferences({ music: patch }))} />
       <Dialog
-        visible={leaving !== null}
+        visible={guard.asking}
         title="Leave without this music?"
         message="The places that you chose will be lost."
-        onClose={() => setLeaving(null)}
+        onClose={guard.stay}
         actions={[
-          {
-            label: 'Leave',
-            variant: 'secondary',
-            onPress: () => navigation.dispatch(leaving.action),
-          },
-          { label: 'Keep editing', onPress: () => setLeaving(null) },
+          { label: 'Leave', variant: 'secondary', onPress: guard.leave },
+          { label: 'Keep editing', onPress: guard.stay },
         ]}
       />
     </Screen>

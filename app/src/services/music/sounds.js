@@ -1,15 +1,12 @@
-import { COHOSTS } from '#core/cohosts.js';
 import { recordingName, remixOf, THEMES } from '#core/built-in-themes.js';
 import { builtInTheme } from '#core/themes.js';
-import { PREVIEWS } from '../../../assets/previews';
 import { THEME_RECORDINGS } from '../../../assets/themes';
+import { keepSamples } from '../cohosts/samples';
 import { clipSource } from '../platform/clipFiles';
 import { keepSounds, keptSound } from '../platform/keepSounds';
 
 const nameOf = (music, theme, part, reading = 'bright') =>
   recordingName(theme.id, { reading, part, ...remixOf(music, theme) });
-
-const previewOf = ({ voice }) => PREVIEWS[COHOSTS.find((known) => known.voice.id === voice.id).id];
 
 /** What a player needs to play one part of `{music, clips}`: the very audio that the mixer uses. */
 export function soundOf({ music, clips }, part, reading) {
@@ -19,14 +16,11 @@ export function soundOf({ music, clips }, part, reading) {
   );
 }
 
-/** A bundled line in the cohost's voice or, for a blend, in its first voice. */
-export const voiceSample = (cohost) => keptSound(previewOf(cohost));
-
 /** Readies all that the theme screen can play, the likeliest first. */
 export function keepThemeSounds(music, cohosts) {
   const all = Object.keys(THEME_RECORDINGS);
   const intros = THEMES.map((theme) => nameOf(music, theme, 'intro'));
   const chosen = all.filter((name) => name.startsWith(music.themeTrackId));
-  keepSounds(cohosts.map(previewOf));
+  keepSamples(cohosts);
   keepSounds([...intros, ...chosen, ...all].map((name) => THEME_RECORDINGS[name]));
 }

@@ -1,6 +1,7 @@
 import { PAUSE_SECONDS } from '#core/pauses.js';
 import { DUCK, gainsFor, gapsFor } from '#core/themes.js';
-import { soundOf, voiceSample } from '../music/sounds';
+import { readySample } from '../cohosts/samples';
+import { soundOf } from '../music/sounds';
 import { playPreview } from './preview';
 
 const duckedAt = (seconds) => DUCK.findLast(([from]) => seconds >= from)?.[1] ?? 1;
@@ -43,7 +44,7 @@ export function playAudition({ theme, cohosts: [lead, second], onEnd }) {
   function introduce(part, seconds, cohost, then) {
     let speaking = false;
     function speak() {
-      if (!speaking) play('voice', voiceSample(cohost), { then });
+      if (!speaking) play('voice', readySample(cohost), { then });
       speaking = true;
     }
     function speakOverBed() {

@@ -5,6 +5,7 @@ import { loadRecording } from '../server/audio/recordings.js';
 import { bestLikeness, song, wavOf } from '../server/music/testing/songs.js';
 import { decode, statusWhen, until } from './testing/briefings.js';
 import { launchBrowser } from './testing/browser.js';
+import { assertGranGreets, makeGran } from './testing/cohost-steps.js';
 import { measure } from './testing/ffmpeg.js';
 import { startPostgres } from './testing/postgres.js';
 import { startServer, startWorker } from './testing/server.js';
@@ -70,8 +71,8 @@ async function dragBy(page, area, share) {
   await page.mouse.up();
 }
 
-/** Generates the briefing, checks its level and gives its samples. */
-async function generatedAudio(page, { url }) {
+/** Generates the briefing, checks its level and gives its samples and segments. */
+async function generate(page, { url }) {
   // The app removes a briefing from the server once it has its own copy.
   await page.route('**/briefing/*', (route) =>
     route.request().method() === 'DELETE' ? route.abort() : route.continue(),
@@ -84,21 +85,24 @@ async function generatedAudio(page, { url }) {
   );
   const reply = page.waitForResponse('**/briefing');
   await tap(page, 'Generate briefing');
-  const { audioUrl } = await statusWhen(url, (await (await reply).json()).id);
+  const { audioUrl, segments } = await statusWhen(url, (await (await reply).json()).id);
   const { lufs, truePeak } = measure(url + audioUrl);
   assert.ok(Math.abs(lufs + 16) <= 1 && truePeak <= -1, `${lufs} LUFS, peak ${truePeak} dB`);
-  return decode(url + audioUrl);
+  return { audio: decode(url + audioUrl), segments };
 }
 
-async function findsOwnMusic(t, at) {
+async function findsOwnCohostAndMusic(t, at) {
   const { page } = await atPortfolioTheme(t, at);
   const { beats, proposal } = await openSong(page);
   await tap(page, 'Move the intro 16 beats later');
   await tap(page, 'Use this music');
   await page.getByRole('radio', { name: 'My music. Morning run', checked: true }).waitFor();
-  await tap(page, 'Back');
+  await makeGran(page);
+  await openPortfolio(page, 'Tech');
 
-  const audio = await generatedAudio(page, at);
+  const { audio, segments } = await generate(page, at);
+  await assertGranGreets(at, { audio, segments });
+  await shown(page, /^Gran$/).waitFor();
   const songFrom = (seconds) => SONG.subarray(toSamples(seconds));
   assert.ok(bestLikeness(songFrom(beats[proposal.intro + 16]), audio, 0) > 0.95);
   assert.ok(bestLikeness(songFrom(beats[proposal.intro]), audio, 0) < 0.9);
@@ -106,15 +110,16 @@ async function findsOwnMusic(t, at) {
   assert.ok(bestLikeness(songFrom(beats[proposal.outro] + 2), audio, outro + 2) > 0.95);
 }
 
-test('own music is in the briefing, from where it was moved to', (t) => findsOwnMusic(t, server));
+test('an own cohost, and own music as it was moved, are in the briefing', (t) =>
+  findsOwnCohostAndMusic(t, server));
 
-test('own music reaches a PostgreSQL worker', async (t) => {
+test('an own cohost and own music reach a PostgreSQL worker', async (t) => {
   const postgres = await startPostgres();
   const env = { DATABASE_URL: postgres.url };
   const processes = await Promise.all([startServer({ env }), startWorker({ env })]);
   t.after(() => Promise.all(processes.map(({ kill }) => kill())).then(postgres.stop));
   await until(async () => (await fetch(`${processes[0].url}/health`)).ok);
-  await findsOwnMusic(t, processes[0]);
+  await findsOwnCohostAndMusic(t, processes[0]);
 });
 
 test('a remix is in the briefing, and its full intro plays alone', async (t) => {
@@ -125,7 +130,7 @@ test('a remix is in the briefing, and its full intro plays alone', async (t) => 
   await page.getByRole('radio', { name: /^Full/ }).click();
   await tap(page, 'Back');
 
-  const audio = await generatedAudio(page, server);
+  const { audio } = await generate(page, server);
   async function likenessOf(remix) {
     const at = async (reading) => {
       const intro = await loadRecording('funk', { reading, part: 'intro', ...remix });

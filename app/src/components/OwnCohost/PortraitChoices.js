@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { Portrait } from '../Cohosts/Portrait';
+import { PARTS, randomPortrait } from '../Cohosts/portrait/parts';
+import { Button, Section, Segments } from '../ui';
+import { Tiles } from './Tiles';
+
+const TABS = Object.entries(PARTS).map(([value, { name }]) => ({ value, label: name }));
+
+export function PortraitChoices({ portrait, onChange }) {
+  const [part, setPart] = useState(TABS[0].value);
+  const wearing = (id) => ({ ...portrait, [part]: id });
+  const options = Object.entries(PARTS[part].options).map(([id, { name }]) => ({
+    id,
+    name,
+    art: <Portrait cohost={{ portrait: wearing(id) }} size={60} />,
+  }));
+  const shuffle = (
+    <Button
+      variant="text"
+      icon="shuffle"
+      label="Shuffle"
+      onPress={() => onChange(randomPortrait())}
+    />
+  );
+  return (
+    <Section bare title="Portrait" action={shuffle}>
+      <Segments plain label="Part of the portrait" options={TABS} value={part} onChange={setPart} />
+      <Tiles
+        label={PARTS[part].name}
+        options={options}
+        value={portrait[part]}
+        onChange={(id) => onChange(wearing(id))}
+      />
+    </Section>
+  );
+}
