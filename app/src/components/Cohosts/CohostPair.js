@@ -1,8 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectChosenCohosts } from '../../store/librarySlice';
 import { Portrait } from './Portrait';
 
-/** Two overlapping portraits, the lead in front. */
-export function CohostPair({ cohosts: [lead, second], size }) {
+/** The chosen cohosts' portraits, the lead in front. */
+export function CohostPair({ size }) {
+  const [lead, second] = useSelector(selectChosenCohosts);
   return (
     <View style={styles.pair}>
       <View style={{ marginLeft: -size / 4 }}>
