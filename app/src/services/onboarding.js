@@ -4,10 +4,10 @@ import { setDevice } from '../store/deviceSlice';
 import { setPreferences } from './library/edits';
 import { identity } from './sync/identity';
 
-export const completeOnboarding = (cohostIds) => async (dispatch, getState) => {
+export const completeOnboarding = () => async (dispatch, getState) => {
   const currency =
     getState().library.preferences.currency?.value ?? currencyOfRegion(getLocales()[0].regionCode);
-  dispatch(setPreferences({ cohostIds, currency }));
+  dispatch(setPreferences({ currency }));
   // Only sync needs the identity, and it asks again, so a locked keychain does not bar the way in.
   const made = await identity.ensure().catch(() => null);
   dispatch(
