@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { SANDBOX_DAYS } from '#core/entitlement.js';
 import { CohostPair } from '../components/Cohosts/CohostPair';
 import { GhostButton } from '../components/Player/GhostButton';
@@ -9,7 +8,6 @@ import { NightScreen } from '../components/Player/NightScreen';
 import { AppText, Button, Icon, Notice } from '../components/ui/index.js';
 import { useRestorePurchase } from '../hooks/useRestorePurchase';
 import { buyRadioMode } from '../services/radio/subscription';
-import { selectPreferences } from '../store/librarySlice';
 import { space } from '../theme/index.js';
 
 const BENEFITS = [
@@ -19,7 +17,6 @@ const BENEFITS = [
 ];
 
 export default function PaywallScreen({ navigation, route }) {
-  const { cohostIds } = useSelector(selectPreferences);
   const { thenRadio, lockedAt } = route.params ?? {};
   const ranOut = lockedAt !== undefined;
   const { restore, outcome, setOutcome } = useRestorePurchase();
@@ -43,7 +40,7 @@ export default function PaywallScreen({ navigation, route }) {
   return (
     <NightScreen title="Radio Mode" closeIcon="close" onClose={() => navigation.goBack()}>
       <Interlude
-        art={<CohostPair cohostIds={cohostIds} size={88} />}
+        art={<CohostPair size={88} />}
         title={ranOut ? 'Your subscription has ended' : 'Your own market station'}
         message={ranOut ? 'Renew to carry on down the list.' : 'One tap, then eyes on the road.'}
       >

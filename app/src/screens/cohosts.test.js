@@ -78,6 +78,7 @@ test('two taps choose the lead and the cohost, who are never the same', async ()
   await press('Lead: Emma');
   await press(/^George, /);
   expect(pair()).toEqual(['George', 'Theo']);
+  await press('How much talk');
   await press('Chatty');
   expect(library.selectPreferences(store.getState()).talk).toBe('chatty');
 });

@@ -1,29 +1,37 @@
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { TALK_LEVELS } from '#core/cohosts.js';
 import { setPreferences } from '../../services/library/edits';
 import { selectPreferences } from '../../store/librarySlice';
-import { space } from '../../theme';
-import { Row, Segments } from '../ui';
+import { ChoiceDialog, Row } from '../ui';
 
 const LABEL = 'How much talk';
-const OPTIONS = TALK_LEVELS.map(({ id, name }) => ({ value: id, label: name }));
+const OPTIONS = TALK_LEVELS.map(({ id, name, description }) => ({
+  id,
+  label: name,
+  detail: description,
+}));
 
 export function TalkChoice() {
   const dispatch = useDispatch();
   const { talk } = useSelector(selectPreferences);
-  const { description } = TALK_LEVELS.find(({ id }) => id === talk);
+  const [choosing, setChoosing] = useState(false);
   return (
-    <View style={styles.choice}>
-      <Row label={LABEL} detail={description} />
-      <Segments
+    <>
+      <Row
+        icon="chatbubbles-outline"
         label={LABEL}
-        options={OPTIONS}
-        value={talk}
-        onChange={(value) => dispatch(setPreferences({ talk: value }))}
+        value={OPTIONS.find(({ id }) => id === talk).label}
+        onPress={() => setChoosing(true)}
       />
-    </View>
+      <ChoiceDialog
+        visible={choosing}
+        title={LABEL}
+        options={OPTIONS}
+        chosen={talk}
+        onChoose={(id) => dispatch(setPreferences({ talk: id }))}
+        onClose={() => setChoosing(false)}
+      />
+    </>
   );
 }
-
-const styles = StyleSheet.create({ choice: { paddingBottom: space.sm } });

@@ -5,7 +5,7 @@ import { space } from '../../theme';
 import { HearButton } from '../Cohosts/HearButton';
 import { AppText, Button } from '../ui';
 
-const OFFLINE = 'This voice needs a connection to be heard. You can still save it.';
+const OFFLINE = 'Hearing needs a connection. Saving does not.';
 
 export function EditorFooter({ cohost, voices, onSave }) {
   const { error } = voices;

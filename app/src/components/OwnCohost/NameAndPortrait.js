@@ -14,6 +14,7 @@ export function NameAndPortrait({ cohost, ...field }) {
       <View style={styles.name}>
         <Field
           label="Name"
+          placeholder="Such as Sam"
           autoCapitalize="words"
           autoComplete="off"
           autoCorrect={false}

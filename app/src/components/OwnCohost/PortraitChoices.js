@@ -12,7 +12,7 @@ export function PortraitChoices({ portrait, onChange }) {
   const options = Object.entries(PARTS[part].options).map(([id, { name }]) => ({
     id,
     name,
-    art: <Portrait cohost={{ portrait: wearing(id) }} size={60} />,
+    art: <Portrait cohost={{ portrait: wearing(id) }} size={58} />,
   }));
   const shuffle = (
     <Button

@@ -38,7 +38,7 @@ function Bar({ briefing }) {
             onPress={openOnAir}
             style={styles.open}
           >
-            <Portrait cohost={cohost} cohostId={cohost.id} size={40} />
+            <Portrait cohost={cohost} size={40} />
             <View style={styles.words}>
               <AppText
                 variant="label"

@@ -27,7 +27,7 @@ function Host({ cohost, size, lit, dimmed, beside }) {
       style={[styles.host, beside && styles.beside]}
     >
       <Animated.View style={[styles.ring, lit && styles.lit, spotlight(dimmed)]}>
-        <Portrait cohost={cohost} cohostId={cohost.id} size={size} />
+        <Portrait cohost={cohost} size={size} />
         {lit && (
           <View style={styles.badge}>
             <VoiceBars color={colors.brand} />
