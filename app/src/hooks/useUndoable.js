@@ -4,7 +4,10 @@ import { useSnackbar } from '../context/SnackbarContext';
 import { undoEdit } from '../services/library/edits';
 import { attempt } from '../utils/attempt';
 
-/** Gives `save(edit, message)`, which shows the message with Undo, or why the edit was refused. */
+/**
+ * Gives `save(edit, message)`, which shows the message with Undo, or why the edit was refused,
+ * and returns whether it was made.
+ */
 export function useUndoable() {
   const dispatch = useDispatch();
   const show = useSnackbar();
@@ -17,6 +20,7 @@ export function useUndoable() {
       };
       const token = run(edit);
       if (token) show({ message, action: { label: 'Undo', onPress: () => run(undoEdit(token)) } });
+      return Boolean(token);
     },
     [dispatch, show],
   );

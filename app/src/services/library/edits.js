@@ -47,6 +47,7 @@ export const editEntry = edit(entries.editEntry);
 export const deleteEntry = edit(entries.deleteEntry);
 
 export const setPreferences = edit(preferences.setPreferences);
+export const saveOwnCohost = edit(cohosts.saveOwnCohost);
 export const deleteOwnCohost = edit(cohosts.deleteOwnCohost);
 export const settleNotice = edit(settle.settleNotice);
 export const undoEdit = edit(undo.undoEdit);
@@ -65,11 +66,4 @@ export const createPortfolio = (portfolio) => (dispatch) => {
 export const addHolding = (portfolioId, item) => (dispatch, getState) => {
   dispatch(addHoldings(portfolioId, [item]));
   return selectHoldings(getState(), portfolioId).at(-1).id;
-};
-
-/** Returns the cohost's id, which is new if it had none. */
-export const saveOwnCohost = (cohost) => (dispatch) => {
-  const id = cohost.id ?? newId();
-  dispatch(edit(cohosts.saveOwnCohost)({ ...cohost, id }));
-  return id;
 };
