@@ -1,5 +1,6 @@
 import { RefreshControl } from 'react-native';
 import { PriceChart } from '../components/Chart/PriceChart';
+import { SayAsSection } from '../components/Cohosts/SayAsSection';
 import { Fundamentals } from '../components/Holding/Fundamentals';
 import { Headlines } from '../components/Holding/Headlines';
 import { PositionSection } from '../components/Holding/PositionSection';
@@ -41,6 +42,7 @@ function HoldingScreen({ row, valuation: { status, market, from, pending }, rout
       <EntriesSection row={row} onShowAll={() => navigation.navigate('Entries', route.params)} />
       {quote && <Fundamentals quote={quote} />}
       <Headlines item={holding} />
+      <SayAsSection holding={holding} />
     </Screen>
   );
 }
