@@ -5,6 +5,7 @@ import { themeName } from '#core/themes.js';
 import { setPreferences } from '../../services/library/edits';
 import { selectChosenCohosts, selectPreferences } from '../../store/librarySlice';
 import { space } from '../../theme';
+import { TalkChoice } from '../Cohosts/TalkChoice';
 import { Row, Section, Segments } from '../ui';
 
 const LENGTHS = [
@@ -29,6 +30,7 @@ export function BriefingSection() {
         value={cohosts.map(({ name }) => name).join(' and ')}
         onPress={() => navigation.navigate('Cohosts')}
       />
+      <TalkChoice />
       <Row
         icon="musical-notes-outline"
         label="Theme music"
