@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Buffer } from 'node:buffer';
 import { Provider, useSelector } from 'react-redux';
 import { phone } from '../../testing/fakeExpoAudio';
 import { client } from '../api/client';
