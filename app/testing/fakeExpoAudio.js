@@ -11,7 +11,7 @@ export function createAudioPlayer(source, options = {}) {
   const Player = Platform.OS === 'ios' ? IosPlayer : AndroidPlayer;
   const player = new Player(options);
   session.players.push(player);
-  if (source) Object.assign(player, { source, state: 'ready', itemIsReady: true });
+  if (source) player.replace(source);
   return player;
 }
 
@@ -44,12 +44,17 @@ export const phone = {
       player.emit();
     }
   },
+  /** An ordinary status event is still on its way when a track ends or breaks. */
   finishTrack() {
+    phone.pass(0);
     for (const player of sounding()) if (!player.loop) player.finish();
   },
   runDry: () => session.players[0].change({ state: 'buffering' }),
   refill: () => session.players[0].change({ state: 'ready' }),
-  breakTrack: () => session.players[0].fail(),
+  breakTrack() {
+    phone.pass(0);
+    session.players[0].fail();
+  },
   /** A call or a spoken prompt. */
   interrupt() {
     session.inCall = true;

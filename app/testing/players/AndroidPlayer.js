@@ -7,7 +7,8 @@ export class AndroidPlayer extends Player {
     const { currentTime, state } = this;
     const isBuffering = state === 'buffering';
     const playing = isBuffering ? Boolean(this.wasPlaying) : this.playing;
-    return { playing, currentTime, isBuffering, isLoaded: ['ready', 'ended'].includes(state) };
+    const isLoaded = ['ready', 'ended'].includes(state);
+    return { playing, currentTime, isBuffering, isLoaded, playbackState: state };
   }
 
   get needsFocus() {

@@ -39,7 +39,7 @@ export class Player {
   }
 
   replace(source) {
-    Object.assign(this, { source, currentTime: 0, itemIsReady: false });
+    Object.assign(this, { source, currentTime: 0, duration: 0, itemIsReady: false });
     this.state = source ? 'buffering' : 'idle';
     if (!source) return this.stop();
     Promise.resolve().then(() => {

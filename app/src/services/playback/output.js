@@ -3,6 +3,12 @@ import { Platform } from 'react-native';
 import { lockScreenOf } from './lockScreen';
 
 const REWIND_MS = 2000;
+const END_MARGIN_SECONDS = 0.05;
+
+/** A track that has ended or broken looks paused until its own event comes. iOS names neither. */
+const isOver = ({ playbackState, isLive, currentTime, duration }) =>
+  ['ended', 'idle'].includes(playbackState) ||
+  (!isLive && duration > 0 && currentTime >= duration - END_MARGIN_SECONDS);
 
 /**
  * The phone's one long-lived player. `report(state, positionMs)` hears 'waiting' (to start),
@@ -110,7 +116,7 @@ export function openOutput(report) {
       // Android would start the next track by itself, before it has been sent to its place.
       pause();
       report('ended');
-    } else if (track.seeks === 0) {
+    } else if (track.seeks === 0 && !isOver(status)) {
       reportProgress(status);
     }
   });
