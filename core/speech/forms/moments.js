@@ -56,7 +56,10 @@ function partsOf(ms, timeZone) {
   if (last?.timeZone !== timeZone) {
     last = { timeZone, format: new Intl.DateTimeFormat('en-US', { ...FIELDS, timeZone }) };
   }
-  return Object.fromEntries(last.format.formatToParts(ms).map(({ type, value }) => [type, value]));
+  // On iOS, Hermes's formatToParts mislabels every part after the word "at".
+  const words = last.format.format(ms).replace(' at ', ' ').match(/\w+/g);
+  const [weekday, month, day, year, hour, minute, dayPeriod] = words;
+  return { weekday, month, day, year, hour, minute, dayPeriod };
 }
 
 /** What follows "as of": "9:08 AM", "4 PM on Friday", "January 10, 2025". UTC is named as such. */
