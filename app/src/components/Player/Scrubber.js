@@ -1,4 +1,3 @@
-import Slider from '@react-native-community/slider';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -8,6 +7,7 @@ import { selectScriptDone, selectTimeline } from '../../store/nowPlaying';
 import { colors, TARGET } from '../../theme/index.js';
 import { night } from '../../theme/night';
 import { chapterIndexAt, clockText } from '../../utils/timeline';
+import { Slider } from '../Slider/Slider';
 import { OneLine } from './OneLine';
 
 const KEY_STEPS_MS = { ArrowLeft: -10_000, ArrowRight: 10_000 };

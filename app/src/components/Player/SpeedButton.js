@@ -1,9 +1,9 @@
-import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectDevice, setDevice } from '../../store/deviceSlice';
 import { colors, TARGET } from '../../theme/index.js';
+import { Slider } from '../Slider/Slider';
 import { AppText, Dialog, Segments } from '../ui/index.js';
 import { ToolButton } from './ToolButton';
 

@@ -12,7 +12,7 @@ test('the native sliders are named by the props that they read', () => {
     </Provider>,
   );
   fireEvent.press(screen.getByLabelText('Speed, 1×'));
-  const sliders = screen.UNSAFE_getAllByType('RNCSlider').map(({ props }) => props);
+  const sliders = screen.getAllByRole('adjustable').map(({ props }) => props);
   expect(sliders).toMatchObject([
     { accessibilityLabel: 'Position', accessibilityValue: { text: '0:00 of 0:00' } },
     { accessibilityLabel: 'Speed', accessibilityValue: { text: '1×' } },

@@ -36,7 +36,8 @@ export function CloseUp({ track, part, beat, start, played, onStep, onDrag, onDr
   return (
     <DragArea
       accessible
-      role="slider"
+      // On iOS, role="slider" does not let VoiceOver adjust it.
+      accessibilityRole="adjustable"
       tabIndex={0}
       aria-label={`${name} start`}
       aria-valuemin={0}
