@@ -37,7 +37,8 @@ export function ScrubArea({ label, valueText, count, cursor, onCursor, children 
       <GestureDetector {...drag}>
         <View
           accessible
-          role="slider"
+          // On iOS, role="slider" does not let VoiceOver adjust it.
+          accessibilityRole="adjustable"
           tabIndex={0}
           aria-label={label}
           aria-valuemin={0}
