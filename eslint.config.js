@@ -38,6 +38,8 @@ const NOT_ON_HERMES = [
   'CallExpression[callee.property.name=/^(union|intersection|difference|symmetricDifference|isSubsetOf|isSupersetOf|isDisjointFrom)$/][callee.object.name!="z"]',
   `MemberExpression[property.name=/^(${ITERATOR_HELPERS})$/][object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"]`,
   'MemberExpression[object.name="Iterator"]',
+  'Literal[regex.flags=/v/]',
+  'MemberExpression[property.name=/^format(ToParts|Range|RangeToParts)$/]',
   'MemberExpression[object.name="Intl"][property.name!=/^(NumberFormat|DateTimeFormat|Collator|getCanonicalLocales)$/]',
 ].map((selector) => ({ selector, message: 'Hermes, which runs the app on a phone, lacks this.' }));
 
