@@ -20,6 +20,10 @@ async function firstLaunch(page, look) {
   await look('Onboarding');
   await tap(page, 'Skip');
   await look('Onboarding cohosts');
+  await tap(page, 'Make your own cohost');
+  await heading(page, 'New cohost').waitFor();
+  await look('New cohost');
+  await tap(page, 'Back');
   await tap(page, 'Get started');
   await heading(page, 'No portfolios yet').waitFor();
   await look('Portfolios empty');

@@ -1,6 +1,6 @@
-import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 import { colors, TARGET } from '../theme';
+import { Slider } from './Slider/Slider';
 import { Row } from './ui';
 
 const STEP = 5;

@@ -4,7 +4,12 @@ import { PARTS, randomPortrait } from '../Cohosts/portrait/parts';
 import { Button, Section, Segments } from '../ui';
 import { Tiles } from './Tiles';
 
-const TABS = Object.entries(PARTS).map(([value, { name }]) => ({ value, label: name }));
+// Six tabs share a small phone's width, at large text too.
+const TABS = Object.entries(PARTS).map(([value, { name, short = name }]) => ({
+  value,
+  name,
+  label: short,
+}));
 
 export function PortraitChoices({ portrait, onChange }) {
   const [part, setPart] = useState(TABS[0].value);

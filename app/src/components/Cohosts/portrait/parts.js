@@ -5,11 +5,11 @@ import { HAIR, HAIR_COLORS } from './hair';
 /** A portrait maps each part to one of its options. Both kinds of key are stored and synced. */
 export const PARTS = {
   hair: { name: 'Hair', options: HAIR },
-  hairColor: { name: 'Colour', options: HAIR_COLORS },
+  hairColor: { name: 'Hair colour', short: 'Dye', options: HAIR_COLORS },
   skin: { name: 'Skin', options: SKINS },
   face: { name: 'Face', options: FACES },
-  extra: { name: 'Extras', options: EXTRAS },
-  clothes: { name: 'Outfit', options: CLOTHES },
+  extra: { name: 'Extra', options: EXTRAS },
+  clothes: { name: 'Top', options: CLOTHES },
 };
 
 const mapParts = (valueOf) =>
