@@ -41,5 +41,4 @@ export async function assertGranGreets({ url }, { audio, segments: [first] }) {
   const alone = [GRAN.id, GRAN.blend.id].map((id) => ({ id, speed: GRAN.speed }));
   const [own, ...others] = await Promise.all([GRAN, ...alone].map(likenessOf));
   assert.ok(own > 0.9 && Math.max(...others) < 0.6, `Blend ${own}, its voices alone ${others}`);
-  console.log('LIKE', own, others);
 }

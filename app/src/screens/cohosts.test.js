@@ -1,7 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Buffer } from 'node:buffer';
 import { Provider, useSelector } from 'react-redux';
 import { phone } from '../../testing/fakeExpoAudio';
 import { client } from '../api/client';
@@ -18,7 +17,7 @@ import OwnCohostScreen from './OwnCohostScreen';
 jest.mock('expo-audio', () => require('../../testing/fakeExpoAudio'));
 // The stand-in server's "audio" is its request, so that a player's source tells what is said.
 jest.mock('../services/platform/clipFiles', () => ({
-  clipSource: (clip) => JSON.parse(Buffer.from(clip, 'base64')),
+  clipSource: (clip) => JSON.parse(atob(clip)),
 }));
 
 const Stack = createNativeStackNavigator();
@@ -63,7 +62,7 @@ beforeEach(() => {
   queryClient.clear();
   client.defaults.adapter = jest.fn(async (config) => ({
     status: 200,
-    data: Buffer.from(config.data),
+    data: new TextEncoder().encode(config.data),
     config,
   }));
 });
