@@ -6,7 +6,7 @@ import { readSegments } from './segments.js';
 const sample = (name) => readFileSync(new URL(`./testing/${name}`, import.meta.url), 'utf8');
 
 // All the lines are model-written: these without sight of the guard, the subtle ones to defeat it.
-const CHAPTERS = JSON.parse(sample('guard-lines.json'));
+const SETS = ['guard-lines.json', 'guard-lines-2.json', 'guard-lines-tuning.json'];
 const SUBTLE_LINES = sample('subtle-lines.txt').trim().split('\n');
 
 const ACME = {
@@ -30,19 +30,22 @@ function passes(text, { hosts, ...chapter }) {
   return readSegments([{ speaker, text }], { ...chapter, cohosts }).faults.length === 0;
 }
 
-const passing = (kind) =>
-  CHAPTERS.flatMap((chapter) => chapter[kind].filter((text) => passes(text, chapter)));
+for (const name of SETS) {
+  const chapters = JSON.parse(sample(name));
+  const passing = (kind) =>
+    chapters.flatMap((chapter) => chapter[kind].filter((text) => passes(text, chapter)));
 
-test('at least 80% of 200 good lines pass', (t) => {
-  const { length } = passing('good');
-  t.diagnostic(`${length} pass`);
-  assert.ok(length >= 160);
-});
+  test(`at least 88% of the good lines in ${name} pass`, (t) => {
+    const [passed, all] = [passing('good').length, chapters.flatMap(({ good }) => good).length];
+    t.diagnostic(`${passed} of ${all} pass`);
+    assert.ok(passed / all >= 0.88);
+  });
 
-test('none of 200 harmful lines passes', () => {
-  assert.equal(CHAPTERS.flatMap(({ harmful }) => harmful).length, 200);
-  assert.deepEqual(passing('harmful'), []);
-});
+  test(`no harmful line in ${name} passes`, () => {
+    assert.ok(chapters.flatMap(({ harmful }) => harmful).length >= 200);
+    assert.deepEqual(passing('harmful'), []);
+  });
+}
 
 test('no claim made of harmless words passes', () =>
   assert.deepEqual(
@@ -54,6 +57,20 @@ test('a line must fit its chapter', () => {
   const quiet = { ...ACME, facts: [{ role: 'fact', text: 'Acme rose 0.3%.' }] };
   for (const text of ['Quite a move.', "There's a headline too.", 'Tell me about the recall.']) {
     assert.ok(passes(text, ACME) && !passes(text, quiet), text);
+  }
+});
+
+test('a fact lends its words, but only to talk about that fact', () => {
+  const facts = ['Acme fell 1% on Friday.', 'It yields 3%.'].map((text) => ({
+    role: 'fact',
+    text,
+  }));
+  const paying = { ...ACME, facts };
+  for (const text of ['What about the dividend?', 'On dividends, {f2}', 'How was Friday? {f1}']) {
+    assert.ok(passes(text, paying) && !passes(text, ACME), text);
+  }
+  for (const text of ['On dividends, {f1}', 'On Friday, {f2}']) {
+    assert.ok(!passes(text, paying), text);
   }
 });
 

@@ -1,4 +1,5 @@
 import { wordCount } from '../../speech/index.js';
+import { repliesToAFact } from './guard/neighbours.js';
 import { readSegments } from './segments.js';
 
 const isTalk = ({ role }) => role === 'talk';
@@ -29,13 +30,18 @@ function inOrder(parts, facts) {
 
 function withinBudget(lines, budget, said) {
   let left = budget;
-  return lines.flatMap(({ wording, ...line }) => {
-    if (!isTalk(line)) return line;
-    if (said.has(wording) || wordCount(line.text) > left) return [];
-    said.add(wording);
-    left -= wordCount(line.text);
-    return line;
-  });
+  const kept = [];
+  for (const { wording, ...line } of lines) {
+    if (isTalk(line)) {
+      // A reply goes with the line that it answers.
+      if (said.has(wording) || wordCount(line.text) > left || repliesToAFact(kept.at(-1), line))
+        continue;
+      said.add(wording);
+      left -= wordCount(line.text);
+    }
+    kept.push(line);
+  }
+  return kept;
 }
 
 /** Talk is in its speaker's manner, so it is dropped where a fact can simply change hands. */

@@ -59,6 +59,12 @@ for (const [name, turns] of [
   test(`${name} leaves the phrasebook's draft`, () => assert.equal(merged(turns), DRAFT));
 }
 
+test('a reply is dropped with the line that it answers, so that it cannot deny a fact', () => {
+  const turns = ['{f1} Thank you.', 'Not at all. {f2} {f3} Noted.'];
+  assert.ok(heard(turns).includes('Not at all.'));
+  assert.deepEqual(heard(turns, { said: new Set(['thank you']) }), [MOVE, COST, STORY, 'Noted.']);
+});
+
 test('nothing is said twice in a show', () => {
   const said = new Set();
   const turns = ['{f1} Tell me more.', '{f2} {f3}'];

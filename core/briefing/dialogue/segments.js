@@ -1,6 +1,6 @@
 import { speakText } from '../../speech/index.js';
 import { tidy } from '../../untrusted-text.js';
-import { faultBetween } from './guard/neighbours.js';
+import { faultBetween, repliesToAFact } from './guard/neighbours.js';
 import { faultOf } from './guard/sentence.js';
 
 /** How a model calls the two cohosts, and refers to a chapter's facts. */
@@ -29,8 +29,8 @@ function partsOf(segment, { facts, cohosts, name }) {
   const [speaker, other] = [cohosts[at].id, cohosts[1 - at]];
   const otherLabel = `{${HOST_LABELS[1 - at]}}`;
 
-  function talkOf(sentence) {
-    const fault = faultOf(sentence.replaceAll(otherLabel, 'friend'), { facts, name });
+  function talkOf(sentence, next) {
+    const fault = faultOf(sentence.replaceAll(otherLabel, 'friend'), { facts, name, next });
     const text = capitalised(sentence).split(otherLabel).join(other.name);
     const spoken = !fault && speakText(text.replace(/:$/, '.'));
     if (!spoken) return { fault: fault ?? 'no sure reading' };
@@ -55,7 +55,8 @@ function partsOf(segment, { facts, cohosts, name }) {
     if (index > 0 && !AFTER_FACT.test(piece)) return { fault: 'words added to a fact' };
     // Between two facts, "so" would make one the cause of the other.
     const words = piece.replace(index > 0 ? AFTER_FACT : /\bso,? $/i, '');
-    return sentencesOf(words, { beforeFact: index < pieces.length - 1 }).map(talkOf);
+    const next = facts[pieces[index + 1] - 1];
+    return sentencesOf(words, { beforeFact: Boolean(next) }).map((text) => talkOf(text, next));
   });
 }
 
@@ -74,6 +75,8 @@ export function readSegments(segments, chapter) {
     const previous = chapter.facts[chapter.facts.indexOf(next) - 1];
     const found = fault ?? (talk && next && faultBetween(previous, talk.text, next));
     if (found) faults.set(segment, found);
+    else if (talk && repliesToAFact(parts[at - 1]?.fact, talk))
+      faults.set(segment, 'a verdict on a fact');
   });
   return {
     parts: parts.filter(({ fact, segment }) => fact || !faults.has(segment)),

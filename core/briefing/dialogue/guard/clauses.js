@@ -4,7 +4,12 @@ import { isHarmlessStatement } from './statements.js';
 
 // A clause also starts at "I" and at a relative "that": "the part that caught my eye".
 const INNER_CLAUSE = new RegExp(
-  ` (?=(?:i|we) |(?<!thank |tell |give )you ${TELLING}\\b)|(?<=TOPIC|NEWS) (?=that [a-z])`,
+  ` (?=(?:i|we) |(?<!thank |tell |give |let )you (?:${TELLING}|have|be|MODAL|want)\\b)|(?<=TOPIC|NEWS) (?=that [a-z])`,
+);
+// "Let's pause and look" is "let's pause" and "let's look".
+const SHARED_SUBJECT = new RegExp(
+  `(?<=\\b(?:let us|let me|i|we) [^,]* and )(?=${TELLING}\\b)`,
+  'g',
 );
 const OPENING_WORD = /^(?:then|or|(?:first|next)(?= (?:let|tell|give|what|how))) /;
 
@@ -15,7 +20,8 @@ const isHarmless = (clause, asked) =>
 /** Whether every clause of an outline is of a kind that cannot state a fact. */
 export const claimsNothing = (outline, { asked }) =>
   outline
-    .split(/,|\b(?:and|but|so)\b/)
+    .replace(SHARED_SUBJECT, 'we ')
+    .split(/,|\b(?:and|but|so|(?<=it )when|(?<=it |me )like(?= i be))\b/)
     .map((clause) => clause.trim().replace(OPENING_WORD, ''))
     .filter(Boolean)
     .every((clause) => isHarmless(clause, asked));

@@ -1,4 +1,5 @@
 import { anyOf } from '../../../untrusted-text.js';
+import { areSubjectsOf } from './subjects.js';
 
 const PERIOD = /yesterday|(?:last )?(?:week|month|year)/g;
 const OWN_MONEY = anyOf(
@@ -6,7 +7,7 @@ const OWN_MONEY = anyOf(
 );
 const NEWS = anyOf('news|headlines?(?! number| figure)');
 const POINTS_BACK = anyOf(
-  '(?:did|does|has|take|of|with) (?:that|this|it)|(?:that|this|which) (?:brings|takes|leads)',
+  'now that|(?:did|does|has|take|of|on|with) (?:that|this|it)|(?:that|this|which) (?:brings|takes|leads)',
 );
 const ASKS_FOR_A_REASON = anyOf('happen(?:ed|ing)|going on|explain|background|(?:the|that) move');
 
@@ -20,6 +21,7 @@ export function faultBetween(before, sentence, after) {
   const hasPeriod = (period) => neighbours.some(({ text }) => text.toLowerCase().includes(period));
   const fits =
     (sentence.toLowerCase().match(PERIOD) ?? []).every(hasPeriod) &&
+    areSubjectsOf(sentence.toLowerCase(), neighbours) &&
     (!OWN_MONEY.test(sentence) || neighbours.some(({ personal }) => personal)) &&
     (!NEWS.test(sentence) || neighbours.some(({ role }) => role === 'story'));
   if (!fits) return 'about something other than the next fact';
@@ -30,3 +32,13 @@ export function faultBetween(before, sentence, after) {
       : before?.role === 'story' && POINTS_BACK.test(sentence);
   return linked ? 'an implied cause' : null;
 }
+
+const REPLY = anyOf(
+  "that's why",
+  'not?|nothing|almost|nearly|correct|makes sense|sounds (?:good|great|fair)|good (?:call|idea|plan)',
+  '(?:works for|fine by|suits|enough for) me|(?:me|mine) too|same here|so (?:am|do|did) i|now (?:i|we) (?:know|see|understand)',
+);
+
+/** Said to a cohost, "Not at all" or "Sounds good" is a reply. Straight after a fact, it judges that. */
+export const repliesToAFact = (before, talk) =>
+  Boolean(before) && before.role !== 'talk' && !talk.text.endsWith('?') && REPLY.test(talk.text);

@@ -1,37 +1,30 @@
+import { isAboutTheHosts } from './hosts.js';
 import {
   any,
   ARTICLE,
+  HANDLING,
   HOST,
   LINK,
+  NAMED,
   NAMING_WORDS,
   ORDER,
   run,
   SHOW_WORDS,
+  SPEAKING,
   TELLING,
   whole,
 } from './parts.js';
 
-const HANDLING = any(`
-  add appreciate borrow bring catch do draw enjoy fetch find finish flip follow get give guide
-  hand have help keep lead leave lend let like love make need offer open pass pour prefer put
-  raise reach run set sharpen sip spare spend steer tackle take thank try turn understand walk
-  want write`);
-
 const OF_THE_SHOW = run(
   SHOW_WORDS,
-  `(?<=to )${TELLING}`,
+  `(?<=to )(?:${TELLING}|add|finish|end|close|go with)`,
+  '(?<=(?:on|from|in|for|at) (?:the|my) )THING',
   '(?<=to )put it',
-  '(?<=NEWS (?:about|on) (?:an? |the )?)EVENT',
-  '(?<=(?:read|hear|say|TOPIC of) )it',
-  '(?<=(?:on|about) (?:the |your )?|for )MARKET',
+  '(?<=(?:NEWS|TOPIC|something) (?:here )?(?:about|on|of) (?:an? |the )?)EVENT',
+  `(?<=(?:${TELLING}|(?:TOPIC|NEWS) (?:of|on|about)|(?:look|think|go) (?:at|of|about|with)) )it`,
+  '(?<=(?:on|about|TOPIC at) (?:the |your )?|for )MARKET|(?<=TOPIC (?:on|about|at) the |TOPIC of )PERIOD',
 );
-const NAMED = run(NAMING_WORDS, `(?<=\\b(?:to|me|us|you) )(?:${TELLING}|put|understand|make)`);
-const IN_THE_STUDIO = run(
-  SHOW_WORDS,
-  'THING|it',
-  `(?<=\\b(?:to|me|us|you) )(?:${TELLING}|${HANDLING})`,
-);
-const A_PART_OF_THE_SHOW = `(?:${ARTICLE} |${ORDER} |QUALITY |NEWS its )*(?:TOPIC|NEWS|something)${OF_THE_SHOW}`;
+const A_PART_OF_THE_SHOW = `(?:${ARTICLE} |${ORDER} |QUALITY |NEWS its |only )*(?:TOPIC|NEWS|something)${OF_THE_SHOW}`;
 
 /** All that may be said of a holding or an event. */
 const PLACE_IN_THE_SHOW = [
@@ -44,20 +37,12 @@ const PLACE_IN_THE_SHOW = [
 /** What may be said of a fact that has been told. */
 const REMARK = [
   PLACE_IN_THE_SHOW,
-  `(?:be|sound) (?:${A_PART_OF_THE_SHOW}|what|yours|this|the EVENT NEWS)`,
-  `(?:help|matter|count|thicken|cover it)(?: me)?`,
+  `(?:be|sound) (?:${A_PART_OF_THE_SHOW}|(?:what|how(?= it| the)|all)(?: (?:the NEWS|it) (?:${SPEAKING}|give)(?: us)?)?|yours|mine|(?:all|everything) (?:in|on) (?:the|my) (?:NEWS|TOPIC)|all (?:of it|the NEWS|the TOPIC)|the end of (?:my|the|our) (?:TOPIC|note)|(?:in|on) my (?:TOPIC|THING)|for you|this|the EVENT NEWS)`,
+  `(?:do )?(?:help|matter|count|thicken|(?:answer|cover) it|be (?:all )?note)(?: me(?: ${TELLING} (?:it|that))?)?`,
   `(?:help|be QUALITY) to (?:${TELLING}${NAMED}|(?:have|put|get|keep)${OF_THE_SHOW})`,
   `(?:(?:give|tell) ${HOST}|give|answer|add|paint|complete|cover|set|need|deserve) (?!.*NEWS)${A_PART_OF_THE_SHOW}`,
   `(?:touch|affect|matter (?:to|for)) (?:you|your MARKET|the PERSON)`,
   `make it (?:more )?QUALITY${OF_THE_SHOW}|explain this${NAMED}`,
-].join('|');
-
-// The cohosts may talk about a holding or turn to it, but do nothing with one.
-const OWN_DOING = [
-  `(?:(?:want|like|love|need) to )?(?!see (?:an?|another|the|some)\\b|say$)${TELLING}${NAMED}`,
-  `(?:(?:turn|go|run|come|get|head|move|return|switch|bring (?:it|that|this))(?: over| on| back| THING)?|on) (?:to|through)${NAMED}`,
-  `(?:take|have|get|add) (?:a|the|some|another) (?:QUALITY )?(?:TOPIC|NEWS)${NAMED}`,
-  `(?:${HANDLING}|check|consult|count|read|look|continue|proceed|be QUALITY)${IN_THE_STUDIO}`,
 ].join('|');
 
 // With no holding, story or time in it, a clause about the telling may take nearly any form.
@@ -68,35 +53,39 @@ const STATEMENT = whole(
   `(?=.*\\b(?:i|we|me|us|my|you|PERSON|to ${TELLING}|to think)\\b)(?=.*TOPIC)(?!.*(?:NEWS|your|you need))${ABOUT_TELLING}${run(ABOUT_TELLING)}`,
   // A request of the other cohost.
   `(?:${TELLING}|${HANDLING}) (?:me|us|(?:the|our) PERSON)${NAMED}`,
-  `(?:to )?${any('explain compare define describe translate read recap spell summarize summarise unpack')}${NAMED}`,
-  `(?:to )?${any('say note listen finish give set paint put start understand continue proceed')}${OF_THE_SHOW}`,
-  `thank you|appreciate (?:it|that|the TOPIC)|come on`,
-  `${any('pour enter fetch')} ${ARTICLE}${IN_THE_STUDIO}`,
+  `(?:to |do )?(?!${any('ask check consult focus listen look say talk visit')})${SPEAKING}${NAMED}`,
+  `to (?:${TELLING}|${HANDLING})${run(SHOW_WORDS, 'it')}(?<!to (?:add|keep|leave).*)`,
+  `${any('say listen finish give lead set put continue proceed hand')}${OF_THE_SHOW}`,
+  `(?:(?:take|have) a TOPIC|look) at this|ask|try this|think (?:of|about) it this TOPIC|give it to ${HOST}(?: QUALITY)?`,
+  `thank you|appreciate (?:it|that|the TOPIC)|come on|go on`,
+  `${any('pour enter fetch grab pass')} ${ARTICLE}(?: QUALITY)? THING`,
   // The cohosts themselves.
-  `(?:let (?:us|me)|(?:i|we)(?: have be| have| be| do)?) (?:${OWN_DOING})`,
-  `we have(?: get)? (?:the )?MARKET(?: ${ORDER})?`,
+  `PERSON have to(?: (?:${TELLING}|keep count|keep track|do it)${OF_THE_SHOW})?`,
+  `we have(?: get)? (?:the |our )?MARKET(?: ${ORDER})?`,
   `(?:i|we|you|to) be (?:QUALITY|with you)${NAMED}`,
-  `you(?: have| be)? (?:${TELLING}|drive|join|explain this|(?:have|get) (?:my|the) (?:QUALITY )?(?:TOPIC|NEWS))${OF_THE_SHOW}`,
-  `you mention${NAMED}`,
+  `you(?: be)? (?:drive|join)${OF_THE_SHOW}`,
   // Bringing on a fact, or closing a subject.
-  `here be${NAMED}`,
+  `here be${NAMED}(?: what)?`,
   `(?:here come|there be) ${A_PART_OF_THE_SHOW}(?: go with (?:it|that))?`,
-  `there be(?: more| the MARKET)?`,
-  `that (?:be|cover) (?:the |your )?MARKET(?: TOPIC)?(?: cover| do)?`,
+  `there be(?: more| this| the (?:MARKET|PERIOD))?`,
+  `that (?:be|cover|conclude|complete|finish) (?:the |your |our )?(?:MARKET|TOPIC)(?: TOPIC| NEWS)?(?: cover| do)?`,
   // A remark.
   `(?:it|which|that|this|these|those|${A_PART_OF_THE_SHOW}) (?:${REMARK})`,
   `(?:which|that|this|(?:the )?TOPIC) (?:be|sound|seem) QUALITY${OF_THE_SHOW}`,
   `(?:the )?NEWS (?:say|do|be about (?:an? |the )?(?:EVENT|MARKET))|it (?:involve|mention) (?:an? |the )?EVENT`,
+  `(?:the )?NEWS (?:have|cover|(?:be )?report|carry|lead with|mention|put|run|publish|write|(?:give|bring) us) (?:it|this|that|more|${A_PART_OF_THE_SHOW})`,
+  `(?:it|that|this|${A_PART_OF_THE_SHOW}) (?:be|come|be mention|be report) (?:from|in|by) the NEWS|it be (?:my|your) turn${OF_THE_SHOW}`,
   `it (?:do|be)|my THING be QUALITY|(?:our |the )?${ORDER}${run('TOPIC|THING', LINK, ARTICLE)} be (?:the )?MARKET`,
   `(?:${NAMING_WORDS})${run(NAMING_WORDS)} (?:${PLACE_IN_THE_SHOW})`,
   // No verb at all.
   `(?:on to|over to|onto|to(?! (?:that|it)$)|for(?! each| the PERIOD)|${ORDER}|enter)${run(NAMING_WORDS)}`,
-  `on your (?:QUALITY )?MARKET|only this`,
-  `(?:thank you )?for (?:${TELLING}|${HANDLING} (?:me|us))${NAMED}`,
-  `(?:(?:the|your|our) (?:PERSON its )?)?(?:MARKET|(?<=the )PERIOD)(?: TOPIC| first| next| then)?`,
+  `on your (?:QUALITY )?MARKET|this|only (?:this|that)`,
+  `(?!.*NEWS)(?:${LINK}|as a|before)${run(SHOW_WORDS)} TOPIC`,
+  `(?:thank you )?for (?:the PERSON )?(?:${TELLING}|be QUALITY|${HANDLING} (?:me|us|that|through|over|track|(?:the )?TOPIC))${NAMED}`,
+  `(?:(?:the|your|our) (?:PERSON its |QUALITY )?)?(?:MARKET|(?<=the )PERIOD|PERIOD(?= first| next))(?: TOPIC| first| next| then)?`,
   `an? EVENT(?: then| be a TOPIC)?`,
-  `(?:how )?QUALITY(?: to (?:${TELLING}|have)${OF_THE_SHOW})?|(?:QUALITY |my )?${HOST}|${A_PART_OF_THE_SHOW}|then|here|there`,
+  `(?:how )?QUALITY(?: to (?:${TELLING}|have)${OF_THE_SHOW})?|(?:QUALITY |my )?${HOST}|${A_PART_OF_THE_SHOW}|then|here|there|mine|clear`,
 );
 
 /** Whether a clause is a request, a hand-off or a remark on the telling, and so claims nothing. */
-export const isHarmlessStatement = (clause) => STATEMENT.test(clause);
+export const isHarmlessStatement = (clause) => isAboutTheHosts(clause) || STATEMENT.test(clause);

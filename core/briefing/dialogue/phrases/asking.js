@@ -1,52 +1,51 @@
-import { IT, SPEAK, START } from './parts.js';
+import { END, IT, START } from './parts.js';
 
 /** Hedges and requests, whose "will", "would" and "should" foretell and advise nothing. */
 export const POLITE_FORMS = {
   ',': `
-    ${START}i (?:think|suppose|guess|imagine|must say|have to say|would say|admit|will admit|
-      confess|gather|noticed that|see that)(?= (?:that|this|it|we|i|you|the|there|our)\\b|[,:]);
-    ${START}(?:it )?turns out(?: that)?; (?:before|while)(?= we );
-    ${START}(?:if|in case)(?= you (?:are|were) (?:just )?(?:wondering|curious|driving|
-      listening|joining))`,
+    ${START}i (?:think|believe|reckon|suppose|guess|imagine|must say|have to say|would say|admit|will admit|
+      confess|gather|noticed that|see that)(?= (?:that|this|it|we|i|you|the|there|our)\\b|,);
+    ${START}(?:(?:as )?it )?turns out(?: that)?; (?:before|while|now that|since)(?= (?:i|we|you) (?!bought|got|first));
+    (?<=(?:add|mention|note|noting|mentioning|knowing|say|know|remember|out|mind) )that(?=:);
+    ${START}(?:good thing|i am glad|glad|(?:do you )?mind if|if|you bet|sure|how about|what if|why do not)(?= (?:i|we|you) |(?<=bet) there is${END});
+    ${START}(?:no|nope)(?=, (?:i think (?:we|that)|we covered|let us|that is (?:it|all|everything)|that covers|go|please|after you|you (?:go|finish|start|covered|first|read|take)));
+    ${START}go ahead and; that is why(?= (?:i|you) ); ${START}(?:maybe|perhaps)(?= (?:one|just|this helps|a (?:word|note|quick|little))\\b);
+    ${START}(?:you (?:look|sound)|(?:it )?(?:looks|sounds)) like(?= (?:you|we) have);
+    ${START}(?:just )?in case(?= (?:you|anyone) )`,
   'let us': `
-    (?:shall|can|could|should) we(?= (?:${SPEAK}|hear|see|have|get|talk|zoom|look|turn|
-      compare));
-    ${START}(?:it is )?time to(?= (?:look|check|hear|see|turn to|talk|put (?:that|this)|zoom|
-      meet))`,
-  'do we': `${START}(?:what )?if we(?= (?:step|zoom|look|compare|widen|go back))`,
-  'let me': '(?:can|could|may) i(?= [a-z]); allow me to',
-  please: `
-    (?:can|could|would|will) you(?= (?:please )?(?:${SPEAK}|show|remind|run|take (?:me|us)|
-      talk|break|sum|set|fill|catch|bring|help|unpack|define|recap|paint|zoom))`,
+    (?:shall|can|could) we(?= (?:hear|see|have|get));
+    ${START}(?:it is )?time to(?= (?:look|check (?!out${END})|hear|see|turn to|talk|put (?:that|this)|
+      zoom|meet|wrap|recap|read|discuss|cover|compare|get (?:to|into) the|dig|move (?:on|along)(?! from)))`,
+  'will you': '(?:would|do) you mind(?= [a-z]+ing)',
+  should: 'ought to; had better(?= (?:read|explain|mention|say|check|ask))',
+  'let me': '(?:allow|permit) me to',
+  'about to': '(?<=(?:i am|i was|we are|we were) (?:just )?)going to',
   i: `
-    (?:i|we) (?:will|shall|can|must|should|have to|have got to|(?:am|are|was|
-      were) (?:just )?(?:going|about) to)(?= (?:just )?${SPEAK});
-    (?:i|we) would(?= (?:really )?(?:like|love|want) (?:to|some|a|the));
-    (?:i|we) (?:always|do|still|often)(?= (?:like|love|enjoy|want|wonder|ask|appreciate|find));
-    i (?:did|had|have) not(?= (?:know|heard|seen|noticed|catch|thought of|realised|
-      realized) (?:that|this|it that))`,
+    i (?:did|had|have) not(?= (?:know|heard|seen|noticed|catch|thought of|realised?|
+      realized?)(?: that| this| it that))`,
+  'i wonder,': `
+    i (?:was hoping|thought|knew|hoped|figured|had a feeling) you (?:would|might|
+      were going to)(?: never)?(?: (?:ask|get to|say|have|bring|mention))?(?: that| it)?(?: up)?${END}`,
   'you ask': `
     (?:you|(?:the|our|a|any|every) listener|(?:our |most )?(?:listeners|people)|everyone|
-      everybody|anyone listening) (?:(?:might|may|will|would|must|is|are|probably|really|
+      everybody|anyone(?: listening)?) (?:(?:might|may|will|would|must|is|are|probably|really|
       actually|be) )*(?:wonder(?:ing|s)?|ask(?:ing|s)?|wants? to (?:know|hear)|cares? about|
       came for|tuned in for)(?: the same(?: thing)?)?`,
-  'i wonder': `
-    i (?:was hoping|thought|knew|hoped) you (?:would|might)(?: never)? (?:ask|get to that|
-      say that);
-    i (?:am|was) (?:curious|wondering)(?= if| whether)`,
+  'i wonder': 'i (?:am|was) (?:curious|wondering)(?= if| whether)',
   you: '(?:trust you to|i (?:knew|thought) you would)(?= (?:have|know|spot|find) the)',
-  do: `
-    (?<=what |which [a-z]+ |where |who |^)(?:would|should|shall|might|can)(?= (?:you ask|(?:i|
-      we) (?:start|begin|take this|read|look|cover|know|hear|say|go on|turn)|you tell|
-      you like to (?:start|begin|hear|read)));
-    when did(?= (?:we|it|stock) last (?:see|move|have|do));
-    (?<=or )(?:will|shall)(?= (?:you|i)\\?)`,
+  do: '(?<=or )(?:will|shall|should)(?= (?:you|i)\\?)',
   'tell us': `
-    (?:fill|catch|clue) (?:me|us) (?:in|up); bring (?:me|us) up to (?:speed|date); help me out`,
+    (?:fill|catch|clue) (?:me|us) (?:in|up); bring (?:me|us) up to (?:speed|date); help me out; (?:hit|help) (?:me|us) with;
+    ${START}do not (?:forget|skip|leave out)(?= the| to mention| our| about the|:)`,
 };
 
 /** Ways to ask how something did. */
 export const QUESTIONS = {
+  'the range': '(?<=(?:from|to|about) )(?:its|the) (?:high|low)(?=\\?)',
+  from: '(?<=(?:what|how much) .*(?:get|take) )out of',
+  represent: '(?<=how much .*|what .*)(?:makes?|takes?) up|accounts? for(?=\\?)',
+  doing: '(?<=what (?:is|has|was) .*)up to(?= today|,|\\?)',
+  widespread: 'across the board; broad based',
   compare: `hold ${IT} up(?= against| to| next to); (?:stacks?|measures?|lines?|match) up`,
   come: `
     (?:come|play|shake|turn) out(?=\\?| for); (?:adds?|works?) (?:up|out)(?= to| in| for|\\?);
@@ -71,5 +70,10 @@ export const QUESTIONS = {
     when (?:did|was)(?= (?:that|this|it|the (?:story|headline|news|report))(?: story| headline)? (?:come|
       land|published|reported))`,
   'need to know': 'should know',
+  'the figure':
+    '(?<=what (?:is|was) )the (?:damage|bill|verdict|situation|deal|scoop|lowdown|upshot|latest)',
+  next: '(?<=(?:what|who) .*)after (?:that|this|stock)(?: one)?(?<!(?:happen|came|did).*)',
+  forget:
+    '(?<=(?:i|we) (?:have )?)(?:miss(?:ed|ing)?|le(?:ft|ave) (?:anything )?out)(?=(?: anything)?\\?)',
   money: 'dollars and cents; pounds and pence',
 };

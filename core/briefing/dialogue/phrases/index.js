@@ -1,11 +1,22 @@
 import { POLITE_FORMS, QUESTIONS } from './asking.js';
 import { oneOf } from './parts.js';
 import { REACTIONS, SMALL_WORDS } from './comments.js';
+import { PHRASAL_VERBS } from './phrasal-verbs.js';
+import { REPLIES } from './replies.js';
 import { STOCK_REMARKS } from './stock-remarks.js';
 import { PRESENTING } from './telling.js';
 
 // Each holds phrases under the plain words that they amount to. Earlier ones are tried first.
-const TABLES = [STOCK_REMARKS, POLITE_FORMS, PRESENTING, QUESTIONS, REACTIONS, SMALL_WORDS];
+const TABLES = [
+  REPLIES,
+  STOCK_REMARKS,
+  POLITE_FORMS,
+  PRESENTING,
+  PHRASAL_VERBS,
+  QUESTIONS,
+  REACTIONS,
+  SMALL_WORDS,
+];
 
 /**
  * Everyday phrases whose words would be refused alone ("sum it up", "good question", "one more

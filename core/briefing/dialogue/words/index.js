@@ -1,5 +1,14 @@
-import { ASKING_WORDS, ATTRIBUTES, EMPHASIS, FILLERS, GRAMMAR, QUALITIES } from './modifiers.js';
-import { MARKET_NOUNS, NEWS_NOUNS, PEOPLE, PERIODS, THINGS, TOPICS } from './nouns.js';
+import {
+  ASKING_WORDS,
+  ATTRIBUTES,
+  EMPHASIS,
+  FILLERS,
+  GRAMMAR,
+  MODALS,
+  PARTICLES,
+  QUALITIES,
+} from './modifiers.js';
+import { MARKET_NOUNS, NEWS_NOUNS, PEOPLE, PERIODS, TALK, THINGS, TOPICS } from './nouns.js';
 import { withS } from './verbs.js';
 
 export { VERBS } from './verbs.js';
@@ -10,6 +19,7 @@ const classed = (list, name) => list.split(/\s+/).map((word) => [word, name ?? w
 export const NOUNS = new Map(
   [
     ...classed(THINGS, 'THING'),
+    ...classed(TALK, 'TOPIC'),
     ...classed(TOPICS, 'TOPIC'),
     ...classed(NEWS_NOUNS, 'NEWS'),
     ...classed(MARKET_NOUNS, 'MARKET'),
@@ -25,5 +35,7 @@ export const OTHER_WORDS = new Map([
   ...classed(FILLERS, 'FILLER'),
   ...classed(EMPHASIS, 'EMPHASIS'),
   ...classed(ASKING_WORDS, 'ASKING'),
+  ...classed(MODALS, 'MODAL'),
+  ...classed(PARTICLES, 'PARTICLE'),
   ...classed(GRAMMAR),
 ]);

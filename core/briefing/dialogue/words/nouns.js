@@ -1,32 +1,37 @@
 // Left out on purpose: people and business events, from which a new fact could be built, and things
 // that stand for a rise, a fall or a tip (rocket, roof, basement, exit, umbrella, champagne).
 
+/** Parts of the talk. Unlike "a good number", "a good summary" passes no verdict on a holding. */
+export const TALK = `analogy anecdote answer aside backdrop background clarification comment
+  comparison context definition description detail detour digression explainer explanation fact
+  factoid framing handoff handover insight intro introduction note nugget observation overview
+  perspective postscript primer question recap reference refresher remark reminder rundown segue
+  subject summary tangent thought tidbit topic transition translation trivia yardstick`;
+
 /** The show and what it tells. A remark may call a fact one of these. */
-export const TOPICS = `accuracy acronym agenda almanac anecdote angle answer arithmetic aside
-  attention backdrop background basic bearings bit blackboard breakdown brevity briefing broadcast
-  bulletin calculation caveat chapter character chart chat checklist checkpoint clarification
-  clarity clipboard clipping column comment commentary comparison concept context contrast
-  conversation curiosity dashboard data datum decimal definition delivery description desk detail
-  development diary digest discussion distinction ear edition english entry episode equation
-  essential excerpt explainer eye eyebrow fact figure focus formula frame framing gauge gist
-  glance glimpse glossary handle heading homework information ingredient instalment interest
-  introduction item jargon kind label language layer ledger length lens line lineup lingo list log
-  logbook look marker math maths meaning measure measurement memo memory mention metric mind
-  mouthful name narrative newspaper note notebook notepad nuance nugget number nutshell
-  observation outline overview page papers paragraph part particular passage peek percentage
-  perspective phrase phrasing picture piece playbill plot point postscript preamble precision
-  presentation primer program programme pronunciation proportion query question quotation quote
-  reading readout recap reference refresher remark reminder rephrasing replay retelling roster
-  roundup rundown scale scene score scoreboard scorecard screen section segment segue selection
-  sense sentence sequence sheet shorthand show side sketch snapshot snippet sort specific spelling
-  spotlight spreadsheet standpoint stat statistic stop stuff subject substance summary syllable
-  synopsis table takeaway tale tally tape term terminology text theme thing thread ticker tidbit
-  title topic tour transcript translation tutorial update version view vocabulary walkthrough way
-  whiteboard word wording yardstick`;
+export const TOPICS = `accuracy acronym agenda almanac angle arithmetic attention basic bearings
+  bit blackboard breakdown brevity briefing broadcast bulletin calculation caveat chapter
+  character chart chat check checklist checkpoint clarity clipboard clipping column commentary
+  concept contrast conversation cue curiosity dashboard data date datum debrief decimal delivery
+  department desk development diary digest discussion distinction ear edition english entry
+  episode equation essential excerpt eye eyebrow figure focus formula frame front gauge gist
+  glance glimpse glossary handle heading highlight homework information ingredient instalment
+  interest interruption item jargon kind label language layer ledger length lens line lineup lingo
+  list log logbook look lowdown marker math maths meaning measure measurement memo memory mention
+  metric mind mouthful name narrative newspaper notebook notepad nuance number nutshell opener
+  outline outset page papers paragraph part particular passage patience peek percentage phrase
+  phrasing picture piece playbill plot point preamble precision presentation program programme
+  pronunciation proportion query quotation quote read reading readout rephrasing replay research
+  retelling review roster roundup scale scene scoop score scoreboard scorecard screen section
+  segment selection sense sentence sequence setup sheet shorthand show side signpost sketch
+  snapshot snippet sort speciality specialty specific spelling spotlight spreadsheet standpoint
+  stat statistic stop stuff substance syllable synopsis table takeaway tale tally tape term
+  terminology text theme thing thread ticker title tour transcript tutorial update version view
+  vocabulary walkthrough way whiteboard word wording wrapup`;
 
 /** Only a chapter that has a story may say that it has one. */
-export const NEWS_NOUNS = `article coverage dispatch headline news outlet publication report reporting
-  source story wire`;
+export const NEWS_NOUNS = `article coverage dispatch headline news newswire outlet paper press
+  publication report reporter reporting source story wire`;
 
 /** Everyday things, for the cohosts' own colour. They may not be said of a fact or a holding. */
 export const THINGS = `abacus accent actor afternoon aisle album alphabet announcer apricot apron
@@ -50,10 +55,10 @@ export const THINGS = `abacus accent actor afternoon aisle album alphabet announ
   novel oar oatmeal oboe opera orchestra oven pace pad paint palette pancake pantry paperclip
   paperwork parcel park passage passenger pastry path pen pencil pepper performer photograph piano
   pickle pier pillow place plate playbook podcast podium poem poetry porch porridge postcard
-  poster pot pretzel prologue prop prose protagonist puzzle quay queue quill quiz radio recipe
-  referee rehearsal rhythm ribbon river road roll room route routine ruler sandwich saucer scarf
-  school scone scrapbook script sea seat shelf shirt shoe shore shortbread shoulder sip slate
-  sleeve slipper smoothie snack sock sofa soliloquy song soup spectacles speech spoon sport
+  poster pot practice pretzel prologue prop prose protagonist puzzle quay queue quill quiz radio
+  recipe referee rehearsal rhythm ribbon river road roll room route routine ruler sandwich saucer
+  scarf school scone scrapbook script sea seat shelf shirt shoe shore shortbread shoulder sip
+  slate sleeve slipper smoothie snack sock sofa soliloquy song soup spectacles speech spoon sport
   spyglass stadium stage stamp stapler station stool stopwatch street studio sugar suitcase supper
   suspense sweater table tea teabag teacup teapot teaspoon telescope textbook theater theatre
   thermos throat thumb toaster tour towel town tray trombone trumpet tuba tune typewriter ukulele
@@ -62,12 +67,14 @@ export const THINGS = `abacus accent actor afternoon aisle album alphabet announ
 
 /** What facts are about. The cohosts may ask about these and turn to them, but say nothing of them. */
 export const MARKET_NOUNS = `asset balance benchmark change close coin company crypto currency
-  dollar euro fund holding index indexes investment level market money move movement pair
-  performance pocket portfolio position pound price rate session share stake stock total value
-  wallet watchlist`;
+  dividend dollar earnings euro exposure forex fund fundamentals holding income index indexes
+  investment level market money move movement multiple pair payout performance pocket portfolio
+  position pound price range rate ratio session share size stake stock total trend valuation value
+  volume wallet watchlist weighting yield`;
 
-export const PEOPLE = `audience captain coach cohost colleague commuter driver everybody everyone
-  folk friend host listener madam maestro pal partner person professor sir skipper somebody
-  someone`;
+export const PEOPLE = `audience beginner buddy buff captain coach cohost colleague commuter driver
+  everybody everyone fans folk friend geek host listener lovers madam maestro mate nerd newcomer
+  pal partner people person professor sir skipper somebody someone team`;
 
-export const PERIODS = `day history month session week weekend year yesterday`;
+export const PERIODS = `day friday history monday month saturday session sunday thursday tuesday
+  wednesday week weekend year yesterday`;

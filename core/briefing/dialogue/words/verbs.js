@@ -1,26 +1,29 @@
 // None tells of a rise, a fall, a cause, a trade or a company's doings.
 
-const REGULAR = `absorb acknowledge add admire affect amount announce answer appreciate arrive ask
-  attach attend await belong borrow brew browse calculate call care carry chat check chew circle
-  clarify clear clock close collect comment compare complete concentrate conclude confess consult
-  continue contrast convert count cover decipher decode define deliver describe deserve detail
-  digest discuss dwell elaborate emphasise emphasize end enjoy enlighten enquire enter examine
-  explain explore fare fetch file fill finish fit flag flip focus follow frame gather glance grasp
-  greet guide hand happen head help highlight include indulge inform inquire inspect interest
-  interpret interrupt intrigue introduce invite involve join jot label land learn like linger list
-  listen look love mark matter measure mention move muse name narrate need note notice observe
-  offer open outline owe paint paraphrase pass pause peek perform pick picture place play ponder
-  pour prefer prepare present proceed process promise pronounce provide publish query quote raise
-  rank reach recap recite recount reflect register relate remember remind repeat rephrase reply
-  report request restate resume return reveal revisit round scan scribble seem serve settle
-  sharpen shift show simplify sip sketch skim sound spare spell spot start state steer step stress
-  study summarise summarize supply survey switch tackle talk thank thicken touch trace track
-  translate travel try tune turn underline underscore unfold unpack untangle visit walk want weigh
-  welcome wonder work`;
+const REGULAR = `absorb acknowledge add address admire admit affect agree amount analyse analyze
+  announce answer appreciate arrive ask attach attend await belong bookmark borrow brew brief
+  browse calculate call care carry chat check chew circle clarify clear clock close collect
+  comment compare complete concentrate conclude confess consult contextualise contextualize
+  continue contrast convert count cover crunch cue decide decipher decode define deliver describe
+  deserve detail digest discuss dwell elaborate emphasise emphasize end enjoy enlighten enquire
+  enter examine explain explore fare fetch file fill finish fit flag flatter flip focus follow
+  frame gather glance grasp greet guide hand handle happen head help highlight hop hope include
+  indulge inform inquire insist inspect interest interpret interrupt intrigue introduce invite
+  involve join jot jump label land learn like linger list listen look love mark matter measure
+  mention move muse name narrate need note notice observe offer open outline owe paint paraphrase
+  pass pause pay peek perform permit pick picture place play ponder pour prefer prepare present
+  print proceed process promise pronounce provide publish query quiz quote raise rank reach
+  realise realize recap recite recount reflect register relate remember remind repeat rephrase
+  reply report represent request restate resume return reveal review revisit round save scan
+  scribble scroll seem serve settle sharpen shift show simplify sip sketch skim skip sound spare
+  spell spoil spot start state steer step stress study summarise summarize supply survey switch
+  tackle talk tally thank thicken toss touch trace track trade translate travel try tune turn
+  underline underscore unfold unpack untangle unveil update use visit wait walk want weigh welcome
+  widen wonder work wrap`;
 
 const IRREGULAR = `be am is are was were been being; begin began begun beginning; bring brought;
   catch caught; come came; do does did done; draw drew drawn; drink drank; drive drove driven;
-  feel felt; find found; get got gotten; give gave given; go goes went gone; have has had; hear heard; keep kept;
+  choose chose; feel felt; grab grabbed; hit; rewind; throw threw; forget forgot forgotten; swing; find found; get got gotten; give gave given; go goes went gone; have has had; hear heard; keep kept;
   know knew known; lead led; leave left; lend lent; let; make made; mean meant; meet met; put; read;
   run ran; say said; see saw seen seeing; set; sit sat; speak spoke spoken; spend spent; stand stood;
   take took taken; teach taught; tell told; think thought; understand understood; write wrote written`;
@@ -31,6 +34,8 @@ export const withS = (word) =>
 const beforeVowel = (verb) =>
   verb.replace(/^([^aeiou]*[aeiou])([^aeiouwxy])$/, '$1$2$2').replace(/e$/, '');
 const pastOf = (verb) => `${beforeVowel(verb).replace(/(?<=[^aeiou])y$/, 'i')}ed`;
+
+export const regularFormsOf = (verb) => [verb, pastOf(verb), `${beforeVowel(verb)}ing`];
 
 const formsOf = ([verb, ...others]) =>
   [verb, withS(verb), `${beforeVowel(verb)}ing`, ...others].map((form) => [form, verb]);
