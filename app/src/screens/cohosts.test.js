@@ -45,7 +45,8 @@ async function press(name) {
   await wait();
 }
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const slide = (label, percent) => fireEvent(screen.getByLabelText(label), 'valueChange', percent);
+const slide = (label, percent) =>
+  fireEvent(screen.getByRole('adjustable', { name: label }), 'valueChange', percent);
 const sounding = () => phone.players.filter(({ playing }) => playing).map(({ source }) => source);
 const said = () => sounding().flatMap(({ lines }) => lines.map(({ text }) => text));
 const pair = () => library.selectChosenCohosts(store.getState()).map(({ name }) => name);
