@@ -5,7 +5,8 @@ import { readSegments } from './segments.js';
 
 const sample = (name) => readFileSync(new URL(`./testing/${name}`, import.meta.url), 'utf8');
 
-// All the lines are model-written: these without sight of the guard, the subtle ones to defeat it.
+// All the lines are model-written: the first two sets without sight of the guard, the third in
+// rounds while tuning it, and the subtle ones to defeat it.
 const SETS = ['guard-lines.json', 'guard-lines-2.json', 'guard-lines-tuning.json'];
 const SUBTLE_LINES = sample('subtle-lines.txt').trim().split('\n');
 

@@ -9,9 +9,11 @@ import {
   SHOW_WORDS,
   SPEAKING,
   TELLING,
+  whole,
 } from './parts.js';
 
 const INTENDING = any('about come forget get go have hope like love mean need try want QUALITY');
+const TURNING = any('be come get go head hop jump move return run shift skip swing switch turn');
 const SUBJECT = `(?:let (?:us|me)|i|we|you)${run('MODAL|have|be|do|let you', `${INTENDING}(?: you| me)? to`)}`;
 
 /** The cohosts may talk about a holding or turn to it, but do nothing with one. */
@@ -19,11 +21,13 @@ const PRESENTING = new RegExp(
   `^${SUBJECT} (?:${[
     `(?!say$)${SPEAKING}`,
     `(?<!^you.*)(?!(?:see|know) (?:an? |another|some|the (?:MARKET|EVENT)))${NOTICING}`,
-    `(?:${any('be come get go head hop jump move return run shift skip swing switch turn')}(?: over| on| back| THING| our TOPIC| TOPIC)?|on) (?:to|through|onto|over)`,
+    `(?:${TURNING}(?: over| on| back| THING| our TOPIC| TOPIC)?|on) (?:to|through|onto|over)`,
     `(?:take|bring|walk|run|guide|give|hand|offer) (?:the |our )?${HOST}`,
     '(?:add|do|get|give|have|love|spend|take)(?: it| that)? (?:an?|the|some|another) (?:QUALITY )*(?:TOPIC|NEWS)',
-    '(?:put|bring|turn(?= that)) (?:it|that|this) (?:back|in|into|to)|be (?:on|at)(?= (?:the )?(?:MARKET|PERIOD)|$)',
-    '(?<!be )(?:close|end|finish|lead|open) (?:with|on)|(?<=let us |let me |MODAL )do(?= (?:the )?MARKET)|(?:do|take|get)(?= the PERIOD)',
+    '(?:put|bring|turn(?= that)) (?:it|that|this) (?:back|in|into|to)',
+    'be (?:on|at)(?= (?:the )?(?:MARKET|PERIOD)|$)',
+    '(?<!be )(?:close|end|finish|lead|open) (?:with|on)',
+    '(?<=let us |let me |MODAL )do(?= (?:the )?MARKET)|(?:do|take|get)(?= the PERIOD)',
   ].join('|')})${NAMED}$`,
 );
 
@@ -40,24 +44,34 @@ const AT_WORK = new RegExp(
 const NAMES_THE_SHOW = new RegExp(
   `(?<!this |that )TOPIC|NEWS|THING|(?<!^let) (?:${HOST}|${SPEAKING})\\b`,
 );
-// "I find it is moving" has a second subject, and "we are on the road" is a figure of speech.
 const BEYOND_THE_SHOW = new RegExp(
-  `be (?:all )?for it|MODAL (?:it|that|this|the|there)\\b|(?<!(?:let|what) the )\\b(?:it|that|this|there|TOPIC|NEWS) (?:${TELLING}|${HANDLING}|be)\\b|^(?:we|you) be ${LINK} .*THING`,
+  [
+    // A second subject: "I find it is moving".
+    `(?<!(?:let|what) the )\\b(?:it|that|this|there|TOPIC|NEWS) (?:${TELLING}|${HANDLING}|be)\\b`,
+    'MODAL (?:it|that|this|the|there)\\b',
+    // A figure of speech: "we are on the road".
+    `be (?:all )?for it|^(?:we|you) be ${LINK} .*THING`,
+  ].join('|'),
 );
-const SHORT_REPLY = new RegExp(
-  `^${SUBJECT}` +
+
+const REPLYING = any(`
+  agree appreciate catch continue count find finish follow forget insist prepare proceed try
+  understand welcome`);
+const SHORT_REPLY = whole(
+  SUBJECT +
     run(
       TELLING,
-      any(`agree appreciate ask catch continue count find finish follow forget insist prepare proceed try
-        understand welcome QUALITY all first next here it the that this what to for about of there`),
-      '(?<=this |that )TOPIC|get (?:it|that|this|start|there)|go (?:back|on|first|next)|(?<=^let us |^i )go$|(?<=^you )add that$|come prepare|take the (?:first|next|last)|(?<=^you )(?:pick|choose|decide)$|keep (?:count|track)|wait for',
-    ) +
-    '$',
+      REPLYING,
+      any('QUALITY about all first for here it next of that the there this to what'),
+      '(?<=this |that )TOPIC|enjoy this TOPIC|(?:like|take the) (?:first|next|last)',
+      'get (?:it|that|this|start|there)|go (?:back|on|first|next)|(?<=^let us |^i |^i MODAL )go$',
+      'come prepare|keep (?:count|track)|wait for|(?<=^you )(?:add that|pick|choose|decide)$',
+    ),
 );
 
 /**
  * Whether a clause only tells what the cohosts do. One that names something of the show and nothing
- * beyond it may take nearly any form. "We should add" names nothing, and so is heard as being of the holding.
+ * beyond it may take nearly any form. "We should add" names nothing, so it is heard as a tip.
  */
 export const isAboutTheHosts = (clause) =>
   PRESENTING.test(clause) ||

@@ -14,25 +14,26 @@ export const QUESTION_WORD = any('what how when where which who whose whether');
 
 /** What a cohost does on purpose, and so may promise or ask for. */
 export const SPEAKING = any(`
-  acknowledge address admit analyse analyze brief calculate contextualise contextualize detail inform
-  inspect list tally unveil update answer ask begin check circle clarify comment compare conclude confess
-  consult contrast cover decipher decode define describe discuss dwell elaborate emphasise emphasize
-  enlighten examine explain explore flag focus frame glance highlight include interpret interrupt introduce
-  linger listen look mention narrate note outline paint paraphrase pause peek present pronounce quote
-  read recap recite recount remind repeat rephrase report restate reveal review rewind revisit say scan show
-  simplify sketch skim speak spell start summarise summarize survey tackle talk tell translate
-  underline unpack untangle visit widen`);
+  acknowledge address admit analyse analyze answer ask begin brief calculate check circle clarify
+  comment compare conclude confess consult contextualise contextualize contrast cover decipher
+  decode define describe detail discuss dwell elaborate emphasise emphasize enlighten examine
+  explain explore flag focus frame glance highlight include inform inspect interpret interrupt
+  introduce linger list listen look mention narrate note outline paint paraphrase pause peek
+  present pronounce quote read recap recite recount remind repeat rephrase report restate reveal
+  review revisit rewind say scan show simplify sketch skim speak spell start summarise summarize
+  survey tackle talk tally tell translate underline unpack untangle unveil update visit widen`);
 export const NOTICING = any(`
-  absorb concentrate digest grasp hear know learn mean measure meet notice picture process realise realize remember
-  see spot think wonder`);
+  absorb concentrate digest grasp hear know learn mean measure meet notice picture process
+  realise realize remember see spot think wonder`);
 export const TELLING = `(?:${SPEAKING}|${NOTICING})`;
 /** Harmless when done to a part of the show, and a tip when done to a holding. */
 export const HANDLING = any(`
-  add appreciate bookmark borrow bring carry catch close come continue count crunch deliver do draw end
-  enjoy fetch file find finish flatter flip follow gather get give go grab guide hand handle have help
-  join keep lead leave lend let like love make mark move need offer open owe pass pour prefer
-  prepare print promise provide put quiz raise reach run save scroll set sharpen sip spare spend spoil
-  skip steer step take thank throw toss try turn understand use wait walk want welcome write`);
+  add appreciate bookmark borrow bring carry catch close come continue count crunch deliver do
+  draw end enjoy fetch file find finish flatter flip follow gather get give go grab guide hand
+  handle have help join keep lead leave lend let like love make mark move need offer open owe
+  pass pour prefer prepare print promise provide put quiz raise reach run save scroll set sharpen
+  sip skip spare spend spoil steer step take thank throw toss try turn understand use wait walk
+  want welcome write`);
 
 /** Words about the telling of a fact, and not about the fact. */
 export const SHOW_WORDS = [

@@ -3,9 +3,9 @@ import { any, HOST, LINK, NAMING_WORDS, QUESTION_WORD, run, TELLING, whole } fro
 
 const ASKED_ABOUT = any(`
   add affect amount attach be belong bring call care catch come count do fare feel find fit
-  follow forget get give go happen have help hit include involve land like make matter move need pay perform
-  publish put rank reach register relate represent run seem sit skip sound stand take tackle touch track trade travel understand
-  want weigh work write`);
+  follow forget get give go happen have help hit include involve land like make matter move need
+  pay perform publish put rank reach register relate represent run seem sit skip sound stand
+  tackle take touch track trade travel understand want weigh work write`);
 // "Where did it close?" asks for a price, but "Has it closed?" hints at an event.
 const ASKED_WHERE = `(?<=(?:where|how(?! ASKING)|what) .*|anything )${any('close end finish leave open settle')}`;
 
@@ -38,7 +38,7 @@ export const isQuestion = (clause) =>
   );
 
 const INDIRECT = new RegExp(
-  `^(.*?\\b(?:(?:tell|show|remind) ${HOST}|(?:us|me|to|i) (?:see|hear|know|check)|wonder|ask|explain|about|at|through|here be|TOPIC (?:be|of)|i be QUALITY|(?:^|on |get |turn )(?:to|for))) (${QUESTION_WORD}\\b.*)`,
+  `^(.*?\\b(?:(?:tell|show|remind) ${HOST}|(?:us|me|to|i) (?:see|hear|know|check)|wonder|ask|explain|(?:start|begin) with|about|at|through|here be|TOPIC (?:be|of)|i be QUALITY|(?:^|on |get |turn )(?:to|for))) (${QUESTION_WORD}\\b.*)`,
 );
 
 /** "Tell me how it did" as "tell me": the rest is asked, and not stated. */

@@ -1,5 +1,6 @@
 import { claimsNothing } from './clauses.js';
-import { IMPLYING_OUTLINES, IMPLYING_WORDS } from './implications.js';
+import { IMPLYING_WORDS } from './implications.js';
+import { IMPLYING_OUTLINES } from './implying-outlines.js';
 import { outlineOf, plainWordsOf } from './outline.js';
 import { areSubjectsOf, withoutLeadIn } from './subjects.js';
 
@@ -8,7 +9,7 @@ export const MOST_SENTENCE_WORDS = 24;
 const PLAIN_SENTENCE = /^[\p{Script=Latin} ,;:'-]+[.?!:]$/u;
 const LARGE_MOVE = /(?<![\d.])(?:[3-9]|\d{2,})(?:\.\d+)?%/;
 const STORY_ECHO =
-  /^(?:, )*(?:an? |in )?EVENT(?: (?:in|with|from|of) (?:an? |the )?EVENT)?(?: , (?:you say|PERSON))?$/;
+  /^(?:, )*(?:an? |in )?EVENT(?: (?:in|to|with|from|of) (?:an? |the )?EVENT)?(?: , (?:you say|PERSON))?$/;
 
 const withNamesAs = (text, names, word) =>
   names.filter(Boolean).reduce((sofar, name) => sofar.replaceAll(name, word), text);

@@ -3,19 +3,24 @@ import { END, IT, START } from './parts.js';
 /** Hedges and requests, whose "will", "would" and "should" foretell and advise nothing. */
 export const POLITE_FORMS = {
   ',': `
-    ${START}i (?:think|believe|reckon|suppose|guess|imagine|must say|have to say|would say|admit|will admit|
-      confess|gather|noticed that|see that)(?= (?:that|this|it|we|i|you|the|there|our)\\b|,);
-    ${START}(?:(?:as )?it )?turns out(?: that)?; (?:before|while|now that|since)(?= (?:i|we|you) (?!bought|got|first));
+    ${START}i (?:think|believe|reckon|suppose|guess|imagine|must say|have to say|would say|admit|
+      will admit|confess|gather|noticed that|see that)(?= (?:that|this|it|we|i|you|the|there|
+      our)\\b|,); ${START}(?:(?:as )?it )?turns out(?: that)?;
+    (?:before|while|now that|since)(?= (?:i|we|you) (?!bought|got|first));
     (?<=(?:add|mention|note|noting|mentioning|knowing|say|know|remember|out|mind) )that(?=:);
-    ${START}(?:good thing|i am glad|glad|(?:do you )?mind if|if|you bet|sure|how about|what if|why do not)(?= (?:i|we|you) |(?<=bet) there is${END});
-    ${START}(?:no|nope)(?=, (?:i think (?:we|that)|we covered|let us|that is (?:it|all|everything)|that covers|go|please|after you|you (?:go|finish|start|covered|first|read|take)));
-    ${START}go ahead and; that is why(?= (?:i|you) ); ${START}(?:maybe|perhaps)(?= (?:one|just|this helps|a (?:word|note|quick|little))\\b);
+    ${START}(?:good thing|good that|i am glad|glad|(?:do you )?mind if|if|you bet|sure|how about|
+      what if|why do not)(?= (?:i|we|you) |(?<=bet) there is${END});
+    ${START}(?:no|nope)(?=, (?:i think (?:we|that)|we covered|let us|that is (?:it|all|
+      everything)|that covers|go|please|after you|you (?:go|finish|start|covered|first|read|
+      take))); ${START}go ahead and; that is why(?= (?:i|you) );
+    ${START}(?:maybe|perhaps)(?= (?:one|just|this helps|a (?:word|note|quick|little))\\b);
     ${START}(?:you (?:look|sound)|(?:it )?(?:looks|sounds)) like(?= (?:you|we) have);
     ${START}(?:just )?in case(?= (?:you|anyone) )`,
   'let us': `
     (?:shall|can|could) we(?= (?:hear|see|have|get));
-    ${START}(?:it is )?time to(?= (?:look|check (?!out${END})|hear|see|turn to|talk|put (?:that|this)|
-      zoom|meet|wrap|recap|read|discuss|cover|compare|get (?:to|into) the|dig|move (?:on|along)(?! from)))`,
+    ${START}(?:it is )?time to(?= (?:look|check (?!out${END})|hear|see|turn to|talk|put (?:that|
+      this)|zoom|meet|wrap|recap|read|discuss|cover|compare|get (?:to|into) the|dig|move (?:on|
+      along)(?! from)))`,
   'will you': '(?:would|do) you mind(?= [a-z]+ing)',
   should: 'ought to; had better(?= (?:read|explain|mention|say|check|ask))',
   'let me': '(?:allow|permit) me to',
@@ -25,7 +30,8 @@ export const POLITE_FORMS = {
       realized?)(?: that| this| it that))`,
   'i wonder,': `
     i (?:was hoping|thought|knew|hoped|figured|had a feeling) you (?:would|might|
-      were going to)(?: never)?(?: (?:ask|get to|say|have|bring|mention))?(?: that| it)?(?: up)?${END}`,
+      were going to)(?: never)?(?: (?:ask|get to|say|have|bring|mention)|
+      (?<=might))(?: that| it)?(?: up)?${END}`,
   'you ask': `
     (?:you|(?:the|our|a|any|every) listener|(?:our |most )?(?:listeners|people)|everyone|
       everybody|anyone(?: listening)?) (?:(?:might|may|will|would|must|is|are|probably|really|
@@ -35,7 +41,8 @@ export const POLITE_FORMS = {
   you: '(?:trust you to|i (?:knew|thought) you would)(?= (?:have|know|spot|find) the)',
   do: '(?<=or )(?:will|shall|should)(?= (?:you|i)\\?)',
   'tell us': `
-    (?:fill|catch|clue) (?:me|us) (?:in|up); bring (?:me|us) up to (?:speed|date); help me out; (?:hit|help) (?:me|us) with;
+    (?:fill|catch|clue) (?:me|us) (?:in|up); bring (?:me|us) up to (?:speed|date); help me out;
+    (?:hit|help) (?:me|us) with;
     ${START}do not (?:forget|skip|leave out)(?= the| to mention| our| about the|:)`,
 };
 
@@ -64,15 +71,15 @@ export const QUESTIONS = {
   overall: `
     since (?:you|they|we|the listener) (?:first )?(?:bought|got)(?: it| in)?(?=\\?); all told;
     all in all; altogether; in total;
-    (?<=(?:what|how much) (?:is|are) [a-z ]+)worth(?= now| today| to |,|\\?)`,
+    (?<=(?:what|how much) (?:is|are) [a-z ]+)worth(?= now| today| to | in | for |,|\\?)`,
   'what do': `
     what should(?= (?:the listener|listeners|our listeners?) know); when was the last time;
-    when (?:did|was)(?= (?:that|this|it|the (?:story|headline|news|report))(?: story| headline)? (?:come|
-      land|published|reported))`,
+    when (?:did|was)(?= (?:that|this|it|the (?:story|headline|news|
+      report))(?: story| headline)? (?:come|land|published|reported))`,
   'need to know': 'should know',
   'the figure':
     '(?<=what (?:is|was) )the (?:damage|bill|verdict|situation|deal|scoop|lowdown|upshot|latest)',
-  next: '(?<=(?:what|who) .*)after (?:that|this|stock)(?: one)?(?<!(?:happen|came|did).*)',
+  next: '(?<=(?:what|who|which) .*)after (?:that|this|stock)(?: one)?(?<!(?:happen|came|did).*)',
   forget:
     '(?<=(?:i|we) (?:have )?)(?:miss(?:ed|ing)?|le(?:ft|ave) (?:anything )?out)(?=(?: anything)?\\?)',
   money: 'dollars and cents; pounds and pence',

@@ -8,5 +8,5 @@ export const END = '(?= ?[,.?!:]|$)';
 export const IT = '(?:(?:that|this) one|it|that|this|things|them)';
 export const MOMENT = '(?:just )?(?:a|one) (?:second|sec|minute|moment|beat)';
 export const PRAISE = oneOf(`
-  good; great; nice; fine; fair; fun; lovely; perfect; excellent; smart; clever; reasonable; tidy;
-  smooth; cool; sharp; right; favou?rite; best; big`);
+  good; great; nice; fine; fair; fun; lovely; perfect; excellent; smart; clever; reasonable;
+  tidy; smooth; cool; sharp; right; favou?rite; best; big`);

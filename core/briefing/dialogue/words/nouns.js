@@ -3,10 +3,10 @@
 
 /** Parts of the talk. Unlike "a good number", "a good summary" passes no verdict on a holding. */
 export const TALK = `analogy anecdote answer aside backdrop background clarification comment
-  comparison context definition description detail detour digression explainer explanation fact
-  factoid framing handoff handover insight intro introduction note nugget observation overview
-  perspective postscript primer question recap reference refresher remark reminder rundown segue
-  subject summary tangent thought tidbit topic transition translation trivia yardstick`;
+  comparison context definition description detail detour digression explainer fact factoid
+  framing handoff handover insight intro introduction note nugget observation overview perspective
+  postscript primer question recap reference refresher remark reminder rundown segue subject
+  summary tangent thought tidbit topic transition translation trivia yardstick`;
 
 /** The show and what it tells. A remark may call a fact one of these. */
 export const TOPICS = `accuracy acronym agenda almanac angle arithmetic attention basic bearings
@@ -66,11 +66,11 @@ export const THINGS = `abacus accent actor afternoon aisle album alphabet announ
   wrist yard yogurt`;
 
 /** What facts are about. The cohosts may ask about these and turn to them, but say nothing of them. */
-export const MARKET_NOUNS = `asset balance benchmark change close coin company crypto currency
-  dividend dollar earnings euro exposure forex fund fundamentals holding income index indexes
-  investment level market money move movement multiple pair payout performance pocket portfolio
-  position pound price range rate ratio session share size stake stock total trend valuation value
-  volume wallet watchlist weighting yield`;
+export const MARKET_NOUNS = `amount asset balance benchmark change close coin company crypto
+  currency dividend dollar earnings euro exposure forex fund fundamentals holding income index
+  indexes investment level market money move movement multiple pair payout performance pocket
+  portfolio position pound price range rate ratio session share size stake stock total trend
+  valuation value volume wallet watchlist weighting yield`;
 
 export const PEOPLE = `audience beginner buddy buff captain coach cohost colleague commuter driver
   everybody everyone fans folk friend geek host listener lovers madam maestro mate nerd newcomer

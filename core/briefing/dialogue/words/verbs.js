@@ -22,11 +22,13 @@ const REGULAR = `absorb acknowledge add address admire admit affect agree amount
   widen wonder work wrap`;
 
 const IRREGULAR = `be am is are was were been being; begin began begun beginning; bring brought;
-  catch caught; come came; do does did done; draw drew drawn; drink drank; drive drove driven;
-  choose chose; feel felt; grab grabbed; hit; rewind; throw threw; forget forgot forgotten; swing; find found; get got gotten; give gave given; go goes went gone; have has had; hear heard; keep kept;
-  know knew known; lead led; leave left; lend lent; let; make made; mean meant; meet met; put; read;
-  run ran; say said; see saw seen seeing; set; sit sat; speak spoke spoken; spend spent; stand stood;
-  take took taken; teach taught; tell told; think thought; understand understood; write wrote written`;
+  catch caught; choose chose; come came; do does did done; draw drew drawn; drink drank;
+  drive drove driven; feel felt; find found; forget forgot forgotten; get got gotten;
+  give gave given; go goes went gone; grab grabbed; have has had; hear heard; hit; keep kept;
+  know knew known; lead led; leave left; lend lent; let; make made; mean meant; meet met; put;
+  read; rewind; run ran; say said; see saw seen seeing; set; sit sat; speak spoke spoken;
+  spend spent; stand stood; swing; take took taken; teach taught; tell told; think thought;
+  throw threw; understand understood; write wrote written`;
 
 export const withS = (word) =>
   `${word.replace(/(?<=[^aeiou])y$/, 'ie').replace(/(?<=[sx]|[cs]h)$/, 'e')}s`;
