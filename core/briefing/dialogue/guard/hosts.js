@@ -65,7 +65,7 @@ const SHORT_REPLY = whole(
       any('QUALITY about all first for here it next of that the there this to what'),
       '(?<=this |that )TOPIC|enjoy this TOPIC|(?:like|take the) (?:first|next|last)',
       'get (?:it|that|this|start|there)|go (?:back|on|first|next)|(?<=^let us |^i |^i MODAL )go$',
-      'come prepare|keep (?:count|track)|wait for|(?<=^you )(?:add that|pick|choose|decide)$',
+      'come prepare|write (?:it|that)|keep (?:count|track)|wait for|(?<=^you )(?:add that|pick|choose|decide)$',
     ),
 );
 

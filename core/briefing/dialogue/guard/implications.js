@@ -18,7 +18,8 @@ const CAUSES = `
   (?:take|took|taking) (?:it|that|the news); it is the (?:news|story|headline);
   (?:is the|that is) news for you;
   (?:market|stock) (?:its answer|makes? of|thinks?|feels?|says?|has to say); how come; how so;
-  between the lines; (?:that|it) figures; (?<!(?:me|us|i|will) )do the math; mattered;
+  between the lines; is the (?:plot|narrative); (?:that|it) figures;
+  (?<!(?:me|us|i|will) )do the math; mattered;
   (?<=^|^and )(?:so|then|naturally|(?:with|on|from|for) (?:that|this))(?=:)`;
 
 const FORECASTS = `
@@ -38,7 +39,7 @@ const FORECASTS = `
 const TIPS = `
   (?:what|something|thing) to do; do (?:you|we|i) do;
   (?:get|getting|am|are|(?<!(?:take|lead|walk) )(?:me|us)|go|going) in(?= ?[,.?!]); on board;
-  take (?:the|your) (?:cue|turn); (?:for|on|to) (?:your|the|my) watchlist;
+  take (?:the|your) (?:cue|turn); is your cue; (?:for|on|to) (?:your|the|my) watchlist;
   about (?:a|some|another) (?:[a-z]+ )?(?:stock|share|fund|coin|investment)s?; (?<=, )anyone;
   money go; more of; more in\\b(?! the); to some(?:one|body); some more;
   (?:get|give|grab|take|add|(?<!do (?:you|we) )have|want|like) (?:me |us )?(?:some|more|a piece|
@@ -57,9 +58,10 @@ const TIPS = `
   (?:i|we) should (?:take|keep|get|go|leave|switch|skip|wait|turn|think)(?! to);
   (?:i|we) would(?! (?:just |also |really )?(?:like|love|want|say|ask|mention|note|tell|add|
     get to|appreciate|be (?:happy|glad|curious|interested to))); on from (?:this |that )?stock;
-  close it; add to (?:the|your|our|my) (?:portfolio|position|holding|stake);
-  (?:me|us) (?:the|some) money; you know what; (?<!me )think (?:about it|it over)(?=[.!]);
-  what are (?:you|we) waiting`;
+  close it;
+  (?<!(?:what|how much) (?:did|does|has) .*)add to (?:the|your|our|my) (?:portfolio|position|
+    holding|stake); (?:me|us) (?:the|some) money; you know what;
+  (?<!me )think (?:about it|it over)(?=[.!]); what are (?:you|we) waiting`;
 
 const VERDICTS = `
   (?:(?<=i |we |you |to |^)like|love|enjoy|prefer|want)(?:s|d|ed)? (?:it(?! when you)|(?:that|

@@ -68,7 +68,7 @@ const STATEMENT = whole(
   `(?:i|we|you|to) be (?:QUALITY|with you)${NAMED}`,
   `you(?: be)? (?:drive|join)${OF_THE_SHOW}`,
   // Bringing on a fact, or closing a subject.
-  `here be${NAMED}(?: what)?`,
+  `here (?:it )?be${NAMED}(?: what)?`,
   `(?:here come|there be) ${A_PART_OF_THE_SHOW}(?: go with (?:it|that))?`,
   `there be(?: more| this| the (?:MARKET|PERIOD))?`,
   `that (?:be|cover|conclude|complete|finish) (?:the |your |our )?(?:MARKET|TOPIC)(?: TOPIC| NEWS)?(?: cover| do)?`,
@@ -81,7 +81,7 @@ const STATEMENT = whole(
   `it (?:do|be)|my THING be QUALITY|(?:our |the )?${ORDER}${run('TOPIC|THING', LINK, ARTICLE)} be (?:the )?MARKET`,
   `(?:${NAMING_WORDS})${run(NAMING_WORDS)} (?:${PLACE_IN_THE_SHOW})`,
   // No verb at all.
-  `(?:on to|over to|onto|to(?! (?:that|it)$)|for(?! each| the PERIOD)|${ORDER}|enter)${run(NAMING_WORDS)}`,
+  `(?:on to|(?:back )?over to|onto|to(?! (?:that|it)$)|for(?! each| the PERIOD)|${ORDER}|enter)${run(NAMING_WORDS)}`,
   `on your (?:QUALITY )?MARKET|this|only (?:this|that)`,
   `(?!.*NEWS)(?:${LINK}|as a|before)${run(SHOW_WORDS)} TOPIC`,
   `(?:thank you )?for (?:the PERSON )?(?:${TELLING}|be QUALITY|${HANDLING} (?:me|us|it|that|through|over|track|(?:the )?TOPIC))${NAMED}`,
