@@ -18,8 +18,8 @@ const CAUSES = `
   (?:take|took|taking) (?:it|that|the news); it is the (?:news|story|headline);
   (?:is the|that is) news for you;
   (?:market|stock) (?:its answer|makes? of|thinks?|feels?|says?|has to say); how come; how so;
-  between the lines; is the (?:plot|narrative); (?:that|it) figures;
-  (?<!(?:me|us|i|will) )do the math; mattered;
+  between the lines; it is all in the (?:news|story|headline|report); is the (?:plot|narrative);
+  (?:that|it) figures; (?<!(?:me|us|i|will) )do the math; mattered;
   (?<=^|^and )(?:so|then|naturally|(?:with|on|from|for) (?:that|this))(?=:)`;
 
 const FORECASTS = `
@@ -71,8 +71,8 @@ const VERDICTS = `
     explain)))(?! to[,.]); (?:made|makes) (?:my|your|our) day;
   (?<!about )(?:your|its|our|my|a personal) day(?= ?[.!]);
   (?:be|am|is|are|was|were|do|does|did|doing|done|looks?|looking) (?:ok|okay|alright);
-  price you like; (?:we|you) (?:did|have done) it; at sea; the towel; have it all; all you have;
-  welcome, listener; on a roll`;
+  price (?:you like|we had); (?:we|you) (?:did|have done) it; at sea; the towel; have it all;
+  all you have; welcome, listener; on a roll`;
 
 const DOUBTS_AND_FACTS = `
   (?:tell|give|hand|read|show) (?:me|us) your; what is your (?:name|number); as before;
