@@ -48,41 +48,54 @@ export default {
     'What else has been reported?',
     'And the other headlines this {weekday}?',
   ],
-  'beat.open longView': [
+  'leadIn longView': [
     'Now, the long view.',
     "Let's look past the day.",
     'From further back, a few things stand out.',
     'A word on the longer run.',
+    'Now for a longer stretch of time.',
   ],
-  'beat.open explainer': [
+  'leadIn explainer': [
     "Here's the year, in plain money.",
     "Let's put some of this in everyday sums.",
     'Now for some simple arithmetic.',
+    "Let's turn a few percentages into money.",
+    'Here are a few figures in plainer terms.',
   ],
-  'beat.open records': [
+  'leadIn records': [
     'Now, recent form.',
     "Here's who has been on the move lately.",
     "Let's check the form guide.",
+    "Let's look back over recent sessions.",
+    'A few of these have recent form worth noting.',
   ],
-  'beat.open valuation': [
+  'leadIn valuation': [
     'Now, valuations.',
     "Here's how the market prices a few others.",
     'A look at the fundamentals.',
+    "Let's turn from moves to valuations.",
+    'Now for how some of these are priced.',
   ],
-  'beat.open risk': [
+  'leadIn risk': [
     'Now, a word on risk.',
     "Here's what can shake this list.",
     'A reminder of how rough it can get.',
+    "Let's turn from the day to the risks.",
+    'Now for where the bumps have been.',
   ],
-  'beat.open comebacks': [
+  'leadIn comebacks': [
     'Now, the slides and the comebacks.',
     'Some of these have travelled a long way.',
     "Here's who is far from where they were.",
+    "Now, the year's peaks and low points.",
+    "Let's see how far some have come in a year.",
   ],
-  'beat.open market': [
+  'leadIn market': [
     'Now, some others against the market.',
     "Here's who is out of step with the index.",
     "Let's measure a few against the market.",
+    'Now for a comparison with the index.',
+    "Let's set a few beside the wider market.",
   ],
 
   'closing.open': "That's your {weekday} briefing.",

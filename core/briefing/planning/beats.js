@@ -14,6 +14,6 @@ const BEAT_BY_KIND = new Map(
   Object.entries(KINDS).flatMap(([beat, kinds]) => kinds.map((kind) => [kind, beat])),
 );
 
-export const beatOf = ({ kind }) => BEAT_BY_KIND.get(kind);
+export const beatOf = ({ kind, beat }) => beat ?? BEAT_BY_KIND.get(kind);
 
 export const specialistIn = (topic, cohosts) => cohosts.find(({ beat }) => beat === beatOf(topic));

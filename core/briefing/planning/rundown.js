@@ -41,11 +41,16 @@ function rollTopics(rest, granted, { timing, tally, rollEnd }) {
   return [moves.length > 1 && tally, ...moves, timing.noteFor(named), ...rollEnd];
 }
 
-/** Each cohost's own chapter: what their beat turned up about subjects that have no chapter. */
+/**
+ * Each cohost's own chapter: what their beat turned up about subjects that have no chapter. Its
+ * figures may not be the day's, so its lead-in is said however little talk is wanted.
+ */
 const beatChapters = (topics, cohosts) =>
   cohosts.flatMap((cohost) => {
     const own = topics.filter((each) => specialistIn(each, cohosts) === cohost);
-    return own.length > 1 ? chapter('beat', beatById(cohost.beat).name, own) : [];
+    const { beat } = cohost;
+    const leadIn = topic('leadIn', { traits: [beat], beat });
+    return own.length > 1 ? chapter('beat', beatById(beat).name, [leadIn, ...own]) : [];
   });
 
 /** The chapters, `{kind, title, topics, symbol?, type?, name?}`, of a show that says `wanted`. */

@@ -73,8 +73,9 @@ function cuesOf(topics, { facts, talk }, first = []) {
       .map(({ wordings, kind }) => ({
         wordings,
         fields: { role: 'talk' },
-        // A cohost introduces their own chapter.
-        ...(kind === 'beat.open' ? { preference: facts.get(topic).preference } : { side }),
+        side,
+        // Nobody asks the meaning of a term that they have just used.
+        responds: side === 'after' || kind === 'term.ask',
       }));
   const cues = [
     ...first,
@@ -87,7 +88,7 @@ function cuesOf(topics, { facts, talk }, first = []) {
   const handsOver = (cue) => !cue || cue.side === 'before' || cue.fields.greeting;
   return cues.map((cue, at) => ({
     ...cue,
-    changesSpeaker: cue.side === 'after' || handsOver(cues[at - 1]),
+    changesSpeaker: cue.responds || handsOver(cues[at - 1]),
   }));
 }
 

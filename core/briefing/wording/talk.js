@@ -9,13 +9,12 @@ import { nameOf } from './fixed-lines.js';
 /** Words without a figure or a name, for each word in a sentence that has one. */
 const TALK_SHARE = { numbers: 0, balanced: 0.155, chatty: 0.36 };
 /** These have no figure, so they count as talk. So does the greeting. */
-const WITHOUT_FIGURES = ['verdict', 'disclaimer'];
+const WITHOUT_FIGURES = ['verdict', 'leadIn', 'disclaimer'];
 const GREETING_WORDS = 7;
 /** Even a very short show has the talk that this many words would earn. */
 const SHORTEST_SHOW_WORDS = 70;
 /** How much a line of talk helps, beside a random draw from 0 to 1. Any other kind has 1. */
 const WORTH = {
-  'beat.open': 5,
   'news.open': 3,
   'catchUp.open': 2,
   'week.open': 3,
