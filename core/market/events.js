@@ -29,7 +29,15 @@ const TOPICS = {
   earnings: /\b(?:earnings|estimates|q[1-4]|quarterly|(?:first|second|third|fourth)[ -]quarter)\b/i,
   layoffs:
     /\b(?:layoffs?|la(?:ys?|ying|id) off|workforce|job cuts|(?:cut|slash|ax)\w* .{0,20}\b(?:jobs|roles))\b/i,
+  outlook: /\b(?:outlook|guidance)\b/i,
+  buyback: /\b(?:buybacks?|repurchases?|(?:buys?|buying|bought) back)\b/i,
+  borrowing: /\b(?:bond|debt|notes?) (?:sale|offering|issu\w+)\b/i,
+  outage: /\boutages?\b/i,
 };
+
+/** A report of an event's effects often shares no word with the report of the event. */
+const AFTERMATH =
+  /\b(?:ripples (?:through|across)|fallout|aftermath|in (?:the )?wake of|days? after|(?:adds? to|raises?|sparks?|fuels?|stokes?) (?:\S+ )?(?:worries|concerns|questions|fears|doubts|debate))\b/i;
 
 /** Cut to five letters, "acquires" and "acquisition" are one word. */
 const stemsOf = (text) =>
@@ -49,12 +57,14 @@ const decisiveIn = (text) => [
 
 const DECISIVE = 2 ** 15;
 const hash = (text) => Math.floor(seededRandom(text)() * DECISIVE);
+const FOLLOW_UP = DECISIVE + hash('follow-up');
 
 /** `mention` is the headline's name for `company`, and `rest` is the headline without it. */
 export function eventKey({ meaning, company, mention, rest }) {
   const signs = new Uint8Array(SIGN_BYTES);
   meaning.forEach((value, at) => (signs[at >> 3] |= (value > 0) << (at & 7)));
   const words = [
+    ...(AFTERMATH.test(rest) ? [FOLLOW_UP] : []),
     ...decisiveIn(rest).map((word) => DECISIVE + hash(word)),
     ...stemsOf(rest).map(hash),
   ];
@@ -98,9 +108,12 @@ const overlap = (a, b) =>
 const shareDecisive = (a, b) => a.words.some((word) => word >= DECISIVE && b.words.includes(word));
 const similarity = (a, b) => likeness(a, b) + overlap(a.words, b.words);
 
+/** `b` is already known, so a follow-up `a` about its company is taken to follow it. */
 function isSameEvent(a, b) {
-  if (a.company === b.company)
-    return shareDecisive(a, b) || similarity(a, b) >= SAME_EVENT.oneCompany;
+  if (a.company === b.company) {
+    const isFollowUp = a.words.includes(FOLLOW_UP);
+    return isFollowUp || shareDecisive(a, b) || similarity(a, b) >= SAME_EVENT.oneCompany;
+  }
   const mentions = a.words.includes(b.mention) + b.words.includes(a.mention);
   return mentions === 2 || (mentions === 1 && similarity(a, b) >= SAME_EVENT.twoCompanies);
 }

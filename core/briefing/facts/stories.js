@@ -16,7 +16,7 @@ function storyTopic(subject, story, at, { subjects, now }) {
   );
   const published = plain(['today', 'yesterday'].includes(day) ? day : `on ${day}`);
   return topicOn(subject, 'story', {
-    traits: [kind, timing, at > 0 && 'further'],
+    traits: [kind, timing, at > 0 && 'further', story.unconfirmed && 'unconfirmed'],
     slots: { headline: { ...quoted, personal }, source, published },
     interest: Math.max(1, INTEREST[at] + 60 * weight),
     told: [[memoryKey(subject.symbol, 'story', event), dayNumber(now)]],

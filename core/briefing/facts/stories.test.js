@@ -58,3 +58,12 @@ test('a large move with no story says that there is none', async () => {
   const { textOf } = await eveningShow([closingAt(0, [91]), closingAt(1, [101])], { news });
   assert.match(textOf('ALFO'), /no fresh headline|Nothing new in our headlines|no new report/);
 });
+
+test("a wire's label for hearsay is not quoted, and the cohost says what it means", async () => {
+  for (const time of ['16:00', '21:30']) {
+    const headline = 'Update: Market Chatter: Alder Foods in Talks to Buy Quill';
+    const news = [edited(report('ALFO', headline, `${WEDNESDAY}T${time}:00Z`))];
+    const { text } = await eveningShow([closingAt(0, [104])], { news });
+    assert.match(text, /unconfirmed[^.]*: “Alder Foods in Talks to Buy Quill”/);
+  }
+});

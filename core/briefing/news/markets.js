@@ -76,12 +76,16 @@ export function marketMovesIn(text, market, { displayName }) {
 
 const NOT_THE_SESSION = /\b(?:futures|pre-?bell|weekly|this week)\b/i;
 
-/** What would be read of a headline that starts with the market's move and gives a reason. Or null. */
+/**
+ * What would be read of a headline that starts with the market's move and gives a reason, or null.
+ * What follows a semicolon is other news, and is left out if the reason comes before it.
+ */
 export function marketStoryText(market, headline) {
   const text = readableText(headline);
   if (!text || NOT_THE_SESSION.test(text)) return null;
-  const marked = markMarket(market, text);
-  return marked.startsWith(MARK) && movesIn(marked).some(({ hasReason }) => hasReason)
-    ? text
-    : null;
+  const isStory = (words) => {
+    const marked = markMarket(market, words);
+    return marked.startsWith(MARK) && movesIn(marked).some(({ hasReason }) => hasReason);
+  };
+  return [text.split('; ')[0], text].find(isStory) ?? null;
 }

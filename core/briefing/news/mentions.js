@@ -4,20 +4,20 @@ import { MARK } from './moves.js';
 /** Names that headlines use for one company or coin. The first is how its own name starts. */
 const SYNONYMS = `Alphabet, Google, YouTube, Waymo; Amazon, AWS; Bank of America, BofA;
   Eli Lilly, Lilly; Ethereum, Ether; Exxon, ExxonMobil, Exxon Mobil; General Motors, GM;
-  Johnson & Johnson, J&J; JPMorgan, JPMorganChase, JP Morgan; Meta Platforms, Facebook, Instagram,
-  WhatsApp; Microsoft, Xbox; PepsiCo, Pepsi; Procter & Gamble, P&G; Standard Chartered, StanChart;
-  Taiwan Semiconductor, TSMC; Volkswagen, VW`
+  Johnson & Johnson, J&J; JPMorgan, JPMorganChase, JP Morgan, J.P. Morgan;
+  Meta Platforms, Facebook, Instagram, WhatsApp; Microsoft, Xbox; PepsiCo, Pepsi;
+  Procter & Gamble, P&G; Standard Chartered, StanChart; Taiwan Semiconductor, TSMC; Volkswagen, VW`
   .split(/;\s+/)
   .map((names) => names.split(/,\s+/));
 
 /** A name can do without these: "Micron Technology" is "Micron". "Siemens Energy" is not "Siemens". */
-const LAST_WORDS = new RegExp(
+const LAST_WORD = new RegExp(
   `(?:,? (?:${`Inc Corp Corporation Co Company Ltd Limited plc AG SE SA NV & and Group Holdings?
   Technolog(?:y|ies) Systems Platforms Motors? Wholesale Communications Industries Enterprises
   Pharmaceuticals? Therapeutics Laboratories Software Networks Electronics Foods Brands Global
   International Automotive Banking Chase Hathaway Sachs Nordisk Martin Aerospace`
     .split(/\s+/)
-    .join('|')})\\.?|-Benz|\\.com)+$`,
+    .join('|')})\\.?|-Benz|\\.com)$`,
   'i',
 );
 
@@ -28,11 +28,15 @@ const AMBIGUOUS =
 const plain = (text) => text.normalize('NFD').replace(/\p{M}/gu, '').replace(/’/g, "'");
 const escaped = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 
+/** "Meta Platforms, Inc." is also "Meta Platforms" and "Meta". */
+const shortenings = (name) =>
+  LAST_WORD.test(name) ? [name, ...shortenings(name.replace(LAST_WORD, ''))] : [name];
+
 function namesOf(instrument) {
   const given = plain(instrument.displayName ?? '').replace(/^The /, '');
   const title = plain(sayName(instrument).short.text).replace(/^the /i, '');
   const synonyms = SYNONYMS.filter(([start]) => given.startsWith(start) || title.startsWith(start));
-  const names = [given, title].flatMap((name) => [name, name.replace(LAST_WORDS, '')]);
+  const names = [given, title].flatMap(shortenings);
   return [...names, ...synonyms.flat()]
     .filter((name) => name.length > 1 && !AMBIGUOUS.test(name))
     .sort((a, b) => b.length - a.length);

@@ -26,6 +26,7 @@ const TIP = [
     'upside|downside|top picks?|no-brainer|prediction(?! market)|long haul|load up|recommends? (?:buying|selling)',
     'law (?:firm|offices?)|LLP|(?:investor|shareholder) (?:alert|notice|deadline)|lead plaintiff',
   ),
+  /^(?:opinion|column|comment(?:ary)?|breakingviews|sponsored) ?[:-]/i,
   /(?:^|[:.;,] |says )(?:buy|sell|own|hold|grab|avoid|dump|short|consider|invest|get|click|visit) /i,
 ];
 
@@ -38,14 +39,21 @@ const TEASE = [
     "you|your|you're|my|here's|here (?:is|are)|(?:this|these)(?! (?:year|quarter|month|week))",
     'stark|bold|blunt|surprising|stunning|shocking|alarming|game.chang\\w+|hidden|something',
     'mistake|problem|(?:sends|has|delivers) (?:\\w+ ){0,2}(?:message|signal)|might|poised',
+    'is about to|raises (?:\\w+ ){0,2}questions?',
     'what (?:it|that|to|comes|we|investors)|to know|to watch|in focus|live (?:coverage|updates|blog)',
     'markets? (?:today|wrap)|weekly review|transcript|highlights:|earnings call(?: highlights| summary|$)',
   ),
 ];
 
 const CUT_OFF = /\.\.\.$/;
-const DESK_LABEL =
-  /^(?:(?:update(?: \d)?|exclusive|breaking|(?:US )?stock market today(?:, \w+\.? \d+)?)(?:: |-))+/i;
+
+/** These say how a desk filed a report. One that qualifies it, such as "Rumor:", must stay. */
+const DESK_LABELS = [
+  '(?:update|wrapup)(?: \\d+)?|exclusive|breaking(?: news)?|analysis|factbox|explainer|insight|focus',
+  'brief|refile|rpt|corrected|correction|news of the day|top \\w+ stories',
+  '(?:US |UK )?(?:stock market|tech stocks) today(?:, \\w+\\.? \\d+)?',
+];
+const DESK_LABEL = new RegExp(`^(?:(?:${DESK_LABELS.join('|')})(?:: |-| [-–] ))+`, 'i');
 /** A full stop, but not that of "Inc." or "U.S.", or another mark between two parts. */
 const BREAK =
   /(?<!\b(?:[A-Z]|Inc|Corp|Co|Ltd|St|vs|No|Jr|Mr|Dr))\. (?=[A-Z])|[:;] | [-–|] | ?— ?| \(/g;

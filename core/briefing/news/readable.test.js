@@ -8,6 +8,7 @@ import { readableText } from './readable.js';
 const BARRED = {
   tip: [
     'Own Acme for the long haul, says TV host',
+    'Breakingviews-Acme overpays for Bolt',
     'Bigbank upgrades Acme to Hold',
     'Bigbank raises Acme target by $40',
     'Bigbank keeps Acme at outperform',
@@ -50,6 +51,7 @@ test('a report is left whole, though its words are also those of tips', () => {
     'Acme cuts 2027 outlook',
     'Acme raises sales target to $40 billion',
     'Acme to shut its chat app in May',
+    'Report: Acme to buy Bolt',
     'Best Buy opens a store in Ohio',
     'Acme Inc. Wins U.S. Approval. The Stock Rises',
   ]) {
@@ -62,6 +64,9 @@ test("a teasing tail and a desk's label are cut off, and nothing else changes", 
     "Acme Inc. Wins U.S. Approval. Here's What Comes Next.",
     'Acme Inc. Wins U.S. Approval: What to Know',
     'Acme Inc. Wins U.S. Approval — BOLT, NUT In Focus',
+    'Analysis-Acme Inc. Wins U.S. Approval',
+    'RPT-UPDATE 12-Acme Inc. Wins U.S. Approval',
+    'Exclusive - Acme Inc. Wins U.S. Approval',
     'Stock Market Today, June 3: Acme Inc. Wins U.S. Approval (Live Coverage)',
   ]) {
     assert.equal(readableText(headline), 'Acme Inc. Wins U.S. Approval');
@@ -73,6 +78,7 @@ test('a company is found by its everyday name, its brands and its ticker, not by
     markerFor({ type: 'stock', symbol, displayName })(text);
   assert.equal(marked('GOOGL', 'Alphabet Inc.', "Google's deal lifts GOOGL"), "§'s deal lifts §");
   assert.equal(marked('ACM', 'Acme Technologies, Inc.', 'Acme (NYSE:ACM) hires'), '§ hires');
+  assert.equal(marked('ACM', 'Acme Technologies, Inc.', 'Acme Technologies falls'), '§ falls');
   assert.equal(marked('NESN.SW', 'Nestlé S.A.', 'Nestle hires'), '§ hires');
   assert.equal(marked('TGT', 'Target Corporation', 'Bolt hits its target'), 'Bolt hits its target');
   assert.equal(
@@ -111,4 +117,10 @@ test("a market's story is about that market's session, and gives a reason", () =
   const storiesOf = (displayName) =>
     headlines.filter((text) => marketStoryText(marketOf({ type: 'index', displayName }), text));
   assert.deepEqual([storiesOf('S&P 500'), storiesOf('DAX')], [[headlines[0]], [headlines[1]]]);
+});
+
+test("a market's story leaves out the other news that follows it", () => {
+  const market = marketOf({ type: 'index', displayName: 'S&P 500' });
+  const story = 'Dow climbs on peace hopes';
+  assert.equal(marketStoryText(market, `${story}; Acme rises`), story);
 });

@@ -15,14 +15,19 @@ const MOST_SPOKEN_WORDS = 32;
 const LEAST_SCORE = { bigMove: 0.6, first: 0.8, further: 0.9 };
 const BIG_MOVE_PCT = 2;
 
-function wordingOf({ verdict: { text }, source }, quote) {
+/** A wire's label for what it has not confirmed. The cohosts say so in their own words. */
+const HEARSAY = /^(?:market chatter|rumou?r): /i;
+
+function wordingOf({ verdict, source }, quote) {
   if (!isPlainLabel(source)) return null;
+  const text = verdict.text.replace(HEARSAY, '');
   const speak = (words) => speakText(words, { instruments: [quote] })?.replace(/\.$/, '');
   const [spoken, spokenSource] = [text.replace(TICKER_ASIDE, ''), tidy(source)].map(speak);
   if (!spoken || !spokenSource || wordCount(spoken) > MOST_SPOKEN_WORDS) return null;
   return {
     quoted: { text: `“${text}”`, spoken },
     source: { text: tidy(source), spoken: spokenSource },
+    unconfirmed: text !== verdict.text,
   };
 }
 
@@ -56,6 +61,7 @@ function agreementTest(quotes) {
  * - `kind`: 'event', 'reason' (the source's, for this session's move) or 'market'
  * - `headline`, `publishedAt`: as the feed gave them
  * - `quoted`, `source`: `{text, spoken}`, to be read
+ * - `unconfirmed`: whether the source only passes it on
  * - `timing`: in the 'session' reported, 'after' its close, or 'earlier'
  * - `day`: 'today', 'yesterday' or a weekday, for the listener
  * - `weight`: from 0 to 1, how much it is worth hearing

@@ -94,6 +94,7 @@ test('an event is told once, across outlets, symbols and days', () => {
   const next = [
     itemOf('Acme agrees to buy rival Bolt'),
     itemOf('Acme shareholders question its $2B outlay'),
+    itemOf('Acme tie-up sends ripples through supply chains'),
     itemOf('Acme recalls a toaster'),
   ];
   const headlines = stories(quotes, next, ['not a key', '', told.event]).map((at) => at.headline);
