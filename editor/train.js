@@ -1,25 +1,14 @@
-// Trains the editor and writes its weights: node editor/train.js HEADLINES.tsv
+// Trains the editor and writes its weights: node editor/train.js HEADLINES.tsv [MORE.tsv]
 import { writeFileSync } from 'node:fs';
 import { LEAST_CHANCE, judge, termsOf } from '../server/editor/classifier.js';
-import { DIMENSIONS, loadEncoder } from '../server/editor/encoder.js';
+import { loadEncoder } from '../server/editor/encoder.js';
 import { ensureEncoderFiles } from '../server/editor/model-files.js';
 import { defaultModelsDir } from '../server/models/folder.js';
 import { isWanted, readExamples } from './examples.js';
-import { fit } from './fit.js';
+import { train } from './fit.js';
 
 const FOLDS = 5;
 const WEIGHTS_FILE = new URL('../server/editor/weights.json', import.meta.url);
-
-function train(examples) {
-  const stories = examples.filter(isWanted);
-  const averageAt = (_, at) =>
-    stories.reduce((sum, { vector }) => sum + vector[at], 0) / stories.length;
-  return {
-    screen: fit(examples.map((example) => ({ ...example, vector: [] }))),
-    full: fit(examples),
-    centre: Array.from({ length: DIMENSIONS }, averageAt),
-  };
-}
 
 /** Scores each of the table's own labels with weights that were trained without it. */
 async function crossValidate(examples) {
@@ -51,12 +40,12 @@ function forJson(_key, value) {
   return typeof value === 'number' ? Number(value.toFixed(3)) : value;
 }
 
-const [file] = process.argv.slice(2);
-if (!file) throw new Error('Name a table of labelled headlines: see docs/editor.md.');
+const files = process.argv.slice(2);
+if (files.length === 0) throw new Error('Name a table of labelled headlines: see docs/editor.md.');
 
 const modelsDir = process.env.MODELS_DIR || defaultModelsDir();
 const encode = await loadEncoder(await ensureEncoderFiles({ modelsDir }));
-const labelled = readExamples(file);
+const labelled = readExamples(files);
 const examples = [];
 for (const example of labelled.filter(({ input }) => input)) {
   const { input } = example;

@@ -28,32 +28,43 @@ export function termsOf({ marked, source }) {
   return [...new Set(terms)];
 }
 
-export function softmax(scores) {
+function softmax(scores) {
   const most = Math.max(...scores);
   const shares = scores.map((score) => Math.exp(score - most));
   const whole = shares.reduce((sum, share) => sum + share);
   return shares.map((share) => share / whole);
 }
 
+/** A hidden unit's answer to a vector. */
+export function activationOf(unit, vector) {
+  let sum = 0;
+  for (let at = 0; at < vector.length; at += 1) sum += unit.vector[at] * vector[at];
+  return Math.max(0, sum);
+}
+
 /**
- * The chance of each of `CLASSES`, by logistic regression. `weights` holds a list with a weight for
- * each class: as `bias`, in `vector` for each of the encoder's numbers, and in the map `terms`.
+ * The chance of each of `CLASSES`. `weights` holds a list with a weight for each class: as `bias`, in
+ * `vector` for each of the encoder's numbers, in the map `terms`, and as each `hidden` unit's `byClass`.
  */
-export function classify(weights, { vector, terms }) {
+export function classify(
+  weights,
+  { vector, terms, activations = weights.hidden.map((unit) => activationOf(unit, vector)) },
+) {
   const scores = [...weights.bias];
   const add = (byClass, value) => {
     for (let at = 0; at < byClass.length; at += 1) scores[at] += byClass[at] * value;
   };
   vector.forEach((value, at) => add(weights.vector[at], value));
+  activations.forEach((value, at) => add(weights.hidden[at].byClass, value));
   for (const term of terms) add(weights.terms.get(term) ?? [], 1);
   return softmax(scores);
 }
 
 /** The chance that a headline is wanted. */
-export const wantedChance = ([event, move]) => event + move;
+const wantedChance = ([event, move]) => event + move;
 
 /** Below `screen` on its words alone, a headline is not worth the encoder's time. */
-export const LEAST_CHANCE = { screen: 0.3, full: 0.6 };
+export const LEAST_CHANCE = { screen: 0.15, full: 0.6 };
 
 /** The weights as they are used, from weights.json. */
 export function weightsFrom({ screen, full, centre }) {
@@ -61,17 +72,17 @@ export function weightsFrom({ screen, full, centre }) {
   return { screen: withMap(screen), full: withMap(full), centre };
 }
 
-/**
- * A story as `{kind, score, meaning}`, or null for any other headline. `meaning` is how it differs
- * from the average story, which is what tells one event from another.
- */
+/** How a vector differs from the average story's, which is what tells one event from another. */
+export const centred = (vector, centre) => vector.map((value, at) => value - centre[at]);
+
+/** A story as `{kind, score, meaning}`, or null for any other headline. */
 export async function judge({ screen, full, centre, encode }, headline) {
   const terms = termsOf(headline);
   if (wantedChance(classify(screen, { vector: [], terms })) < LEAST_CHANCE.screen) return null;
-  const vector = await encode(headline.marked);
-  const chances = classify(full, { vector, terms });
-  const score = Number(wantedChance(chances).toFixed(3));
+  const vector = centred(await encode(headline.marked), centre);
+  const [event, move] = classify(full, { vector, terms });
+  const score = Number(wantedChance([event, move]).toFixed(3));
   if (score < LEAST_CHANCE.full) return null;
-  const meaning = centre.map((average, at) => vector[at] - average);
-  return { kind: chances[0] >= chances[1] ? 'event' : 'move', score, meaning };
+  const meaning = [...vector.slice(0, vector.length / 2)];
+  return { kind: event >= move ? 'event' : 'move', score, meaning };
 }
