@@ -28,9 +28,9 @@ function watchSounds() {
 export async function openListener(t, browser, server) {
   const { context, page } = await openApp(browser, server.url);
   t.after(() => context.close());
-  await finishOnboarding(page);
   await page.evaluate(watchSounds);
   await page.addInitScript(watchSounds);
+  await finishOnboarding(page);
   return { context, page };
 }
 
