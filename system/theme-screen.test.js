@@ -18,7 +18,10 @@ import {
 let server;
 let browser;
 before(async () => {
-  [server, browser] = await Promise.all([startServer({ waitForVoices: false }), launchBrowser()]);
+  [server, browser] = await Promise.all([
+    startServer({ env: { VOICE_PROCESSES: '1' }, waitForVoices: false }),
+    launchBrowser(),
+  ]);
 });
 after(() => Promise.all([browser.close(), server.stop()]));
 
@@ -33,7 +36,11 @@ async function dragTo(page, name, share) {
   );
   const { x, y, width, height } = await slider(page, name).boundingBox();
   await page.mouse.down();
-  await page.mouse.move(x + 10 + (width - 20) * share, y + height / 2, { steps: 4 });
+  const moveTo = (at) => page.mouse.move(x + 10 + (width - 20) * at, y + height / 2, { steps: 4 });
+  await moveTo(share);
+  // As a listener would: on a very busy machine the thumb can land beside the pointer.
+  const reached = (await slider(page, name).getAttribute('aria-valuenow')) / 100;
+  if (reached !== share) await moveTo(2 * share - reached);
 }
 
 test('every theme and remix previews offline, and stops on leaving', async (t) => {
