@@ -35,5 +35,12 @@ export function valuesOn(pairs, dates, usableDays = USABLE_DAYS.close) {
   });
 }
 
-export const datesFrom = (from, to) =>
-  Array.from({ length: daysBetween(from, to) + 1 }, (_, days) => addDays(from, days));
+let lastDates = [];
+
+/** The same array while the range is the same, so that caches can compare it at a glance. */
+export function datesFrom(from, to) {
+  if (lastDates[0] !== from || lastDates.at(-1) !== to) {
+    lastDates = Array.from({ length: daysBetween(from, to) + 1 }, (_, days) => addDays(from, days));
+  }
+  return lastDates;
+}

@@ -1,14 +1,14 @@
 import { dequal } from 'dequal';
 import { useState } from 'react';
-import { beatLine, mannerLine } from '../services/cohosts/sampleLines';
+import { beatLine, mannerLine, nameLine, voiceLine } from '../services/cohosts/sampleLines';
 import { useVoiceSamples } from './useVoiceSamples';
 
 export const DRAFT = 'draft';
 
 /** What is said when a field changes. The waits let a thumb finish typing or sliding. */
 const SAID_ON_CHANGE = {
-  name: { lineOf: mannerLine, afterMs: 600 },
-  voice: { lineOf: mannerLine, afterMs: 200 },
+  name: { lineOf: nameLine, afterMs: 500 },
+  voice: { lineOf: voiceLine, afterMs: 150 },
   manner: { lineOf: mannerLine },
   beat: { lineOf: beatLine },
 };

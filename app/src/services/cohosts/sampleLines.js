@@ -8,8 +8,8 @@ const MANNER_LINES = {
   warm: (name) => `Hi, I'm ${name}. Glad you're here.`,
   veteran: (name) => `${name} here, folks. No hurry.`,
   bubbly: (name) => `Hey, it's ${name}! Okay, let's go!`,
-  sporting: (name) => `${name} here, live from the booth!`,
-  precise: (name) => `This is ${name}, with the figures.`,
+  sporting: (name) => `${name} here! Live from the booth!`,
+  precise: (name) => `This is ${name}. I have the figures.`,
   dry: (name) => `I'm ${name}. Do contain yourself.`,
   theatrical: (name) => `I am ${name}. Raise the curtain!`,
   courteous: (name) => `Good day to you. This is ${name}.`,
@@ -29,9 +29,15 @@ const BEAT_LINES = {
 /** Null for a name that the voices cannot read. A briefing then says "your cohost". */
 export const spokenName = (name) => typedName(name.trim())?.spoken ?? null;
 
+const nameOrStandIn = (name) => spokenName(name) ?? 'your cohost';
+
+export const nameLine = ({ voice, name }) => ({ voice, text: `I'm ${nameOrStandIn(name)}.` });
+
+export const voiceLine = ({ voice }) => ({ voice, text: 'This is how I sound.' });
+
 export const mannerLine = ({ voice, name, manner }) => ({
   voice,
-  text: MANNER_LINES[manner](spokenName(name) ?? 'your cohost'),
+  text: MANNER_LINES[manner](nameOrStandIn(name)),
 });
 
 export const beatLine = ({ voice, beat }) => ({ voice, text: BEAT_LINES[beat] });
