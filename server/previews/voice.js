@@ -1,24 +1,16 @@
 import { PAUSE_SECONDS } from '#core/pauses.js';
-import { splitSentences } from '#core/speech/index.js';
 import { scaled, toSamples } from '../audio/format.js';
 import { levelled } from '../audio/level.js';
 import { encodeMusic } from '../music/encode.js';
 
 const KILOBITS = 64;
 const LUFS = -16;
-const MOST_PARTS = 4;
 
 /** An MP3 of `lines`, each `{voice, spoken}`. They are the listener's own, so none is cached. */
 export async function voicePreview(voices, lines, signal) {
   const startBy = Date.now();
-  // Side by side, so that the listener waits only for the longest sentence.
-  const sentences = lines.flatMap(({ voice, spoken }) =>
-    splitSentences(spoken).map((sentence) => ({ voice, spoken: sentence })),
-  );
   const voiced = await Promise.all(
-    (sentences.length <= MOST_PARTS ? sentences : lines).map((line) =>
-      voices.speak({ ...line, personal: true, startBy, signal }),
-    ),
+    lines.map((line) => voices.speak({ ...line, personal: true, startBy, signal })),
   );
   const pause = toSamples(PAUSE_SECONDS.remark);
   const whole = new Float32Array(voiced.reduce((sum, { length }) => sum + length + pause, 0));

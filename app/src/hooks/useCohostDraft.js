@@ -1,6 +1,12 @@
 import { dequal } from 'dequal';
 import { useState } from 'react';
-import { beatLine, mannerLine, nameLine, voiceLine } from '../services/cohosts/sampleLines';
+import {
+  beatLine,
+  inParts,
+  mannerLine,
+  nameLine,
+  voiceLine,
+} from '../services/cohosts/sampleLines';
 import { useVoiceSamples } from './useVoiceSamples';
 
 export const DRAFT = 'draft';
@@ -24,7 +30,7 @@ export function useCohostDraft(initial) {
     const next = { ...cohost, [field]: value };
     setCohost(next);
     const said = SAID_ON_CHANGE[field];
-    if (said) voices.play(DRAFT, [{ lines: [said.lineOf(next)] }], said);
+    if (said) voices.play(DRAFT, [{ lines: inParts(said.lineOf(next)) }], said);
   };
 
   return { cohost, setter, voices, dirty: !dequal(cohost, opened) };

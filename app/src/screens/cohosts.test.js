@@ -109,7 +109,7 @@ test('each change is heard, and a slide asks the server once', async () => {
   expect(sounding()[0].lines[0].voice).toMatchObject({ speed: 1.15, blend: { weight: 0.3 } });
   type('Name', '小明');
   await press('Dry');
-  expect(said()).toEqual(["I'm your cohost. Do contain yourself."]);
+  expect(said()).toEqual(["I'm your cohost.", 'Do contain yourself.']);
   screen.getByText(/cannot read this name/);
   await press('Risk');
   expect(said()).toEqual(['I watch where your risk sits.']);

@@ -40,6 +40,10 @@ export const mannerLine = ({ voice, name, manner }) => ({
   text: MANNER_LINES[manner](nameOrStandIn(name)),
 });
 
+/** The server voices lines side by side, so a line's last sentence is sent apart from the rest. */
+export const inParts = ({ voice, text }) =>
+  text.split(/(?<=[.!]) (?=[^.!]*[.!]$)/).map((part) => ({ voice, text: part }));
+
 export const beatLine = ({ voice, beat }) => ({ voice, text: BEAT_LINES[beat] });
 
 /** Whether a briefing would use this pronunciation. */
