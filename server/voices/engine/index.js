@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { Tensor } from 'onnxruntime-node';
 import { buildGenerator } from './generator/index.js';
 import { SAMPLES_A_FEATURE, SEAMS } from './graph/seams.js';
-import { freeNow, openMultiplier, openOptimized } from './graph/sessions.js';
+import { freeNow, openMultiplier, openOptimized } from '../../models/graph/sessions.js';
 import { openWorkspace } from './kernels/workspace.js';
 import { FILES } from './parts.js';
 

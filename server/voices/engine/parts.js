@@ -4,8 +4,8 @@ import { packWeights } from './generator/weights.js';
 import { cutModel } from './graph/cut.js';
 import { multiplyInEightBits } from './graph/eight-bit.js';
 import { dropRepeatedPitches, replaceStft } from './graph/harmonics.js';
-import { decodeModel } from './graph/onnx.js';
-import { saveOptimized } from './graph/sessions.js';
+import { decodeModel } from '../../models/graph/onnx.js';
+import { saveOptimized } from '../../models/graph/sessions.js';
 import { isStyle, SEAMS } from './graph/seams.js';
 
 export const FILES = {

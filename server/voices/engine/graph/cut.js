@@ -1,4 +1,4 @@
-import { valueOf } from './onnx.js';
+import { valueOf } from '../../../models/graph/onnx.js';
 
 /** The part of a model that computes `outputs` from its own inputs and the tensors in `given`. */
 export function cutModel({ irVersion, opsets, graph }, { given = [], outputs }) {

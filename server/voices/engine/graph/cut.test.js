@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import { cutModel } from './cut.js';
-import { decodeModel, encodeModel, modelOf, valueOf } from './onnx.js';
-import { openSession } from './sessions.js';
+import { decodeModel, encodeModel, modelOf, valueOf } from '../../../models/graph/onnx.js';
+import { openSession } from '../../../models/graph/sessions.js';
 import { plainGraph, randomTensor } from '../testing/reference-graph.js';
 
 test('the parts of a cut model hold only their own weights, and give the same result', async () => {

@@ -1,6 +1,6 @@
-import { graphBuilder, replaceNodes } from './builder.js';
+import { graphBuilder, replaceNodes } from '../../../models/graph/builder.js';
 import { roundRows, transposed } from './matrices.js';
-import { attributeOf, readConstant } from './onnx.js';
+import { attributeOf, readConstant } from '../../../models/graph/onnx.js';
 
 // Both sides are unsigned: with signed weights, processors without VNNI overflow on large sums.
 const ZERO = 128;

@@ -1,5 +1,5 @@
-import { replaceNodes } from './builder.js';
-import { readConstant } from './onnx.js';
+import { replaceNodes } from '../../../models/graph/builder.js';
+import { readConstant } from '../../../models/graph/onnx.js';
 import { GENERATOR, SAMPLES_A_FEATURE } from './seams.js';
 
 // Where there is no pitch, most bins hold only the rounding errors of ONNX Runtime's STFT, yet

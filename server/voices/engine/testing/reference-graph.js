@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { Tensor } from 'onnxruntime-node';
 import { seededRandom } from '#core/random.js';
-import { graphBuilder } from '../graph/builder.js';
-import { encodeModel, modelOf, valueOf } from '../graph/onnx.js';
+import { graphBuilder } from '../../../models/graph/builder.js';
+import { encodeModel, modelOf, valueOf } from '../../../models/graph/onnx.js';
 import { alphaOf, GENERATOR, styleOf } from '../graph/seams.js';
-import { openSession } from '../graph/sessions.js';
+import { openSession } from '../../../models/graph/sessions.js';
 
 const random = seededRandom('engine');
 

@@ -1,6 +1,6 @@
 import protobuf from 'protobufjs';
 
-// The part of ONNX's file format that the voice model uses. Field numbers are the standard's.
+// The part of ONNX's file format that our models use. Field numbers are the standard's.
 const SCHEMA = `
   syntax = "proto2";
   message Model { optional int64 irVersion = 1; optional Graph graph = 7; repeated Opset opsets = 8; }
@@ -20,7 +20,8 @@ const SCHEMA = `
   }
   message Tensor {
     repeated int64 dims = 1; optional int32 dataType = 2; repeated float floats = 4 [packed = true];
-    repeated int64 int64s = 7 [packed = true]; optional string name = 8; optional bytes raw = 9;
+    repeated int32 int32s = 5 [packed = true]; repeated int64 int64s = 7 [packed = true];
+    optional string name = 8; optional bytes raw = 9;
   }
   message Value { optional string name = 1; optional Type type = 2; }
   message Type { optional TensorType tensor = 1; }
@@ -28,7 +29,7 @@ const SCHEMA = `
 `;
 const Model = protobuf.parse(SCHEMA).root.lookupType('Model');
 
-const DATA_TYPES = { Float32Array: 1, Uint8Array: 2, BigInt64Array: 7 };
+export const DATA_TYPES = { Float32Array: 1, Uint8Array: 2, BigInt64Array: 7 };
 const ATTRIBUTE_TYPES = { float: 1, integer: 2, text: 3, integers: 7 };
 
 export const decodeModel = (bytes) => Model.decode(bytes);
