@@ -1,34 +1,38 @@
 import { open, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Tensor } from 'onnxruntime-node';
+import { FILES } from './files.js';
 import { buildGenerator } from './generator/index.js';
 import { SAMPLES_A_FEATURE, SEAMS } from './graph/seams.js';
 import { freeNow, openMultiplier, openOptimized } from '../../models/graph/sessions.js';
 import { openWorkspace } from './kernels/workspace.js';
-import { FILES } from './parts.js';
 
-async function loadGenerator(folder) {
+const readJson = async (folder, name) => JSON.parse(await readFile(join(folder, name), 'utf8'));
+
+export async function loadGenerator(folder, kernels) {
   const file = await open(join(folder, FILES.weights));
   const { size } = await file.stat();
-  const workspace = await openWorkspace(size);
+  const workspace = await openWorkspace(size, kernels);
   await file.read(workspace.bytes(workspace.weightsAt, size)).finally(() => file.close());
-  const layers = JSON.parse(await readFile(join(folder, FILES.layers), 'utf8'));
+  const layers = await readJson(folder, FILES.layers);
   return buildGenerator({ ...workspace, multiply: await openMultiplier() }, layers);
 }
 
 /** Loads what `writeParts` wrote. */
 export async function loadEngine(folder) {
-  const front = await openOptimized(join(folder, FILES.front));
+  const front = await Promise.all(FILES.front.map((name) => openOptimized(join(folder, name))));
   const back = await openOptimized(join(folder, FILES.back));
-  const generate = await loadGenerator(folder);
+  const generate = await loadGenerator(folder, await readJson(folder, FILES.kernels));
 
   /** Runs the front, a quarter of the work. Gives its outputs and the length of their waveform. */
   async function toFeatures({ tokens, style, speed }) {
-    const features = await front.run({
+    const known = {
       input_ids: new Tensor(BigInt64Array.from(tokens, BigInt), [1, tokens.length]),
       style: new Tensor(style, [1, style.length]),
       speed: new Tensor(Float32Array.of(speed)),
-    });
+    };
+    let features;
+    for (const stage of front) features = await stage.run(Object.assign(known, features));
     return { features, sampleCount: features[SEAMS.features].dims[2] * SAMPLES_A_FEATURE };
   }
 

@@ -1,6 +1,5 @@
 import { setImmediate as tick } from 'node:timers/promises';
 import { answerRequests } from '../../models/model-process.js';
-import { writeParts } from '../engine/parts.js';
 import { toPhonemes } from './phonemes.js';
 import { loadSynthesizer } from './synthesizer.js';
 
@@ -25,7 +24,7 @@ async function warmUpWhileIdle() {
 }
 
 answerRequests(async ({ derive, load, line }) => {
-  if (derive) await writeParts(derive.modelPath, derive.folder);
+  if (derive) await (await import('../engine/parts.js')).writeParts(derive.modelPath, derive.folder);
   if (load) {
     synthesizer = await loadSynthesizer(load);
     // A fault here shows again with the first line, whose caller is told of it.

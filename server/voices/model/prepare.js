@@ -5,8 +5,8 @@ import { fetchModel, fetchTokenizer, KOKORO } from './kokoro.js';
 
 export const CHILD = new URL('./child.js', import.meta.url);
 
-// Raise this with any change to what engine/parts.js writes, or to the engine's choice of methods.
-const PARTS_VERSION = 3;
+// Raise this with any change to what engine/parts.js writes, the kernels included.
+const PARTS_VERSION = 4;
 const PATIENCE_MS = 300_000;
 
 /** In a process of its own, so that the server does not keep the memory that it takes. */

@@ -13,6 +13,13 @@ export const SEAMS = {
   spectrum: tensor('conv_post/Conv'),
 };
 
+/** The tensors at which the front is cut again: the words' meaning, their timing, and the melody. */
+export const FRONT_SEAMS = [
+  ['bert_encoder/Add'],
+  ['Clip', 'Transpose', 'text_encoder/Transpose_2'],
+  ['MatMul_1', 'Reshape', 'Reshape_1'],
+].map((nodes) => nodes.map((node) => `/encoder/${node}_output_0`));
+
 /** Each residual layer's gains and offsets, which depend only on the voice. */
 export const styleOf = (block, layer) => tensor(`${block}/adain${layer}/fc/Gemm`);
 export const isStyle = (name) => name.startsWith(GENERATOR) && name.endsWith('/fc/Gemm_output_0');

@@ -1,5 +1,3 @@
-import loadWabt from 'wabt';
-
 export const FLOAT_BYTES = 4;
 export const VECTOR_BYTES = 16;
 /** A cache line. Rows a power of two apart would all fall on the same few, so they get one more. */
@@ -84,16 +82,25 @@ export const kernel = (name, parameters, write) => (workspace, settings) =>
     return writer.text(name, parameters);
   });
 
-/** Gives `assemble(key, writeText)`, which compiles a function over `memory`, once for each key. */
-export async function openAssembler(memory) {
-  const wabt = await loadWabt();
+/**
+ * Gives `assemble(key, writeText)`, which gives a function over `memory`, once for each key.
+ * `binaries` holds them all by key, from an earlier run, or else is empty and gets them.
+ */
+export async function openAssembler(memory, binaries) {
+  const wabt = Object.keys(binaries).length === 0 && (await (await import('wabt')).default());
   const compiled = new Map();
+
+  function binaryOf(text) {
+    const parsed = wabt.parseWat('kernel.wat', text);
+    const { buffer } = parsed.toBinary({ write_debug_names: true });
+    parsed.destroy();
+    return Buffer.from(buffer).toString('base64');
+  }
 
   return function assemble(key, writeText) {
     if (!compiled.has(key)) {
-      const parsed = wabt.parseWat('kernel.wat', writeText());
-      const module = new WebAssembly.Module(parsed.toBinary({ write_debug_names: true }).buffer);
-      parsed.destroy();
+      binaries[key] ??= binaryOf(writeText());
+      const module = new WebAssembly.Module(Buffer.from(binaries[key], 'base64'));
       compiled.set(key, new WebAssembly.Instance(module, { host: { memory } }).exports.run);
     }
     return compiled.get(key);

@@ -12,7 +12,7 @@ const SCRATCH_BYTES = { tile: MB, strip: 4 * MB, weights: 32 * MB, planes: 128 *
  * `weightsAt`, and then signals. A signal is `{at, rows, channels}`: floats with time as the
  * leading axis, from byte `at`.
  */
-export async function openWorkspace(weightBytes) {
+export async function openWorkspace(weightBytes, kernels = {}) {
   const memory = new WebAssembly.Memory({ initial: 1 });
   let end = 0;
 
@@ -36,7 +36,7 @@ export async function openWorkspace(weightBytes) {
   const floats = (at, length) => new Float32Array(memory.buffer, at, length);
 
   return {
-    assemble: await openAssembler(memory),
+    assemble: await openAssembler(memory, kernels),
     vectors,
     scratch,
     weightsAt,
