@@ -5,7 +5,7 @@ import { loadVoices } from './briefings/jobs/load-voices.js';
 import { listedCapacity } from './briefings/jobs/worker-list.js';
 import { startWorker } from './briefings/jobs/worker.js';
 import { openStore } from './briefings/open-store.js';
-import { warmPlanner } from './briefings/script/plan.js';
+import { warmPlanner } from './briefings/script/warm-up.js';
 import { isLoopback } from './config.js';
 import { openEditor } from './editor/index.js';
 import { openMarket } from './market/index.js';

@@ -25,14 +25,16 @@ const settingOf = (request, now, seed) => ({
 });
 
 /**
- * Plans a briefing. The same request, time and seed always give the same show.
+ * Plans a briefing, and returns the show. It yields every few milliseconds, so that a server can
+ * answer others meanwhile. The same request, time and seed always give the same show.
  * `draft(index)` gives a chapter's lines for a chat model to rework, or null if it may not, and
  * `perform(index, lines)` gives its segments, from the phrasebook's lines if given none.
  */
-export function planShow(request, { now, seed = now }) {
+export function* planningSteps(request, { now, seed = now }) {
   const setting = settingOf(request, now, seed);
-  const material = materialOf(setting);
-  const plan = fitToLength(material, rankingOf(material, setting), setting);
+  const material = yield* materialOf(setting);
+  yield;
+  const plan = yield* fitToLength(material, rankingOf(material, setting), setting);
   const topics = plan.chapters.flatMap((chapter) => chapter.topics);
   const chapters = plan.chapters.map(({ kind, title, symbol, type, name }, index) => ({
     index,

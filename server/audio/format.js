@@ -21,3 +21,13 @@ export function scaled(samples, gain) {
   for (let i = 0; i < samples.length; i++) result[i] = samples[i] * gain;
   return result;
 }
+
+export function joined(chunks) {
+  const whole = new Float32Array(chunks.reduce((sum, { length }) => sum + length, 0));
+  let at = 0;
+  for (const chunk of chunks) {
+    whole.set(chunk, at);
+    at += chunk.length;
+  }
+  return whole;
+}

@@ -1,4 +1,4 @@
-import { setImmediate as yieldToLoop } from 'node:timers/promises';
+import { letOthersIn } from '../concurrency/turns.js';
 import { fromDecibels, scaled, toSamples } from './format.js';
 import { limited } from './limiter.js';
 import { loudnessOf } from './loudness.js';
@@ -23,7 +23,7 @@ export async function levelled(samples, lufs) {
     const shortfall = lufs - loudnessOf(result);
     if (pass > 0 && Math.abs(shortfall) < TOLERANCE_DB) break;
     gainDb = Math.min(gainDb + shortfall, MOST_GAIN_DB);
-    await yieldToLoop();
+    await letOthersIn();
     result = limited(scaled(samples, fromDecibels(gainDb)));
   }
   return result;

@@ -1,10 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { setImmediate as yieldToLoop } from 'node:timers/promises';
 import { MPEGDecoder } from 'mpg123-decoder';
 import { createEncoder } from 'wasm-media-encoders';
-import { CODEC_DELAY, FILE_RATE, SAMPLE_RATE } from './format.js';
+import { letOthersIn } from '../concurrency/turns.js';
+import { CODEC_DELAY, FILE_RATE, joined, SAMPLE_RATE } from './format.js';
 
+/** How much is coded between two turns of the event loop. */
+export const ENCODE_STEP = SAMPLE_RATE / 4;
 const DECODE_STEP_BYTES = 16_384;
 
 // Compiled once: a new encoder is then ready in a few milliseconds, with code that is already hot.
@@ -12,9 +14,12 @@ const lame = await WebAssembly.compile(
   await readFile(createRequire(import.meta.url).resolve('wasm-media-encoders/wasm/mp3')),
 );
 
+// Each takes a memory of its own, which only a full collection frees, so they are used again.
+const idleEncoders = [];
+
 /** A constant-bitrate encoder. Both calls return the next bytes of the file. */
 export async function openMp3Encoder(kilobits, outputSampleRate = FILE_RATE) {
-  const encoder = await createEncoder('audio/mpeg', lame);
+  const encoder = idleEncoders.pop() ?? (await createEncoder('audio/mpeg', lame));
   encoder.configure({
     channels: 1,
     sampleRate: SAMPLE_RATE,
@@ -23,7 +28,10 @@ export async function openMp3Encoder(kilobits, outputSampleRate = FILE_RATE) {
   });
   return {
     encode: (samples) => Buffer.from(encoder.encode([samples])),
-    finish: () => Buffer.from(encoder.finalize()),
+    finish() {
+      idleEncoders.push(encoder);
+      return Buffer.from(encoder.finalize());
+    },
   };
 }
 
@@ -33,11 +41,9 @@ export async function decodeMp3(bytes) {
   await decoder.ready;
   const chunks = [];
   for (let from = 0; from < bytes.length; from += DECODE_STEP_BYTES) {
-    const [mono] = decoder.decode(bytes.subarray(from, from + DECODE_STEP_BYTES)).channelData;
-    chunks.push(new Uint8Array(mono.buffer, mono.byteOffset, mono.byteLength));
-    await yieldToLoop();
+    chunks.push(decoder.decode(bytes.subarray(from, from + DECODE_STEP_BYTES)).channelData[0]);
+    await letOthersIn();
   }
   decoder.free();
-  const { buffer, byteOffset, length } = Buffer.concat(chunks);
-  return new Float32Array(buffer, byteOffset, length / 4).subarray(CODEC_DELAY);
+  return joined(chunks).subarray(CODEC_DELAY);
 }

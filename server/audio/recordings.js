@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import resample from '@audio/resample-polyphase';
+import { stream as startResampling } from '@audio/resample-polyphase';
 import { LRUCache } from 'lru-cache';
 import { recordingName } from '#core/built-in-themes.js';
-import { FILE_RATE, SAMPLE_RATE, toSamples } from './format.js';
+import { letOthersIn } from '../concurrency/turns.js';
+import { FILE_RATE, joined, SAMPLE_RATE, toSamples } from './format.js';
 import { faded } from './level.js';
 import { decodeMp3 } from './mp3.js';
 
@@ -13,13 +14,19 @@ export const LOOP_START = toSamples(0.1);
 
 /** Music is stored at the rate that players need. Its ends are faded, since MP3 leaves noise there. */
 export async function decodeMusic(mp3) {
-  const samples = resample(await decodeMp3(mp3), { from: FILE_RATE, to: SAMPLE_RATE });
-  return faded(samples, 0.002, 0.02);
+  const decoded = await decodeMp3(mp3);
+  const resampler = startResampling({ from: FILE_RATE, to: SAMPLE_RATE });
+  const chunks = [];
+  for (let from = 0; from < decoded.length; from += FILE_RATE) {
+    await letOthersIn();
+    chunks.push(resampler.write(decoded.subarray(from, from + FILE_RATE)));
+  }
+  return faded(joined([...chunks, resampler.flush()]), 0.002, 0.02);
 }
 
 /** A recording decodes to about 1 MB. */
 const files = new LRUCache({
-  max: 64,
+  max: 24,
   ignoreFetchAbort: true,
   async fetchMethod(name) {
     const bytes = await readFile(new URL(name, RECORDINGS));

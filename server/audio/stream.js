@@ -1,15 +1,12 @@
-import { setImmediate as yieldToLoop } from 'node:timers/promises';
+import { letOthersIn } from '../concurrency/turns.js';
 import { FRAME_SECONDS, toSamples } from './format.js';
 import { createLimiter } from './limiter.js';
-import { openMp3Encoder } from './mp3.js';
+import { ENCODE_STEP, openMp3Encoder } from './mp3.js';
 import { createPieces } from './pieces.js';
 
 /** At this rate every frame has the same size, so a byte offset is an exact time. */
 const KILOBITS = 96;
 const FRAME_BYTES = Math.round((FRAME_SECONDS * KILOBITS * 1000) / 8);
-
-/** Audio encoded between two turns of the event loop. */
-const STEP = toSamples(0.4);
 
 const SHORTEST_PIECE_SECONDS = 3 * FRAME_SECONDS;
 
@@ -23,10 +20,10 @@ export async function startStream({ render, earlierPieces, onPiece, signal }) {
   async function encodeUntil(end) {
     while (position < end) {
       signal.throwIfAborted();
-      const to = Math.min(position + STEP, end);
+      const to = Math.min(position + ENCODE_STEP, end);
       pieces.append(encoder.encode(limit(render(position, to))));
       position = to;
-      await yieldToLoop();
+      await letOthersIn();
     }
   }
 

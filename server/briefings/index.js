@@ -44,7 +44,7 @@ export function createBriefings(parts) {
     const capacity = await requireCapacity();
     // Planning is the costly part, so a server that is plainly full refuses before it.
     await slots.checkRoom(client, capacity);
-    const { show, plan } = planBriefing(await editor.review(request, now()), now());
+    const { show, plan } = await planBriefing(await editor.review(request, now()), now());
     const id = await slots.admit({ client, plan, clips: request.clips }, capacity);
     scripts.start(id, show);
     return id;

@@ -61,7 +61,7 @@ async function voice({ chapters, plan, clips, script }, { config, log, onProgres
 
 async function makeBriefing(request, { now, scriptOnly }, lifetime) {
   const writer = createWriter(lifetime.config);
-  const { show, plan } = planBriefing(request, now());
+  const { show, plan } = await planBriefing(request, now());
   const script = [];
   const chapters = Readable.from(writer.write(show)).map((segments) => {
     script.push(...segments);

@@ -1,10 +1,11 @@
-import { setImmediate, setTimeout } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import { rankNews } from '#core/briefing/news/ranking.js';
 import { LIMITS } from '#core/limits.js';
 import { newEventTest } from '#core/market/events.js';
 import { recentNews } from '#core/market/quotes.js';
 import { Refusal } from '#core/refusal.js';
 import { sortedBy } from '#core/sorting.js';
+import { letOthersIn } from '../concurrency/turns.js';
 import { openReader } from './reader.js';
 import { createVerdicts } from './verdicts.js';
 
@@ -60,7 +61,7 @@ export function createEditor(reader) {
           symbol === quote.symbol && type === quote.type;
         pending.push(inTime(bestOf(unread.filter(isOwn), quote, now), deadline));
         unread = unread.filter((item) => !isOwn(item));
-        await setImmediate();
+        await letOthersIn();
       }
       return { ...request, news: (await Promise.all(pending)).flatMap((stories) => stories ?? []) };
     },

@@ -1,17 +1,11 @@
 import { once } from 'node:events';
-import { setImmediate as nextLoop } from 'node:timers/promises';
 import { createFairQueue } from '../concurrency/fair-queue.js';
+import { createTurns } from '../concurrency/turns.js';
 import { clientOf } from './client.js';
 
 const CONNECTIONS = { what: 'connections', running: 50_000, runningEach: 2000 };
 
-const REQUESTS = {
-  what: 'requests',
-  running: Infinity,
-  runningEach: 1,
-  waiting: 20_000,
-  waitingEach: 2000,
-};
+const REQUESTS = { what: 'requests', waiting: 20_000, waitingEach: 2000 };
 
 function limitConnections(server) {
   const queue = createFairQueue(CONNECTIONS);
@@ -23,11 +17,9 @@ function limitConnections(server) {
 
 /** One request of an address for each round of the event loop, so that its burst delays nobody. */
 function interleaveRequests(app) {
-  const queue = createFairQueue(REQUESTS);
+  const waitForTurn = createTurns(REQUESTS);
   app.decorateRequest('yieldToOthers', function () {
-    return new Promise((proceed, reject) => {
-      queue.run(this.client, () => nextLoop(proceed()), { signal: this.closed }).catch(reject);
-    });
+    return waitForTurn(this.client, { signal: this.closed });
   });
   app.addHook('preValidation', async (request) => request.yieldToOthers());
 }

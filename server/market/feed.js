@@ -1,22 +1,21 @@
-import { describedEndpoints } from './described/endpoints.js';
 import { readFeedFile } from './validation/feed-file.js';
 import { followRecordsFile } from './records-file.js';
 import { recordsEndpoints } from './records.js';
-import { sampleHistory, sampleRecords } from './sample/index.js';
 
 /**
  * Any feed as `{sample, endpoints}`: for each kind of data, a list of
  * `{types, batchSize, freshMs, load(keys, from) -> unchecked records}`. `from` is a history's
- * first date.
+ * first date. Only the code for its own kind of feed is loaded.
  */
 export async function openFeed(feed, { now, env, log, clock }) {
   if (feed === 'sample') {
+    const { sampleHistory, sampleRecords } = await import('./sample/index.js');
     const historyOf = (instrument, from) => sampleHistory(instrument, from, now());
     return { sample: true, endpoints: recordsEndpoints(() => sampleRecords(now()), historyOf) };
   }
   const content = await readFeedFile(feed);
   const endpoints = content?.instruments
     ? recordsEndpoints(await followRecordsFile(feed, log))
-    : await describedEndpoints(feed, { now, env, clock });
+    : await (await import('./described/endpoints.js')).describedEndpoints(feed, { now, env, clock });
   return { sample: false, endpoints };
 }

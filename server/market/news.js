@@ -1,6 +1,7 @@
-import { setImmediate, setTimeout } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import { marketOf, marketStoryText } from '#core/briefing/news/markets.js';
 import { sortedBy } from '#core/sorting.js';
+import { letOthersIn } from '../concurrency/turns.js';
 import { merge, unlessFailed } from './cached-feed.js';
 
 /** The stories of the market that an index or a fund follows, whatever they are tagged with. */
@@ -46,7 +47,7 @@ export async function storiesOf(feed, keys, { editor, now, waitMs }) {
   const chosen = new Map();
   for (const symbol of bySize) {
     chosen.set(symbol, choose(symbol));
-    await setImmediate();
+    await letOthersIn();
   }
   return unlessFailed(merge(await whenReady(found.map((symbol) => chosen.get(symbol)))));
 }

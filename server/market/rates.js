@@ -1,10 +1,10 @@
-import { setImmediate } from 'node:timers/promises';
 import { closeOn, since } from '#core/market/history.js';
 import { TOO_OLD_MS } from '#core/market/quotes.js';
 import { routesBetween } from '#core/market/rate-routes.js';
 import { isIsoCurrency } from '#core/money/currencies.js';
 import { leastBy } from '#core/sorting.js';
 import { findRate } from '#core/valuation/rates.js';
+import { letOthersIn } from '../concurrency/turns.js';
 import { merge, unlessFailed } from './cached-feed.js';
 import { isoTime } from './validation/fields.js';
 
@@ -23,7 +23,10 @@ async function convertAll(feed, kind, { currencies, to, span }, convert) {
   const { records, failure } = merge(await Promise.all(asked));
   const known = [...new Map(records.map((at) => [`${at.from} ${at.to} ${at.asOf}`, at])).values()];
   const converted = [];
-  for (const from of sources) converted.push(await setImmediate(convert(known, from) ?? []));
+  for (const from of sources) {
+    await letOthersIn();
+    converted.push(convert(known, from) ?? []);
+  }
   return unlessFailed({ records: converted.flat(), failure });
 }
 

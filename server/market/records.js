@@ -1,8 +1,7 @@
-import { setImmediate } from 'node:timers/promises';
-import pLimit from 'p-limit';
 import { INSTRUMENT_TYPES } from '#core/instruments.js';
 import { baseCurrencyOf } from '#core/market/pairs.js';
 import { isIsoCurrency } from '#core/money/currencies.js';
+import { letOthersIn } from '../concurrency/turns.js';
 import { cleanRecords } from './validation/clean.js';
 import { distanceTo } from './search.js';
 
@@ -53,10 +52,15 @@ export function recordsEndpoints(read, historyOf = (instrument) => instrument) {
   const instrumentsOf = ({ instruments }, keys) => withSymbols(instruments, keys);
 
   // Years of closes take a while to check, so other requests are let in between symbols.
-  const oneAtATime = pLimit(1);
   const historiesOf = (records, keys, from) =>
-    oneAtATime(setImmediate).then(() =>
+    letOthersIn().then(() =>
       instrumentsOf(records, keys).map((at) => historyOf(at, from)),
+    );
+  const rateHistoriesOf = ({ instruments }, currencies, from) =>
+    Promise.all(
+      pairsLinking(instruments, currencies).map((pair) =>
+        letOthersIn().then(() => ({ ...pair, closes: historyOf(pair.instrument, from).closes })),
+      ),
     );
 
   return {
@@ -66,11 +70,6 @@ export function recordsEndpoints(read, historyOf = (instrument) => instrument) {
     news: endpoint(({ news }, keys) => withSymbols(news, keys)),
     search: endpoint(({ instruments }, [query]) => matching(instruments, query), 1),
     rates: endpoint(({ instruments }) => pairsIn(instruments)),
-    rateHistory: endpoint(({ instruments }, currencies, from) =>
-      pairsLinking(instruments, currencies).map((pair) => ({
-        ...pair,
-        closes: historyOf(pair.instrument, from).closes,
-      })),
-    ),
+    rateHistory: endpoint(rateHistoriesOf),
   };
 }

@@ -1,5 +1,5 @@
 import { PAUSE_SECONDS } from '#core/pauses.js';
-import { scaled, toSamples } from '../audio/format.js';
+import { joined, scaled, toSamples } from '../audio/format.js';
 import { levelled } from '../audio/level.js';
 import { encodeMusic } from '../music/encode.js';
 
@@ -12,12 +12,7 @@ export async function voicePreview(voices, lines, signal) {
   const voiced = await Promise.all(
     lines.map((line) => voices.speak({ ...line, personal: true, startBy, signal })),
   );
-  const pause = toSamples(PAUSE_SECONDS.remark);
-  const whole = new Float32Array(voiced.reduce((sum, { length }) => sum + length + pause, 0));
-  let at = 0;
-  for (const samples of voiced) {
-    whole.set(await levelled(scaled(samples, 2 ** -15), LUFS), at);
-    at += samples.length + pause;
-  }
-  return encodeMusic(whole, KILOBITS);
+  const pause = new Float32Array(toSamples(PAUSE_SECONDS.remark));
+  const clips = await Promise.all(voiced.map((each) => levelled(scaled(each, 2 ** -15), LUFS)));
+  return encodeMusic(joined(clips.flatMap((clip) => [clip, pause])), KILOBITS);
 }

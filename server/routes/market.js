@@ -1,5 +1,4 @@
 import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import { z } from 'zod';
 import { SYMBOLS_OF_A_BRIEFING } from '#core/instruments.js';
 import { LIMITS } from '#core/limits.js';
@@ -14,6 +13,7 @@ import {
 } from '#core/market/schemas.js';
 import { onBehalfOf } from '../concurrency/client.js';
 import { createFairQueue } from '../concurrency/fair-queue.js';
+import { letOthersIn } from '../concurrency/turns.js';
 import { QUERIES } from './market-queries.js';
 
 const QUEUE = { running: 128, runningEach: 3, waiting: 2000, waitingEach: 100 };
@@ -25,8 +25,10 @@ const shareOf = ({ client, query }) =>
 /** Years of closes are megabytes, so other requests are let in between one history and the next. */
 async function* inPieces(list) {
   yield '[';
-  for (const [at, item] of list.entries())
-    yield await setImmediate(`${at ? ',' : ''}${JSON.stringify(item)}`);
+  for (const [at, item] of list.entries()) {
+    await letOthersIn();
+    yield `${at ? ',' : ''}${JSON.stringify(item)}`;
+  }
   yield ']';
 }
 

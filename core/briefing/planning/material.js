@@ -81,7 +81,7 @@ function coveredOf(subjects, { movers, market }) {
 }
 
 /** Every topic that the data supports, whatever the length, by the chapter that it belongs in. */
-export function materialOf(setting) {
+export function* materialOf(setting) {
   const { request, now, weekday } = setting;
   const { gains, timeZone } = request;
   const clock = { now, timeZone };
@@ -92,6 +92,7 @@ export function materialOf(setting) {
   const told = [...new Set(present([...covered.filter(isRanked), market]))];
   const result = resultTopic(subjects, request);
   const timing = timingOf(ranked, [result?.slots.when.text, market?.day.text], clock);
+  yield;
   const storiesOf = storyTopics(told, setting);
   const context = {
     ...setting,
@@ -104,6 +105,11 @@ export function materialOf(setting) {
     timing,
     storiesOf,
   };
+  const coverage = [];
+  for (const subject of told) {
+    yield;
+    coverage.push(coverageOf(subject, context));
+  }
   const endsWeek = WEEK_ENDS.includes(weekday);
   const periods = Object.keys(PERIODS).filter((period) => !endsWeek || period !== 'week');
 
@@ -121,7 +127,7 @@ export function materialOf(setting) {
       timing.openingNote,
       ...caveatTopics(covered, gains, now),
     ]),
-    coverage: told.map((subject) => coverageOf(subject, context)),
+    coverage,
     tally: result?.kind === 'result' && subjects.length > 4 && tallyTopic(subjects),
     rollEnd: present([
       ...unrankedTopics(

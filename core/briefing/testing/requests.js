@@ -1,7 +1,7 @@
 import { COHOSTS } from '../../cohosts.js';
 import { seededRandom } from '../../random.js';
 import { edited } from '../news/testing/edited.js';
-import { planShow } from '../show.js';
+import { planningSteps } from '../show.js';
 
 /** Invented data and small helpers for the tests of the script. A Tuesday, in market hours. */
 export const NOW = Date.parse('2025-03-11T15:00:00Z');
@@ -65,6 +65,14 @@ export function portfolioOf(size, more, seed = 0) {
 export const COHOST_PAIRS = COHOSTS.flatMap((lead) =>
   COHOSTS.filter((other) => other !== lead).map((other) => [lead.id, other.id]),
 );
+
+export function planShow(request, options) {
+  const steps = planningSteps(request, options);
+  for (;;) {
+    const { done, value } = steps.next();
+    if (done) return value;
+  }
+}
 
 /** Performs a whole show. `write(draft, chapter, show)` plays the chat model, and gives lines. */
 export function scriptOf(request, { now = NOW, seed = 1, write } = {}) {

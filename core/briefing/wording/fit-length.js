@@ -6,20 +6,21 @@ import { rundownOf } from '../planning/rundown.js';
  * Words the show with as many of the wanted topics as fit its length. When they run out first, the
  * show ends early. Gives its chapters, each with its `lines`, and its estimated seconds.
  */
-export function fitToLength(material, { featured, wanted }, setting) {
+export function* fitToLength(material, { featured, wanted }, setting) {
   const target = setting.rules.seconds;
-  const worded = (count) => {
+  function* worded(count) {
+    yield;
     const rundown = rundownOf(material, { featured, wanted: wanted.slice(0, count) }, setting);
-    const chapters = wordShow(rundown, setting);
+    const chapters = yield* wordShow(rundown, setting);
     return { count, chapters, seconds: secondsOf(chapters, setting) };
-  };
-  let over = worded(wanted.length);
+  }
+  let over = yield* worded(wanted.length);
   if (over.seconds <= target) return over;
-  let under = worded(0);
+  let under = yield* worded(0);
   while (over.count - under.count > 1 && under.seconds < 0.97 * target) {
     const share = (target - under.seconds) / (over.seconds - under.seconds);
     const guess = Math.floor(under.count + share * (over.count - under.count));
-    const next = worded(Math.max(guess, under.count + 1));
+    const next = yield* worded(Math.max(guess, under.count + 1));
     if (next.seconds <= target) under = next;
     else over = next;
   }

@@ -96,7 +96,7 @@ function cuesOf(topics, { facts, talk }, first = []) {
  * Words a rundown: gives its chapters, each with `lines`. A line is `{speaker, role, text, spoken,
  * personal, told, slower?, greeting?, gist?, source?}`, and its role is 'fact', 'story' or 'talk'.
  */
-export function wordShow(rundown, showSetting) {
+export function* wordShow(rundown, showSetting) {
   const setting = { ...showSetting, used: [] };
   const { cohosts } = setting;
   const chapters = withTerms(rundown, setting).map((chapter) => ({
@@ -105,6 +105,7 @@ export function wordShow(rundown, showSetting) {
   }));
   const topics = chapters.flatMap((chapter) => chapter.topics);
   const facts = new Map(topics.map((topic) => [topic, factCue(topic, setting)]));
+  yield;
   const talk = talkFor(chapters, (topic) => wordCount(facts.get(topic).wordings[0].text), setting);
   const cues = chapters.map((chapter, at) =>
     cuesOf(chapter.topics, { facts, talk }, at === 0 ? greetingCues(setting) : []),

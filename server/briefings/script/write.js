@@ -1,7 +1,7 @@
-import { setImmediate as nextLoop } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { Refusal } from '#core/refusal.js';
 import { logFailure } from '../../concurrency/repeat.js';
+import { letOthersIn } from '../../concurrency/turns.js';
 import { PATIENCE_MS } from '../store/timing.js';
 
 const TOO_SLOW = new Refusal('script_failed', 'The AI model did not finish the script in time.');
@@ -20,7 +20,7 @@ export function createScriptWriting({ store, writer, log, patienceMs = PATIENCE_
         script.push(...segments);
         // Chapters that come while one is being saved are saved together.
         if (serially.pendingCount === 0) save(false).catch(logFailure(log));
-        await nextLoop();
+        await letOthersIn();
       }
       serially.clearQueue();
       await save(true);

@@ -1,5 +1,5 @@
 import { briefingRequestSchema, requestFor } from '#core/briefing/request.js';
-import { planShow } from '#core/briefing/show.js';
+import { planShow } from '#core/briefing/testing/requests.js';
 import { openMarket } from '../../market/index.js';
 
 const NOW = Date.parse('2025-02-25T16:00:00Z');
