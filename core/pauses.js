@@ -11,7 +11,7 @@ export const PAUSE_SECONDS = Object.freeze({
 /** The speed of bad news, against the voice's own. */
 export const SLOWER = 0.94;
 
-const MOST_VARIATION = 0.15;
+export const MOST_VARIATION = 0.15;
 
 /** Equal pauses sound mechanical, so each varies a little, always alike for the same words. */
 export const pauseBefore = (spoken, follows) =>

@@ -1,28 +1,27 @@
-// Prints a table of the headlines in a clone's history: node editor/collect.js CLONE > MORE.tsv
+// Prints a table of the headlines in clones' histories: node editor/collect.js CLONE… > MORE.tsv
 import { execFileSync } from 'node:child_process';
 import { ownTable } from './examples.js';
 
-const [clone] = process.argv.slice(2);
-if (!clone) throw new Error('Name a clone of the headline archive: see docs/editor.md.');
+const clones = process.argv.slice(2);
+if (clones.length === 0) throw new Error('Name a clone of a headline archive: see docs/editor.md.');
 
-const git = (args, input) =>
-  execFileSync('git', ['-C', clone, ...args], { input, encoding: 'utf8', maxBuffer: 2 ** 28 });
-
-const commits = git(['rev-list', 'HEAD']).trim().split('\n');
-
-/** Each version of the symbol's file follows a line that says "blob". */
-function headlinesOf(symbol) {
+/** Each version of the symbol's file follows a line that says "blob". The archives differ in form. */
+function headlinesOf(symbol, clone) {
+  const git = (args, input) =>
+    execFileSync('git', ['-C', clone, ...args], { input, encoding: 'utf8', maxBuffer: 2 ** 28 });
   const file = `data/news/${symbol.replace(/[.-]/g, '_')}.json`;
-  return git(['cat-file', '--batch=%(objecttype)'], commits.map((id) => `${id}:${file}\n`).join(''))
+  const versions = git(['rev-list', 'HEAD']).replaceAll('\n', `:${file}\n`);
+  return git(['cat-file', '--batch=%(objecttype)'], versions)
     .split(/^(?:blob|\S+ missing)\n/m)
     .filter(Boolean)
-    .flatMap((version) => JSON.parse(version));
+    .map((version) => JSON.parse(version))
+    .flatMap((saved) => saved.items ?? saved)
+    .map((item) => [item.headline ?? item.title, item.source ?? item.publisher]);
 }
 
 console.log('label\tsymbol\tsource\theadline');
 for (const { symbol } of ownTable('companies.tsv')) {
-  const sources = new Map(headlinesOf(symbol).map(({ title, publisher }) => [title, publisher]));
-  for (const [title, source] of sources) {
+  for (const [title, source] of new Map(clones.flatMap((clone) => headlinesOf(symbol, clone)))) {
     console.log(['', symbol, source, title.replace(/\s+/g, ' ').trim()].join('\t'));
   }
 }

@@ -1,58 +1,65 @@
 // Trains the editor and writes its weights: node editor/train.js HEADLINES.tsv [MORE.tsv]
-import { writeFileSync } from 'node:fs';
-import { LEAST_CHANCE, judge, termsOf } from '../server/editor/classifier.js';
-import { loadEncoder } from '../server/editor/encoder.js';
+import { readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { seededRandom } from '#core/random.js';
+import { sortedBy } from '#core/sorting.js';
+import { LEAST_SCORE, loadClassifier } from '../server/editor/classifier.js';
+import { writeClassifier } from '../server/editor/derive.js';
+import { CUES, loadTokenizer } from '../server/editor/inputs.js';
 import { ensureEncoderFiles } from '../server/editor/model-files.js';
+import { MOST_CUES } from '../server/editor/sizes.js';
+import { readWeights, writeWeights } from '../server/editor/weights.js';
 import { defaultModelsDir } from '../server/models/folder.js';
-import { isWanted, readExamples } from './examples.js';
-import { train } from './fit.js';
+import { decodeModel } from '../server/models/graph/onnx.js';
+import { scratchFolder } from '../server/testing/folders.js';
+import { inventedExamples, readExamples } from './examples.js';
+import { fit } from './fit.js';
 
-const FOLDS = 5;
-const WEIGHTS_FILE = new URL('../server/editor/weights.json', import.meta.url);
+const HELD_OUT = 0.05;
 
-/** Scores each of the table's own labels with weights that were trained without it. */
-async function crossValidate(examples) {
+const isWanted = ({ chances: [event, move] }) => event + move > 0.5;
+const isHeldOut = ({ input }) => seededRandom(input.text)() < HELD_OUT;
+
+function commonestSources(examples) {
+  const all = examples.map(({ input }) => input.source.toLowerCase());
+  const countOf = (source) => all.filter((each) => each === source).length;
+  return sortedBy([...new Set(all)], (each) => -countOf(each)).slice(
+    0,
+    MOST_CUES - CUES.firstSource,
+  );
+}
+
+async function report(judge, examples) {
   const scored = [];
-  for (let fold = 0; fold < FOLDS; fold += 1) {
-    const held = examples.filter(({ isAdded }, at) => !isAdded && at % FOLDS === fold);
-    const heldTexts = new Set(held.map(({ input }) => input.text));
-    const weights = train(examples.filter(({ input }) => !heldTexts.has(input.text)));
-    for (const { label, input, vector } of held) {
-      scored.push({ label, ...(await judge({ ...weights, encode: () => vector }, input)) });
-    }
-  }
-  return scored;
-}
-
-function report(scored, allWanted) {
-  for (const least of [LEAST_CHANCE.full, 0.7, 0.8, 0.9]) {
+  for (const example of examples) scored.push({ ...example, ...(await judge(example.input)) });
+  const rows = [LEAST_SCORE, 0.7, 0.8, 0.9].map((least) => {
     const passed = scored.filter(({ score }) => score >= least);
-    const tips = passed.filter(({ label }) => label === 'tip').length;
-    const wanted = passed.filter(isWanted).length;
-    console.log(
-      `From ${least}: ${passed.length} pass, with ${wanted} of ${allWanted} wanted and ${tips} tips`,
-    );
-  }
-}
-
-function forJson(_key, value) {
-  if (value instanceof Map) return Object.fromEntries(value);
-  return typeof value === 'number' ? Number(value.toFixed(3)) : value;
+    return `from ${least}, ${passed.filter(isWanted).length} of ${passed.length}`;
+  });
+  console.log(`Of ${scored.filter(isWanted).length} wanted and held out: ${rows.join('; ')}`);
 }
 
 const files = process.argv.slice(2);
 if (files.length === 0) throw new Error('Name a table of labelled headlines: see docs/editor.md.');
 
 const modelsDir = process.env.MODELS_DIR || defaultModelsDir();
-const encode = await loadEncoder(await ensureEncoderFiles({ modelsDir }));
-const labelled = readExamples(files);
-const examples = [];
-for (const example of labelled.filter(({ input }) => input)) {
-  const { input } = example;
-  examples.push({ ...example, terms: termsOf(input), vector: await encode(input.marked) });
-}
+const paths = { ...(await ensureEncoderFiles({ modelsDir })), folder: scratchFolder() };
+const real = readExamples(files);
+const sources = commonestSources(real);
+const tokenize = await loadTokenizer(paths.tokenizer, sources);
+const examples = [...real.filter((each) => !isHeldOut(each)), ...inventedExamples()];
+// Listeners' memories hold event keys that were made with this centre, so it stays.
+const { centre } = await readWeights();
 
-const own = labelled.filter(({ isAdded }) => !isAdded);
-console.log(`${examples.length} examples. Cross-validated on the table's own ${own.length}:`);
-report(await crossValidate(examples), own.filter(isWanted).length);
-writeFileSync(WEIGHTS_FILE, JSON.stringify(train(examples), forJson));
+console.log(`Training on ${examples.length} headlines.`);
+const published = decodeModel(readFileSync(paths.model)).graph;
+let weights;
+for await (const tensors of fit(published, examples, {
+  tokenize,
+  threads: availableParallelism(),
+})) {
+  weights = { tensors, sources, centre };
+  await writeClassifier(paths, weights);
+  await report(await loadClassifier(paths), real.filter(isHeldOut));
+}
+await writeWeights(weights);

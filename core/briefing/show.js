@@ -1,10 +1,11 @@
 import { DEFAULT_TALK, resolveCohosts } from '../cohosts.js';
 import { DEFAULT_MUSIC, gapsFor } from '../themes.js';
 import { weekdayAt } from './facts/days.js';
+import { dayNumber } from './facts/told.js';
 import { recall } from './memory.js';
 import { LENGTH_RULES } from './planning/lengths.js';
 import { materialOf } from './planning/material.js';
-import { rankingOf } from './planning/ranking.js';
+import { isOptional, rankingOf } from './planning/ranking.js';
 import { fitToLength } from './wording/fit-length.js';
 import { segmentsOf } from './wording/segments.js';
 
@@ -26,11 +27,12 @@ const settingOf = (request, now, seed) => ({
 
 /**
  * Plans a briefing, and returns the show. It yields every few milliseconds, so that a server can
- * answer others meanwhile. The same request, time and seed always give the same show.
+ * answer others meanwhile. The same request, time and seed always give the same show. All
+ * listeners have the day's seed, so that they tend to get the same talk, and share its audio.
  * `draft(index)` gives a chapter's lines for a chat model to rework, or null if it may not, and
  * `perform(index, lines)` gives its segments, from the phrasebook's lines if given none.
  */
-export function* planningSteps(request, { now, seed = now }) {
+export function* planningSteps(request, { now, seed = dayNumber(now) }) {
   const setting = settingOf(request, now, seed);
   const material = yield* materialOf(setting);
   yield;
@@ -56,7 +58,7 @@ export function* planningSteps(request, { now, seed = now }) {
       .map(({ subject, headline }) => ({ symbol: subject.symbol, headline })),
     /** What it chose to say beyond what it must, each as `{kind, symbol?}`. */
     optionalFacts: topics
-      .filter(({ interest }) => interest)
+      .filter(isOptional)
       .map(({ kind, subject }) => ({ kind, symbol: subject?.symbol })),
     draft: (index) =>
       WORDED_BY_CODE.includes(chapters[index].kind) ? null : plan.chapters[index].lines,

@@ -26,12 +26,17 @@ const COMMON = new Set(
 
 /** A company has one of each of these at a time, however it is worded. */
 const TOPICS = {
-  earnings: /\b(?:earnings|estimates|q[1-4]|quarterly|(?:first|second|third|fourth)[ -]quarter)\b/i,
+  earnings:
+    /\b(?:earnings|estimates|profit|q[1-4]|quarterly|(?:first|second|third|fourth)[ -]quarter)\b/i,
   layoffs:
     /\b(?:layoffs?|la(?:ys?|ying|id) off|workforce|job cuts|(?:cut|slash|ax)\w* .{0,20}\b(?:jobs|roles))\b/i,
   outlook: /\b(?:outlook|guidance)\b/i,
   buyback: /\b(?:buybacks?|repurchases?|(?:buys?|buying|bought) back)\b/i,
   borrowing: /\b(?:bond|debt|notes?) (?:sale|offering|issu\w+)\b/i,
+  court:
+    /\b(?:lawsuits?|legal|su(?:es|ed)|court|judge|jury|verdict|case against|trial(?! data| results))\b/i,
+  takeover: /\b(?:acqui\w+|buyout|takeover|merger|buys|to buy(?! back))\b/i,
+  oilPrice: /\b(?:as|on|after) (?:oil|crude|brent)\b/i,
   outage: /\boutages?\b/i,
 };
 

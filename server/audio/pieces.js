@@ -4,6 +4,8 @@ import { createSegmenter } from './transport.js';
 
 const framesIn = (seconds) => Math.round(seconds / FRAME_SECONDS);
 
+export const SHORTEST_PIECE_SECONDS = 3 * FRAME_SECONDS;
+
 /** HLS rounds a piece's length to the target. */
 const MOST_FRAMES = framesIn(TARGET_SECONDS + 0.4);
 

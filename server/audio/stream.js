@@ -2,13 +2,11 @@ import { letOthersIn } from '../concurrency/turns.js';
 import { FRAME_SECONDS, toSamples } from './format.js';
 import { createLimiter } from './limiter.js';
 import { ENCODE_STEP, openMp3Encoder } from './mp3.js';
-import { createPieces } from './pieces.js';
+import { createPieces, SHORTEST_PIECE_SECONDS } from './pieces.js';
 
 /** At this rate every frame has the same size, so a byte offset is an exact time. */
 const KILOBITS = 96;
 const FRAME_BYTES = Math.round((FRAME_SECONDS * KILOBITS * 1000) / 8);
-
-const SHORTEST_PIECE_SECONDS = 3 * FRAME_SECONDS;
 
 /** Limits and encodes what `render(from, to)` gives, once, for both the stream and the file. */
 export async function startStream({ render, earlierPieces, onPiece, signal }) {

@@ -1,18 +1,13 @@
-import { readFile } from 'node:fs/promises';
 import { answerRequests } from '../models/model-process.js';
-import { judge, weightsFrom } from './classifier.js';
-import { loadEncoder } from './encoder.js';
+import { loadClassifier } from './classifier.js';
+import { readWeights } from './weights.js';
 
-let model;
+let judge;
 
-async function load(paths) {
-  const saved = JSON.parse(await readFile(new URL('weights.json', import.meta.url), 'utf8'));
-  model = { ...weightsFrom(saved), encode: await loadEncoder(paths) };
-}
-
-answerRequests(async ({ paths, headlines = [] }) => {
-  if (paths) await load(paths);
+answerRequests(async ({ derive, load, headlines = [] }) => {
+  if (derive) await (await import('./derive.js')).writeClassifier(derive, await readWeights());
+  if (load) judge = await loadClassifier(load);
   const answers = [];
-  for (const headline of headlines) answers.push(await judge(model, headline));
+  for (const headline of headlines) answers.push(await judge(headline));
   return { answers };
 });

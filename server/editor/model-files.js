@@ -1,4 +1,13 @@
+import { dirname, join } from 'node:path';
+import { sha256Of } from '../models/checksum.js';
+import { deriveInChild, ensureDerivedFolder } from '../models/derived.js';
 import { ensureModelFile } from '../models/download.js';
+import { WEIGHTS_FILE } from './weights.js';
+
+export const CHILD = new URL('child.js', import.meta.url);
+
+// Raise this with any change to what derive.js writes from the same weights.
+const DERIVED_VERSION = 1;
 
 const MINILM = {
   repo: 'Xenova/all-MiniLM-L6-v2',
@@ -24,4 +33,12 @@ export async function ensureEncoderFiles({ modelsDir, onProgress }) {
     ensureModelFile({ modelsDir, ...MINILM, ...TOKENIZER }),
   ]);
   return { model, tokenizer };
+}
+
+/** What `loadClassifier` needs. Its folder is made if it is not there and whole. */
+export async function prepareClassifier(options) {
+  const { model, tokenizer } = await ensureEncoderFiles(options);
+  const name = `editor-${(await sha256Of(WEIGHTS_FILE)).slice(0, 8)}-v${DERIVED_VERSION}`;
+  const fill = (folder) => deriveInChild(CHILD, { model, folder });
+  return { tokenizer, folder: await ensureDerivedFolder(join(dirname(tokenizer), name), fill) };
 }

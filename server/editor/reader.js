@@ -2,9 +2,8 @@ import DataLoader from 'dataloader';
 import { currentClient } from '../concurrency/client.js';
 import { createFairQueue } from '../concurrency/fair-queue.js';
 import { startModelProcess } from '../models/model-process.js';
-import { ensureEncoderFiles } from './model-files.js';
+import { CHILD, prepareClassifier } from './model-files.js';
 
-const CHILD = new URL('child.js', import.meta.url);
 const TIMEOUT_MS = 60_000;
 const RETRY_MS = 60_000;
 /** Enough to keep the model busy while this thread is, and few enough to let others in between. */
@@ -28,10 +27,10 @@ export function openReader({ modelsDir, onProgress, log }) {
   let closed = false;
 
   async function start() {
-    const paths = await ensureEncoderFiles({ modelsDir, onProgress });
+    const load = await prepareClassifier({ modelsDir, onProgress });
     if (closed) throw new Error('The editor is closed.');
     child = startModelProcess(CHILD);
-    await child.ask({ paths }, TIMEOUT_MS);
+    await child.ask({ load }, TIMEOUT_MS);
     child.ended.then(() => (started = undefined));
   }
 

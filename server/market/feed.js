@@ -16,6 +16,8 @@ export async function openFeed(feed, { now, env, log, clock }) {
   const content = await readFeedFile(feed);
   const endpoints = content?.instruments
     ? recordsEndpoints(await followRecordsFile(feed, log))
-    : await (await import('./described/endpoints.js')).describedEndpoints(feed, { now, env, clock });
+    : await (
+        await import('./described/endpoints.js')
+      ).describedEndpoints(feed, { now, env, clock });
   return { sample: false, endpoints };
 }

@@ -53,9 +53,7 @@ export function recordsEndpoints(read, historyOf = (instrument) => instrument) {
 
   // Years of closes take a while to check, so other requests are let in between symbols.
   const historiesOf = (records, keys, from) =>
-    letOthersIn().then(() =>
-      instrumentsOf(records, keys).map((at) => historyOf(at, from)),
-    );
+    letOthersIn().then(() => instrumentsOf(records, keys).map((at) => historyOf(at, from)));
   const rateHistoriesOf = ({ instruments }, currencies, from) =>
     Promise.all(
       pairsLinking(instruments, currencies).map((pair) =>

@@ -1,10 +1,12 @@
 import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sha256Of } from './checksum.js';
+import { startModelProcess } from './model-process.js';
 import { makeFileOnce } from './once.js';
 import { modelUnavailable } from './platform.js';
 
 const CHECKSUMS = 'SHA256SUMS';
+const PATIENCE_MS = 300_000;
 
 async function checksumsOf(folder) {
   const names = (await readdir(folder)).filter((name) => name !== CHECKSUMS && name[0] !== '.');
@@ -29,4 +31,10 @@ export function ensureDerivedFolder(folder, fill) {
   return makeFileOnce(folder, make, { isWhole }).catch((error) => {
     throw modelUnavailable(`Could not write ${folder}: ${error.message}`);
   });
+}
+
+/** In a process of its own, so that no lasting one keeps the memory that it takes. */
+export function deriveInChild(script, derive) {
+  const child = startModelProcess(script);
+  return child.ask({ derive }, PATIENCE_MS).finally(child.stop);
 }

@@ -5,7 +5,7 @@ import { isPriced } from './subjects.js';
 import { topicOn } from './topic.js';
 
 /** The smallest of each that is worth a sentence, in percent. */
-const LEAST_PCT = { fromPeak: 8, fromTrough: 15, dividends: 1.2, swings: 1.8, worstDay: 5 };
+const LEAST_PCT = { fromPeak: 5, fromTrough: 10, dividends: 1, swings: 1.2, worstDay: 5 };
 
 function distanceTopic(subject, kind, [date, close] = [], now) {
   const pct = changeSince(close, subject) * (kind === 'fromPeak' ? -1 : 1);

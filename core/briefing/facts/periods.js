@@ -83,6 +83,6 @@ function hundredTopic(subject) {
 /** How a subject has done over the week, the month and the year. */
 export const periodTopics = (subject, market) => [
   ...Object.keys(PERIODS).map((period) => periodTopic(subject, period)),
-  ...['month', 'ytd'].map((period) => versusTopic(subject, market, period)),
+  ...Object.keys(PERIODS).map((period) => versusTopic(subject, market, period)),
   hundredTopic(subject),
 ];

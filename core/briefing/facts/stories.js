@@ -7,7 +7,6 @@ import { topicOn } from './topic.js';
 
 /** The interest of a subject's first, second and third story, before the story's own weight. */
 const INTEREST = [60, -4, -42];
-const LEAST_EXPLAINED_PCT = 1;
 
 function storyTopic(subject, story, at, { subjects, now }) {
   const { kind, timing, day, quoted, source, weight, event, headline } = story;
@@ -24,10 +23,6 @@ function storyTopic(subject, story, at, { subjects, now }) {
   });
 }
 
-/** One reason is enough, and a move too small to ask about needs none. */
-const reasonAmong = (stories, { change }) =>
-  Math.abs(change) >= LEAST_EXPLAINED_PCT && stories.find(({ kind }) => kind === 'reason');
-
 /** Gives `storiesOf(subject)`: its stories not yet heard, best first. `subjects` come in rank. */
 export function storyTopics(subjects, { request: { news = [], timeZone }, now, heard }) {
   const quotes = subjects.map(({ quote }) => quote);
@@ -35,8 +30,6 @@ export function storyTopics(subjects, { request: { news = [], timeZone }, now, h
   return (subject) =>
     stories
       .filter(belongsTo(subject))
-      .filter((story, _, own) => story.kind !== 'reason' || story === reasonAmong(own, subject))
-      .slice(0, INTEREST.length)
       .map((story, at) => storyTopic(subject, story, at, { subjects, now }));
 }
 

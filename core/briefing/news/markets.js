@@ -60,9 +60,11 @@ const markMarket = ({ indexes, names }, text) =>
   text.replace(new RegExp(`^(?:${names})\\b|\\b(?:the )?(?:${indexes.join('|')})\\b`, 'gi'), MARK);
 
 /** What a headline says that an instrument's market did, without the figures of other indexes. */
-export function marketMovesIn(text, market, { displayName }) {
+export function marketMovesIn(text, market, { type, displayName }) {
   const name = displayName?.replace('QQQ', 'Nasdaq') ?? '';
   const own = market.indexes.filter((index) => new RegExp(index, 'i').test(name));
+  // An index of another name may be any of them. A fund of another name is none.
+  const otherwise = type === 'index' ? market.indexes : ['(?!)'];
   const ways = movesIn(markMarket(market, text)).map((move) => ({
     ...move,
     pct: null,
@@ -70,7 +72,7 @@ export function marketMovesIn(text, market, { displayName }) {
   }));
   return [
     ...ways,
-    ...movesIn(markMarket({ ...market, indexes: own.length > 0 ? own : market.indexes }, text)),
+    ...movesIn(markMarket({ ...market, indexes: own.length > 0 ? own : otherwise }, text)),
   ];
 }
 

@@ -42,7 +42,7 @@ function namesOf(instrument) {
     .sort((a, b) => b.length - a.length);
 }
 
-export const TICKER_ASIDE = / ?\((?:[A-Za-z]+: ?)?[A-Z][A-Z0-9.-]{0,9}\)/g;
+export const TICKER_ASIDE = / ?\((?:[A-Za-z]+: ?[A-Z]|[A-Z]+: ?\d|[A-Z])[A-Z0-9.-]{0,9}\)/g;
 
 const unmarked = (headline) => plain(headline.replaceAll(MARK, '').replace(TICKER_ASIDE, ''));
 

@@ -11,7 +11,7 @@ const REACHES = "(?:hits?|reach(?:es)?|sets?|notch(?:es)?|posts?|logs?|at|to) (?
 const WAYS = {
   up: [
     formsOf(`ris gain jump surg soar climb rall pop rebound advanc spik rocket skyrocket leap bounc
-      recover add rip zoom`),
+      recover add rip zoom explod`),
     oneOf('rose up higher lifted boosted supported best_day'),
     `${REACHES}(?:highs?|records?(?! low)|peak)`,
     'extends? (?:gains|rally)',
@@ -35,7 +35,7 @@ const WAY = new RegExp(
   'gi',
 );
 const SHARES = oneOf('stocks? shares (?:share_|stock_)?price');
-const LINKS = `(?:${formsOf('edg mov end clos finish settl trad turn tick inch hold stay open drift')} |${oneOf('is are has have had just sharply slightly marginally mostly its')} ){0,3}`;
+const LINKS = `(?:${formsOf('edg mov end clos finish settl trad turn tick inch hold stay open drift head power zip')} |${oneOf('is are has have had just sharply slightly marginally mostly its')} ){0,3}`;
 const OTHERS = `(?:,? (?:and |& )?(?<=[,&] |and )[\\w${MARK}&.'-]+(?: [\\w&.'-]+)??){0,4}?`;
 const LEGAL = '(?:,? (?:Inc|Corp|Corporation|Incorporated|plc)\\.?)?';
 const ROUGHLY = oneOf(
@@ -44,7 +44,7 @@ const ROUGHLY = oneOf(
 
 /** What follows a move, and not "drops lawsuit", "gains approval" or "falls short". */
 const NO_OBJECT = new RegExp(
-  `^(?! [\\d,.]+ (?!percent|points)) ?(?:$|[,.;:—\\d-]|(?:${ROUGHLY}|${oneOf(`as after on amid despite
+  `^(?! [\\d,.]+ (?!percent|points)) ?(?:$|[,.;:…—\\d-]|(?:${ROUGHLY}|${oneOf(`as after on amid despite
   to towards? following with while ahead in above below past again further sharply slightly from and
   but at for even led late intraday overnight pre-?market \\w+day`)})\\b)`,
   'i',
@@ -58,20 +58,24 @@ const BY_SHARES = endingIn(
   `(?:^|[.,;:—–-] ?|\\b(?:as|but|and|sends?|sending) )(?:the |its )?${SHARES}(?: of ${MARK})?`,
   `${MARK}(?: ${SHARES})?'s? (?<size>[\\d.]+)%`,
 );
-const BY_NAME = endingIn(`${MARK}${LEGAL}${OTHERS}`);
+const BY_NAME = endingIn(`${MARK}${LEGAL}${OTHERS}(?: le(?:ads?|d)(?: \\w+){0,2} stocks)?`);
 
 const SIZE = new RegExp(
   `^(?:,? (?:${ROUGHLY}|up|down|to|close|end))* ([\\d,.]+) ?(%|percent|points)`,
   'i',
 );
-const REASON = /\b(?:as|after|on(?! \w+day)|amid|following|(?<!\d% )by(?! \d)|thanks to)\b/i;
+const REASON =
+  /\b(?:as|after|on(?! \w+day| the (?:day|week|month|year)\b)|amid|following|(?<!\d% )by(?! \d)|thanks to)\b/i;
 const PERIOD =
   /\b(?:(?:this|last|past|the|in a|in \d+|in (?:two|three|six)) (?:week|month|year|day)s?|year[ -]to[ -]date|ytd|in 20\d\d|weekly|from (?:its|the|a))\b/i;
+/** These are no sentence without their figure. */
+const NEEDS_SIZE = /^(?:add|los|shed)/i;
 const PAST = /ed$|^(?:rose|fell|sank|slid|lost)$/i;
 
 /**
  * What a marked headline says that its subject's price did: `[{way, pct, points, hasReason, isPast,
- * isOverPeriod}]`, where `way` is 'up', 'down' or 'flat'.
+ * isOverPeriod, figure}]`, where `way` is 'up', 'down' or 'flat'. `figure` is its verb and the words
+ * for its size, if the headline reads as well without those.
  */
 export function movesIn(marked) {
   if (!marked.includes(MARK)) return [];
@@ -83,9 +87,11 @@ export function movesIn(marked) {
     const byShares = lead.match(BY_SHARES);
     if (!byShares && !(BY_NAME.test(lead) && NO_OBJECT.test(rest))) return [];
     const way = Object.keys(WAYS).find((name) => match.groups[name]);
-    const [, size = byShares?.groups.size, unit] = rest.match(SIZE) ?? [];
+    const [figure, size = byShares?.groups.size, unit] = rest.match(SIZE) ?? [];
+    const leadsToReason = figure && rest.slice(figure.length).search(REASON) === 1;
     return {
       way,
+      figure: leadsToReason && !NEEDS_SIZE.test(match[0]) ? [match[0], figure] : undefined,
       [/points/i.test(unit) ? 'points' : 'pct']: size?.replaceAll(',', ''),
       hasReason: REASON.test(rest),
       isPast: PAST.test(match.groups[way]),
@@ -105,4 +111,22 @@ export function agreesWith({ way, pct, points, isOverPeriod }, changePct) {
   const tolerance = pct?.includes('.') ? 0.06 : 0.5;
   const sameSize = !pct || Math.abs(Math.abs(changePct) - pct) <= tolerance;
   return sameSize && changePct * (way === 'up' ? 1 : -1) >= LEAST_MOVE_PCT;
+}
+
+/** Marks a figure that was left out of a quotation. */
+export const GAP = ' …';
+
+/**
+ * A headline written during the session gives the move as it then stood. Where that is within twice
+ * the day's change, its figure is left out, so that its reason can still be read.
+ */
+export function withoutPassedFigures(text, moves, changePct) {
+  const hasPassed = (move) =>
+    move.figure &&
+    agreesWith({ way: move.way }, changePct) &&
+    !agreesWith(move, changePct) &&
+    Math.abs(Math.log2(move.pct / Math.abs(changePct))) <= 1;
+  return moves
+    .filter(hasPassed)
+    .reduce((rest, { figure }) => rest.replace(figure.join(''), figure[0] + GAP), text);
 }

@@ -2,7 +2,7 @@ import { changeOf, recentNews } from '../../market/quotes.js';
 import { sortedBy } from '../../sorting.js';
 import { marketMovesIn, marketOf } from './markets.js';
 import { markerFor } from './mentions.js';
-import { agreesWith, movesIn } from './moves.js';
+import { agreesWith, movesIn, withoutPassedFigures } from './moves.js';
 import { isAboutSession, timingOf } from './session.js';
 
 const WORTH = {
@@ -15,7 +15,7 @@ const WORTH = {
   none: 0.2,
 };
 
-/** A story about a smaller move than this has little to explain. */
+/** A smaller move than this needs no reason. */
 const SMALL_MOVE_PCT = 1;
 
 /** Of two market stories the later is the better, as it knows more of the day. */
@@ -34,20 +34,22 @@ export const allAgree = (moves, quote) =>
 
 /**
  * An instrument's recent headlines that the editor passed, best first, as `{item, kind, timing,
- * weight}`. `kind` is null for a move that is another session's, or that the quote contradicts.
+ * weight}`. `kind` is null for a move that is another session's, too small, or not the quote's.
  */
 export function rankNews(items, quote, now) {
   const passed = recentNews(items, now).filter(({ verdict }) => verdict);
   if (passed.length === 0) return [];
   const movesOf = moveReader(quote);
 
-  const hardlyMoved = Math.abs(changeOf(quote)?.pct) < SMALL_MOVE_PCT;
+  const changePct = changeOf(quote)?.pct;
+  const hardlyMoved = Math.abs(changePct) < SMALL_MOVE_PCT;
 
   function kindOfStory(item, moves) {
     if (moves.length === 0) return item.verdict.kind === 'event' ? 'event' : null;
     if (!allAgree(moves, quote) || !isAboutSession(item, moves, quote, passed)) return null;
     if (item.verdict.kind === 'market') return 'market';
-    return moves.some(({ hasReason }) => hasReason) ? 'reason' : 'event';
+    if (!moves.some(({ hasReason }) => hasReason)) return 'event';
+    return hardlyMoved ? null : 'reason';
   }
 
   function worthOf({ publishedAt }, kind, moves, timing) {
@@ -55,14 +57,16 @@ export function rankNews(items, quote, now) {
     if (moves.length === 0) return WORTH[timing];
     const hours = Math.max(0, now - Date.parse(publishedAt)) / 3_600_000;
     if (kind === 'market') return WORTH.market - MARKET_LOSS_AN_HOUR * hours;
-    return kind === 'reason' && !hardlyMoved ? WORTH.reason : WORTH.small;
+    return kind === 'reason' ? WORTH.reason : WORTH.small;
   }
 
   const ranked = passed.map((item) => {
-    const moves = movesOf(item.verdict.text);
+    const { text } = item.verdict;
+    const moves = movesOf(withoutPassedFigures(text, movesOf(text), changePct));
     const kind = kindOfStory(item, moves);
     const timing = moves.length === 0 ? timingOf(item, quote) : 'session';
-    return { item, kind, timing, weight: item.verdict.score * worthOf(item, kind, moves, timing) };
+    const weight = Math.sqrt(item.verdict.score) * worthOf(item, kind, moves, timing);
+    return { item, kind, timing, weight };
   });
   return sortedBy(ranked, ({ weight }) => -weight);
 }

@@ -38,9 +38,10 @@ const TEASE = [
   anyOf(
     "you|your|you're|my|here's|here (?:is|are)|(?:this|these)(?! (?:year|quarter|month|week))",
     'stark|bold|blunt|surprising|stunning|shocking|alarming|game.chang\\w+|hidden|something',
+    'chilling|next big|(?:key|major|huge|crucial) (?:market|move|change|decision|metric|win)',
     'mistake|problem|(?:sends|has|delivers) (?:\\w+ ){0,2}(?:message|signal)|might|poised',
     'is about to|raises (?:\\w+ ){0,2}questions?',
-    'what (?:it|that|to|comes|we|investors)|to know|to watch|in focus|live (?:coverage|updates|blog)',
+    'what (?:it|that|to|comes|we|investors)|to know|to watch|(?:stocks?|[A-Z]+, [A-Z]+) in focus|live (?:coverage|updates|blog)',
     'markets? (?:today|wrap)|weekly review|transcript|highlights:|earnings call(?: highlights| summary|$)',
   ),
 ];
@@ -51,9 +52,10 @@ const CUT_OFF = /\.\.\.$/;
 const DESK_LABELS = [
   '(?:update|wrapup)(?: \\d+)?|exclusive|breaking(?: news)?|analysis|factbox|explainer|insight|focus',
   'brief|refile|rpt|corrected|correction|news of the day|top \\w+ stories',
+  '[A-Z, ]+ (?:in focus|stock alert)',
   '(?:US |UK )?(?:stock market|tech stocks) today(?:, \\w+\\.? \\d+)?',
 ];
-const DESK_LABEL = new RegExp(`^(?:(?:${DESK_LABELS.join('|')})(?:: |-| [-–] ))+`, 'i');
+const DESK_LABEL = new RegExp(`^(?:(?:${DESK_LABELS.join('|')})(?:: |-| [-–—] ))+`, 'i');
 /** A full stop, but not that of "Inc." or "U.S.", or another mark between two parts. */
 const BREAK =
   /(?<!\b(?:[A-Z]|Inc|Corp|Co|Ltd|St|vs|No|Jr|Mr|Dr))\. (?=[A-Z])|[:;] | [-–|] | ?— ?| \(/g;

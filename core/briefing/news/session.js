@@ -12,6 +12,8 @@ const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Frida
 const OUT_OF_HOURS =
   /\b(?:after[ -](?:hours|the (?:bell|close))|extended trad\w+|post-?market|overnight|late)\b/i;
 const BEFORE_OPEN = /\bpre-?market\b/i;
+/** A report of the whole session, though it comes after the close. */
+const RECAP = /^stock market today\b/i;
 const RESULTS = /\b(?:earnings|results|estimates|guidance|forecasts?|quarter(?:ly)?|Q[1-4])\b/i;
 
 const hoursAfter = (quote, { publishedAt }) =>
@@ -41,7 +43,7 @@ export function isAboutSession(item, moves, quote, others) {
     return hours >= -TRADING_HOURS || !moves.some(({ isPast }) => isPast);
   }
   const toldBefore = (other) => RESULTS.test(other.headline) && timingOf(other, quote) !== 'after';
-  const isOnLaterResults =
-    item.verdict.kind !== 'market' && RESULTS.test(headline) && !others.some(toldBefore);
+  const isRecap = item.verdict.kind === 'market' || RECAP.test(headline);
+  const isOnLaterResults = !isRecap && RESULTS.test(headline) && !others.some(toldBefore);
   return hours <= RECAP_HOURS && !BEFORE_OPEN.test(headline) && !isOnLaterResults;
 }

@@ -3,31 +3,37 @@ import { tradingDays } from '../../market/days.js';
 import { newEventTest } from '../../market/events.js';
 import { DAY_MS } from '../../market/history.js';
 import { changeOf } from '../../market/quotes.js';
+import { sortedBy } from '../../sorting.js';
 import { speakText, wordCount } from '../../speech/index.js';
 import { isPlainLabel, tidy } from '../../untrusted-text.js';
 import { marketOf } from './markets.js';
 import { TICKER_ASIDE } from './mentions.js';
+import { GAP, withoutPassedFigures } from './moves.js';
 import { allAgree, moveReader, rankNews } from './ranking.js';
 
 const MOST_SPOKEN_WORDS = 32;
 
-/** How sure the editor must be. A big move's story is worth more risk, and a second story less. */
-const LEAST_SCORE = { bigMove: 0.6, first: 0.8, further: 0.9 };
-const BIG_MOVE_PCT = 2;
+/** How sure the editor must be. A top mover's story is worth more risk, as is one for a thin show. */
+const LEAST_SCORE = { first: 0.82, further: 0.9, mover: 0.62, thinShow: 0.66 };
+const MOVERS = 3;
+const ENOUGH_STORIES = 5;
 
 /** A wire's label for what it has not confirmed. The cohosts say so in their own words. */
 const HEARSAY = /^(?:market chatter|rumou?r): /i;
 
-function wordingOf({ verdict, source }, quote) {
+function wordingOf(headline, source, quote) {
   if (!isPlainLabel(source)) return null;
-  const text = verdict.text.replace(HEARSAY, '');
+  const text = headline.replace(HEARSAY, '');
   const speak = (words) => speakText(words, { instruments: [quote] })?.replace(/\.$/, '');
-  const [spoken, spokenSource] = [text.replace(TICKER_ASIDE, ''), tidy(source)].map(speak);
+  const [spoken, spokenSource] = [
+    text.replace(TICKER_ASIDE, '').replaceAll(GAP, ''),
+    tidy(source),
+  ].map(speak);
   if (!spoken || !spokenSource || wordCount(spoken) > MOST_SPOKEN_WORDS) return null;
   return {
     quoted: { text: `“${text}”`, spoken },
     source: { text: tidy(source), spoken: spokenSource },
-    unconfirmed: text !== verdict.text,
+    unconfirmed: text !== headline,
   };
 }
 
@@ -39,24 +45,24 @@ function dayNamer({ now, timeZone }) {
 }
 
 /**
- * Gives a test that a headline gives none of the `quotes` a move that it did not make. Indexes of one
- * market may go different ways, so for them only a figure counts.
+ * Gives `agreed(text)`: a headline as it can be read beside all the `quotes`, or null if it gives one a
+ * move that it did not make. Indexes of one market may go different ways, so only their figures count.
  */
-function agreementTest(quotes) {
-  const tests = quotes.map((quote) => {
+function agreementWith(quotes) {
+  const checks = quotes.map((quote) => {
     const [movesOf, market] = [moveReader(quote), marketOf(quote)];
-    return (text) =>
-      allAgree(
-        movesOf(text).filter(({ pct, points }) => pct || points || !market),
-        quote,
-      );
+    const claimsOf = (text) => movesOf(text).filter(({ pct, points }) => pct || points || !market);
+    return (whole) => {
+      const text = withoutPassedFigures(whole, claimsOf(whole), changeOf(quote)?.pct);
+      return allAgree(claimsOf(text), quote) ? text : null;
+    };
   });
-  return (text) => tests.every((agrees) => agrees(text));
+  return (whole) => checks.reduce((text, check) => text && check(text), whole);
 }
 
 /**
- * The stories that may air beside `quotes`: each event once, with the first quote that has it, and
- * none whose key is in `heard`. A story is:
+ * The stories that may air beside `quotes`, which start with the biggest mover: each event once, with
+ * the first quote that has it, and none whose key is in `heard`. A story is:
  * - `symbol`, `type`: whose it is
  * - `kind`: 'event', 'reason' (the source's, for this session's move) or 'market'
  * - `headline`, `publishedAt`: as the feed gave them
@@ -71,26 +77,50 @@ export function storiesFor({ quotes, news, now, timeZone, heard = [] }) {
   if (news.length === 0) return [];
   const isNew = newEventTest(heard);
   const dayOf = dayNamer({ now, timeZone });
-  const agreesWithAll = agreementTest(quotes);
-
-  return quotes.flatMap((quote) => {
+  const agreed = agreementWith(quotes);
+  const candidates = quotes.flatMap((quote) => {
     const { symbol, type } = quote;
     const own = news.filter((item) => item.symbol === symbol && (item.type ?? type) === type);
-    const place = Math.abs(changeOf(quote)?.pct) >= BIG_MOVE_PCT ? 'bigMove' : 'first';
-    const stories = [];
-    for (const { item, ...rank } of rankNews(own, quote, now)) {
-      const { headline, publishedAt, verdict } = item;
-      const isSure = verdict.score >= LEAST_SCORE[stories.length > 0 ? 'further' : place];
-      const wording = rank.kind && isSure && agreesWithAll(verdict.text) && wordingOf(item, quote);
-      if (!wording) continue;
-      // A market has one story a session, however it is worded.
-      const event =
-        rank.kind === 'market' ? `${marketOf(quote).id} ${quote.asOf.slice(0, 10)}` : verdict.event;
-      if (!isNew(event)) continue;
-      const day = dayOf(publishedAt);
-      stories.push({ symbol, type, headline, publishedAt, day, event, ...rank, ...wording });
-      if (stories.length === LIMITS.headlinesPerSymbol) break;
-    }
-    return stories;
+    return rankNews(own, quote, now).flatMap((rank) => (rank.kind ? { quote, ...rank } : []));
   });
+  const stories = new Map();
+  const takenFor = (quote) => [...stories.keys()].filter((each) => each.quote === quote);
+
+  function consider(candidate, leastScore) {
+    const { quote, item, ...rank } = candidate;
+    const { headline, publishedAt, source, verdict } = item;
+    const taken = takenFor(quote);
+    const isSecondReason = rank.kind === 'reason' && taken.some(({ kind }) => kind === 'reason');
+    const hasRoom = taken.length < LIMITS.headlinesPerSymbol && !isSecondReason;
+    const text = hasRoom && verdict.score >= leastScore && agreed(verdict.text);
+    const wording = text && wordingOf(text, source, quote);
+    // A market has one story a session, however it is worded.
+    const event =
+      rank.kind === 'market' ? `${marketOf(quote).id} ${quote.asOf.slice(0, 10)}` : verdict.event;
+    if (!wording || !isNew(event)) return;
+    const { symbol, type } = quote;
+    const day = dayOf(publishedAt);
+    stories.set(candidate, {
+      symbol,
+      type,
+      headline,
+      publishedAt,
+      day,
+      event,
+      ...rank,
+      ...wording,
+    });
+  }
+
+  for (const candidate of candidates) {
+    const { quote } = candidate;
+    const ifFirst = quotes.indexOf(quote) < MOVERS ? 'mover' : 'first';
+    consider(candidate, LEAST_SCORE[takenFor(quote).length > 0 ? 'further' : ifFirst]);
+  }
+  for (const candidate of sortedBy(candidates, ({ item }) => -item.verdict.score)) {
+    if (stories.size < Math.min(ENOUGH_STORIES, quotes.length)) {
+      consider(candidate, LEAST_SCORE.thinShow);
+    }
+  }
+  return candidates.flatMap((candidate) => stories.get(candidate) ?? []);
 }

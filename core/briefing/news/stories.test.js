@@ -60,6 +60,8 @@ test("another session's move is no reason for this one", () => {
     assert.equal(kindBeside(3, headline, { hours }), undefined, headline);
   }
   assert.equal(kindBeside(3, 'Acme jumps on a large order', { hours: 1 }), 'reason');
+  const recap = 'Stock Market Today, March 11: Acme jumps as earnings top estimates';
+  assert.equal(kindBeside(3, recap, { hours: 1 }), 'reason');
 });
 
 test('a headline that gives another holding the wrong move is not read', () => {
@@ -121,20 +123,65 @@ test("an index or a fund gets the market's latest story that agrees with it, onc
 test("another index's figure is the source's to give, unless the listener follows that index", () => {
   const index = (name, symbol, pct) => quoteOf(name, pct, { type: 'index', symbol });
   const news = [itemOf('Nasdaq jumps 2% as chips rally', { symbol: '^GSPC', kind: 'market' })];
-  const count = (...others) => stories([index('S&P 500', '^GSPC', 1), ...others], news).length;
-  assert.deepEqual([count(), count(index('Nasdaq Composite', '^IXIC', 2.9))], [1, 0]);
+  const read = (...others) =>
+    stories([index('S&P 500', '^GSPC', 1), ...others], news)[0]?.quoted.text;
+  const growthFund = quoteOf('Example Growth ETF', 0.4, { symbol: 'FUND' });
+  assert.equal(read(growthFund), '“Nasdaq jumps 2% as chips rally”');
+  assert.equal(read(index('Nasdaq Composite', '^IXIC', 2.9)), '“Nasdaq jumps … as chips rally”');
+  assert.equal(read(index('Nasdaq Composite', '^IXIC', -2)), undefined);
 });
 
-test('unedited or old news, a doubtful story and a source that is a tip are left out', () => {
+test('a figure from earlier in the session is left out, and its reason is read', () => {
+  const read = (changePct, headline) =>
+    stories([quoteOf('Acme', changePct)], [itemOf(headline)])[0]?.quoted;
+  assert.deepEqual(read(-4.4, 'Acme sinks 3.8% as 3.8 million cars are recalled'), {
+    text: '“Acme sinks … as 3.8 million cars are recalled”',
+    spoken: 'Acme sinks as three point eight million cars are recalled',
+  });
+  assert.equal(
+    read(-4.4, 'Sales fall 3% as Acme stock drops 3% on a recall').text,
+    '“Sales fall 3% as Acme stock drops … on a recall”',
+  );
+  for (const [changePct, headline] of [
+    [4.4, 'Acme sinks 3.8% on a recall'],
+    [-1.5, 'Acme sinks 3.8% on a recall'],
+    [-4.4, 'Acme sinks 3.8% to $96 on a recall'],
+    [-4.4, 'Acme shares lose 3.8% on a recall'],
+    [-4.4, 'Acme is down 3.8% this week on a recall'],
+    [-4.4, 'Acme is down 3.8% on the week'],
+  ]) {
+    assert.equal(read(changePct, headline), undefined, headline);
+  }
+});
+
+test('a move gets one reason, and a move under 1% none', () => {
+  const news = ['Acme rises on a large order', 'Acme climbs as strike ends'].map((at) =>
+    itemOf(at),
+  );
+  const count = (changePct) => stories([quoteOf('Acme', changePct)], news).length;
+  assert.deepEqual([count(3), count(0.5)], [1, 0]);
+});
+
+test('a doubtful story airs only for a top mover, or in a show that has too few', () => {
+  const quotes = 'Acme Bolt Crux Dune Echo Flux'.split(' ').map((name) => quoteOf(name, 1));
+  const airs = (doubted, withNews) => {
+    const news = withNews.map(({ symbol, displayName }) => {
+      const item = itemOf(`${displayName} opens a plant`, { symbol });
+      return symbol === doubted ? { ...item, verdict: { ...item.verdict, score: 0.7 } } : item;
+    });
+    return stories(quotes, news).some(({ symbol }) => symbol === doubted);
+  };
+  const aired = [airs('CRUX', quotes), airs('FLUX', quotes), airs('FLUX', quotes.slice(1))];
+  assert.deepEqual(aired, [true, false, true]);
+});
+
+test('unedited or old news, and a source that is a tip are left out', () => {
   const item = itemOf('Acme opens a plant');
-  const doubtful = { ...item, verdict: { ...item.verdict, score: 0.7 } };
   const news = [
     { ...item, verdict: undefined },
     { ...item, publishedAt: at(-46) },
     { ...item, symbol: 'OTHER' },
     { ...item, source: 'Sell everything now' },
-    doubtful,
   ];
   assert.deepEqual(stories([quoteOf('Acme', 1)], news), []);
-  assert.equal(stories([quoteOf('Acme', 6)], [doubtful]).length, 1);
 });

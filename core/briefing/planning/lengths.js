@@ -1,7 +1,8 @@
 /**
  * What each length holds at most: its seconds, the subjects with a chapter, the stories about other
  * subjects, and the background facts of one kind, for a subject, for a cohost's own chapter and for
- * the totals. Nothing airs that scores under `leastScore`.
+ * the totals. Nothing airs that scores under `leastScore`. With `allBeats` there is time for the facts
+ * of beats that neither cohost has.
  */
 export const LENGTH_RULES = {
   short: {
@@ -18,9 +19,9 @@ export const LENGTH_RULES = {
     seconds: 300,
     featured: 8,
     otherStories: 2,
-    perKind: 5,
+    perKind: 6,
     perSubject: 3,
-    perCohost: 4,
+    perCohost: 5,
     totals: 4,
     leastScore: 5,
   },
@@ -33,5 +34,6 @@ export const LENGTH_RULES = {
     perCohost: 5,
     totals: 8,
     leastScore: 0.5,
+    allBeats: true,
   },
 };

@@ -6,11 +6,15 @@ import { interestFor } from './interest.js';
 /** Added to the best fundamental, so that even a short show has one. */
 const FUNDAMENTAL_BONUS = 90;
 /** A score shrinks by these for each earlier topic with which it has that in common. */
-const WEAR = { kind: 0.62, kindOnBeat: 0.92, subject: 0.92, subjectAndBeat: 0.45 };
+const WEAR = { kind: 0.62, money: 0.92, beat: 0.93, subject: 0.92, subjectAndBeat: 0.45 };
 /** A bulletin is made of these, so they do not wear. */
 const STAPLES = ['story', 'move', 'change', 'week', 'catchUp'];
 /** A market that is not on the list gets a chapter only for something this interesting. */
 const MARKET_NEWS = 70;
+
+/** Whoever the cohosts are, a show tells the staples and the day's money, as far as time allows. */
+export const isOptional = ({ interest, kind, traits }) =>
+  interest && (traits.has('further') || ![...STAPLES, 'positionDay'].includes(kind));
 
 /** The subjects that may have a chapter: the biggest mover, then by importance. */
 function featuredOf({ coverage, movers }, interestOf, { rules }) {
@@ -35,7 +39,8 @@ function candidatesOf(material, featured, { rules, cohosts }) {
           ...background.map((topic) => ({ topic, quota: subject, most: rules.perSubject })),
         ]
       : today.filter(({ interest }) => interest >= MARKET_NEWS).map((topic) => ({ topic }));
-  const standsAlone = ({ traits }) => traits.has('event') && !traits.has('further');
+  const standsAlone = ({ traits }) =>
+    (traits.has('event') || traits.has('market')) && !traits.has('further');
   const mostStories = rules.otherStories * (cohosts.some(({ beat }) => beat === 'news') ? 2 : 1);
   const ofOther = ({ today, background }) => [
     ...today.filter(standsAlone).map((topic) => ({ topic, quota: 'news', most: mostStories })),
@@ -65,9 +70,14 @@ function subjectWear(topic, chosen) {
 function kindWear(chosen, count, { rules, cohosts }) {
   if (STAPLES.includes(chosen.kind)) return 1;
   if (count >= rules.perKind) return 0;
-  return specialistIn(chosen, cohosts) || chosen.kind === 'positionDay'
-    ? WEAR.kindOnBeat
-    : WEAR.kind;
+  if (specialistIn(chosen, cohosts)) return 1;
+  return chosen.kind === 'positionDay' ? WEAR.money : WEAR.kind;
+}
+
+/** So that a cohost whose beat has much to tell does not crowd out the other. */
+function beatWear(topic, chosen, { cohosts }) {
+  const isOfOneBeat = beatOf(topic) === beatOf(chosen) && !STAPLES.includes(topic.kind);
+  return isOfOneBeat && specialistIn(chosen, cohosts) ? WEAR.beat : 1;
 }
 
 /** Takes the best candidate again and again. Each choice lowers or rules out those like it. */
@@ -89,6 +99,7 @@ function inOrderOfScore(candidates, interestOf, setting) {
     const wear = kindWear(best.topic, chosen.filter(isOfKind).length, setting);
     for (const other of left) {
       other.score *= subjectWear(other.topic, best.topic) * (isOfKind(other.topic) ? wear : 1);
+      other.score *= beatWear(other.topic, best.topic, setting);
       if (best.quota && other.quota === best.quota) other.most -= 1;
     }
   }

@@ -1,10 +1,9 @@
-import { randomInt } from 'node:crypto';
 import { planningSteps } from '#core/briefing/show.js';
 import { runInTurns } from '../../concurrency/turns.js';
 
 /** The show for the writer, and what the runner needs to know before there is a script. */
 export async function planBriefing(request, now) {
-  const show = await runInTurns(planningSteps(request, { now, seed: randomInt(2 ** 31) }));
+  const show = await runInTurns(planningSteps(request, { now }));
   const date = new Date(now).toLocaleDateString('en-US', {
     dateStyle: 'long',
     timeZone: request.timeZone,

@@ -3,8 +3,9 @@ import { join } from 'node:path';
 import { Tensor } from 'onnxruntime-node';
 import { FILES } from './files.js';
 import { buildGenerator } from './generator/index.js';
+import { freeNow, openMultiplier } from './graph/multiplier.js';
 import { SAMPLES_A_FEATURE, SEAMS } from './graph/seams.js';
-import { freeNow, openMultiplier, openOptimized } from '../../models/graph/sessions.js';
+import { openOptimized } from '../../models/graph/sessions.js';
 import { openWorkspace } from './kernels/workspace.js';
 
 const readJson = async (folder, name) => JSON.parse(await readFile(join(folder, name), 'utf8'));

@@ -7,7 +7,7 @@ import { cutModel } from './graph/cut.js';
 import { multiplyInEightBits } from './graph/eight-bit.js';
 import { dropRepeatedPitches, replaceStft } from './graph/harmonics.js';
 import { decodeModel } from '../../models/graph/onnx.js';
-import { saveOptimized } from '../../models/graph/sessions.js';
+import { saveOptimized } from '../../models/graph/save.js';
 import { FRONT_SEAMS, isStyle, SEAMS } from './graph/seams.js';
 
 // BERT's weights, the LSTMs, and the convolutions of the text, pitch, loudness and decoder.

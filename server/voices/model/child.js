@@ -24,7 +24,8 @@ async function warmUpWhileIdle() {
 }
 
 answerRequests(async ({ derive, load, line }) => {
-  if (derive) await (await import('../engine/parts.js')).writeParts(derive.modelPath, derive.folder);
+  if (derive)
+    await (await import('../engine/parts.js')).writeParts(derive.modelPath, derive.folder);
   if (load) {
     synthesizer = await loadSynthesizer(load);
     // A fault here shows again with the first line, whose caller is told of it.

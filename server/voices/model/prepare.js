@@ -1,21 +1,17 @@
 import { dirname, join } from 'node:path';
-import { ensureDerivedFolder } from '../../models/derived.js';
-import { startModelProcess } from '../../models/model-process.js';
+import { deriveInChild, ensureDerivedFolder } from '../../models/derived.js';
 import { fetchModel, fetchTokenizer, KOKORO } from './kokoro.js';
 
 export const CHILD = new URL('./child.js', import.meta.url);
 
 // Raise this with any change to what engine/parts.js writes, the kernels included.
 const PARTS_VERSION = 4;
-const PATIENCE_MS = 300_000;
 
-/** In a process of its own, so that the server does not keep the memory that it takes. */
 async function writePartsInChild(folder, { modelsDir, onProgress }) {
   const modelPath = await fetchModel({ modelsDir, onProgress });
   const report = (done) => onProgress?.({ label: 'Preparing the voices', done, total: 1 });
-  const child = startModelProcess(CHILD);
   report(0);
-  await child.ask({ derive: { modelPath, folder } }, PATIENCE_MS).finally(child.stop);
+  await deriveInChild(CHILD, { modelPath, folder });
   report(1);
 }
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import { openMultiplier } from '../../../models/graph/sessions.js';
+import { openMultiplier } from '../graph/multiplier.js';
 import { openWorkspace } from '../kernels/workspace.js';
 import { assertClose, plainGraph, randomTensor } from '../testing/reference-graph.js';
 import { paddedWidth } from './filters.js';

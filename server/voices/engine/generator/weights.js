@@ -1,6 +1,6 @@
 import { attributeOf, readConstant } from '../../../models/graph/onnx.js';
 import { alphaOf, GENERATOR } from '../graph/seams.js';
-import { openMultiplier } from '../../../models/graph/sessions.js';
+import { openMultiplier } from '../graph/multiplier.js';
 import { roundRows } from '../graph/matrices.js';
 import { convolutionFilter, upsamplingFilter } from './filters.js';
 import { methodFor } from '../transforms/index.js';
