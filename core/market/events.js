@@ -12,7 +12,7 @@ const SIGN_BYTES = 48;
 const MOST_WORDS = 18;
 
 /** Low, since an event told twice is worse than a related one left out. */
-const SAME_EVENT = { oneCompany: 0.42, twoCompanies: 0.7 };
+const SAME_EVENT = { oneCompany: 0.42, twoCompanies: 0.6 };
 
 export const EVENT_KEY_LENGTH = 120;
 
@@ -111,7 +111,7 @@ const overlap = (a, b) =>
   a.filter((word) => b.includes(word)).length / Math.max(1, Math.sqrt(a.length * b.length));
 
 const shareDecisive = (a, b) => a.words.some((word) => word >= DECISIVE && b.words.includes(word));
-const similarity = (a, b) => likeness(a, b) + overlap(a.words, b.words);
+const similarity = (a, b) => likeness(a, b) + overlap(a.words, b.words) / 2;
 
 /** `b` is already known, so a follow-up `a` about its company is taken to follow it. */
 function isSameEvent(a, b) {

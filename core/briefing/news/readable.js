@@ -24,6 +24,7 @@ const TIP = [
     '(?:a|strong|screaming) (?:buy|sell|hold)|(?:buy|sell|hold) (?:rating|signal|point|zone|the dip|now|or)s?',
     '(?:stocks?|etfs?|shares|time|reasons?) to (?:buy|own|hold|sell|watch|avoid)|worth (?:buying|owning)',
     'upside|downside|top picks?|no-brainer|prediction(?! market)|long haul|load up|recommends? (?:buying|selling)',
+    '(?:warns|predicts|thinks) .{0,60} could',
     'law (?:firm|offices?)|LLP|(?:investor|shareholder) (?:alert|notice|deadline)|lead plaintiff',
   ),
   /^(?:opinion|column|comment(?:ary)?|breakingviews|sponsored) ?[:-]/i,
