@@ -11,8 +11,8 @@ const VERSION = 1;
 const SIGN_BYTES = 48;
 const MOST_WORDS = 18;
 
-/** Low, since an event told twice is worse than a related one left out. */
-const SAME_EVENT = { oneCompany: 0.42, twoCompanies: 0.6 };
+/** `spare` is low, since an event told twice is worse than a lesser story left out. */
+const SAME_EVENT = { spare: 0.2, oneCompany: 0.5, twoCompanies: 0.7 };
 
 export const EVENT_KEY_LENGTH = 120;
 
@@ -24,25 +24,29 @@ const COMMON = new Set(
   shares billion million inc just more s us u company market chatter`.split(/\s+/),
 );
 
-/** A company has one of each of these at a time, however it is worded. */
+/** A company mostly has one of each of these in a week, however it is worded. */
 const TOPICS = {
-  earnings:
-    /\b(?:earnings|estimates|profit|q[1-4]|quarterly|(?:first|second|third|fourth)[ -]quarter)\b/i,
+  earnings: /\b(?:earnings|estimates|profits?|q[1-4]|quarter(?:ly)?|revenues?|guidance|outlook)\b/i,
   layoffs:
     /\b(?:layoffs?|la(?:ys?|ying|id) off|workforce|job cuts|(?:cut|slash|ax)\w* .{0,20}\b(?:jobs|roles))\b/i,
-  outlook: /\b(?:outlook|guidance)\b/i,
   buyback: /\b(?:buybacks?|repurchases?|(?:buys?|buying|bought) back)\b/i,
   borrowing: /\b(?:bond|debt|notes?) (?:sale|offering|issu\w+)\b/i,
-  court:
-    /\b(?:lawsuits?|legal|su(?:es|ed)|court|judge|jury|verdict|case against|trial(?! data| results))\b/i,
-  takeover: /\b(?:acqui\w+|buyout|takeover|merger|buys|to buy(?! back))\b/i,
-  oilPrice: /\b(?:as|on|after) (?:oil|crude|brent)\b/i,
+  court: /\b(?:lawsuits?|legal|su(?:es|ed)|court|judge|jury|verdict|trial|settle(?:s|ment)?)\b/i,
+  takeover: /\b(?:acqui\w+|buyout|takeover|merger|buys|to buy(?! back)|stakes?)\b/i,
+  approval: /\b(?:approv\w+|clear(?:s|ed|ance)|nod|green light)\b/i,
+  attack: /\b(?:cyber ?attack|hack\w*|breach\w*)\b/i,
+  financeChief: /\b(?:cfo|finance chief)\b/i,
+  inquiry: /\b(?:probe|investigat\w+)\b/i,
+  dividend: /\b(?:dividends?|payout)\b/i,
+  labour: /\b(?:strike|union|walkout)\b/i,
+  tariff: /\btariffs?\b/i,
+  recall: /\brecalls?\b/i,
   outage: /\boutages?\b/i,
 };
 
 /** A report of an event's effects often shares no word with the report of the event. */
 const AFTERMATH =
-  /\b(?:ripples (?:through|across)|fallout|aftermath|in (?:the )?wake of|days? after|(?:adds? to|raises?|sparks?|fuels?|stokes?) (?:\S+ )?(?:worries|concerns|questions|fears|doubts|debate))\b/i;
+  /\b(?:ripples (?:through|across)|fallout|aftermath|in (?:the )?wake of|(?:adds? to|raises?|sparks?|fuels?|stokes?) (?:\S+ )?(?:worries|concerns|questions|fears|doubts|debate))\b/i;
 
 /** Cut to five letters, "acquires" and "acquisition" are one word. */
 const stemsOf = (text) =>
@@ -111,25 +115,30 @@ const overlap = (a, b) =>
   a.filter((word) => b.includes(word)).length / Math.max(1, Math.sqrt(a.length * b.length));
 
 const shareDecisive = (a, b) => a.words.some((word) => word >= DECISIVE && b.words.includes(word));
-const similarity = (a, b) => likeness(a, b) + overlap(a.words, b.words) / 2;
+const similarity = (a, b) => likeness(a, b) + overlap(a.words, b.words);
 
 /** `b` is already known, so a follow-up `a` about its company is taken to follow it. */
-function isSameEvent(a, b) {
+function isSameEvent(a, b, isSpare) {
   if (a.company === b.company) {
     const isFollowUp = a.words.includes(FOLLOW_UP);
-    return isFollowUp || shareDecisive(a, b) || similarity(a, b) >= SAME_EVENT.oneCompany;
+    const least = isSpare ? SAME_EVENT.spare : SAME_EVENT.oneCompany;
+    return isFollowUp || shareDecisive(a, b) || similarity(a, b) >= least;
   }
   const mentions = a.words.includes(b.mention) + b.words.includes(a.mention);
   return mentions === 2 || (mentions === 1 && similarity(a, b) >= SAME_EVENT.twoCompanies);
 }
 
-/** Gives `isNew(key)`, which is true once for each event that is not among the keys `known`. */
+/**
+ * Gives `isNew(key)`, which is true once for each event that is not among the keys `known`.
+ * A story that `isSpare` must be plainly unlike them.
+ */
 export function newEventTest(known = []) {
   const keys = new Set(known);
   const events = known.flatMap((key) => readEventKey(key) ?? []);
-  return (key) => {
+  return (key, { isSpare } = {}) => {
     const event = readEventKey(key);
-    if (keys.has(key) || (event && events.some((other) => isSameEvent(event, other)))) return false;
+    const isKnown = event && events.some((other) => isSameEvent(event, other, isSpare));
+    if (keys.has(key) || isKnown) return false;
     keys.add(key);
     if (event) events.push(event);
     return true;

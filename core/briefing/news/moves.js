@@ -88,10 +88,11 @@ export function movesIn(marked) {
     if (!byShares && !(BY_NAME.test(lead) && NO_OBJECT.test(rest))) return [];
     const way = Object.keys(WAYS).find((name) => match.groups[name]);
     const [figure, size = byShares?.groups.size, unit] = rest.match(SIZE) ?? [];
-    const leadsToReason = figure && rest.slice(figure.length).search(REASON) === 1;
+    // A price that follows the figure is as old as the figure.
+    const standsAlone = figure && /^ (?!(?:to|at|from)\b)[a-z]/i.test(rest.slice(figure.length));
     return {
       way,
-      figure: leadsToReason && !NEEDS_SIZE.test(match[0]) ? [match[0], figure] : undefined,
+      figure: standsAlone && !NEEDS_SIZE.test(match[0]) ? [match[0], figure] : undefined,
       [/points/i.test(unit) ? 'points' : 'pct']: size?.replaceAll(',', ''),
       hasReason: REASON.test(rest),
       isPast: PAST.test(match.groups[way]),

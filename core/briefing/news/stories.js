@@ -14,7 +14,12 @@ import { allAgree, moveReader, rankNews } from './ranking.js';
 const MOST_SPOKEN_WORDS = 32;
 
 /** How sure the editor must be. A top mover's story is worth more risk, as is one for a thin show. */
-const LEAST_SCORE = { first: 0.82, further: 0.9, mover: 0.62, thinShow: 0.66 };
+const BARS = {
+  mover: { leastScore: 0.62 },
+  thinShow: { leastScore: 0.66 },
+  first: { leastScore: 0.82, isSpare: true },
+  further: { leastScore: 0.9, isSpare: true },
+};
 const MOVERS = 3;
 const ENOUGH_STORIES = 5;
 
@@ -86,7 +91,7 @@ export function storiesFor({ quotes, news, now, timeZone, heard = [] }) {
   const stories = new Map();
   const takenFor = (quote) => [...stories.keys()].filter((each) => each.quote === quote);
 
-  function consider(candidate, leastScore) {
+  function consider(candidate, { leastScore, isSpare }) {
     const { quote, item, ...rank } = candidate;
     const { headline, publishedAt, source, verdict } = item;
     const taken = takenFor(quote);
@@ -97,7 +102,7 @@ export function storiesFor({ quotes, news, now, timeZone, heard = [] }) {
     // A market has one story a session, however it is worded.
     const event =
       rank.kind === 'market' ? `${marketOf(quote).id} ${quote.asOf.slice(0, 10)}` : verdict.event;
-    if (!wording || !isNew(event)) return;
+    if (!wording || !isNew(event, { isSpare })) return;
     const { symbol, type } = quote;
     const day = dayOf(publishedAt);
     stories.set(candidate, {
@@ -115,11 +120,11 @@ export function storiesFor({ quotes, news, now, timeZone, heard = [] }) {
   for (const candidate of candidates) {
     const { quote } = candidate;
     const ifFirst = quotes.indexOf(quote) < MOVERS ? 'mover' : 'first';
-    consider(candidate, LEAST_SCORE[takenFor(quote).length > 0 ? 'further' : ifFirst]);
+    consider(candidate, BARS[takenFor(quote).length > 0 ? 'further' : ifFirst]);
   }
   for (const candidate of sortedBy(candidates, ({ item }) => -item.verdict.score)) {
     if (stories.size < Math.min(ENOUGH_STORIES, quotes.length)) {
-      consider(candidate, LEAST_SCORE.thinShow);
+      consider(candidate, BARS.thinShow);
     }
   }
   return candidates.flatMap((candidate) => stories.get(candidate) ?? []);
