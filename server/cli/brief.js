@@ -46,10 +46,9 @@ async function briefingRequest({ holdings, quotes, valuation }, market, options)
 
 /** The audio code is loaded only here, so that `--script-only` does not wait for it. */
 async function voice({ chapters, plan, clips, script }, { config, log, onProgress, own }) {
-  const { openVoices } = await import('../voices/index.js');
-  const { modelsDir, voiceProcesses: processes } = config;
+  const { openVoicesFor } = await import('../voices/index.js');
   const [voices, { voiceScript }] = await Promise.all([
-    openVoices({ modelsDir, processes, onProgress, log }).then(own),
+    openVoicesFor({ config, onProgress, log }).then(own),
     import('../briefings/voicing/voice-script.js'),
   ]);
   const onLine = ({ lines }) => {

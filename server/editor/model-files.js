@@ -38,7 +38,7 @@ export async function ensureEncoderFiles({ modelsDir, onProgress }) {
 /** What `loadClassifier` needs. Its folder is made if it is not there and whole. */
 export async function prepareClassifier(options) {
   const { model, tokenizer } = await ensureEncoderFiles(options);
-  const name = `editor-${(await sha256Of(WEIGHTS_FILE)).slice(0, 8)}-v${DERIVED_VERSION}`;
+  const name = `editor-${sha256Of(WEIGHTS_FILE).slice(0, 8)}-v${DERIVED_VERSION}`;
   const fill = (folder) => deriveInChild(CHILD, { model, folder });
   return { tokenizer, folder: await ensureDerivedFolder(join(dirname(tokenizer), name), fill) };
 }

@@ -8,6 +8,8 @@ const TIMEOUT_MS = 60_000;
 const RETRY_MS = 60_000;
 /** Enough to keep the model busy while this thread is, and few enough to let others in between. */
 const BATCH_SIZE = 8;
+/** Nearly all its work is the runtime's, so its JavaScript needs neither room nor optimising. */
+const SMALL_PROCESS = ['--max-semi-space-size=1', '--no-opt'];
 const QUEUE = {
   what: 'sets of headlines',
   running: 1,
@@ -29,7 +31,7 @@ export function openReader({ modelsDir, onProgress, log }) {
   async function start() {
     const load = await prepareClassifier({ modelsDir, onProgress });
     if (closed) throw new Error('The editor is closed.');
-    child = startModelProcess(CHILD);
+    child = startModelProcess(CHILD, SMALL_PROCESS);
     await child.ask({ load }, TIMEOUT_MS);
     child.ended.then(() => (started = undefined));
   }

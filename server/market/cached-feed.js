@@ -1,5 +1,6 @@
 import { symbolSchema } from '#core/instruments.js';
 import { DAY_MS, SPANS, daysBefore } from '#core/market/history.js';
+import { letOthersIn } from '../concurrency/turns.js';
 import { createCache } from './cache.js';
 import { KINDS, cleanRecords } from './validation/clean.js';
 import { FeedFailure } from './validation/failure.js';
@@ -16,14 +17,21 @@ export const MARGIN_DAYS = 20;
 
 /** Records are matched by symbol, never by their place: a reply may be short or hold strangers. */
 function groupByKey(kind, keys, records) {
-  const belongs = (record, key) => !BY_SYMBOL.includes(kind) || record.symbol.toUpperCase() === key;
-  const groups = keys.map((key) => [key, records.filter((record) => belongs(record, key))]);
-  return new Map(groups.filter(([, group]) => group.length > 0));
+  const bySymbol = BY_SYMBOL.includes(kind);
+  const groups = new Map(keys.map((key) => [key, bySymbol ? [] : records]));
+  if (bySymbol) for (const record of records) groups.get(record.symbol.toUpperCase())?.push(record);
+  return new Map([...groups].filter(([, group]) => group.length > 0));
 }
 
 /** Asks one endpoint for `keys` (symbols, a query or currencies) and checks what comes back. */
 export async function askEndpoint(kind, endpoint, keys, from) {
-  const { records, problems } = cleanRecords(kind, await endpoint.load(keys, from));
+  const given = await endpoint.load(keys, from);
+  // Years of closes take a while to check, so each is done in a turn of its own, and remembered.
+  for (const raw of BY_SPAN.includes(kind) ? given : []) {
+    await letOthersIn();
+    cleanRecords(kind, [raw]);
+  }
+  const { records, problems } = cleanRecords(kind, given);
   return { found: groupByKey(kind, keys, records), problems };
 }
 

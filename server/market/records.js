@@ -51,7 +51,7 @@ export function recordsEndpoints(read, historyOf = (instrument) => instrument) {
   ];
   const instrumentsOf = ({ instruments }, keys) => withSymbols(instruments, keys);
 
-  // Years of closes take a while to check, so other requests are let in between symbols.
+  // Years of closes take a while to invent, so other requests are let in between symbols.
   const historiesOf = (records, keys, from) =>
     letOthersIn().then(() => instrumentsOf(records, keys).map((at) => historyOf(at, from)));
   const rateHistoriesOf = ({ instruments }, currencies, from) =>

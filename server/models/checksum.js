@@ -1,18 +1,18 @@
 import { createHash } from 'node:crypto';
-import { open } from 'node:fs/promises';
+import { closeSync, openSync, readSync } from 'node:fs';
 
-/** Reads through one buffer, since a stream's would add tens of megabytes to the server's memory. */
-export async function sha256Of(path) {
+/**
+ * Reads through one buffer, since a stream's would add tens of megabytes to the server's memory. It
+ * blocks, since at a start each read would otherwise wait for the loading of many modules.
+ */
+export function sha256Of(path) {
   const hash = createHash('sha256');
   const buffer = Buffer.alloc(1 << 20);
-  const file = await open(path);
+  const file = openSync(path);
   try {
-    for (;;) {
-      const { bytesRead } = await file.read(buffer);
-      if (bytesRead === 0) return hash.digest('hex');
-      hash.update(buffer.subarray(0, bytesRead));
-    }
+    for (let bytes; (bytes = readSync(file, buffer)) > 0;) hash.update(buffer.subarray(0, bytes));
+    return hash.digest('hex');
   } finally {
-    await file.close();
+    closeSync(file);
   }
 }

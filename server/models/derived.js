@@ -1,4 +1,5 @@
-import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { readdirSync, readFileSync } from 'node:fs';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sha256Of } from './checksum.js';
 import { startModelProcess } from './model-process.js';
@@ -8,17 +9,19 @@ import { modelUnavailable } from './platform.js';
 const CHECKSUMS = 'SHA256SUMS';
 const PATIENCE_MS = 300_000;
 
-async function checksumsOf(folder) {
-  const names = (await readdir(folder)).filter((name) => name !== CHECKSUMS && name[0] !== '.');
-  const lineFor = async (name) => `${await sha256Of(join(folder, name))}  ${name}\n`;
-  return (await Promise.all(names.sort().map(lineFor))).join('');
+function checksumsOf(folder) {
+  const names = readdirSync(folder).filter((name) => name !== CHECKSUMS && name[0] !== '.');
+  const lineFor = (name) => `${sha256Of(join(folder, name))}  ${name}\n`;
+  return names.sort().map(lineFor).join('');
 }
 
-const isWhole = (folder) =>
-  Promise.all([readFile(join(folder, CHECKSUMS), 'utf8'), checksumsOf(folder)]).then(
-    ([recorded, found]) => recorded === found,
-    () => false,
-  );
+function isWhole(folder) {
+  try {
+    return readFileSync(join(folder, CHECKSUMS), 'utf8') === checksumsOf(folder);
+  } catch {
+    return false;
+  }
+}
 
 /** A folder of files derived from a model. `fill(emptyFolder)` runs if any is missing or damaged. */
 export function ensureDerivedFolder(folder, fill) {
@@ -26,7 +29,7 @@ export function ensureDerivedFolder(folder, fill) {
     await rm(partial, { recursive: true, force: true });
     await mkdir(partial);
     await fill(partial);
-    await writeFile(join(partial, CHECKSUMS), await checksumsOf(partial));
+    await writeFile(join(partial, CHECKSUMS), checksumsOf(partial));
   }
   return makeFileOnce(folder, make, { isWhole }).catch((error) => {
     throw modelUnavailable(`Could not write ${folder}: ${error.message}`);

@@ -19,8 +19,6 @@ const sizeOf = (path) =>
     () => 0,
   );
 
-const hasChecksum = async (path, sha256) => (await sha256Of(path)) === sha256;
-
 /** Appends to `partial` what it lacks, or starts it again if the server ignores the range. */
 async function fetchRest(url, partial, report) {
   // Node's own fetch ignores HTTPS_PROXY. Most starts download nothing, and need not load this.
@@ -96,7 +94,7 @@ export async function ensureModelFile({
         `Could not download ${url} (${cause}). Try again, or save it as ${path}.`,
       );
     });
-    checked = await hasChecksum(partial, sha256);
+    checked = sha256Of(partial) === sha256;
     if (checked) return;
     await rm(partial);
     throw modelUnavailable(
@@ -104,7 +102,7 @@ export async function ensureModelFile({
     );
   });
 
-  if (checked || (await hasChecksum(path, sha256))) return path;
+  if (checked || sha256Of(path) === sha256) return path;
   throw modelUnavailable(
     `${path} is damaged or is another version. Delete it to have it fetched again.`,
   );

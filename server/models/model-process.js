@@ -2,7 +2,7 @@ import { fork } from 'node:child_process';
 import { getPriority, setPriority } from 'node:os';
 import { untilHung } from './hang-watch.js';
 
-const NICENESS = 5;
+const NICENESS = 10;
 const LOWEST_PRIORITY = 19;
 
 // One heap for all threads strands no freed memory, and a heap that keeps what is freed saves
@@ -17,10 +17,11 @@ const GLIBC_HEAP = {
 export class ProcessLost extends Error {}
 
 /** A child process that answers one request at a time. `ended` resolves once it is gone. */
-export function startModelProcess(script) {
+export function startModelProcess(script, execArgv = []) {
   const child = fork(script, {
-    execArgv: [],
-    env: { ...process.env, ...GLIBC_HEAP },
+    execArgv,
+    // It makes no connections, and loading certificates would slow its start.
+    env: { ...process.env, ...GLIBC_HEAP, NODE_EXTRA_CA_CERTS: undefined },
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });

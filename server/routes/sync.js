@@ -1,14 +1,18 @@
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { z } from 'zod';
 import { LIMITS } from '#core/limits.js';
 import { Refusal } from '#core/refusal.js';
 import { downloadSchema, receiptSchema, uploadSchema } from '#core/sync/wire.js';
 import { createFairQueue } from '../concurrency/fair-queue.js';
+import { letOthersIn } from '../concurrency/turns.js';
 import { createSyncStore } from '../sync/store.js';
 import { bearerHash } from '../sync/tokens.js';
 
 const PATH = '/sync/:syncId';
 const UPLOADS_PER_MINUTE = 240;
 const ROOM_FOR_JSON = 1024;
+const PIECE_LENGTH = 2 ** 17;
 const TRANSFERS = { what: 'syncs', running: 32, runningEach: 3, waiting: 2000, waitingEach: 200 };
 
 const params = z.object({ syncId: z.guid('expected a UUID').toLowerCase() });
@@ -24,6 +28,16 @@ function ownedBy({ tokenHash }, blob) {
   if (!blob) throw new Refusal('no_blob', 'Nothing is synced under this id.', { status: 404 });
   if (blob.tokenHash === tokenHash) return blob;
   throw new Refusal('wrong_token', 'The token does not belong to this sync id.', { status: 401 });
+}
+
+/** A blob's JSON, with others let in while it is written. */
+async function* inPieces({ etag, updatedAt, ciphertext }) {
+  yield JSON.stringify({ etag, updatedAt, ciphertext: '' }).slice(0, -2);
+  for (let from = 0; from < ciphertext.length; from += PIECE_LENGTH) {
+    await letOthersIn();
+    yield JSON.stringify(ciphertext.slice(from, from + PIECE_LENGTH)).slice(1, -1);
+  }
+  yield '"}';
 }
 
 export default async function syncRoutes(app, services) {
@@ -47,8 +61,8 @@ export default async function syncRoutes(app, services) {
         return reply.code(304).header('etag', etag).send();
       }
       const blob = ownedBy(owner, await store.read(owner.syncId));
-      await request.yieldToOthers();
-      return reply.header('etag', blob.etag).send(blob);
+      reply.header('etag', blob.etag).type('application/json');
+      return reply.send(Readable.from(inPieces(blob), { objectMode: false }));
     },
   );
 
@@ -57,6 +71,8 @@ export default async function syncRoutes(app, services) {
     {
       bodyLimit: LIMITS.syncBlobBytes + ROOM_FOR_JSON,
       config: { queue, rateLimit: { max: UPLOADS_PER_MINUTE } },
+      // Parsing a large blob is enough for one round of the event loop.
+      preValidation: () => setImmediate(),
       schema: {
         summary: 'With If-Match, replaces that version. Without it, only creates.',
         params,

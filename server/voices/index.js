@@ -33,3 +33,6 @@ export async function openVoices({
   });
   return { processes, speak, keep, pids: pool.pids, close: () => pool.close().then(recent.close) };
 }
+
+export const openVoicesFor = ({ config, onProgress, log }) =>
+  openVoices({ modelsDir: config.modelsDir, processes: config.voiceProcesses, onProgress, log });

@@ -13,8 +13,8 @@ export const DRAFT = 'draft';
 
 /** What is said when a field changes. The waits let a thumb finish typing or sliding. */
 const SAID_ON_CHANGE = {
-  name: { lineOf: nameLine, afterMs: 500 },
-  voice: { lineOf: voiceLine, afterMs: 150 },
+  name: { lineOf: nameLine, afterMs: 350 },
+  voice: { lineOf: voiceLine, afterMs: 100 },
   manner: { lineOf: mannerLine },
   beat: { lineOf: beatLine },
 };

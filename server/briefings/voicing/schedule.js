@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { estimateSeconds } from '#core/speech/index.js';
 import { gapsFor } from '#core/themes.js';
 import { toSamples } from '../../audio/format.js';
@@ -8,6 +9,9 @@ import { FASTEST_PLAYBACK } from './pace.js';
 
 /** Seconds that one process needs for a second of speech, while it shares the cores. */
 const VOICING_COST = 0.7;
+
+/** Enough to keep the voices busy. Lines that are already voiced would only wait in memory. */
+const LINES_AHEAD = 16;
 
 /** The clauses' samples in a row, each followed by its pause. */
 async function joined(clauses) {
@@ -23,8 +27,9 @@ async function joined(clauses) {
 }
 
 /**
- * Asks for every line as soon as it is written, and yields each chapter's lines with `voiced`, a
- * promise of their samples. A line too long for one process to finish before it is due goes to
+ * Asks for lines as they are written, and yields each chapter's with `voiced`, a promise of their
+ * samples, and `release`, to be called once that is mixed.
+ * A line too long for one process to finish before it is due goes to
  * several, a clause each. That depends only on its place in the script, so a second attempt
  * sounds like the first.
  */
@@ -33,6 +38,7 @@ export async function* requestLines({ chapters, plan: { music, cohosts }, voices
   const startedAt = Date.now();
   let segmentsBefore = 0;
   let showSeconds = gaps.start;
+  const ahead = pLimit(LINES_AHEAD);
 
   function request({ voice, spoken, personal, greeting, startsChapter, pause }) {
     const secondsOf = (words) => estimateSeconds(words, { pace: 1, voice });
@@ -42,21 +48,21 @@ export async function* requestLines({ chapters, plan: { music, cohosts }, voices
     showSeconds += secondsOf(spoken);
     const costOf = (words) => secondsOf(words) * VOICING_COST;
     const longest = greeting ? Infinity : (spoken.length * dueSeconds) / costOf(spoken);
-    const voiced = joined(
-      splitIntoClauses(spoken, longest).map(({ text, pauseSeconds }) => {
-        const startBy = startedAt + 1000 * (dueSeconds - costOf(text));
-        const samples = voices.speak({ voice, spoken: text, personal, startBy, signal });
-        return { samples, pauseSeconds };
-      }),
-    );
+    const speak = ({ text, pauseSeconds }) => {
+      const startBy = startedAt + 1000 * (dueSeconds - costOf(text));
+      const samples = voices.speak({ voice, spoken: text, personal, startBy, signal });
+      return { samples, pauseSeconds };
+    };
+    const place = new Promise((resolve) => ahead(() => new Promise(resolve)));
+    const voiced = place.then(() => joined(splitIntoClauses(spoken, longest).map(speak)));
     // Its failure is met when it is due, or never, if an earlier line fails.
     voiced.catch(() => {});
-    return voiced;
+    return { voiced, release: () => place.then((giveUp) => giveUp()) };
   }
 
   for await (const segments of chapters) {
     const lines = linesOf(segments, { cohosts, segmentsBefore });
     segmentsBefore += segments.length;
-    yield { segments, lines: lines.map((line) => ({ ...line, voiced: request(line) })) };
+    yield { segments, lines: lines.map((line) => ({ ...line, ...request(line) })) };
   }
 }

@@ -70,10 +70,11 @@ export async function voiceScript(options) {
     return work;
   }
 
-  async function add({ segment, endsSegment, voiced, ...line }) {
+  async function add({ segment, endsSegment, voiced, release, ...line }) {
     const before = earlier.lines[lines.length];
     const samples = withLength(await keepingAlive(voiced), before?.length);
     const times = await mix.add({ ...line, samples, notBefore: before?.start ?? earlierEnd });
+    release();
     lines.push({ segment, endsSegment, length: samples.length, ...times });
     await onLine({ lines, pieces });
   }
@@ -92,7 +93,7 @@ export async function voiceScript(options) {
     });
     while (chapter) {
       script.push(...chapter.segments);
-      for (const line of chapter.lines) await add(line);
+      while (chapter.lines.length > 0) await add(chapter.lines.shift());
       ({ value: chapter } = await keepingAlive(requested.next()));
     }
     const audio = await mix.finish({ notBefore: earlierEnd });

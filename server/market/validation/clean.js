@@ -114,6 +114,15 @@ const CLEANERS = { quotes: quote, history, fundamentals, news, search, rates, ra
 
 export const KINDS = Object.keys(CLEANERS);
 
+// A feed that is held in memory gives the same objects to every request.
+const results = new Map(KINDS.map((kind) => [kind, new WeakMap()]));
+
+function resultFor(kind, raw) {
+  const result = results.get(kind).get(raw) ?? CLEANERS[kind].safeParse(raw);
+  if (raw instanceof Object) results.get(kind).set(raw, result);
+  return result;
+}
+
 /**
  * The one gate that every feed's records pass: checked, and in major units. A bad record is left
  * out and named in `problems`; it never costs the others.
@@ -122,7 +131,7 @@ export function cleanRecords(kind, given) {
   const records = [];
   const problems = [];
   given.forEach((raw, index) => {
-    const { success, data, error } = CLEANERS[kind].safeParse(raw);
+    const { success, data, error } = resultFor(kind, raw);
     if (success) return records.push(data);
     for (const { path, message } of error.issues) {
       problems.push({ index, symbol: raw?.symbol, field: path[0] ?? 'the record', message });

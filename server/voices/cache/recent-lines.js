@@ -2,6 +2,7 @@ import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:
 import { open, unlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { letOthersIn } from '../../concurrency/turns.js';
 
 // Nearly six hours of speech.
 const CAPACITY_BYTES = 1e9;
@@ -52,6 +53,7 @@ export async function openRecentLines(folder, capacity = CAPACITY_BYTES) {
   async function unseal({ position, length, nonce, tag }) {
     const bytes = new Uint8Array(length);
     await file.read(bytes, { position: position % capacity });
+    await letOthersIn();
     const decipher = createDecipheriv(CIPHER, secret, nonce).setAuthTag(tag);
     bytes.set(decipher.update(bytes));
     decipher.final();

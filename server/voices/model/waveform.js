@@ -14,8 +14,9 @@ const RUMBLE_HZ = 150;
 
 function highPassed(wave) {
   const pull = (2 * Math.PI * RUMBLE_HZ) / SAMPLE_RATE;
-  let low = 0;
-  return wave.map((value) => value - (low += pull * (value - low)));
+  const high = wave.slice();
+  for (let i = 0, low = 0; i < wave.length; i++) high[i] -= low += pull * (wave[i] - low);
+  return high;
 }
 
 function framePowers(wave) {
@@ -33,7 +34,9 @@ export function trimSilence(wave) {
   const above = (decibels) => (power) => power > loudest * 10 ** (decibels / 10);
   const start = Math.max(0, powers.findIndex(above(ONSET_DB)) * FRAME - LEAD_IN);
   const speech = wave.slice(start, (powers.findLastIndex(above(ENDING_DB)) + 1) * FRAME + TAIL);
-  return speech.map((value, i) => value * Math.min(1, i / FRAME, (speech.length - 1 - i) / TAIL));
+  const last = speech.length - 1;
+  for (let i = 0; i <= last; i++) speech[i] *= Math.min(1, i / FRAME, (last - i) / TAIL);
+  return speech;
 }
 
 /** Joins waves as 16-bit samples. The model can exceed full scale: such a line is turned down. */

@@ -33,7 +33,7 @@ const nameOrStandIn = (name) => spokenName(name) ?? 'your cohost';
 
 export const nameLine = ({ voice, name }) => ({ voice, text: `I'm ${nameOrStandIn(name)}.` });
 
-export const voiceLine = ({ voice }) => ({ voice, text: 'This is how I sound.' });
+export const voiceLine = ({ voice }) => ({ voice, text: 'This is my voice.' });
 
 export const mannerLine = ({ voice, name, manner }) => ({
   voice,
