@@ -38,7 +38,8 @@ export function createLimiter() {
     input.set(held);
     input.set(samples, held.length);
     const blocks = Math.max(0, Math.floor((input.length - 2) / BLOCK) - 1);
-    const output = input.slice(1, 1 + blocks * BLOCK);
+    const output = input.subarray(1, 1 + blocks * BLOCK);
+    held = input.slice(output.length);
     let allowed = blocks ? allowedGain(input, 1) : 1;
     for (let from = 0; from < output.length; from += BLOCK) {
       const allowedNext = allowedGain(input, 1 + from + BLOCK);
@@ -53,7 +54,6 @@ export function createLimiter() {
       gain = target;
       allowed = allowedNext;
     }
-    held = input.slice(output.length);
     return output;
   };
 }

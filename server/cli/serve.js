@@ -1,7 +1,7 @@
 import { networkInterfaces } from 'node:os';
 import { isLoopback } from '../config.js';
 import { serve } from '../serve.js';
-import { startLifetime } from './lifetime.js';
+import { startService } from './lifetime.js';
 
 const EVERY_ADDRESS = ['0.0.0.0', '::'];
 
@@ -21,8 +21,7 @@ function phoneAdvice({ host, publicUrl }, port) {
 }
 
 export async function serveCommand({ feed, ...options }) {
-  const lifetime = startLifetime();
-  lifetime.closeOnSignal();
+  const lifetime = startService();
   const config = { ...lifetime.config, marketFeed: feed ?? lifetime.config.marketFeed };
 
   function onListening({ port, sample }) {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { EventEmitter, once } from 'node:events';
 import { test } from 'node:test';
+import { gzipSync } from 'node:zlib';
 import { buildTestApp } from '../testing/app.js';
 import { createCache } from './cache.js';
 import { openMarket } from './index.js';
@@ -63,6 +64,18 @@ test('a symbol that makes the feed refuse its batch does not fail the others', a
   feed.answer = (url) =>
     symbolsIn(url).includes('BAD') ? { status: 400 } : rowsFor(symbolsIn(url));
   assert.deepEqual(await feed.ask('A', 'BAD', 'B', 'C'), ['A', 'B', 'C']);
+});
+
+test('a compressed reply is read, unless it is cut short or unpacks past the limit', async (t) => {
+  const feed = await liveMarket(t);
+  const askWith = (symbol, body) => {
+    feed.answer = () => ({ headers: { 'content-encoding': 'gzip' }, body });
+    return feed.ask(symbol);
+  };
+  const packed = (symbol) => gzipSync(JSON.stringify(rowsFor([symbol]).body));
+  assert.deepEqual(await askWith('A', packed('A')), ['A']);
+  await assert.rejects(askWith('B', packed('B').subarray(0, 30)), { status: 502 });
+  await assert.rejects(askWith('C', gzipSync(Buffer.alloc(2 ** 24))), /over 10 MB/);
 });
 
 const FAULTS = {

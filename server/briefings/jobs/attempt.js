@@ -32,6 +32,8 @@ export async function voiceAndSave({ id, owner, store, voices, signal, onChapter
       .slice(savedPieces)
       .map(({ index, bytes }) => ({ name: pieceFile(index), bytes }));
     if (mp3) files.push(...mp3Files(mp3));
+    // From here on the store has their bytes.
+    for (const piece of pieces.slice(savedPieces)) piece.bytes = null;
     savedPieces = pieces.length;
     const audio = {
       lines,

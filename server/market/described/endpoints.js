@@ -62,7 +62,5 @@ export async function describedEndpoints(file, { now, env, clock }) {
   const upstream = createUpstream(clock);
   const all = (await readDescription(file)).map((at) => endpointFrom(at, { upstream, env, now }));
   if (all.length === 0) throw badFeed(file, 'has neither "instruments" nor any endpoint.');
-  // Node loads fetch on first use, which would otherwise delay the first listener.
-  await fetch('data:,');
   return Object.fromEntries(KINDS.map((kind) => [kind, all.filter((at) => at.kind === kind)]));
 }

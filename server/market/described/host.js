@@ -1,7 +1,7 @@
-import { LIMITS } from '#core/limits.js';
 import { currentClient } from '../../concurrency/client.js';
 import { createFairQueue } from '../../concurrency/fair-queue.js';
 import { FeedFailure } from '../validation/failure.js';
+import { get, readText } from './http.js';
 
 const CLIENTS_SHARE = 1 / 3;
 const MOST_WAITING = 12_000;
@@ -9,24 +9,11 @@ const FIRST_PAUSE_MS = 5000;
 const LONGEST_PAUSE_MS = 15 * 60_000;
 const REJECTIONS = [400, 404, 413, 414, 422];
 
-async function readText(response) {
-  const chunks = [];
-  let size = 0;
-  for await (const chunk of response.body ?? []) {
-    size += chunk.length;
-    if (size > LIMITS.feedReplyBytes) {
-      throw new FeedFailure(`sent a reply of over ${LIMITS.feedReplyBytes / 2 ** 20} MB`);
-    }
-    chunks.push(chunk);
-  }
-  return new TextDecoder().decode(Buffer.concat(chunks));
-}
-
 /** Retry-After is a number of seconds or a date. */
 function askedPauseMs(headers) {
-  const value = headers.get('retry-after') ?? '';
+  const value = headers['retry-after'] ?? '';
   if (/^\d+$/.test(value)) return value * 1000;
-  return Date.parse(value) - (Date.parse(headers.get('date')) || Date.now());
+  return Date.parse(value) - (Date.parse(headers.date) || Date.now());
 }
 
 /**
@@ -59,15 +46,14 @@ export function createHost(clock, requestsAtOnce) {
   }
 
   async function send(url, headers, signal) {
-    // A redirect is not followed: it would carry the operator's key to another address.
-    const response = await fetch(url, { headers, signal, redirect: 'manual' });
-    if (response.ok) {
+    const response = await get(url, { headers, signal });
+    const { statusCode: status } = response;
+    if (status < 300) {
       strikes = clock() < pausedUntil ? strikes : 0;
       return readText(response);
     }
-    await response.body?.cancel();
-    const { status } = response;
-    if (status === 429 || response.headers.has('retry-after')) throw backOff(response.headers);
+    response.destroy();
+    if (status === 429 || 'retry-after' in response.headers) throw backOff(response.headers);
     throw new FeedFailure(`answered ${status}`, { rejected: REJECTIONS.includes(status) });
   }
 
@@ -77,12 +63,15 @@ export function createHost(clock, requestsAtOnce) {
     function attempt() {
       if (clock() < pausedUntil) throw busy();
       if (performance.now() - queuedAt >= timeoutMs) throw tooSlow();
-      return send(url, headers, AbortSignal.timeout(timeoutMs));
+      const signal = AbortSignal.timeout(timeoutMs);
+      return send(url, headers, signal).catch((error) => {
+        throw signal.aborted ? tooSlow() : error;
+      });
     }
     return queue.run(currentClient(), attempt).catch((error) => {
       if (error instanceof FeedFailure) throw error;
-      if (error.name === 'TimeoutError' || error.code === 'busy') throw tooSlow();
-      throw new FeedFailure('could not be reached', { detail: error.cause?.code });
+      if (error.code === 'busy') throw tooSlow();
+      throw new FeedFailure('could not be reached', { detail: error.code });
     });
   };
 }

@@ -37,18 +37,24 @@ export async function prefetchGains(holdings, currencies, preferences) {
   ]);
 }
 
+/** A split that has not been heard of would be spoken as a crash, so that is worth a longer wait. */
+export async function untilSplitsKnown(holdings, preferences) {
+  if (!speaksGains(holdings, preferences)) return;
+  const period = { from: historyNeeded(holdings, Date.now()) };
+  if (holdings.every((holding) => areSplitsKnown(holding, period))) return;
+  const currencies = holdings.map(({ quoteCurrency }) => quoteCurrency);
+  // With no recent history there are seldom recent rates, and a total needs those.
+  const needed = [loadHistory(holdings, period), loadRates(currencies, preferences.currency)];
+  await Promise.race([Promise.all(needed), sleep(SPLITS_PATIENCE_MS)]);
+}
+
 /** A request's `gains`, as far as "Speak my gains" allows. At `deadline`, recent data will do. */
 export async function gainsFor({ holdings, quotes, preferences, deadline }) {
   if (!speaksGains(holdings, preferences)) return undefined;
   const { currency, speakGains } = preferences;
   const currencies = quotes.map((quote) => quote.currency);
   const period = { from: historyNeeded(holdings, Date.now()) };
-  // A split that has not been heard of would be spoken as a crash, so that is worth a longer wait.
-  const canHurry = holdings.every((holding) => areSplitsKnown(holding, period));
-  await Promise.race([
-    prefetchGains(holdings, currencies, preferences),
-    canHurry ? deadline : sleep(SPLITS_PATIENCE_MS),
-  ]);
+  await Promise.race([prefetchGains(holdings, currencies, preferences), deadline]);
   const valuation = valuePortfolio({
     holdings,
     quotes,

@@ -8,7 +8,7 @@ import { selectMemory } from '../../store/memorySlice';
 import { timeZone } from '../../utils/locale';
 import { musicForBriefing } from '../music/briefingMusic';
 import { sleep } from '../platform/sleep';
-import { gainsFor, prefetchGains } from './gains';
+import { gainsFor, prefetchGains, untilSplitsKnown } from './gains';
 
 /** How long fresh data may take while the listener waits for sound. */
 const PATIENCE_MS = 300;
@@ -45,8 +45,9 @@ export async function buildRequest(state, briefing, options) {
   const fresh = loadQuotes(items, { force: true });
   const recent = loadQuotes(items, { maxAgeMs: RECENT_QUOTES_MS });
   prefetchRequest(items, preferences);
-  const deadline = Promise.all([sleep(patienceMs), recent.then(() => sleep(AFTER_QUOTES_MS))]);
-  await Promise.race([fresh, deadline]);
+  const patience = Promise.all([sleep(patienceMs), recent.then(() => sleep(AFTER_QUOTES_MS))]);
+  const deadline = Promise.all([patience, untilSplitsKnown(items, preferences)]);
+  await Promise.race([fresh, patience]);
   // Going on would put these symbols back in a cache that may just have been erased.
   if (signal.aborted) throw new Refusal('cancelled', 'The briefing was cancelled.');
   const quotes = cachedQuotes(items);
