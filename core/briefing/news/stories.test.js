@@ -162,6 +162,20 @@ test('a move gets one reason, and a move under 1% none', () => {
   assert.deepEqual([count(3), count(0.5)], [1, 0]);
 });
 
+test('a story that is somewhat like one already heard airs only where it is needed', () => {
+  const quotes = 'Acme Bolt Crux Dune Echo Flux'.split(' ').map((name) => quoteOf(name, 1));
+  const airs = ({ symbol, displayName }) => {
+    const about = (words) => itemOf(`${displayName} ${words}`, { symbol });
+    const heard = about('opens second battery plant near Toledo').verdict.event;
+    const others = quotes
+      .filter((quote) => quote.symbol !== symbol)
+      .map((quote) => itemOf(`${quote.displayName} names chief`, quote));
+    const news = [...others, about('hires Toledo battery engineers, doubling staff')];
+    return stories(quotes, news, [heard]).some((story) => story.symbol === symbol);
+  };
+  assert.deepEqual([airs(quotes[0]), airs(quotes[5])], [true, false]);
+});
+
 test('a doubtful story airs only for a top mover, or in a show that has too few', () => {
   const quotes = 'Acme Bolt Crux Dune Echo Flux'.split(' ').map((name) => quoteOf(name, 1));
   const airs = (doubted, withNews) => {

@@ -70,3 +70,12 @@ test('two pairs differ in at least a third of their optional facts', async () =>
     }
   }
 });
+
+test("on a short list, a cohost's beat is not joined by every other beat", async () => {
+  const instruments = inventedInstruments(3, { date: WEDNESDAY });
+  const kindsWith = async (...cohostIds) =>
+    (await eveningShow(instruments, { cohostIds })).show.optionalFacts.map(({ kind }) => kind);
+  const [risk, neither] = [await kindsWith('emma', 'priya'), await kindsWith('george', 'priya')];
+  assert.ok(risk.includes('worstDay') && !risk.includes('versus'), String(risk));
+  assert.ok(neither.includes('versus') && !neither.includes('worstDay'), String(neither));
+});

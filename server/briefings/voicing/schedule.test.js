@@ -52,3 +52,15 @@ test('a long sentence starts before a very short one that comes just ahead of it
   const [short, long, later] = asked.slice(-3).map(({ startBy }) => startBy);
   assert.ok(long < short && long < later);
 });
+
+test('16 lines are asked for ahead of the mixer, and one more for each that it takes', async () => {
+  let asked = 0;
+  const speak = async () => new Int16Array((asked += 1));
+  const chapters = [Array(40).fill(segmentOf(0, ['Acme rose.']))];
+  const requested = requestLines({ chapters, plan: PLAN, voices: { speak } });
+  const [{ lines }] = await Readable.from(requested).toArray();
+  assert.equal(asked, 16);
+  lines[0].release();
+  await lines[16].voiced;
+  assert.equal(asked, 17);
+});

@@ -54,6 +54,16 @@ test('a second attempt keeps the pieces and the longer pause that the first publ
   assert.ok(lines[1].startMs >= 1000 * earlier.pieces.reduce((sum, each) => sum + each));
 });
 
+test('a wait that the listener would not hear lengthens no pause', async () => {
+  let endWait;
+  const late = new Promise((resolve) => (endWait = () => resolve(babble(3))));
+  const waited = await voiced(3, {
+    voices: { speak: ({ spoken }) => (spoken === 'Acme rose.' ? late : babble(3)) },
+    onLine: ({ pieces }) => pieces.at(-1).seconds < 0.2 && endWait(),
+  });
+  assert.deepEqual(waited.lines, (await voiced(3)).lines);
+});
+
 test('the MP3 carries its title, cohosts, artwork and chapters', async () => {
   const { mp3, lines, durationMs } = await voiced(1);
   const { title, artist, image, chapter } = id3.read(mp3);

@@ -113,6 +113,13 @@ describe('on a slow feed', () => {
     await rig.act(() => rig.server.set({ silent: null }));
     expect(JSON.stringify(rig.server.briefings[0].request)).not.toContain('"1200"');
   });
+
+  test('gains do not wait for past exchange rates', async () => {
+    await rig.prefer({ ...preferences, currency: 'EUR' });
+    rig.jump(10 * DAY_MS);
+    rig.server.set({ silent: /rates\/history/ });
+    expect(await sentWithin(1000)).toBeDefined();
+  });
 });
 
 describe('the memory', () => {
