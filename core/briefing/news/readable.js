@@ -53,10 +53,10 @@ const CUT_OFF = /\.\.\.$/;
 const DESK_LABELS = [
   '(?:update|wrapup)(?: \\d+)?|exclusive|breaking(?: news)?|analysis|factbox|explainer|insight|focus',
   'brief|refile|rpt|corrected|correction|news of the day|top \\w+ stories',
-  '[A-Z, ]+ (?:in focus|stock alert)',
   '(?:US |UK )?(?:stock market|tech stocks) today(?:, \\w+\\.? \\d+)?',
 ];
-const DESK_LABEL = new RegExp(`^(?:(?:${DESK_LABELS.join('|')})(?:: |-| [-–—] ))+`, 'i');
+const DESK_LABEL = new RegExp(`^(?:(?:${DESK_LABELS.join('|')})(?:: |-| [-–] ))+`, 'i');
+const TICKER_LABEL = /^[A-Z]{1,5}(?:, [A-Z]{1,5})* (?:Stocks? )?(?:In Focus|Alert)(?::| —) /;
 /** A full stop, but not that of "Inc." or "U.S.", or another mark between two parts. */
 const BREAK =
   /(?<!\b(?:[A-Z]|Inc|Corp|Co|Ltd|St|vs|No|Jr|Mr|Dr))\. (?=[A-Z])|[:;] | [-–|] | ?— ?| \(/g;
@@ -77,7 +77,7 @@ function withoutTail(text) {
 export function readableText(headline) {
   const whole = tidy(headline);
   if (isHostile(whole) || CUT_OFF.test(whole) || matches(TIP, whole)) return null;
-  const text = withoutTail(whole.replace(DESK_LABEL, ''));
+  const text = withoutTail(whole.replace(DESK_LABEL, '').replace(TICKER_LABEL, ''));
   const words = text.split(' ').length;
   return words >= WORDS.least && words <= WORDS.most ? text : null;
 }

@@ -67,6 +67,7 @@ test("a teasing tail and a desk's label are cut off, and nothing else changes", 
     'Analysis-Acme Inc. Wins U.S. Approval',
     'RPT-UPDATE 12-Acme Inc. Wins U.S. Approval',
     'Exclusive - Acme Inc. Wins U.S. Approval',
+    'ACME, BOLT Stocks In Focus — Acme Inc. Wins U.S. Approval',
     'Stock Market Today, June 3: Acme Inc. Wins U.S. Approval (Live Coverage)',
   ]) {
     assert.equal(readableText(headline), 'Acme Inc. Wins U.S. Approval');
