@@ -79,7 +79,7 @@ test('a briefing survives what a drive does to it', async (t) => {
     await restartAfterSaving(page, '"kept":false');
     await statusShows(page, 'Paused');
     await tap(page, 'Play');
-    await playsPast(page, 0);
+    await playsPast(page, seconds + 1);
     const resumed = (await audioEvents(page)).find(({ type }) => type === 'playing');
     assert.ok(Math.abs(resumed.seconds - seconds) < 1, `${seconds} s, then ${resumed.seconds} s`);
     releaseAudio();

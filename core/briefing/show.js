@@ -5,7 +5,7 @@ import { dayNumber } from './facts/told.js';
 import { recall } from './memory.js';
 import { LENGTH_RULES } from './planning/lengths.js';
 import { materialOf } from './planning/material.js';
-import { isOptional, rankingOf } from './planning/ranking.js';
+import { isStaple, rankingOf } from './planning/ranking.js';
 import { fitToLength } from './wording/fit-length.js';
 import { segmentsOf } from './wording/segments.js';
 
@@ -56,10 +56,14 @@ export function* planningSteps(request, { now, seed = dayNumber(now) }) {
     stories: topics
       .filter(({ kind }) => kind === 'story')
       .map(({ subject, headline }) => ({ symbol: subject.symbol, headline })),
-    /** What it chose to say beyond what it must, each as `{kind, symbol?}`. */
+    /** What it chose to say beyond what it must, each as `{kind, symbol?, staple}`. */
     optionalFacts: topics
-      .filter(isOptional)
-      .map(({ kind, subject }) => ({ kind, symbol: subject?.symbol })),
+      .filter(({ interest }) => interest)
+      .map((topic) => ({
+        kind: topic.kind,
+        symbol: topic.subject?.symbol,
+        staple: isStaple(topic),
+      })),
     draft: (index) =>
       WORDED_BY_CODE.includes(chapters[index].kind) ? null : plan.chapters[index].lines,
     perform: (index, lines) => segmentsOf(lines ?? plan.chapters[index].lines, chapters[index]),

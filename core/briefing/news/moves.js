@@ -67,7 +67,7 @@ const SIZE = new RegExp(
 const REASON =
   /\b(?:as|after|on(?! \w+day| the (?:day|week|month|year)\b)|amid|following|(?<!\d% )by(?! \d)|thanks to)\b/i;
 const PERIOD =
-  /\b(?:(?:this|last|past|the|in a|in \d+|in (?:two|three|six)) (?:week|month|year|day)s?|year[ -]to[ -]date|ytd|in 20\d\d|weekly|from (?:its|the|a))\b/i;
+  /\b(?:(?:this|last|past|the|in a|in \d+|in (?:two|three|six)) (?:week|month|year|day)s?|year[ -]to[ -]date|ytd|in 20\d\d|weekly|since|from (?:its|the|a))\b/i;
 /** These are no sentence without their figure. */
 const NEEDS_SIZE = /^(?:add|los|shed)/i;
 const PAST = /ed$|^(?:rose|fell|sank|slid|lost)$/i;

@@ -13,8 +13,8 @@ const STAPLES = ['story', 'move', 'change', 'week', 'catchUp'];
 const MARKET_NEWS = 70;
 
 /** Whoever the cohosts are, a show tells the staples and the day's money, as far as time allows. */
-export const isOptional = ({ interest, kind, traits }) =>
-  interest && (traits.has('further') || ![...STAPLES, 'positionDay'].includes(kind));
+export const isStaple = ({ kind, traits }) =>
+  [...STAPLES, 'positionDay'].includes(kind) && !traits.has('further');
 
 /** The subjects that may have a chapter: the biggest mover, then by importance. */
 function featuredOf({ coverage, movers }, interestOf, { rules }) {

@@ -53,6 +53,7 @@ export async function* requestLines({ chapters, plan: { music, cohosts }, voices
       const samples = voices.speak({ voice, spoken: text, personal, startBy, signal });
       return { samples, pauseSeconds };
     };
+    // Resolves, once there is room, to the function that gives the room up again.
     const place = new Promise((resolve) => ahead(() => new Promise(resolve)));
     const voiced = place.then(() => joined(splitIntoClauses(spoken, longest).map(speak)));
     // Its failure is met when it is due, or never, if an earlier line fails.
