@@ -7,11 +7,15 @@ import { trackOf } from './track.js';
 // The decoders print a line for each damaged frame, with which a file could flood the log.
 console.error = console.warn = () => {};
 
-answerRequests(async ({ bytes, memoryBytes }) => {
+const parts = [];
+
+answerRequests(async ({ part, memoryBytes }) => {
+  if (part) return { received: parts.push(part) };
   await limitMemory(memoryBytes);
   try {
     // The decoders expect a file to start where its buffer does.
-    return { track: await trackOf(await decodeFile(new Uint8Array(bytes))) };
+    const bytes = new Uint8Array(Buffer.concat(parts.splice(0)));
+    return { track: await trackOf(await decodeFile(bytes)) };
   } catch (error) {
     if (error instanceof Refusal) return { refusal: [error.code, error.message] };
     throw error;

@@ -6,14 +6,15 @@ const CHILD = new URL('./child.js', import.meta.url);
 
 const TOO_COSTLY = `This file took too much time or memory to read. It may be damaged, or longer than ${MUSIC_FILE.minutes} minutes.`;
 
-/** A music file as a track (`trackSchema`). Each is decoded by a process that ends with it. */
-export async function readTrack(bytes, { signal, timeoutMs = 90_000, memoryBytes = 2 ** 30 } = {}) {
-  checkFileSize(bytes.length);
+/** A music file's `parts` as a track (`trackSchema`). Each is decoded by a process that ends with it. */
+export async function readTrack(parts, { signal, timeoutMs = 90_000, memoryBytes = 2 ** 30 } = {}) {
+  checkFileSize(parts.reduce((sum, { length }) => sum + length, 0));
   signal?.throwIfAborted();
   const child = startModelProcess(CHILD);
   signal?.addEventListener('abort', child.stop);
   try {
-    const { track, refusal } = await child.ask({ bytes, memoryBytes }, timeoutMs);
+    for (const part of parts) await child.ask({ part }, timeoutMs);
+    const { track, refusal } = await child.ask({ memoryBytes }, timeoutMs);
     if (refusal) throw new Refusal(...refusal);
     return track;
   } catch (error) {

@@ -26,7 +26,7 @@ test('a small file that plays for too long is refused', async () => {
 
 test('a decoder that passes its time or its memory is stopped', async () => {
   for (const limit of [{ timeoutMs: 1 }, { memoryBytes: 2 ** 20 }]) {
-    await assert.rejects(readTrack(file, limit), /too much time or memory/);
+    await assert.rejects(readTrack([file], limit), /too much time or memory/);
   }
 });
 

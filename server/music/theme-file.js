@@ -15,7 +15,7 @@ async function readMusicFile(path) {
 /** The clips that the app would propose for the music file at `path`. */
 export async function clipsFromFile(path) {
   try {
-    const track = await readTrack(await readMusicFile(path));
+    const track = await readTrack([await readMusicFile(path)]);
     const clips = {};
     for (const [part, beat] of Object.entries(track.proposal)) {
       clips[part] = await makeClip(excerptFor(track, part, beat));

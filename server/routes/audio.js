@@ -12,6 +12,9 @@ import { briefingParams } from './briefing-schemas.js';
 const UNSATISFIABLE = -1;
 const LONGEST_WAIT_MS = 3000;
 
+// The app fetches each briefing's once, and it may be 7 MB.
+const MP3S_PER_MINUTE = 300;
+
 const POLLS = { what: 'playlist requests', running: 20_000, runningEach: 500 };
 const MP3S = { what: 'downloads', running: 512, runningEach: 32, waiting: 2000, waitingEach: 200 };
 
@@ -62,7 +65,7 @@ export default async function audioRoutes(app, { store }) {
   });
 
   const audio = {
-    config: { queue: createFairQueue(MP3S) },
+    config: { queue: createFairQueue(MP3S), rateLimit: { max: MP3S_PER_MINUTE } },
     schema: { summary: 'The whole briefing as an MP3. Honours `Range`', params: briefingParams },
   };
   app.get(`/briefing/:id/${AUDIO_FILE}`, audio, async (request, reply) => {

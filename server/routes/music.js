@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { excerptSchema, trackSchema } from '#core/music/cuts.js';
 import { MUSIC_FILE } from '#core/music/file.js';
 import { createFairQueue } from '../concurrency/fair-queue.js';
+import { readInParts } from '../http/body-parts.js';
 import { makeClip } from '../music/clip.js';
 import { readTrack } from '../music/read-track.js';
 
@@ -17,7 +18,7 @@ async function uploadRoute(app) {
 
   // Phones label music in too many ways to go by the label.
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser('*', { parseAs: 'buffer' }, async (_request, bytes) => bytes);
+  app.addContentTypeParser('*', readInParts);
 
   const upload = {
     bodyLimit: MUSIC_FILE.bytes,
@@ -27,7 +28,7 @@ async function uploadRoute(app) {
       response: { 200: trackSchema },
     },
   };
-  app.post('/music', upload, ({ client, closed: signal, body = Buffer.alloc(0) }) =>
+  app.post('/music', upload, ({ client, closed: signal, body = [] }) =>
     decoding.run(client, () => readTrack(body, { signal }), { signal }),
   );
 }
