@@ -6,7 +6,7 @@ import { letOthersIn } from '../concurrency/turns.js';
 import { CODEC_DELAY, FILE_RATE, joined, SAMPLE_RATE } from './format.js';
 
 /** How much is coded between two turns of the event loop. */
-export const ENCODE_STEP = SAMPLE_RATE / 4;
+export const ENCODE_STEP = SAMPLE_RATE / 8;
 const DECODE_STEP_BYTES = 16_384;
 
 // Compiled once: a new encoder is then ready in a few milliseconds, with code that is already hot.

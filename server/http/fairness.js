@@ -21,7 +21,9 @@ function interleaveRequests(app) {
   app.decorateRequest('yieldToOthers', function () {
     return waitForTurn(this.client, { signal: this.closed });
   });
-  app.addHook('preValidation', async (request) => request.yieldToOthers());
+  app.addHook('onRequest', async (request) => request.yieldToOthers());
+  // Bodies that were sent together also arrive together.
+  app.addHook('preValidation', async (request) => request.body && request.yieldToOthers());
 }
 
 /**

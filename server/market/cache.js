@@ -49,7 +49,7 @@ export function createCache(options) {
 
   return async function get(key) {
     const entry = entries.get(key);
-    if (entry && clock() - entry.checkedAt < freshMs) return entry;
+    if (entry && Math.abs(clock() - entry.checkedAt) < freshMs) return entry;
     return loading.run(key, () => batches.load(key));
   };
 }

@@ -3,15 +3,17 @@ import { followRecordsFile } from './records-file.js';
 import { recordsEndpoints } from './records.js';
 
 /**
- * Any feed as `{sample, endpoints}`: for each kind of data, a list of
+ * Any feed as `{sample, endpoints, clock}`. `endpoints` has, for each kind of data, a list of
  * `{types, batchSize, freshMs, load(keys, from) -> unchecked records}`. `from` is a history's
  * first date. Only the code for its own kind of feed is loaded.
  */
 export async function openFeed(feed, { now, env, log, clock }) {
   if (feed === 'sample') {
-    const { sampleHistory, sampleRecords } = await import('./sample/index.js');
+    const { MINUTE, sampleHistory, sampleRecords } = await import('./sample/index.js');
     const historyOf = (instrument, from) => sampleHistory(instrument, from, now());
-    return { sample: true, endpoints: recordsEndpoints(() => sampleRecords(now()), historyOf) };
+    const endpoints = recordsEndpoints(() => sampleRecords(now()), { historyOf, freshMs: MINUTE });
+    // Its records change on the minute.
+    return { sample: true, endpoints, clock: () => now() - (now() % MINUTE) };
   }
   const content = await readFeedFile(feed);
   const endpoints = content?.instruments
@@ -19,5 +21,5 @@ export async function openFeed(feed, { now, env, log, clock }) {
     : await (
         await import('./described/endpoints.js')
       ).describedEndpoints(feed, { now, env, clock });
-  return { sample: false, endpoints };
+  return { sample: false, endpoints, clock };
 }

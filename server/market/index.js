@@ -28,8 +28,8 @@ function mayHideSymbol(results, key) {
  */
 export async function openMarket(options) {
   const { now, editor, env = {}, log, clock = () => performance.now() } = options;
-  const { sample, endpoints } = await openFeed(options.feed, { now, env, log, clock });
-  const feed = cacheFeed(endpoints, { clock, now, log });
+  const { sample, ...opened } = await openFeed(options.feed, { now, env, log, clock });
+  const feed = cacheFeed(opened.endpoints, { clock: opened.clock, now, log });
 
   const quotes = (symbols, types) =>
     forSymbols(symbols, types, (key, type) => quotesAnswer(feed, key, { type, now, sample }));

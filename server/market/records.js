@@ -39,12 +39,15 @@ function matching(instruments, query) {
 }
 
 /** The endpoints of a feed held whole in memory. `read()` gives `{instruments, news}`. */
-export function recordsEndpoints(read, historyOf = (instrument) => instrument) {
+export function recordsEndpoints(
+  read,
+  { historyOf = (instrument) => instrument, freshMs = 0 } = {},
+) {
   const endpoint = (pick, settings) => [
     {
       types: INSTRUMENT_TYPES,
       batchSize: Infinity,
-      freshMs: 0,
+      freshMs,
       load: async (keys, from) => pick(await read(), keys, from),
       ...settings,
     },

@@ -3,7 +3,7 @@ import { seededRandom } from '#core/random.js';
 import { headlineOn } from './headlines.js';
 import { LISTINGS } from './prices.js';
 
-const MINUTE = 60_000;
+export const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
 const [, HISTORY_DAYS] = SPANS;
 const QUARTER_DAYS = 91;
