@@ -1,4 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
 import { rankNews } from '#core/briefing/news/ranking.js';
 import { LIMITS } from '#core/limits.js';
 import { newEventTest } from '#core/market/events.js';
@@ -17,6 +16,13 @@ const unavailable = () =>
     status: 503,
     retryAfterSeconds: 10,
   });
+
+/** The stories, or undefined if the model fails or takes longer than `ms`. */
+function inTime(stories, ms) {
+  let timer;
+  const late = new Promise((resolve) => (timer = setTimeout(resolve, ms).unref()));
+  return Promise.race([stories.catch(() => {}), late]).finally(() => clearTimeout(timer));
+}
 
 /** An editor over `reader`, which has `read(headline)` and `close()`. */
 export function createEditor(reader) {
@@ -38,28 +44,23 @@ export function createEditor(reader) {
       .slice(0, LIMITS.headlinesPerSymbol);
   }
 
-  /** The stories, or undefined if the model fails or `deadline` comes first. */
-  const inTime = (stories, deadline) => Promise.race([stories.catch(() => {}), deadline]);
-  const deadlineIn = (ms) => setTimeout(ms, undefined, { ref: false });
-
   return {
     ...reader,
 
     /** An instrument's best stories among `items`, each with its verdict. `instrument` may be a quote. */
     async choose(items, instrument, now) {
-      const stories = await inTime(bestOf(items, instrument, now), deadlineIn(PATIENCE_MS.choose));
+      const stories = await inTime(bestOf(items, instrument, now), PATIENCE_MS.choose);
       return stories ? { records: stories } : { records: [], failure: unavailable() };
     },
 
     /** A briefing request with only the news that this editor passes, whatever its sender said. */
     async review(request, now) {
-      const deadline = deadlineIn(PATIENCE_MS.review);
       const pending = [];
       let unread = request.news;
       for (const quote of [...request.quotes, request.market ?? []].flat()) {
         const isOwn = ({ symbol, type = quote.type }) =>
           symbol === quote.symbol && type === quote.type;
-        pending.push(inTime(bestOf(unread.filter(isOwn), quote, now), deadline));
+        pending.push(inTime(bestOf(unread.filter(isOwn), quote, now), PATIENCE_MS.review));
         unread = unread.filter((item) => !isOwn(item));
         await letOthersIn();
       }

@@ -22,7 +22,11 @@ function interleaveRequests(app) {
     return waitForTurn(this.client, { signal: this.closed });
   });
   app.addHook('onRequest', async (request) => request.yieldToOthers());
-  // Bodies that were sent together also arrive together.
+  // Bodies that were sent together arrive together. Parsing one takes a turn, and checking it another.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'buffer' }, (request, bytes, done) => {
+    request.yieldToOthers().then(() => parseJson(request, bytes.toString(), done), done);
+  });
   app.addHook('preValidation', async (request) => request.body && request.yieldToOthers());
 }
 

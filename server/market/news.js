@@ -11,6 +11,7 @@ async function marketNews(feed, instrument) {
   const ask = (type) => (symbol) => feed.all('news', symbol, { type });
   const asked = [...market.symbols.map(ask('index')), ...market.leaders.map(ask('stock'))];
   const { records, failure } = merge(await Promise.all(asked));
+  await letOthersIn();
   return { records: records.filter(({ headline }) => marketStoryText(market, headline)), failure };
 }
 

@@ -10,6 +10,7 @@ import { isoTime } from './validation/fields.js';
 
 /** Fewer than a float holds, which drops the error of multiplying a route's rates. */
 const DIGITS = 14;
+const DAYS_A_TURN = 500;
 
 export const rateTypeOf = (currency) => (isIsoCurrency(currency) ? 'forex' : 'crypto');
 
@@ -25,7 +26,7 @@ async function convertAll(feed, kind, { currencies, to, span }, convert) {
   const converted = [];
   for (const from of sources) {
     await letOthersIn();
-    converted.push(convert(known, from) ?? []);
+    converted.push((await convert(known, from)) ?? []);
   }
   return unlessFailed({ records: converted.flat(), failure });
 }
@@ -37,10 +38,9 @@ export const latestRates = (feed, { currencies, to, now }) =>
     return route && { from, to, rate: route.rate.toNumber(), asOf: isoTime(route.time) };
   });
 
-/** A route's rate on each day that one of its legs has a close, and all have a recent one. */
-function closesAlong(legs) {
-  const dates = new Set(legs.flatMap(({ closes }) => closes.map(([date]) => date)));
-  return [...dates].sort().flatMap((date) => {
+/** A route's rate on each of `dates` on which all its legs have a recent close. */
+function closesOn(dates, legs) {
+  return dates.flatMap((date) => {
     let rate = 1;
     for (const { closes, inverse } of legs) {
       const [day, close] = closeOn(closes, date) ?? [];
@@ -51,9 +51,19 @@ function closesAlong(legs) {
   });
 }
 
+async function closesAlong(legs) {
+  const dates = [...new Set(legs.flatMap(({ closes }) => closes.map(([date]) => date)))].sort();
+  const closes = [];
+  while (dates.length > 0) {
+    await letOthersIn();
+    closes.push(...closesOn(dates.splice(0, DAYS_A_TURN), legs));
+  }
+  return closes;
+}
+
 export const dailyRates = (feed, { currencies, to, from: firstDate, span }) =>
-  convertAll(feed, 'rateHistory', { currencies, to, span }, (known, from) => {
+  convertAll(feed, 'rateHistory', { currencies, to, span }, async (known, from) => {
     const filled = known.filter(({ closes }) => closes.length > 0);
     const legs = leastBy(routesBetween(filled, from, to), (route) => route.length);
-    return legs && since({ from, to, closes: closesAlong(legs) }, firstDate);
+    return legs && since({ from, to, closes: await closesAlong(legs) }, firstDate);
   });

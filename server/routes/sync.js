@@ -1,5 +1,4 @@
 import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import { z } from 'zod';
 import { LIMITS } from '#core/limits.js';
 import { Refusal } from '#core/refusal.js';
@@ -71,8 +70,6 @@ export default async function syncRoutes(app, services) {
     {
       bodyLimit: LIMITS.syncBlobBytes + ROOM_FOR_JSON,
       config: { queue, rateLimit: { max: UPLOADS_PER_MINUTE } },
-      // Parsing a large blob is enough for one round of the event loop.
-      preValidation: () => setImmediate(),
       schema: {
         summary: 'With If-Match, replaces that version. Without it, only creates.',
         params,

@@ -46,8 +46,7 @@ export const TICKER_ASIDE = / ?\((?:[A-Za-z]+: ?[A-Z]|[A-Z]+: ?\d|[A-Z])[A-Z0-9.
 
 const unmarked = (headline) => plain(headline.replaceAll(MARK, '').replace(TICKER_ASIDE, ''));
 
-/** Gives `mark(headline)`: the headline with each mention of the instrument as `MARK`. */
-export function markerFor(instrument) {
+function buildMarker(instrument) {
   const [ticker] = instrument.symbol.toUpperCase().split(/[.-]/);
   const names = namesOf(instrument).map((name) => escaped(name).replace(/[ -]/g, '[ -]'));
   const word = (choices, flags) => new RegExp(`(?<![\\w&])(?:${choices})(?![\\w&])`, flags);
@@ -60,6 +59,14 @@ export function markerFor(instrument) {
     unmarked(headline)
       .replace(byName, (name) => (/[A-Z]/.test(name) ? MARK : name))
       .replace(byTicker, MARK);
+}
+
+const markers = new WeakMap();
+
+/** Gives `mark(headline)`: the headline with each mention of the instrument as `MARK`. */
+export function markerFor(instrument) {
+  if (!markers.has(instrument)) markers.set(instrument, buildMarker(instrument));
+  return markers.get(instrument);
 }
 
 /** The first word of what a headline calls the instrument, given the headline as it was marked. */
