@@ -2,7 +2,7 @@ import { fork } from 'node:child_process';
 import { getPriority, setPriority } from 'node:os';
 import { untilHung } from './hang-watch.js';
 
-const NICENESS = 10;
+const NICENESS = 5;
 const LOWEST_PRIORITY = 19;
 
 // One heap for all threads strands no freed memory, and a heap that keeps what is freed saves
