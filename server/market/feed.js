@@ -16,10 +16,13 @@ export async function openFeed(feed, { now, env, log, clock }) {
     return { sample: true, endpoints, clock: () => now() - (now() % MINUTE) };
   }
   const content = await readFeedFile(feed);
-  const endpoints = content?.instruments
-    ? recordsEndpoints(await followRecordsFile(feed, log))
-    : await (
-        await import('./described/endpoints.js')
-      ).describedEndpoints(feed, { now, env, clock });
-  return { sample: false, endpoints, clock };
+  if (content?.instruments) {
+    return {
+      sample: false,
+      endpoints: recordsEndpoints(await followRecordsFile(feed, log)),
+      clock,
+    };
+  }
+  const { describedEndpoints } = await import('./described/endpoints.js');
+  return { sample: false, endpoints: await describedEndpoints(feed, { now, env, clock }), clock };
 }
