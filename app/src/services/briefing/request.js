@@ -46,8 +46,7 @@ export async function buildRequest(state, briefing, options) {
   const recent = loadQuotes(items, { maxAgeMs: RECENT_QUOTES_MS });
   prefetchRequest(items, preferences);
   const patience = Promise.all([sleep(patienceMs), recent.then(() => sleep(AFTER_QUOTES_MS))]);
-  const justAfter = Promise.race([patience, fresh.then(() => sleep(AFTER_QUOTES_MS))]);
-  const deadline = Promise.all([justAfter, untilSplitsKnown(items, preferences)]);
+  const deadline = Promise.all([patience, untilSplitsKnown(items, preferences)]);
   await Promise.race([fresh, patience]);
   // Going on would put these symbols back in a cache that may just have been erased.
   if (signal.aborted) throw new Refusal('cancelled', 'The briefing was cancelled.');
