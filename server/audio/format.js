@@ -22,8 +22,8 @@ export function scaled(samples, gain) {
   return result;
 }
 
-export function joined(chunks) {
-  const whole = new Float32Array(chunks.reduce((sum, { length }) => sum + length, 0));
+export function joined(chunks, Samples = Float32Array) {
+  const whole = new Samples(chunks.reduce((sum, { length }) => sum + length, 0));
   let at = 0;
   for (const chunk of chunks) {
     whole.set(chunk, at);

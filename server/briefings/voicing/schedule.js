@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { estimateSeconds } from '#core/speech/index.js';
 import { gapsFor } from '#core/themes.js';
-import { toSamples } from '../../audio/format.js';
+import { joined, toSamples } from '../../audio/format.js';
 import { START_SECONDS } from '../../audio/playlist.js';
 import { splitIntoClauses } from '../../voices/model/split-text.js';
 import { linesOf } from './lines.js';
@@ -14,16 +14,12 @@ const VOICING_COST = 0.7;
 const LINES_AHEAD = 16;
 
 /** The clauses' samples in a row, each followed by its pause. */
-async function joined(clauses) {
-  const voiced = await Promise.all(clauses.map(({ samples }) => samples));
-  const lengths = voiced.map(({ length }, i) => length + toSamples(clauses[i].pauseSeconds));
-  const sentence = new Int16Array(lengths.reduce((sum, length) => sum + length));
-  let at = 0;
-  for (const [i, samples] of voiced.entries()) {
-    sentence.set(samples, at);
-    at += lengths[i];
-  }
-  return sentence;
+async function sentenceOf(clauses) {
+  const withPauses = clauses.flatMap(({ samples, pauseSeconds }) => [
+    samples,
+    new Int16Array(toSamples(pauseSeconds)),
+  ]);
+  return joined(await Promise.all(withPauses), Int16Array);
 }
 
 /**
@@ -55,7 +51,7 @@ export async function* requestLines({ chapters, plan: { music, cohosts }, voices
     };
     // Resolves, once there is room, to the function that gives the room up again.
     const place = new Promise((resolve) => ahead(() => new Promise(resolve)));
-    const voiced = place.then(() => joined(splitIntoClauses(spoken, longest).map(speak)));
+    const voiced = place.then(() => sentenceOf(splitIntoClauses(spoken, longest).map(speak)));
     // Its failure is met when it is due, or never, if an earlier line fails.
     voiced.catch(() => {});
     return { voiced, release: () => place.then((giveUp) => giveUp()) };
